@@ -1,0 +1,17 @@
+"""Settings of drf-spectacular, which writes openapi.json."""
+
+SPECTACULAR_SETTINGS = {
+    "TITLE": "Crispin API",
+    "VERSION": "1.0.0",
+    "COMPONENT_SPLIT_REQUEST": True,
+    "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
+    # Enums are named after their field. These field names are ambiguous or used by several enums.
+    "ENUM_NAME_OVERRIDES": {
+        "AccountStatusEnum": "crispin.accounts.models.AccountStatus",
+        "AllergenEnum": "crispin.accounts.models.Allergen",
+        "IngredientStatusEnum": "crispin.inventory.models.IngredientStatus",
+        "ListingStateEnum": "crispin.sharing.models.ListingState",
+        "RequestStateEnum": "crispin.sharing.models.RequestState",
+        "ScanStateEnum": "crispin.scans.models.ScanState",
+    },
+}

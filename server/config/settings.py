@@ -1,0 +1,212 @@
+"""Production settings. docs/configuration.md describes each environment variable."""
+
+from datetime import timedelta
+from pathlib import Path
+from typing import Any
+
+import environ
+
+from config.openapi import SPECTACULAR_SETTINGS as SPECTACULAR_SETTINGS
+
+env = environ.Env()
+
+SERVER_DIRECTORY = Path(__file__).resolve().parent.parent
+DATA_DIRECTORY = Path(env.str("DATA_DIRECTORY", str(SERVER_DIRECTORY / "var")))
+
+# Core
+
+SECRET_KEY = env.str("SECRET_KEY")
+ALLOWED_HOSTS = env.list("ALLOWED_HOSTS")
+ROOT_URLCONF = "config.urls"
+ASGI_APPLICATION = "config.asgi.application"
+DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
+AUTH_USER_MODEL = "accounts.User"
+APPEND_SLASH = False
+TIME_ZONE = "UTC"
+USE_I18N = False
+
+INSTALLED_APPS = [
+    "django.contrib.auth",
+    "django.contrib.contenttypes",
+    "django.contrib.postgres",
+    "rest_framework",
+    "drf_spectacular",
+    "crispin.accounts",
+    "crispin.ads",
+    "crispin.alerts",
+    "crispin.catalog",
+    "crispin.chat",
+    "crispin.common",
+    "crispin.history",
+    "crispin.households",
+    "crispin.inventory",
+    "crispin.media",
+    "crispin.memberships",
+    "crispin.moderation",
+    "crispin.privacy",
+    "crispin.push",
+    "crispin.realtime",
+    "crispin.recipes",
+    "crispin.scans",
+    "crispin.sharing",
+    "crispin.shopping",
+    "crispin.sync",
+]
+
+MIDDLEWARE = [
+    "django.middleware.security.SecurityMiddleware",
+    "django.middleware.common.CommonMiddleware",
+    "django.middleware.csrf.CsrfViewMiddleware",
+    "django.middleware.clickjacking.XFrameOptionsMiddleware",
+]
+
+TEMPLATES = [{"BACKEND": "django.template.backends.django.DjangoTemplates", "APP_DIRS": True}]
+
+# HTTPS. A reverse proxy terminates TLS and sets X-Forwarded-Proto.
+
+SECURE_PROXY_SSL_HEADER = ("HTTP_X_FORWARDED_PROTO", "https")
+SECURE_SSL_REDIRECT = True
+SECURE_REDIRECT_EXEMPT = [r"^health/"]
+SECURE_HSTS_SECONDS = int(timedelta(days=365).total_seconds())
+SECURE_HSTS_INCLUDE_SUBDOMAINS = True
+SECURE_HSTS_PRELOAD = True
+CSRF_COOKIE_SECURE = True
+
+# API
+
+REST_FRAMEWORK: dict[str, Any] = {
+    "DEFAULT_AUTHENTICATION_CLASSES": ["crispin.accounts.authentication.BearerAuthentication"],
+    "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
+    "DEFAULT_PARSER_CLASSES": ["rest_framework.parsers.JSONParser"],
+    "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
+    "DEFAULT_SCHEMA_CLASS": "crispin.common.schema.ErrorAwareSchema",
+    "EXCEPTION_HANDLER": "crispin.common.exception_handlers.handle_api_exception",
+    "NUM_PROXIES": env.int("PROXY_COUNT", 1),
+    "TEST_REQUEST_DEFAULT_FORMAT": "json",
+}
+
+SIMPLE_JWT = {
+    "ACCESS_TOKEN_LIFETIME": timedelta(hours=1),
+    "REFRESH_TOKEN_LIFETIME": timedelta(days=180),
+}
+
+# PostgreSQL
+
+DATABASES = {"default": env.db_url("DATABASE_URL")}
+DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
+DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
+    "min_size": 2,
+    "max_size": env.int("DATABASE_POOL_SIZE", 10),
+    "timeout": 10,
+}
+
+# Redis. REDIS_NAMESPACE prefixes every key, so several installations can share one server.
+
+REDIS_URL = env.str("REDIS_URL")
+REDIS_NAMESPACE = env.str("REDIS_NAMESPACE", "crispin")
+
+CHANNEL_LAYERS = {
+    "default": {
+        "BACKEND": "channels_redis.core.RedisChannelLayer",
+        "CONFIG": {
+            # `socket_timeout` must exceed the 5 s for which the layer blocks on a read.
+            "hosts": [{"address": REDIS_URL, "socket_connect_timeout": 1, "socket_timeout": 10}],
+            "prefix": f"{REDIS_NAMESPACE}:channels",
+        },
+    }
+}
+
+CELERY_BROKER_URL = REDIS_URL
+CELERY_BROKER_TRANSPORT_OPTIONS = {
+    "global_keyprefix": f"{REDIS_NAMESPACE}:celery:",
+    "socket_connect_timeout": 1,
+}
+CELERY_BROKER_CONNECTION_MAX_RETRIES = None
+CELERY_TASK_IGNORE_RESULT = True
+CELERY_TASK_DEFAULT_QUEUE = "default"
+CELERY_TASK_ROUTES = {"crispin.scans.tasks.process_scan": {"queue": "scans"}}
+CELERY_WORKER_PREFETCH_MULTIPLIER = 1
+
+# Photo storage: an S3-compatible bucket if MEDIA_BUCKET is set, otherwise the local disk.
+
+MEDIA_ROOT = DATA_DIRECTORY / "media"
+STORAGES: dict[str, dict[str, Any]] = {
+    "default": {"BACKEND": "django.core.files.storage.FileSystemStorage"}
+}
+if bucket_name := env.str("MEDIA_BUCKET", ""):
+    STORAGES["default"] = {
+        "BACKEND": "storages.backends.s3.S3Storage",
+        "OPTIONS": {
+            "bucket_name": bucket_name,
+            "endpoint_url": env.str("MEDIA_ENDPOINT_URL", None),
+        },
+    }
+
+# Functions `(user, photo) -> bool`. `GET /media/:key` serves a photo if any returns True.
+PHOTO_ACCESS_RULES = [
+    "crispin.media.selectors.is_own_photo",
+    "crispin.inventory.selectors.is_household_crop",
+    "crispin.sharing.photo_access.is_visible_listing_photo",
+    "crispin.ads.photo_access.is_banner_photo",
+    "crispin.scans.photo_access.is_household_scan_photo",
+    "crispin.moderation.photo_access.is_reported_photo",
+]
+
+# E-mail
+
+EMAIL_HOST = env.str("EMAIL_HOST")
+EMAIL_PORT = env.int("EMAIL_PORT", 587)
+EMAIL_HOST_USER = env.str("EMAIL_HOST_USER", "")
+EMAIL_HOST_PASSWORD = env.str("EMAIL_HOST_PASSWORD", "")
+EMAIL_USE_SSL = EMAIL_PORT == 465
+EMAIL_USE_TLS = not EMAIL_USE_SSL
+EMAIL_TIMEOUT = 8
+DEFAULT_FROM_EMAIL = env.str("EMAIL_FROM")
+
+# Sign-in
+
+EMAIL_CODES_PER_ADDRESS_PER_HOUR = 5
+EMAIL_CODES_PER_IP_PER_HOUR = 30
+APPLE_CLIENT_ID = env.str("APPLE_CLIENT_ID", "")
+APPLE_TEAM_ID = env.str("APPLE_TEAM_ID", "")
+APPLE_KEY_ID = env.str("APPLE_KEY_ID", "")
+APPLE_PRIVATE_KEY = env.str("APPLE_PRIVATE_KEY", "", multiline=True)
+APPLE_AUTH_URL = "https://appleid.apple.com/auth"
+GOOGLE_CLIENT_IDS = env.list("GOOGLE_CLIENT_IDS", default=[])
+GOOGLE_JWKS_URL = "https://www.googleapis.com/oauth2/v3/certs"
+
+# Recognition and recipes
+
+MODEL_SERVER_URL = env.str("MODEL_SERVER_URL", "")
+MODEL_NAME = env.str("MODEL_NAME") if MODEL_SERVER_URL else ""
+MODEL_SERVER_API_KEY = env.str("MODEL_SERVER_API_KEY", "")
+MODEL_DIRECTORY = Path(env.str("MODEL_DIRECTORY", str(DATA_DIRECTORY / "models")))
+OBJECT_LABELER_URL = env.str(
+    "OBJECT_LABELER_URL",
+    "https://raw.githubusercontent.com/googlesamples/mlkit/4441f8c75a55fc4ce80df189b153564653283302"
+    "/android/vision-quickstart/app/src/main/assets/custom_models/object_labeler.tflite",
+)
+
+if MODEL_SERVER_URL:
+    FOOD_RECOGNIZER = "crispin.scans.recognizers.model_server.ModelServerRecognizer"
+    RECIPE_GENERATOR = "crispin.recipes.generators.model_server.ModelServerGenerator"
+else:
+    FOOD_RECOGNIZER = "crispin.scans.recognizers.built_in.BuiltInRecognizer"
+    RECIPE_GENERATOR = "crispin.recipes.generators.library.LibraryGenerator"
+
+# Push. Without a gateway, phones schedule their own reminders.
+
+PUSH_GATEWAY_URL = env.str("PUSH_GATEWAY_URL", "")
+PUSH_IOS_BUNDLE_ID = env.str("PUSH_IOS_BUNDLE_ID") if PUSH_GATEWAY_URL else ""
+PUSH_SENDER = "crispin.push.gorush.GorushSender" if PUSH_GATEWAY_URL else None
+
+# Logging
+
+LOGGING: dict[str, Any] = {
+    "version": 1,
+    "disable_existing_loggers": False,
+    "formatters": {"default": {"format": "%(asctime)s %(levelname)s %(name)s %(message)s"}},
+    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "default"}},
+    "root": {"handlers": ["console"], "level": env.str("LOG_LEVEL", "WARNING")},
+    "loggers": {"django": {"level": "NOTSET"}},
+}

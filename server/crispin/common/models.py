@@ -1,0 +1,12 @@
+from django.db import models
+
+
+class QuotaCounter(models.Model):
+    """The number of times that one subject used one quota in one period."""
+
+    key = models.CharField(primary_key=True, max_length=64)
+    count = models.PositiveIntegerField(default=0)
+    expires_at = models.DateTimeField(db_index=True)
+
+    def __str__(self) -> str:
+        return self.key

@@ -1,0 +1,41 @@
+"""Decodes untrusted photos and encodes them again without metadata."""
+
+import io
+import os
+from typing import IO
+
+from PIL import Image, ImageOps
+
+from crispin.common.errors import BadRequestError, PayloadTooLargeError
+
+MAX_FILE_BYTES = 10 * 1024 * 1024
+MAX_PIXEL_COUNT = 50_000_000
+MAX_SIDE_PIXELS = 2048
+ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
+JPEG_QUALITY = 88
+
+
+def decode_image(file: IO[bytes]) -> Image.Image:
+    """Return `file` as an upright RGB image whose longer side is at most MAX_SIDE_PIXELS."""
+    if file.seek(0, os.SEEK_END) > MAX_FILE_BYTES:
+        raise PayloadTooLargeError("photo_too_large", f"file exceeds {MAX_FILE_BYTES} bytes.")
+    try:
+        source = Image.open(file, formats=ACCEPTED_FORMATS)
+        if source.width * source.height > MAX_PIXEL_COUNT:
+            raise Image.DecompressionBombError
+        source.thumbnail((MAX_SIDE_PIXELS, MAX_SIDE_PIXELS))
+        image = ImageOps.exif_transpose(source).convert("RGB")
+    except Image.DecompressionBombError as error:
+        message = f"file exceeds {MAX_PIXEL_COUNT} pixels."
+        raise PayloadTooLargeError("photo_too_large", message) from error
+    except (OSError, SyntaxError, ValueError) as error:
+        message = "file is not a complete JPEG, PNG or WebP image."
+        raise BadRequestError("photo_unreadable", message) from error
+    image.info.clear()
+    return image
+
+
+def encode_jpeg(image: Image.Image) -> bytes:
+    buffer = io.BytesIO()
+    image.save(buffer, "JPEG", quality=JPEG_QUALITY)
+    return buffer.getvalue()

@@ -1,0 +1,49 @@
+from uuid import UUID
+
+from django.http import HttpResponse
+from drf_spectacular.types import OpenApiTypes
+from drf_spectacular.utils import extend_schema
+from rest_framework import serializers
+from rest_framework.parsers import MultiPartParser
+from rest_framework.renderers import BaseRenderer
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from crispin.accounts.authentication import AuthenticatedRequest
+from crispin.common.serializers import CamelCaseSerializer, validate_input
+from crispin.media.images import decode_image
+from crispin.media.selectors import get_visible_photo
+from crispin.media.services import read_photo, store_photo
+
+
+class PhotoSerializer(CamelCaseSerializer):
+    file = serializers.FileField(write_only=True, allow_empty_file=True)
+    photo_key = serializers.UUIDField(source="key", read_only=True)
+
+
+class PhotoUploadView(APIView):
+    parser_classes = (MultiPartParser,)
+
+    @extend_schema(
+        operation_id="uploadPhoto", request=PhotoSerializer, responses={201: PhotoSerializer}
+    )
+    def post(self, request: AuthenticatedRequest) -> Response:
+        """Store a JPEG, PNG or WebP photo of at most 10 MB and 50 megapixels."""
+        image = decode_image(validate_input(PhotoSerializer, request.data)["file"])
+        photo = store_photo(owner_id=request.user.id, image=image)
+        return Response(PhotoSerializer(photo).data, status=201)
+
+
+class PhotoView(APIView):
+    def perform_content_negotiation(
+        self, request: Request, force: bool = False
+    ) -> tuple[BaseRenderer, str]:
+        # Image loaders send `Accept: image/*`, which the JSON renderer of errors does not match.
+        return super().perform_content_negotiation(request, force=True)
+
+    @extend_schema(operation_id="getPhoto", responses={(200, "image/jpeg"): OpenApiTypes.BINARY})
+    def get(self, request: AuthenticatedRequest, key: UUID) -> HttpResponse:
+        content = read_photo(get_visible_photo(user=request.user, key=key))
+        headers = {"Cache-Control": "private, max-age=86400", "Vary": "Authorization"}
+        return HttpResponse(content, content_type="image/jpeg", headers=headers)

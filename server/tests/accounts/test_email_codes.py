@@ -1,0 +1,118 @@
+import re
+from datetime import timedelta
+
+import pytest
+from django.core import mail
+from django.utils import timezone
+
+from crispin.accounts.models import AccountStatus, EmailCode
+from dev.factories import UserFactory
+from tests.clients import create_client, get_error
+from tests.concurrency import run_concurrently
+
+pytestmark = pytest.mark.django_db
+
+EMAIL = "alex@example.com"
+
+
+@pytest.fixture(autouse=True)
+def freeze_time(time_machine):
+    time_machine.move_to("2027-03-09T10:00:00Z", tick=False)
+
+
+def post_code_request(email=EMAIL):
+    return create_client(None).post("/auth/code", {"email": email})
+
+
+def request_code(email=EMAIL):
+    assert post_code_request(email).status_code == 204
+    return re.search(r"\d{6}", mail.outbox[-1].subject).group()
+
+
+def verify_code(code, email=EMAIL):
+    return create_client(None).post("/auth/verify", {"email": email, "code": code})
+
+
+def build_incorrect_code(code):
+    return f"{(int(code) + 1) % 1_000_000:06d}"
+
+
+def test_first_sign_in_creates_an_account_that_needs_onboarding():
+    profile = verify_code(request_code()).json()["profile"]
+
+    assert (profile["email"], profile["onboarded"]) == (EMAIL, False)
+
+
+def test_first_display_name_is_not_derived_from_the_address():
+    profile = verify_code(request_code()).json()["profile"]
+
+    assert re.fullmatch(r"Neighbour \d{4}", profile["displayName"])
+
+
+def test_address_is_trimmed_and_case_insensitive():
+    user = UserFactory(email=EMAIL)
+
+    response = verify_code(request_code(" Alex@Example.COM "), email="ALEX@example.com")
+
+    assert response.json()["profile"]["id"] == str(user.id)
+
+
+def test_malformed_address_is_a_field_error():
+    assert post_code_request("alex@").json()["fields"] == {"email": "invalid"}
+
+
+def test_code_is_stored_hashed():
+    code = request_code()
+
+    assert code not in EmailCode.objects.get().code_hash
+
+
+def test_incorrect_code_is_rejected():
+    response = verify_code(build_incorrect_code(request_code()))
+
+    assert get_error(response) == (400, "code_incorrect")
+
+
+def test_code_expires_after_ten_minutes(time_machine):
+    code = request_code()
+    time_machine.move_to(timezone.now() + timedelta(minutes=10))
+
+    assert get_error(verify_code(code)) == (400, "code_expired")
+
+
+@pytest.mark.parametrize(("failure_count", "expected_status"), [(4, 200), (5, 400)])
+def test_code_allows_five_attempts(failure_count, expected_status):
+    code = request_code()
+    for _ in range(failure_count):
+        verify_code(build_incorrect_code(code))
+
+    assert verify_code(code).status_code == expected_status
+
+
+@pytest.mark.django_db(transaction=True)
+def test_code_signs_in_only_one_of_two_concurrent_requests():
+    code = request_code()
+
+    responses = run_concurrently(lambda: verify_code(code), lambda: verify_code(code))
+
+    assert sorted(response.status_code for response in responses) == [200, 400]
+
+
+def test_code_requests_are_limited_per_address():
+    for _ in range(5):
+        request_code()
+
+    assert get_error(post_code_request()) == (429, "email_code_limit_reached")
+
+
+def test_code_requests_are_limited_per_ip_address(settings):
+    settings.EMAIL_CODES_PER_IP_PER_HOUR = 1
+    request_code("first@example.com")
+
+    assert get_error(post_code_request("second@example.com")) == (429, "email_code_limit_reached")
+
+
+def test_suspended_account_cannot_sign_in():
+    UserFactory(email=EMAIL, status=AccountStatus.SUSPENDED)
+
+    assert get_error(verify_code(request_code())) == (403, "account_suspended")

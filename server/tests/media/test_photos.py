@@ -1,0 +1,96 @@
+import io
+from datetime import timedelta
+
+import pytest
+from django.utils import timezone
+from PIL import ExifTags, Image
+
+from crispin.media.images import MAX_FILE_BYTES
+from crispin.media.tasks import purge_unused_photos
+from dev.factories import IngredientFactory, UserFactory
+from tests.clients import create_client, get_error
+from tests.images import build_image_bytes, post_photo, upload_photo
+
+
+@pytest.fixture
+def stored_sideways_photo(client):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    exif[ExifTags.IFD.GPSInfo] = {ExifTags.GPS.GPSLatitude: (51.0, 30.0, 26.0)}
+    key = upload_photo(client, build_image_bytes((4032, 3024), exif=exif, comment="kitchen"))
+    return Image.open(io.BytesIO(client.get(f"/media/{key}").content))
+
+
+def test_sideways_photo_is_stored_upright_and_resized(stored_sideways_photo):
+    assert stored_sideways_photo.size == (1536, 2048)
+
+
+def test_stored_photo_has_no_metadata(stored_sideways_photo):
+    assert all(key.startswith("jfif") for key in stored_sideways_photo.info)
+
+
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP"])
+def test_supported_format_is_accepted(client, image_format):
+    assert post_photo(client, build_image_bytes(image_format=image_format)).status_code == 201
+
+
+@pytest.mark.parametrize(
+    "content",
+    [
+        pytest.param(b"", id="empty"),
+        pytest.param(b"milk, eggs", id="text"),
+        pytest.param(build_image_bytes((800, 600))[:2000], id="truncated"),
+        pytest.param(build_image_bytes(image_format="TIFF"), id="unsupported format"),
+    ],
+)
+def test_unreadable_file_is_rejected(client, content):
+    assert get_error(post_photo(client, content)) == (400, "photo_unreadable")
+
+
+def test_file_over_ten_megabytes_is_rejected(client):
+    content = build_image_bytes().ljust(MAX_FILE_BYTES + 1)
+
+    assert get_error(post_photo(client, content)) == (413, "photo_too_large")
+
+
+def test_image_over_fifty_megapixels_is_rejected(client):
+    content = build_image_bytes((8000, 6300))
+
+    assert get_error(post_photo(client, content)) == (413, "photo_too_large")
+
+
+def test_storage_failure_is_reported(client, settings, tmp_path):
+    settings.MEDIA_ROOT = tmp_path / "regular-file"
+    settings.MEDIA_ROOT.touch()
+
+    assert get_error(post_photo(client, build_image_bytes())) == (503, "storage_unavailable")
+
+
+def test_photo_is_served_to_an_image_loader(client):
+    response = client.get(f"/media/{upload_photo(client)}", headers={"Accept": "image/*"})
+
+    assert response["Content-Type"] == "image/jpeg"
+
+
+def test_photo_is_hidden_from_another_account(client):
+    key = upload_photo(client)
+
+    assert get_error(create_client(UserFactory()).get(f"/media/{key}")) == (404, "not_found")
+
+
+def test_crop_is_visible_to_a_household_member(client, user):
+    ingredient = IngredientFactory(owner=user, crop_id=upload_photo(client))
+    member_client = create_client(UserFactory(household=user.household))
+
+    assert member_client.get(f"/media/{ingredient.crop_id}").status_code == 200
+
+
+def test_purge_deletes_only_old_unreferenced_photos(client, user, settings, time_machine):
+    upload_photo(client)
+    crop_key = IngredientFactory(owner=user, crop_id=upload_photo(client)).crop_id
+    time_machine.move_to(timezone.now() + timedelta(hours=25))
+    recent_key = upload_photo(create_client(user))
+
+    purge_unused_photos()
+
+    assert {path.stem for path in settings.MEDIA_ROOT.rglob("*.jpg")} == {crop_key, recent_key}
