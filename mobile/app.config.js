@@ -1,0 +1,82 @@
+const { env } = process;
+
+const APPLICATION_ID = env.APPLICATION_ID ?? "app.crispin";
+const CAMERA_REASON = "Crispin uses the camera to photograph your food and read barcodes.";
+
+module.exports = {
+  name: "Crispin",
+  slug: "crispin",
+  scheme: "crispin",
+  version: "1.0.0",
+  platforms: ["ios", "android"],
+  orientation: "portrait",
+  userInterfaceStyle: "automatic",
+  icon: "./assets/icon.png",
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    usesAppleSignIn: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
+  },
+  android: {
+    package: APPLICATION_ID,
+    adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: "#DCF2FB" },
+    googleServicesFile: env.GOOGLE_SERVICES_FILE,
+    blockedPermissions: [
+      "android.permission.ACCESS_FINE_LOCATION",
+      "android.permission.RECORD_AUDIO",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+    ],
+  },
+  extra: {
+    hasAndroidMapsKey: Boolean(env.ANDROID_MAPS_API_KEY),
+    googleWebClientId: env.GOOGLE_WEB_CLIENT_ID,
+    googleIosClientId: env.GOOGLE_IOS_CLIENT_ID,
+  },
+  plugins: [
+    "expo-apple-authentication",
+    "expo-font",
+    "expo-localization",
+    [
+      "expo-camera",
+      { cameraPermission: CAMERA_REASON, microphonePermission: false, recordAudioAndroid: false },
+    ],
+    [
+      "expo-image-picker",
+      {
+        cameraPermission: CAMERA_REASON,
+        photosPermission: "Crispin reads the photo you choose, to list or offer the food in it.",
+        microphonePermission: false,
+      },
+    ],
+    [
+      "expo-location",
+      {
+        locationWhenInUsePermission:
+          "Crispin uses your rough location once, to show food that neighbours are offering.",
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ["expo-notifications", { icon: "./assets/notification-icon.png", color: "#06739B" }],
+    ["expo-secure-store", { faceIDPermission: false }],
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/splash-icon.png",
+        imageWidth: 200,
+        backgroundColor: "#DCF2FB",
+        dark: { image: "./assets/splash-icon.png", backgroundColor: "#11394B" },
+      },
+    ],
+    ["react-native-maps", { androidGoogleMapsApiKey: env.ANDROID_MAPS_API_KEY }],
+    // This plugin throws without a URL scheme, which is the iOS client ID reversed.
+    env.GOOGLE_IOS_CLIENT_ID && [
+      "react-native-nitro-google-signin",
+      { iosUrlScheme: env.GOOGLE_IOS_CLIENT_ID.split(".").reverse().join(".") },
+    ],
+  ].filter(Boolean),
+};

@@ -1,0 +1,44 @@
+// The signed-in account: tokens in the secure store, and the profile for starting offline.
+import { createStore } from "zustand/vanilla";
+
+import { createAccountStorage } from "@/storage/accountStorage";
+
+const PROFILE_KEY = "profile";
+
+export const sessionStore = createStore(() => ({ tokens: null, profile: null }));
+
+let tokenStore;
+
+export async function restoreSession(deviceTokenStore) {
+  tokenStore = deviceTokenStore;
+  const tokens = await tokenStore.readTokens();
+  // The iOS keychain outlives an uninstall, so tokens can exist without a profile.
+  const profile = tokens && (await createAccountStorage(tokens.userId).readValue(PROFILE_KEY));
+  sessionStore.setState({ tokens: profile && tokens, profile });
+}
+
+/** @param {import("./schema").Credentials} credentials */
+export async function saveSession({ accessToken, refreshToken, profile }) {
+  const tokens = { userId: profile.id, accessToken, refreshToken };
+  await createAccountStorage(profile.id).writeValue(PROFILE_KEY, profile);
+  await tokenStore.writeTokens(tokens);
+  sessionStore.setState({ tokens, profile });
+}
+
+/** Ignores a response that arrives after its account signed out. */
+export async function saveProfile(profile) {
+  if (profile.id === getSessionUserId()) {
+    sessionStore.setState({ profile });
+    await createAccountStorage(profile.id).writeValue(PROFILE_KEY, profile);
+  }
+}
+
+/** Signs out but keeps the account's stored data, so that queued edits sync at the next sign-in. */
+export async function endSession() {
+  sessionStore.setState({ tokens: null, profile: null });
+  await tokenStore.deleteTokens();
+}
+
+export function getSessionUserId() {
+  return sessionStore.getState().tokens?.userId;
+}

@@ -1,0 +1,5 @@
+export const STORAGE_ICONS = {
+  fridge: "fridge-outline",
+  freezer: "snowflake",
+  pantry: "cupboard-outline",
+};

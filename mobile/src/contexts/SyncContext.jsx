@@ -1,0 +1,3 @@
+export function SyncProvider({ children }) {
+  return children;
+}

@@ -1,0 +1,3 @@
+export function useSharingUnreadCount() {
+  return 0;
+}

@@ -1,0 +1,9 @@
+import { useMemo } from "react";
+
+import { useProfile } from "@/contexts/ProfileContext";
+import { createAccountStorage } from "@/storage/accountStorage";
+
+export function useAccountStorage() {
+  const userId = useProfile().id;
+  return useMemo(() => createAccountStorage(userId), [userId]);
+}

@@ -1,0 +1,33 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+
+// Stored with every value. A release that changes a stored shape increments it and migrates here.
+const FORMAT_VERSION = 1;
+
+/** JSON storage whose keys belong to one account, so that accounts can share a phone. */
+export function createAccountStorage(userId) {
+  const prefix = `account:${userId}:`;
+
+  return {
+    buildKey: (name) => prefix + name,
+
+    /** Resolves to null if nothing is stored under `name`. */
+    async readValue(name) {
+      const json = await AsyncStorage.getItem(prefix + name);
+      return json === null ? null : JSON.parse(json).value;
+    },
+
+    writeValue(name, value) {
+      return AsyncStorage.setItem(
+        prefix + name,
+        JSON.stringify({ version: FORMAT_VERSION, value }),
+      );
+    },
+
+    removeValue: (name) => AsyncStorage.removeItem(prefix + name),
+
+    async removeAllValues() {
+      const keys = await AsyncStorage.getAllKeys();
+      await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(prefix)));
+    },
+  };
+}
