@@ -1,0 +1,43 @@
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { Box } from "@/components/themed/Box";
+import { Icon } from "@/components/themed/Icon";
+
+import { Butler } from "./Butler";
+
+/** The butler on a disc, for full-screen states. `children` are further positioned Stickers. */
+export function ButlerScene({ butlerId, pose, icon, children }) {
+  const size = Math.min(220, useWindowDimensions().height * 0.26);
+  return (
+    <View style={{ width: size, height: size * 1.05 }}>
+      <Box background="primaryContainer" style={[styles.disc, { width: size, height: size }]} />
+      <Butler butlerId={butlerId} pose={pose} size={size * 0.95} style={styles.butler} />
+      {icon && (
+        <Sticker angle={-10} style={styles.iconSticker}>
+          <Icon name={icon} size={28} />
+        </Sticker>
+      )}
+      {children}
+    </View>
+  );
+}
+
+/** A small tilted card. `style` gives its absolute position. */
+export function Sticker({ angle, style, children }) {
+  return (
+    <Box
+      background="surface"
+      border="outlineVariant"
+      style={[styles.sticker, { transform: [{ rotate: `${angle}deg` }] }, style]}
+    >
+      {children}
+    </Box>
+  );
+}
+
+const styles = StyleSheet.create({
+  disc: { borderRadius: 999 },
+  butler: { position: "absolute", bottom: 0, alignSelf: "center" },
+  sticker: { position: "absolute", padding: 10, borderRadius: 14 },
+  iconSticker: { top: "22%", left: -32 },
+});

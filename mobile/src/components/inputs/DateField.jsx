@@ -1,0 +1,57 @@
+import { parseISO } from "date-fns";
+import { useState } from "react";
+
+import { useServices } from "@/contexts/ServicesContext";
+import { useToday } from "@/contexts/TodayContext";
+import { toCalendarDate } from "@/domain/dates";
+import { formatDay, formatDayAndTime } from "@/domain/dateText";
+
+import { PickerField } from "./PickerField";
+
+/** `value` is a calendar date or null. `minimumDate` and `maximumDate` are Date objects. */
+export function DateField({ value, onChange, ...props }) {
+  const today = useToday();
+  return (
+    <NativePickerField
+      mode="date"
+      icon="calendar-blank-outline"
+      text={value ? formatDay(value, today) : ""}
+      value={parseISO(value ?? today)}
+      onChange={(date) => onChange(toCalendarDate(date))}
+      {...props}
+    />
+  );
+}
+
+/** `value`, `minimumDate` and `maximumDate` are Date objects. */
+export function DateTimeField(props) {
+  const text = formatDayAndTime(props.value, useToday());
+  return <NativePickerField mode="datetime" icon="clock-outline" text={text} {...props} />;
+}
+
+function NativePickerField({ label, mode, value, minimumDate, maximumDate, onChange, ...props }) {
+  const { DateTimePicker } = useServices();
+  const [isOpen, setIsOpen] = useState(false);
+
+  function handleConfirm(date) {
+    setIsOpen(false);
+    onChange(date);
+  }
+
+  return (
+    <>
+      <PickerField label={label} onPress={() => setIsOpen(true)} {...props} />
+      {isOpen && (
+        <DateTimePicker
+          title={label}
+          mode={mode}
+          value={value}
+          minimumDate={minimumDate}
+          maximumDate={maximumDate}
+          onConfirm={handleConfirm}
+          onCancel={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import { useEffect } from "react";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSequence,
+  withTiming,
+} from "react-native-reanimated";
+
+import { Icon } from "@/components/themed/Icon";
+import { Text } from "@/components/themed/Text";
+import { useServices } from "@/contexts/ServicesContext";
+
+const SHAKE_OFFSETS = [-6, 6, -3, 0];
+
+/** Wraps an input: shakes it when `message` appears, and shows the message below it. */
+export function FieldError({ message, style, children }) {
+  const { haptics } = useServices();
+  const offset = useSharedValue(0);
+  const shakeStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+
+  useEffect(() => {
+    if (message) {
+      haptics.signalError();
+      AccessibilityInfo.announceForAccessibility(message);
+      offset.set(
+        withSequence(...SHAKE_OFFSETS.map((value) => withTiming(value, { duration: 60 }))),
+      );
+    }
+  }, [message, haptics, offset]);
+
+  return (
+    <View style={style}>
+      <Animated.View style={shakeStyle}>{children}</Animated.View>
+      {Boolean(message) && (
+        <View role="alert" style={styles.row}>
+          <Icon name="alert-circle" size={18} color="error" />
+          <Text variant="bodySmall" weight="semiBold" color="error" style={styles.message}>
+            {message}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", gap: 6, marginTop: 8, paddingHorizontal: 2 },
+  message: { flex: 1 },
+});

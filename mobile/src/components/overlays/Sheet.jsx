@@ -1,0 +1,69 @@
+import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Box } from "@/components/themed/Box";
+import { Text } from "@/components/themed/Text";
+
+import { Overlay } from "./Overlay";
+
+const SPRING = { damping: 24, stiffness: 260, mass: 1, overshootClamping: true };
+
+/** A bottom sheet that fits its content, scrolls if it must, and is open while mounted. */
+export function Sheet({ title, subtitle, leading, trailing, onClose, children }) {
+  const insets = useSafeAreaInsets();
+  return (
+    <Overlay label={title} onClose={onClose}>
+      <BottomSheet
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        enablePanDownToClose
+        animationConfigs={SPRING}
+        topInset={insets.top + 12}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
+        onClose={onClose}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View style={[styles.content, { paddingBottom: insets.bottom + 16 }]}>
+            <View style={styles.header}>
+              {leading}
+              <View style={styles.titles}>
+                <Text role="heading" variant="headlineSmall">
+                  {title}
+                </Text>
+                {Boolean(subtitle) && <Text color="onSurfaceVariant">{subtitle}</Text>}
+              </View>
+              {trailing}
+            </View>
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </Overlay>
+  );
+}
+
+function SheetBackground({ style }) {
+  return <Box background="surface" style={[style, styles.background]} />;
+}
+
+function SheetHandle() {
+  return <Box background="outline" style={styles.handle} />;
+}
+
+const styles = StyleSheet.create({
+  background: { borderTopLeftRadius: 28, borderTopRightRadius: 28 },
+  handle: {
+    width: 36,
+    height: 4,
+    alignSelf: "center",
+    marginVertical: 10,
+    borderRadius: 2,
+    opacity: 0.5,
+  },
+  content: { gap: 12, paddingHorizontal: 20, paddingTop: 6 },
+  header: { flexDirection: "row", alignItems: "center", gap: 12 },
+  titles: { flex: 1 },
+});

@@ -1,0 +1,74 @@
+import { useEffect } from "react";
+import { StyleSheet, View } from "react-native";
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withDelay,
+  withRepeat,
+  withSequence,
+  withTiming,
+} from "react-native-reanimated";
+
+import { Box } from "@/components/themed/Box";
+import { RowCard } from "@/components/themed/Card";
+import { translate } from "@/constants/i18n";
+
+const APPEAR_DELAY_MS = 150;
+const PULSE_DURATION_MS = 900;
+
+/** Pulses a skeleton made of PlaceholderBlocks. It appears late, so a fast load does not flash. */
+export function LoadingPlaceholder({ style, children }) {
+  const opacity = useSharedValue(0);
+  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+
+  useEffect(() => {
+    const pulse = withRepeat(withTiming(0.5, { duration: PULSE_DURATION_MS }), -1, true);
+    opacity.set(withDelay(APPEAR_DELAY_MS, withSequence(withTiming(1, { duration: 120 }), pulse)));
+  }, [opacity]);
+
+  return (
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label={translate("common.loading")}
+      style={[pulseStyle, style]}
+    >
+      {children}
+    </Animated.View>
+  );
+}
+
+export function PlaceholderBlock({ width, height = 14, borderRadius = 12 }) {
+  return <Box background="surfaceVariant" style={{ width, height, borderRadius }} />;
+}
+
+export function PlaceholderRows({ rowCount }) {
+  return (
+    <RowCard dividerInset={66}>
+      {Array.from({ length: rowCount }, (_, index) => (
+        <View key={index} style={styles.row}>
+          <PlaceholderBlock width={40} height={40} />
+          <View style={styles.lines}>
+            <PlaceholderBlock width={index % 2 ? "80%" : "62%"} />
+            <PlaceholderBlock width="45%" height={10} />
+          </View>
+          <PlaceholderBlock width={64} height={26} />
+        </View>
+      ))}
+    </RowCard>
+  );
+}
+
+export function ListPlaceholder() {
+  return (
+    <LoadingPlaceholder style={styles.list}>
+      <PlaceholderRows rowCount={5} />
+    </LoadingPlaceholder>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: 16, paddingTop: 4 },
+  row: { height: 56, flexDirection: "row", alignItems: "center", gap: 12, paddingHorizontal: 14 },
+  lines: { flex: 1, gap: 8 },
+});

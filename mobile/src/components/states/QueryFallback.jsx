@@ -1,0 +1,29 @@
+import { Button } from "@/components/themed/Button";
+import { translate } from "@/constants/i18n";
+import { getErrorMessage } from "@/domain/errorText";
+import { useIsOnline } from "@/hooks/useIsOnline";
+
+import { ListPlaceholder } from "./LoadingPlaceholder";
+import { OfflineState } from "./OfflineState";
+import { StateView } from "./StateView";
+
+/** The offline, error or loading state of a `query` that has no data yet. */
+export function QueryFallback({ query, offlineMessage, placeholder = <ListPlaceholder /> }) {
+  if (!useIsOnline()) {
+    return <OfflineState message={offlineMessage} />;
+  }
+  return query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : placeholder;
+}
+
+export function ErrorState({ error, onRetry }) {
+  return (
+    <StateView
+      pose="concerned"
+      icon="alert-circle-outline"
+      title={translate("states.error")}
+      message={getErrorMessage(error)}
+    >
+      <Button label={translate("common.tryAgain")} icon="refresh" onPress={() => onRetry()} />
+    </StateView>
+  );
+}

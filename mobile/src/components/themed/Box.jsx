@@ -1,0 +1,16 @@
+import { View } from "react-native";
+
+import { useColors } from "@/hooks/useColors";
+
+/** A View whose `background` and 1 dp `border` are palette keys. */
+export function Box({ background, border, style, ...props }) {
+  return <View style={[useBoxStyle(background, border), style]} {...props} />;
+}
+
+export function useBoxStyle(background, border) {
+  const colors = useColors();
+  return [
+    background && { backgroundColor: colors[background] },
+    border && { borderWidth: 1, borderColor: colors[border] },
+  ];
+}

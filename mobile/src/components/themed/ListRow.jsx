@@ -1,0 +1,86 @@
+import { StyleSheet, View } from "react-native";
+
+import { Icon } from "./Icon";
+import { IconTile } from "./IconTile";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+/**
+ * A row of a RowCard. It starts with an `icon` tile or any `leading` element, and ends with a
+ * `value` and any `trailing` element. With `onPress`, `trailing` defaults to a chevron.
+ */
+export function ListRow({
+  icon,
+  leading,
+  title,
+  subtitle,
+  value,
+  isDestructive,
+  onPress,
+  trailing = onPress && !isDestructive && <Icon name="chevron-right" />,
+  ...props
+}) {
+  const content = (
+    <>
+      {icon && <IconTile icon={icon} tone={isDestructive ? "error" : "primary"} />}
+      {leading}
+      <View style={styles.texts}>
+        <Text variant="titleMedium" color={isDestructive ? "error" : "onSurface"} numberOfLines={2}>
+          {title}
+        </Text>
+        {Boolean(subtitle) && (
+          <Text variant="bodySmall" color="onSurfaceVariant">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {Boolean(value) && (
+        <Text color="onSurfaceVariant" numberOfLines={1} style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {trailing}
+    </>
+  );
+
+  if (!onPress) {
+    return <View style={styles.row}>{content}</View>;
+  }
+  return (
+    <Touchable
+      label={[title, subtitle, value].filter(Boolean).join(", ")}
+      onPress={onPress}
+      style={styles.row}
+      {...props}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+/** A read-only "label … value" row of a detail screen. */
+export function FactRow({ icon, label, value }) {
+  return (
+    <View accessible style={[styles.row, styles.factRow]}>
+      <Icon name={icon} size={20} />
+      <Text color="onSurfaceVariant">{label}</Text>
+      <Text variant="labelLarge" align="right" style={styles.texts}>
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 56,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 12,
+    paddingHorizontal: 14,
+    paddingVertical: 8,
+  },
+  factRow: { minHeight: 46 },
+  texts: { flex: 1 },
+  value: { maxWidth: "40%" },
+});
