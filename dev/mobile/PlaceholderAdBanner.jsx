@@ -1,0 +1,3 @@
+export function PlaceholderAdBanner() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export async function requestNotificationPermission() {
+  return true;
+}

@@ -1,0 +1,13 @@
+import { CodeEntryScreen } from "@/screens/auth/CodeEntryScreen";
+import { SignInScreen } from "@/screens/auth/SignInScreen";
+
+import { RootStack } from "./RootStack";
+
+const ROUTES = {
+  SignIn: { component: SignInScreen },
+  CodeEntry: { component: CodeEntryScreen },
+};
+
+export function SignInNavigator() {
+  return <RootStack routes={ROUTES} />;
+}

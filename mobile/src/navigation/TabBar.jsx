@@ -1,0 +1,93 @@
+import { StyleSheet, View } from "react-native";
+
+import { Box } from "@/components/themed/Box";
+import { CountBadge } from "@/components/themed/CountBadge";
+import { Divider } from "@/components/themed/Divider";
+import { Icon } from "@/components/themed/Icon";
+import { Text } from "@/components/themed/Text";
+import { Touchable } from "@/components/themed/Touchable";
+import { translate } from "@/constants/i18n";
+import { useServices } from "@/contexts/ServicesContext";
+import { useSharingUnreadCount } from "@/hooks/queries/sharingUnread";
+
+const TABS = {
+  Fridge: { icon: "fridge", hasAdBanner: true },
+  Recipes: { icon: "pot-steam", hasAdBanner: true },
+  Shopping: { icon: "basket", hasAdBanner: false },
+  Share: { icon: "hand-heart", hasAdBanner: true },
+};
+
+export function TabBar({ state, navigation, insets }) {
+  const { AdBanner, haptics } = useServices();
+  const sharingUnreadCount = useSharingUnreadCount();
+  const selectedRoute = state.routes[state.index];
+
+  function selectRoute(route) {
+    // `useScrollToTop` listens for this event.
+    navigation.emit({ type: "tabPress", target: route.key, canPreventDefault: true });
+    if (route !== selectedRoute) {
+      haptics.signalSelection();
+      navigation.navigate(route.name);
+    }
+  }
+
+  return (
+    <Box background="surface" style={{ paddingBottom: insets.bottom }}>
+      {TABS[selectedRoute.name].hasAdBanner && <AdBanner />}
+      <Divider />
+      <View role="tablist" style={styles.tabs}>
+        {state.routes.map((route) => (
+          <Tab
+            key={route.key}
+            name={route.name}
+            unreadCount={route.name === "Share" ? sharingUnreadCount : 0}
+            isSelected={route === selectedRoute}
+            onPress={() => selectRoute(route)}
+          />
+        ))}
+      </View>
+    </Box>
+  );
+}
+
+function Tab({ name, unreadCount, isSelected, onPress }) {
+  const { icon } = TABS[name];
+  const label = translate(`tabs.${name}`);
+  const color = isSelected ? "primary" : "onSurfaceVariant";
+
+  return (
+    <Touchable
+      role="tab"
+      label={translate("common.withUnreadCount", { label, count: unreadCount })}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={styles.tab}
+    >
+      <Box background={isSelected ? "primaryContainer" : "surface"} style={styles.indicator}>
+        <Icon name={isSelected ? icon : `${icon}-outline`} size={23} color={color} />
+        <CountBadge count={unreadCount} style={styles.badge} />
+      </Box>
+      <Text
+        variant="labelMedium"
+        weight={isSelected ? "bold" : "medium"}
+        color={color}
+        maxFontSizeMultiplier={1.3}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: { flexDirection: "row", paddingHorizontal: 8 },
+  tab: { flex: 1, alignItems: "center", gap: 3, paddingVertical: 7 },
+  indicator: {
+    width: 54,
+    height: 30,
+    borderRadius: 15,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+  badge: { position: "absolute", top: -4, right: 0 },
+});

@@ -1,0 +1,1 @@
+export const INGREDIENT_FORM_ROUTES = {};

@@ -1,0 +1,61 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { buildCredentials } from "@tests/builders/profile";
+import { advanceTime, listRequestBodies, renderApp } from "@tests/renderApp";
+
+async function submitEmail(email, reply = [204]) {
+  const app = await renderApp({ isSignedIn: false });
+  app.api.onPost("/auth/code").reply(...reply);
+  await app.user.paste(screen.getByLabelText("E-mail"), email);
+  await app.user.press(screen.getByRole("button", { name: "Send me a code" }));
+  return app;
+}
+
+test("a pasted code with spaces signs in", async () => {
+  const { api, user } = await submitEmail(" alex@example.com ");
+  api
+    .onPost("/auth/verify", { email: "alex@example.com", code: "482719" })
+    .reply(200, buildCredentials());
+
+  fireEvent.changeText(await screen.findByLabelText("6-digit code"), "482 719");
+
+  expect(await screen.findByRole("tab", { name: "Fridge" })).toBeSelected();
+});
+
+test("an incorrect code shows a message and stays in the field", async () => {
+  const { api, user } = await submitEmail("alex@example.com");
+  api.onPost("/auth/verify").reply(400, { code: "code_incorrect" });
+
+  await user.paste(await screen.findByLabelText("6-digit code"), "000000");
+
+  expect(await screen.findByText("That code isn’t right. Try again.")).toBeOnTheScreen();
+  expect(screen.getByLabelText("6-digit code")).toHaveDisplayValue("000000");
+});
+
+test("a new code can be requested after 30 seconds", async () => {
+  const { api, user } = await submitEmail("alex@example.com");
+  await screen.findByText("Check your e-mail");
+  await advanceTime(31_000);
+
+  await user.press(screen.getByRole("button", { name: "Send a new code" }));
+
+  expect(listRequestBodies(api, "post", "/auth/code")).toHaveLength(2);
+});
+
+test("a malformed address shows a field error", async () => {
+  await submitEmail("alex@", [400, { code: "validation_error", fields: { email: "invalid" } }]);
+
+  expect(await screen.findByText(/Enter an e-mail address/)).toBeOnTheScreen();
+});
+
+test("an SMTP failure asks the user to try again", async () => {
+  await submitEmail("alex@example.com", [503, { code: "email_unavailable" }]);
+
+  expect(await screen.findByText(/couldn’t be sent just now. Try again/)).toBeOnTheScreen();
+});
+
+test("sign-in is disabled offline", async () => {
+  await renderApp({ isSignedIn: false, isOnline: false });
+
+  expect(screen.getByText("You’re offline")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Send me a code" })).toBeDisabled();
+});

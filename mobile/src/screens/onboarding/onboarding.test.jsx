@@ -1,0 +1,28 @@
+import { screen } from "@testing-library/react-native";
+import { listRequestBodies, renderApp } from "@tests/renderApp";
+
+const NEW_ACCOUNT = { profile: { onboarded: false } };
+
+test("onboarding saves the chosen butler and lead time", async () => {
+  const { api, user } = await renderApp(NEW_ACCOUNT);
+
+  await user.press(screen.getByRole("radio", { name: /Mabel/ }));
+  await user.press(screen.getByRole("button", { name: "Increase Lead time" }));
+  await user.press(screen.getByRole("button", { name: "Continue with Mabel" }));
+  await user.press(screen.getByRole("button", { name: "Not now" }));
+  await screen.findByRole("tab", { name: "Fridge" });
+
+  expect(listRequestBodies(api, "patch", "/me")).toEqual([
+    { butlerId: "butler2", leadDays: 3, onboarded: true },
+  ]);
+});
+
+test("onboarding finishes when notification permission is denied", async () => {
+  const { services, user } = await renderApp(NEW_ACCOUNT);
+  services.notifications.requestNotificationPermission.mockResolvedValue(false);
+
+  await user.press(screen.getByRole("button", { name: "Continue with Crispin" }));
+  await user.press(screen.getByRole("button", { name: "Allow notifications" }));
+
+  expect(await screen.findByRole("tab", { name: "Fridge" })).toBeSelected();
+});

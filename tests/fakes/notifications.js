@@ -1,0 +1,3 @@
+export function createServices() {
+  return { notifications: { requestNotificationPermission: jest.fn(async () => true) } };
+}
