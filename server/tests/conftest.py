@@ -2,7 +2,7 @@ import hypothesis
 import pytest
 import redis
 
-from dev.factories import UserFactory
+from dev.factories.accounts import UserFactory
 from tests.clients import create_client
 
 hypothesis.settings.register_profile("seeded", derandomize=True, deadline=None, database=None)

@@ -6,7 +6,7 @@ from django.core import mail
 from django.utils import timezone
 
 from crispin.accounts.models import AccountStatus, EmailCode
-from dev.factories import UserFactory
+from dev.factories.accounts import UserFactory
 from tests.clients import create_client, get_error
 from tests.concurrency import run_concurrently
 

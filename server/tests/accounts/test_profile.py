@@ -3,7 +3,7 @@ from datetime import date
 import pytest
 
 from crispin.accounts.models import User
-from dev.factories import UserFactory
+from dev.factories.accounts import UserFactory
 from tests.clients import create_client
 
 

@@ -7,7 +7,8 @@ from PIL import ExifTags, Image
 
 from crispin.media.images import MAX_FILE_BYTES
 from crispin.media.tasks import purge_unused_photos
-from dev.factories import IngredientFactory, UserFactory
+from dev.factories.accounts import UserFactory
+from dev.factories.inventory import IngredientFactory
 from tests.clients import create_client, get_error
 from tests.images import build_image_bytes, post_photo, upload_photo
 

@@ -5,7 +5,7 @@ from channels.testing import WebsocketCommunicator
 from config.asgi import application
 from crispin.accounts.sessions import start_session
 from crispin.realtime.events import Topic, disconnect_user, publish_to_household, publish_to_users
-from dev.factories import HouseholdFactory
+from dev.factories.accounts import HouseholdFactory
 
 pytestmark = pytest.mark.django_db(transaction=True)
 

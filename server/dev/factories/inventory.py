@@ -1,30 +1,12 @@
-"""Model factories that tests and benchmarks share."""
-
 from datetime import timedelta
 from decimal import Decimal
 
-from factory.declarations import LazyAttribute, SelfAttribute, Sequence, SubFactory
+from factory.declarations import LazyAttribute, SelfAttribute, SubFactory
 from factory.django import DjangoModelFactory
 
-from crispin.accounts.models import User
 from crispin.catalog.choices import Category, DateKind, Storage, Unit
-from crispin.households.models import Household
 from crispin.inventory.models import Ingredient
-
-
-class HouseholdFactory(DjangoModelFactory[Household]):
-    class Meta:
-        model = Household
-
-
-class UserFactory(DjangoModelFactory[User]):
-    class Meta:
-        model = User
-
-    email = Sequence(lambda index: f"user{index}@example.com")
-    household = SubFactory(HouseholdFactory)
-    onboarded = True
-    display_name_confirmed = True
+from dev.factories.accounts import UserFactory
 
 
 class IngredientFactory(DjangoModelFactory[Ingredient]):

@@ -1,0 +1,1 @@
+"""Model factories that tests and benchmarks share."""
