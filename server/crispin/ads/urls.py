@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from crispin.ads.views import BannerListView
+
+urlpatterns = [path("banners", BannerListView.as_view())]
