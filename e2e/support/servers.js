@@ -13,5 +13,10 @@ export function buildLoopbackUrl(port) {
 }
 
 export function buildServerEnvironment({ instanceName, hasFakeModels }) {
-  return { INSTANCE_NAME: instanceName, FAKE_MODELS: String(hasFakeModels), LOG_LEVEL: "ERROR" };
+  return {
+    INSTANCE_NAME: instanceName,
+    FAKE_MODELS: String(hasFakeModels),
+    OBJECT_LABELER_URL: "",
+    LOG_LEVEL: "ERROR",
+  };
 }

@@ -11,6 +11,7 @@ SPECTACULAR_SETTINGS = {
         "AllergenEnum": "crispin.accounts.models.Allergen",
         "IngredientStatusEnum": "crispin.inventory.models.IngredientStatus",
         "ListingStateEnum": "crispin.sharing.models.ListingState",
+        "ProviderEnum": "crispin.accounts.models.Provider",
         "RequestStateEnum": "crispin.sharing.models.RequestState",
         "ScanStateEnum": "crispin.scans.models.ScanState",
     },

@@ -168,12 +168,14 @@ DEFAULT_FROM_EMAIL = env.str("EMAIL_FROM")
 EMAIL_CODES_PER_ADDRESS_PER_HOUR = 5
 EMAIL_CODES_PER_IP_PER_HOUR = 30
 APPLE_CLIENT_ID = env.str("APPLE_CLIENT_ID", "")
-APPLE_TEAM_ID = env.str("APPLE_TEAM_ID", "")
-APPLE_KEY_ID = env.str("APPLE_KEY_ID", "")
-APPLE_PRIVATE_KEY = env.str("APPLE_PRIVATE_KEY", "", multiline=True)
+APPLE_TEAM_ID = env.str("APPLE_TEAM_ID") if APPLE_CLIENT_ID else ""
+APPLE_KEY_ID = env.str("APPLE_KEY_ID") if APPLE_CLIENT_ID else ""
+APPLE_PRIVATE_KEY = env.str("APPLE_PRIVATE_KEY", multiline=True) if APPLE_CLIENT_ID else ""
 APPLE_AUTH_URL = "https://appleid.apple.com/auth"
 GOOGLE_CLIENT_IDS = env.list("GOOGLE_CLIENT_IDS", default=[])
 GOOGLE_JWKS_URL = "https://www.googleapis.com/oauth2/v3/certs"
+IDENTITY_KEY_LOADER = "crispin.accounts.identity_tokens.fetch_signing_key"
+IDENTITY_KEY_REFETCH_SECONDS = 30
 
 # Recognition and recipes
 

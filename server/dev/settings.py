@@ -31,6 +31,9 @@ CORS_ALLOWED_ORIGIN_REGEXES = [r"^http://(localhost|127\.0\.0\.1):\d+$"]
 
 EMAIL_BACKEND = "dev.fakes.email.RecordingEmailBackend"
 EMAIL_CODES_PER_IP_PER_HOUR = 1000
+IDENTITY_KEY_LOADER = "dev.fakes.identity.get_signing_key"
+APPLE_CLIENT_ID = "development-apple-client"
+GOOGLE_CLIENT_IDS = ["development-google-client"]
 PUSH_SENDER = "dev.fakes.push.RecordingPushSender"
 
 if env.bool("FAKE_MODELS", False):

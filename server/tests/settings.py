@@ -2,6 +2,7 @@ import os
 
 os.environ["INSTANCE_NAME"] = "pytest"
 os.environ["FAKE_MODELS"] = "1"
+os.environ["OBJECT_LABELER_URL"] = ""
 
 from dev.settings import *
 

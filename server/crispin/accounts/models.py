@@ -36,6 +36,11 @@ class AccountStatus(models.TextChoices):
     SUSPENDED = "suspended"
 
 
+class Provider(models.TextChoices):
+    APPLE = "apple"
+    GOOGLE = "google"
+
+
 class Diet(models.TextChoices):
     ANY = "any"
     PESCATARIAN = "pescatarian"
@@ -131,6 +136,22 @@ class EmailCode(models.Model):
     code_hash = models.CharField(max_length=128)
     attempt_count = models.PositiveSmallIntegerField(default=0)
     expires_at = models.DateTimeField()
+
+    def __str__(self) -> str:
+        return str(self.pk)
+
+
+class SocialAccount(models.Model):
+    user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="social_accounts")
+    provider = models.CharField(choices=Provider)
+    # The `sub` claim. Null after deletion, so that the identity can sign up again at once.
+    subject = models.CharField(max_length=255, null=True)
+    apple_refresh_token = models.TextField(null=True)
+
+    class Meta:
+        constraints = (
+            models.UniqueConstraint(name="unique_social_identity", fields=["provider", "subject"]),
+        )
 
     def __str__(self) -> str:
         return str(self.pk)

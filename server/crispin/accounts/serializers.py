@@ -5,6 +5,8 @@ from rest_framework import serializers
 from crispin.accounts.models import Allergen, User
 from crispin.common.serializers import CamelCaseModelSerializer, CamelCaseSerializer
 
+CODE_PATTERN = r"^[0-9]{6}$"
+
 
 class LowerCaseEmailField(serializers.EmailField):
     def to_internal_value(self, data: Any) -> str:
@@ -16,7 +18,7 @@ class EmailCodeSerializer(CamelCaseSerializer):
 
 
 class CodeVerificationSerializer(EmailCodeSerializer):
-    code = serializers.RegexField(r"^[0-9]{6}$")
+    code = serializers.RegexField(CODE_PATTERN)
 
 
 class TokenRefreshSerializer(CamelCaseSerializer):

@@ -1,5 +1,5 @@
 from rest_framework import status
-from rest_framework.exceptions import APIException
+from rest_framework.exceptions import APIException, ValidationError
 
 
 class ApiError(APIException):
@@ -8,6 +8,13 @@ class ApiError(APIException):
     def __init__(self, code: str, message: str) -> None:
         super().__init__(detail=message, code=code)
         self.code = code
+
+
+class FieldError(ValidationError):
+    """A `validation_error` for one input field. `field_name` is its JSON name."""
+
+    def __init__(self, field_name: str, code: str, message: str) -> None:
+        super().__init__({field_name: message}, code)
 
 
 class BadRequestError(ApiError):

@@ -175,4 +175,33 @@ class Migration(migrations.Migration):
                 fields=["time_zone", "alert_hour"], name="accounts_us_time_zo_56a1bc_idx"
             ),
         ),
+        migrations.CreateModel(
+            name="SocialAccount",
+            fields=[
+                (
+                    "id",
+                    models.BigAutoField(
+                        auto_created=True, primary_key=True, serialize=False, verbose_name="ID"
+                    ),
+                ),
+                ("provider", models.CharField(choices=[("apple", "Apple"), ("google", "Google")])),
+                ("subject", models.CharField(max_length=255, null=True)),
+                ("apple_refresh_token", models.TextField(null=True)),
+                (
+                    "user",
+                    models.ForeignKey(
+                        on_delete=django.db.models.deletion.CASCADE,
+                        related_name="social_accounts",
+                        to=settings.AUTH_USER_MODEL,
+                    ),
+                ),
+            ],
+            options={
+                "constraints": [
+                    models.UniqueConstraint(
+                        fields=("provider", "subject"), name="unique_social_identity"
+                    )
+                ],
+            },
+        ),
     ]

@@ -1,0 +1,159 @@
+import json
+import re
+import uuid
+from datetime import UTC, datetime
+
+import jwt
+import pytest
+from django.core import mail
+
+from crispin.accounts.models import AccountStatus
+from dev.factories.accounts import UserFactory
+from dev.fakes.identity import build_public_jwk, sign_identity_token
+from dev.processes import LOOPBACK_ADDRESS, find_free_port
+from tests.clients import create_client, get_error
+
+pytestmark = pytest.mark.django_db
+
+CLAIMS = {"sub": "subject", "nonce": "nonce", "email": "alex@gmail.com", "email_verified": True}
+
+
+@pytest.fixture(autouse=True)
+def published_keys(settings, httpserver):
+    """The key set that both providers serve. Its URL is unique, so that no test finds it cached."""
+    keys = [build_public_jwk()]
+    base_path = f"/{uuid.uuid4()}"
+    httpserver.expect_request(f"{base_path}/keys").respond_with_handler(
+        lambda request: json.dumps({"keys": keys})
+    )
+    settings.IDENTITY_KEY_LOADER = "crispin.accounts.identity_tokens.fetch_signing_key"
+    settings.IDENTITY_KEY_REFETCH_SECONDS = 0
+    settings.APPLE_AUTH_URL = httpserver.url_for(base_path)
+    settings.GOOGLE_JWKS_URL = httpserver.url_for(f"{base_path}/keys")
+    return keys
+
+
+def post_token(provider, id_token, **fields):
+    body = {"provider": provider, "idToken": id_token, "nonce": "nonce", **fields}
+    return create_client(None).post("/auth/social", body)
+
+
+def sign_in(provider="google", **claims):
+    return post_token(provider, sign_identity_token(provider, CLAIMS | claims))
+
+
+@pytest.mark.parametrize("provider", ["apple", "google"])
+def test_valid_token_creates_an_account(provider):
+    assert sign_in(provider).json()["profile"]["email"] == "alex@gmail.com"
+
+
+def test_account_is_identified_by_subject_after_the_address_changes():
+    user_id = sign_in().json()["profile"]["id"]
+
+    assert sign_in(email="renamed@gmail.com").json()["profile"]["id"] == user_id
+
+
+def test_token_without_an_address_creates_an_account_without_one():
+    assert sign_in("apple", email="").json()["profile"]["email"] is None
+
+
+@pytest.mark.parametrize(
+    ("provider", "claims"),
+    [
+        ("apple", {"email": "alex@example.com", "email_verified": "true"}),
+        ("google", {"email": "alex@gmail.com"}),
+        ("google", {"email": "alex@example.com", "hd": "example.com"}),
+    ],
+)
+def test_trusted_address_links_to_the_existing_account(provider, claims):
+    user = UserFactory(email=claims["email"])
+
+    assert sign_in(provider, **claims).json()["profile"]["id"] == str(user.id)
+
+
+@pytest.mark.parametrize(("provider", "email_verified"), [("apple", "false"), ("google", True)])
+def test_untrusted_address_requires_an_email_code(provider, email_verified):
+    response = sign_in(provider, email="alex@example.com", email_verified=email_verified)
+
+    assert (response.status_code, response.json()) == (202, {"email": "alex@example.com"})
+
+
+def test_untrusted_address_links_after_an_email_code(user, anonymous_client):
+    anonymous_client.post("/auth/code", {"email": user.email})
+    code = re.search(r"\d{6}", mail.outbox[0].subject).group()
+    id_token = sign_identity_token("google", CLAIMS | {"email": user.email})
+
+    assert post_token("google", id_token, code=code).json()["profile"]["id"] == str(user.id)
+
+
+def test_untrusted_address_is_not_linked_with_an_unsent_code(user):
+    id_token = sign_identity_token("google", CLAIMS | {"email": user.email})
+
+    assert get_error(post_token("google", id_token, code="123456")) == (400, "code_expired")
+
+
+@pytest.mark.parametrize(
+    "claims",
+    [
+        pytest.param({"iss": "https://appleid.apple.com"}, id="issuer"),
+        pytest.param({"aud": "another-app"}, id="audience"),
+        pytest.param({"exp": datetime(2020, 1, 1, tzinfo=UTC)}, id="expiry"),
+        pytest.param({"sub": None}, id="subject"),
+    ],
+)
+def test_token_with_an_invalid_claim_is_rejected(claims):
+    assert sign_in(**claims).json()["fields"] == {"idToken": "invalid"}
+
+
+def test_token_with_another_nonce_is_rejected():
+    assert sign_in(nonce="another").json()["fields"] == {"nonce": "invalid"}
+
+
+def test_malformed_token_is_rejected():
+    assert post_token("google", "malformed").json()["fields"] == {"idToken": "invalid"}
+
+
+def test_token_with_an_invalid_signature_is_rejected(published_keys):
+    published_keys[0] = build_public_jwk("rotated") | {"kid": "local"}
+
+    assert sign_in().json()["fields"] == {"idToken": "invalid"}
+
+
+def test_unsigned_token_is_rejected():
+    payload = sign_identity_token("google", CLAIMS).split(".")[1]
+    header = jwt.utils.base64url_encode(b'{"alg":"none","kid":"local"}').decode()
+
+    assert post_token("google", f"{header}.{payload}.").json()["fields"] == {"idToken": "invalid"}
+
+
+def test_token_with_an_unpublished_key_is_rejected():
+    id_token = sign_identity_token("google", CLAIMS, key_id="rotated")
+
+    assert post_token("google", id_token).json()["fields"] == {"idToken": "invalid"}
+
+
+def test_rotated_key_is_fetched(published_keys):
+    sign_in()
+    published_keys[0] = build_public_jwk("rotated")
+
+    response = post_token("google", sign_identity_token("google", CLAIMS, key_id="rotated"))
+
+    assert response.status_code == 200
+
+
+def test_unreachable_provider_is_reported(settings):
+    settings.GOOGLE_JWKS_URL = f"http://{LOOPBACK_ADDRESS}:{find_free_port()}/keys"
+
+    assert get_error(sign_in()) == (503, "provider_unavailable")
+
+
+def test_suspended_account_cannot_sign_in():
+    UserFactory(email=CLAIMS["email"], status=AccountStatus.SUSPENDED)
+
+    assert get_error(sign_in()) == (403, "account_suspended")
+
+
+def test_unconfigured_provider_is_not_listed(anonymous_client, settings):
+    settings.APPLE_CLIENT_ID = ""
+
+    assert anonymous_client.get("/auth/providers").json() == {"providers": ["google"]}
