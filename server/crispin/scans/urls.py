@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from crispin.scans.views import ScanListView, ScanQuotaView, ScanView
+
+urlpatterns = [
+    path("scans", ScanListView.as_view()),
+    path("scans/quota", ScanQuotaView.as_view()),
+    path("scans/<uuid:scan_id>", ScanView.as_view()),
+]

@@ -1,0 +1,41 @@
+import logging
+from datetime import timedelta
+from uuid import UUID
+
+from celery import shared_task
+from django.utils import timezone
+from kombu.exceptions import OperationalError
+
+from crispin.scans.models import SCAN_TIMEOUT, ScanErrorCode, ScanJob, ScanState
+from crispin.scans.services import enforce_deadline, fail_scan, run_scan
+
+logger = logging.getLogger(__name__)
+
+SCAN_LIFETIME = timedelta(hours=24)
+
+
+def queue_scan(scan_id: UUID) -> None:
+    """Queue `process_scan`. Without a broker the scan fails at once, not at its deadline."""
+    try:
+        process_scan.delay(str(scan_id))
+    except OperationalError as error:
+        logger.error("Queueing scan %s failed: %s", scan_id, error)
+        fail_scan(scan_id=scan_id, error=ScanErrorCode.INTERNAL)
+
+
+@shared_task(time_limit=2 * SCAN_TIMEOUT.seconds)
+def process_scan(scan_id: str) -> None:
+    run_scan(scan_id=UUID(scan_id))
+
+
+@shared_task
+def fail_overdue_scans() -> None:
+    """Refund the overdue scans that no client polls any more."""
+    for scan in ScanJob.objects.filter(state=ScanState.PROCESSING):
+        enforce_deadline(scan=scan)
+
+
+@shared_task
+def purge_old_scans() -> None:
+    """`purge_unused_photos` then deletes each photo and crop that no ingredient refers to."""
+    ScanJob.objects.filter(created_at__lt=timezone.now() - SCAN_LIFETIME).delete()

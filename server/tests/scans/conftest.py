@@ -1,0 +1,9 @@
+import pytest
+
+from crispin.scans.tasks import process_scan
+
+
+@pytest.fixture
+def stopped_worker(monkeypatch):
+    """The broker accepts scans, and no worker takes them."""
+    monkeypatch.setattr(process_scan, "delay", lambda scan_id: None)
