@@ -1,0 +1,82 @@
+import { StyleSheet, useWindowDimensions } from "react-native";
+
+import { Box } from "@/components/themed/Box";
+import { Text } from "@/components/themed/Text";
+import { translate } from "@/constants/i18n";
+import { parseQuantity } from "@/domain/quantity";
+import { stepQuantity } from "@/domain/quantityStep";
+
+import { BareInput } from "./BareInput";
+import { FieldError } from "./FieldError";
+import { StepControl } from "./StepControl";
+
+const SIZES = {
+  compact: { buttonSize: 36, width: 76, valueVariant: "titleMedium", unitVariant: "bodySmall" },
+  large: { buttonSize: 56, width: 150, valueVariant: "displaySmall", unitVariant: "titleLarge" },
+};
+
+/** A quantity that is typed or stepped. `value` is its text: read it with `parseQuantity`. */
+export function QuantityStepper({
+  label,
+  value,
+  unit,
+  max,
+  isZeroAllowed,
+  isLarge,
+  error,
+  onChange,
+}) {
+  const { buttonSize, width, valueVariant, unitVariant } = isLarge ? SIZES.large : SIZES.compact;
+  const { fontScale } = useWindowDimensions();
+  const { quantity = "0" } = parseQuantity(value);
+  const getNextQuantity = (direction) =>
+    stepQuantity(quantity, direction, { unit, max, isZeroAllowed });
+  const border = isLarge ? "outline" : "outlineVariant";
+
+  return (
+    <FieldError message={error}>
+      <StepControl
+        label={label}
+        buttonSize={buttonSize}
+        canDecrease={getNextQuantity(-1) !== null}
+        canIncrease={getNextQuantity(1) !== null}
+        onStep={(direction) => onChange(getNextQuantity(direction))}
+        style={isLarge && styles.largeControl}
+      >
+        <Box
+          border={error ? "error" : border}
+          style={[styles.field, isLarge && styles.largeField, { width: width * fontScale }]}
+        >
+          <BareInput
+            label={label}
+            variant={valueVariant}
+            value={value}
+            onChangeText={onChange}
+            inputMode="decimal"
+            selectTextOnFocus
+            style={[styles.input, { flex: value.length + 1 }]}
+          />
+          <Text variant={unitVariant} color="onSurfaceVariant" style={styles.unit}>
+            {translate(`unit.${unit}`)}
+          </Text>
+        </Box>
+      </StepControl>
+    </FieldError>
+  );
+}
+
+const styles = StyleSheet.create({
+  largeControl: { justifyContent: "center", gap: 12 },
+  field: {
+    minHeight: 40,
+    flexShrink: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 3,
+    paddingHorizontal: 4,
+    borderRadius: 12,
+  },
+  largeField: { minHeight: 72, gap: 6, borderRadius: 16 },
+  input: { alignSelf: "stretch", textAlign: "right" },
+  unit: { flexGrow: 1 },
+});

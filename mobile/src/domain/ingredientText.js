@@ -1,0 +1,30 @@
+import { joinDetails, translate } from "@/constants/i18n";
+
+import { formatDay, formatDaysLeft } from "./dateText";
+import { getDaysLeft } from "./expiry";
+import { formatQuantity } from "./quantity";
+
+/** "200 g · 2 days left, estimated" or "340 g · No date". */
+export function describeStock(ingredient, today) {
+  const quantity = formatQuantity(ingredient.quantity, ingredient.unit);
+  return joinDetails(quantity, describeDaysLeft(ingredient, today));
+}
+
+/** "Best before Thu 13 May". */
+export function describeDate({ dateKind, dateValue }, today) {
+  return `${translate(`dateKind.${dateKind}`)} ${formatDay(dateValue, today)}`;
+}
+
+/** The subject of a message about `rows`: "Milk" or "3 items". */
+export function describeRows(rows) {
+  return rows.length === 1 ? rows[0].name : translate("common.itemCount", { count: rows.length });
+}
+
+function describeDaysLeft(ingredient, today) {
+  const daysLeft = getDaysLeft(ingredient, today);
+  if (daysLeft === null) {
+    return translate("dateKind.none");
+  }
+  const text = formatDaysLeft(daysLeft);
+  return ingredient.dateEstimated ? `${text}, ${translate("expiry.estimated")}` : text;
+}
