@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from crispin.push.views import DeviceView
+
+urlpatterns = [path("me/device", DeviceView.as_view())]
