@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from crispin.alerts.views import InboxView, MarkAlertsReadView, UnreadAlertsView
+
+urlpatterns = [
+    path("alerts", InboxView.as_view()),
+    path("alerts/read", MarkAlertsReadView.as_view()),
+    path("alerts/unread", UnreadAlertsView.as_view()),
+]
