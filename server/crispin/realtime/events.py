@@ -1,11 +1,13 @@
 """Publishes WebSocket events. An event carries only a topic; the app then refetches over HTTP."""
 
+import asyncio
 import logging
 from collections.abc import Iterable
 from enum import StrEnum
+from functools import cache
+from threading import Thread
 from uuid import UUID
 
-from asgiref.sync import async_to_sync
 from channels import DEFAULT_CHANNEL_LAYER
 from channels.layers import channel_layers
 from django.db import transaction
@@ -35,25 +37,41 @@ def get_household_group(household_id: UUID) -> str:
 
 
 def publish_to_users(user_ids: Iterable[UUID], topic: Topic) -> None:
-    for user_id in user_ids:
-        _send_on_commit(get_user_group(user_id), {"type": "send.topic", "topic": topic.value})
+    groups = [get_user_group(user_id) for user_id in user_ids]
+    _send_on_commit(groups, {"type": "send.topic", "topic": topic.value})
 
 
 def publish_to_household(household_id: UUID, topic: Topic) -> None:
-    _send_on_commit(get_household_group(household_id), {"type": "send.topic", "topic": topic.value})
+    groups = [get_household_group(household_id)]
+    _send_on_commit(groups, {"type": "send.topic", "topic": topic.value})
 
 
 def disconnect_user(user_id: UUID) -> None:
     """Close the user's sockets. Access is checked only at the handshake, which this forces."""
-    _send_on_commit(get_user_group(user_id), {"type": "close.socket"})
+    _send_on_commit([get_user_group(user_id)], {"type": "close.socket"})
 
 
-def _send_on_commit(group: str, message: dict[str, str]) -> None:
-    def send_message() -> None:
-        try:
-            async_to_sync(channel_layers[DEFAULT_CHANNEL_LAYER].group_send)(group, message)
-        except RedisError as error:
-            # The write is committed, and the app also refetches on foreground and on reconnect.
-            logger.warning("Publishing an event failed: %s", error)
+def _send_on_commit(groups: list[str], message: dict[str, str]) -> None:
+    """Send from a background thread, so that no request waits for Redis."""
+    transaction.on_commit(
+        lambda: asyncio.run_coroutine_threadsafe(
+            _send_to_groups(groups, message), _get_event_loop()
+        )
+    )
 
-    transaction.on_commit(send_message)
+
+async def _send_to_groups(groups: list[str], message: dict[str, str]) -> None:
+    try:
+        for group in groups:
+            await channel_layers[DEFAULT_CHANNEL_LAYER].group_send(group, message)
+    except RedisError as error:
+        # The write is committed, and the app also refetches on foreground and on reconnect.
+        logger.warning("Publishing an event failed: %s", error)
+
+
+@cache
+def _get_event_loop() -> asyncio.AbstractEventLoop:
+    """Started on first use, because a thread does not survive the fork of a worker process."""
+    loop = asyncio.new_event_loop()
+    Thread(target=loop.run_forever, name="event-publisher", daemon=True).start()
+    return loop
