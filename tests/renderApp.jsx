@@ -32,7 +32,7 @@ export async function renderApp({ isSignedIn = true, route, configure, ...option
   const services = {};
   for (const fake of fakes) {
     Object.assign(services, fake.createServices?.({ ...options, profile }));
-    fake.installHandlers?.(api, { ...options, profile });
+    await fake.installHandlers?.(api, { ...options, profile });
   }
   if (options.isOnline === false) {
     api.resetHandlers();

@@ -14,6 +14,7 @@ PERIODIC_TASKS = {
     "crispin.media.tasks.purge_unused_photos": crontab(minute="25"),
     "crispin.accounts.tasks.purge_expired_credentials": crontab(minute="35"),
     "crispin.common.tasks.purge_expired_counters": crontab(minute="40"),
+    "crispin.recipes.tasks.purge_old_suggestions": crontab(minute="45"),
 }
 
 app = Celery("crispin")

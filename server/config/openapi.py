@@ -9,10 +9,15 @@ SPECTACULAR_SETTINGS = {
     "ENUM_NAME_OVERRIDES": {
         "AccountStatusEnum": "crispin.accounts.models.AccountStatus",
         "AllergenEnum": "crispin.accounts.models.Allergen",
+        "HistoryStatusEnum": "crispin.history.selectors.HISTORY_STATUSES",
         "IngredientStatusEnum": "crispin.inventory.models.IngredientStatus",
         "ListingStateEnum": "crispin.sharing.models.ListingState",
         "ProviderEnum": "crispin.accounts.models.Provider",
+        "RecipeUnitEnum": "crispin.recipes.choices.RecipeUnit",
         "RequestStateEnum": "crispin.sharing.models.RequestState",
+        "ScanErrorEnum": "crispin.scans.models.ScanErrorCode",
+        "ScanPurposeEnum": "crispin.scans.models.ScanPurpose",
         "ScanStateEnum": "crispin.scans.models.ScanState",
+        "UnitEnum": "crispin.catalog.choices.Unit",
     },
 }

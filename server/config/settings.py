@@ -199,6 +199,8 @@ else:
 # Push. Without a gateway, phones schedule their own reminders.
 
 PUSH_GATEWAY_URL = env.str("PUSH_GATEWAY_URL", "")
+PUSH_GATEWAY_TOKEN = env.str("PUSH_GATEWAY_TOKEN", "")
+PUSH_PLATFORMS = env.list("PUSH_PLATFORMS", default=["ios", "android"])
 PUSH_IOS_BUNDLE_ID = env.str("PUSH_IOS_BUNDLE_ID") if PUSH_GATEWAY_URL else ""
 PUSH_SENDER = "crispin.push.gorush.GorushSender" if PUSH_GATEWAY_URL else None
 

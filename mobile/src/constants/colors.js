@@ -33,6 +33,10 @@ export const PALETTES = {
     tileYellow: "#FFF2D0",
     tileOrange: "#FEEAD9",
     tilePurple: "#ECE7FA",
+    summaryCard: "#06739B",
+    onSummaryCard: "#FFFFFF",
+    summaryRing: "#1287B1",
+    summaryDisc: "#A9E2F6",
   },
   dark: {
     background: "#0F1417",
@@ -67,6 +71,10 @@ export const PALETTES = {
     tileYellow: "#3E3620",
     tileOrange: "#403023",
     tilePurple: "#312D4A",
+    summaryCard: "#11394B",
+    onSummaryCard: "#E9EFF2",
+    summaryRing: "#1A7596",
+    summaryDisc: "#A9E2F6",
   },
 };
 

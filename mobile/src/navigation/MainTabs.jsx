@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 
 import { useNotificationEffects } from "@/hooks/notifications/useNotificationEffects";
+import { usePhotoPickerRecovery } from "@/hooks/usePhotoPicker";
 import { FridgeScreen } from "@/screens/fridge/FridgeScreen";
 import { RecipesScreen } from "@/screens/recipes/RecipesScreen";
 import { ShareScreen } from "@/screens/sharing/ShareScreen";
@@ -13,6 +14,7 @@ const Tabs = createBottomTabNavigator();
 export const TAB_PATHS = { Fridge: "", Recipes: "recipes", Shopping: "shopping", Share: "share" };
 
 export function MainTabs() {
+  usePhotoPickerRecovery();
   return (
     <>
       <NotificationEffects />

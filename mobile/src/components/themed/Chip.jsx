@@ -6,7 +6,7 @@ import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
 /** A button, or one of several exclusive choices if `isSelected` is given. */
-export function Chip({ label, count, isSelected, leading, trailing, onPress, ...props }) {
+export function Chip({ label, count, isSelected, leading, trailing, onPress, style, ...props }) {
   const { haptics } = useServices();
 
   function handlePress() {
@@ -25,7 +25,7 @@ export function Chip({ label, count, isSelected, leading, trailing, onPress, ...
       background={isSelected ? "inverseSurface" : "surface"}
       border={isSelected ? "inverseSurface" : "outlineVariant"}
       onPress={handlePress}
-      style={styles.chip}
+      style={[styles.chip, style]}
       {...props}
     >
       {leading}

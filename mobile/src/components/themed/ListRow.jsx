@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+import { ActivityIndicator } from "react-native-paper";
 
 import { Icon } from "./Icon";
 import { IconTile } from "./IconTile";
@@ -16,6 +17,7 @@ export function ListRow({
   subtitle,
   value,
   isDestructive,
+  isLoading,
   onPress,
   trailing = onPress && !isDestructive && <Icon name="chevron-right" />,
   ...props
@@ -39,7 +41,7 @@ export function ListRow({
           {value}
         </Text>
       )}
-      {trailing}
+      {isLoading ? <ActivityIndicator size={20} /> : trailing}
     </>
   );
 
@@ -49,6 +51,7 @@ export function ListRow({
   return (
     <Touchable
       label={[title, subtitle, value].filter(Boolean).join(", ")}
+      disabled={isLoading}
       onPress={onPress}
       style={styles.row}
       {...props}
