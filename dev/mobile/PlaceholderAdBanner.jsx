@@ -1,3 +1,5 @@
+import { AdSlot } from "@/components/ads/AdSlot";
+
 export function PlaceholderAdBanner() {
-  return null;
+  return <AdSlot title="Placeholder banner" text="A release shows the operator’s adverts here" />;
 }
