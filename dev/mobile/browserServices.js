@@ -9,7 +9,6 @@ import * as location from "./browser/location";
 import * as maps from "./browser/maps";
 import * as notifications from "./browser/notifications";
 import * as photos from "./browser/photos";
-import * as socialSignIn from "./browser/socialSignIn";
 import * as system from "./browser/system";
 import * as tokenStore from "./browser/tokenStore";
 
@@ -26,7 +25,6 @@ export const platformServices = {
   network,
   notifications,
   photos,
-  socialSignIn,
   system,
   tokenStore,
 };

@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { Button, View } from "react-native";
 
 export function createServices({ isOnline = true }) {
   const photo = { uri: "file:///photo.jpg", width: 1536, height: 2048 };
@@ -7,6 +7,12 @@ export function createServices({ isOnline = true }) {
     AdBanner: () => <View testID="ad-banner" />,
     // Choose a date with `fireEvent(screen.getByTestId("date-time-picker"), "confirm", date)`.
     DateTimePicker: (props) => <View testID="date-time-picker" {...props} />,
+    fileSharing: { shareFile: jest.fn() },
+    socialSignIn: {
+      isProviderAvailable: () => true,
+      requestIdentityToken: jest.fn(async () => ({ idToken: "id-token" })),
+      ProviderButton: ({ label, onPress }) => <Button title={label} onPress={onPress} />,
+    },
     haptics: {
       signalSelection: jest.fn(),
       signalImpact: jest.fn(),
@@ -33,6 +39,7 @@ export function createServices({ isOnline = true }) {
       copyText: jest.fn(),
       shareText: jest.fn(),
       applyAppearance: jest.fn(),
+      clearImageCache: jest.fn(),
     },
   };
 }

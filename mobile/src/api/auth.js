@@ -13,3 +13,18 @@ export async function verifyEmailCode(verification) {
   const response = await apiClient.post("/auth/verify", verification);
   return response.data;
 }
+
+/** @returns {Promise<import("./schema").ProviderEnum[]>} */
+export async function fetchProviders({ signal }) {
+  const response = await apiClient.get("/auth/providers", { signal });
+  return response.data.providers;
+}
+
+/**
+ * @param {import("./schema").SocialSignInRequest} identity
+ * @returns {Promise<import("./schema").Credentials | import("./schema").CodeChallenge>}
+ */
+export async function signInWithProvider(identity) {
+  const response = await apiClient.post("/auth/social", identity);
+  return response.data;
+}

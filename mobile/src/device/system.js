@@ -1,4 +1,5 @@
 import { setStringAsync } from "expo-clipboard";
+import { Image } from "expo-image";
 import * as Linking from "expo-linking";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { Appearance, Share } from "react-native";
@@ -17,6 +18,10 @@ export function copyText(text) {
 
 export function shareText(message) {
   return Share.share({ message });
+}
+
+export function clearImageCache() {
+  return Image.clearDiskCache();
 }
 
 /** Makes native views, such as the keyboard and the pickers, follow the app's appearance. */

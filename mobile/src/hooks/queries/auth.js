@@ -1,12 +1,45 @@
-import { useMutation } from "@tanstack/react-query";
+import { useMutation, useQuery } from "@tanstack/react-query";
+import { v4 as generateUuid } from "uuid";
 
-import { requestEmailCode, verifyEmailCode } from "@/api/auth";
+import { fetchProviders, requestEmailCode, signInWithProvider, verifyEmailCode } from "@/api/auth";
 import { saveSession } from "@/api/session";
+import { useServices } from "@/contexts/ServicesContext";
+
+export function useProvidersQuery() {
+  return useQuery({ queryKey: ["providers"], queryFn: fetchProviders });
+}
 
 export function useRequestCodeMutation() {
   return useMutation({ mutationFn: requestEmailCode });
 }
 
-export function useVerifyCodeMutation() {
-  return useMutation({ mutationFn: verifyEmailCode, onSuccess: saveSession });
+/** With `identity`, the code completes that social sign-in. */
+export function useVerifyCodeMutation({ email, identity }) {
+  return useMutation({
+    mutationFn: (code) =>
+      identity ? signInWithProvider({ ...identity, code }) : verifyEmailCode({ email, code }),
+    onSuccess: saveSession,
+  });
+}
+
+/** Calls `onCodeRequired({ email, identity })` if the address must first be confirmed by a code. */
+export function useSocialSignInMutation({ onCodeRequired }) {
+  const { socialSignIn } = useServices();
+  return useMutation({
+    async mutationFn(provider) {
+      const nonce = generateUuid();
+      const tokens = await socialSignIn.requestIdentityToken(provider, nonce);
+      if (!tokens) {
+        return;
+      }
+      const identity = { provider, nonce, ...tokens };
+      const result = await signInWithProvider(identity);
+      if (result.accessToken) {
+        await saveSession(result);
+      } else {
+        await requestEmailCode(result.email);
+        onCodeRequired({ email: result.email, identity });
+      }
+    },
+  });
 }

@@ -18,7 +18,7 @@ import { useIsOnline } from "@/hooks/useIsOnline";
 export function CodeEntryScreen({ navigation, route }) {
   const { email } = route.params;
   const isOnline = useIsOnline();
-  const verifyCode = useVerifyCodeMutation();
+  const verifyCode = useVerifyCodeMutation(route.params);
   const [code, setCode] = useState("");
 
   function handleCodeChange(newCode) {
@@ -28,7 +28,7 @@ export function CodeEntryScreen({ navigation, route }) {
     setCode(newCode);
     verifyCode.reset();
     if (newCode.length === CODE_LENGTH) {
-      verifyCode.mutate({ email, code: newCode });
+      verifyCode.mutate(newCode);
     }
   }
 
@@ -37,7 +37,7 @@ export function CodeEntryScreen({ navigation, route }) {
       label={translate("codeEntry.submit")}
       disabled={code.length < CODE_LENGTH || !isOnline}
       isLoading={verifyCode.isPending}
-      onPress={() => verifyCode.mutate({ email, code })}
+      onPress={() => verifyCode.mutate(code)}
       style={styles.submitButton}
     />
   );

@@ -1,6 +1,7 @@
 import { useForm } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
+import { SocialSignInButtons } from "@/components/auth/SocialSignInButtons";
 import { WelcomeHero } from "@/components/auth/WelcomeHero";
 import { FormTextField } from "@/components/inputs/TextField";
 import { Screen, ScreenScrollView } from "@/components/layout/Screen";
@@ -67,6 +68,7 @@ export function SignInScreen({ navigation }) {
             isLoading={requestCode.isPending}
             onPress={submitEmail}
           />
+          <SocialSignInButtons />
           <View style={styles.privacyNote}>
             <Icon name="lock-outline" size={16} />
             <Text variant="bodySmall" color="onSurfaceVariant" style={styles.privacyText}>

@@ -11,7 +11,7 @@ async function submitEmail(email, reply = [204]) {
 }
 
 test("a pasted code with spaces signs in", async () => {
-  const { api, user } = await submitEmail(" alex@example.com ");
+  const { api } = await submitEmail(" alex@example.com ");
   api
     .onPost("/auth/verify", { email: "alex@example.com", code: "482719" })
     .reply(200, buildCredentials());
@@ -58,4 +58,34 @@ test("sign-in is disabled offline", async () => {
 
   expect(screen.getByText("You’re offline")).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Send me a code" })).toBeDisabled();
+});
+
+function renderWithProviders(providers) {
+  return renderApp({
+    isSignedIn: false,
+    configure: ({ api }) => api.onGet("/auth/providers").reply(200, { providers }),
+  });
+}
+
+test("only a configured provider has a button", async () => {
+  await renderWithProviders(["google"]);
+
+  expect(screen.getByRole("button", { name: /Google/i })).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: /Apple/i })).toBeNull();
+});
+
+test("an address that the provider does not vouch for is confirmed with a code", async () => {
+  const { api, user } = await renderWithProviders(["google"]);
+  api.onPost("/auth/code").reply(204);
+  api.onPost("/auth/social").replyOnce(202, { email: "alex@example.com" });
+  api.onPost("/auth/social").replyOnce(200, buildCredentials());
+
+  await user.press(screen.getByRole("button", { name: /Google/i }));
+  fireEvent.changeText(await screen.findByLabelText("6-digit code"), "482719");
+  await screen.findByRole("tab", { name: "Fridge" });
+
+  expect(listRequestBodies(api, "post", "/auth/social")[1]).toMatchObject({
+    idToken: "id-token",
+    code: "482719",
+  });
 });

@@ -1,0 +1,13 @@
+import { useProfile } from "@/contexts/ProfileContext";
+import { useSnackbar } from "@/contexts/SnackbarContext";
+
+import { useUpdateProfileMutation } from "./queries/profile";
+
+/** Like `useState` for one profile field. A new value shows at once and reverts if saving fails. */
+export function useProfileSetting(fieldName) {
+  const profile = useProfile();
+  const { showError } = useSnackbar();
+  const { mutate, isPending, variables } = useUpdateProfileMutation();
+  const value = isPending ? variables[fieldName] : profile[fieldName];
+  return [value, (newValue) => mutate({ [fieldName]: newValue }, { onError: showError })];
+}
