@@ -1,0 +1,79 @@
+// Words that change how a food keeps, for combinations that have no catalog row of their own.
+import { getFood } from "./catalog";
+import { findFoodByStems } from "./foodIndex";
+import { normalizeName } from "./foodNames";
+
+const RAW_CATEGORIES = ["produce", "meat", "seafood"];
+
+// `pattern` is tested on the normalized name, and the first modifier that applies wins. `prefix`
+// starts the names of the catalog's own rows. `fallbackFoodId` replaces a food that has no such row.
+const MODIFIERS = [
+  {
+    pattern: /\b(?:frozen|frzn)\b/,
+    prefix: "frozen",
+    category: "frozen",
+    appliesTo: () => true,
+  },
+  {
+    pattern: /\b(?:tinned|canned|tin|can|jarred)\b/,
+    prefix: "tinned",
+    category: "dry",
+    fallbackFoodId: "tinned-food",
+    appliesTo: (food) => [...RAW_CATEGORIES, "cooked", "dairy"].includes(food.category),
+  },
+  {
+    pattern: /\b(?:left ?over|cooked)\b/,
+    prefix: "cooked",
+    category: "cooked",
+    appliesTo: (food) => !["bakery", "drink", "dairy"].includes(food.category),
+  },
+  {
+    pattern: /\b(?:dried|dehydrated|powder|powdered|instant)\b/,
+    prefix: "dried",
+    category: "dry",
+    fallbackFoodId: null,
+    appliesTo: (food) => ["produce", "dairy", "eggs", "cooked"].includes(food.category),
+  },
+  {
+    pattern: /\b(?:pickled|preserved)\b/,
+    prefix: "pickled",
+    category: "condiment",
+    fallbackFoodId: "pickled-vegetable",
+    appliesTo: (food) => food.category === "produce",
+  },
+  {
+    pattern: /\b(?:vegan|plant based|dairy free|non dairy)\b/,
+    prefix: "vegan",
+    category: "other",
+    fallbackFoodId: null,
+    appliesTo: (food) => food.category === "dairy",
+  },
+  {
+    pattern: /\b(?:vegan|plant based|vegetarian|meat free|meatless|quorn)\b/,
+    prefix: "vegan",
+    category: "other",
+    fallbackFoodId: "meat-substitute",
+    appliesTo: (food) => ["meat", "seafood"].includes(food.category),
+  },
+  {
+    pattern: /\b(?:roasted|grilled|fried|baked|boiled|steamed|mashed|stewed|poached)\b/,
+    prefix: "cooked",
+    category: "cooked",
+    appliesTo: (food) => [...RAW_CATEGORIES, "eggs"].includes(food.category),
+  },
+];
+
+/** @returns {{ food: object | null, category: string }} `food` as the words of `name` change it. */
+export function applyModifiers(name, food) {
+  const modifier = MODIFIERS.find(
+    ({ pattern, appliesTo }) => pattern.test(name) && (!food || (food.isFood && appliesTo(food))),
+  );
+  if (!modifier || modifier.category === food?.category) {
+    return { food, category: food?.category ?? "other" };
+  }
+  const { prefix, category, fallbackFoodId = food?.id } = modifier;
+  const variant = food && findFoodByStems([prefix, ...normalizeName(food.name).split(" ")]);
+  return variant
+    ? { food: variant, category: variant.category }
+    : { food: getFood(fallbackFoodId), category };
+}

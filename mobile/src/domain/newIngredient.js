@@ -1,0 +1,74 @@
+import { getCatalogRule, getFood } from "./catalog";
+import { matchFood } from "./foodMatching";
+import { estimateDate } from "./ingredientDates";
+import { formatAmount } from "./quantity";
+
+const INITIAL_FIELDS = {
+  brand: null,
+  barcode: null,
+  openedOn: null,
+  printedDate: null,
+  status: "active",
+  statusChangedAt: null,
+  source: "manual",
+  scanId: null,
+  cropKey: null,
+  note: null,
+};
+
+/**
+ * Returns every synced field of a new ingredient. Each value comes from `overrides`, then from
+ * `previousEntry` (what the household last chose for this name), then from the catalog.
+ * Null and undefined values are skipped. A `dateValue` override is a printed date.
+ */
+export function buildNewIngredient({ name, today, previousEntry, ...overrides }) {
+  const given = omitNullish(overrides);
+  const chosen = { ...omitNullish(previousEntry ?? {}), ...given };
+  const { food, category } = resolveFood(name, chosen);
+  const foodId = chosen.foodId ?? food?.id ?? null;
+  const fields = {
+    ...INITIAL_FIELDS,
+    name: name.trim(),
+    foodId,
+    category,
+    ...chooseAmount(given.unit, [previousEntry, food]),
+    storage: chosen.storage ?? getCatalogRule({ foodId, category }).storage,
+    purchasedOn: today,
+    ...given,
+  };
+  return { ...fields, ...chooseDateFields(fields, previousEntry?.dateKind) };
+}
+
+function resolveFood(name, { foodId, category }) {
+  const match = matchFood(name);
+  const food = getFood(foodId) ?? match.food;
+  return { food, category: category ?? (food === match.food ? match.category : food.category) };
+}
+
+/** A default quantity holds only in its own unit: 500 g of mince must not become 500 packs. */
+function chooseAmount(givenUnit, defaults) {
+  const amounts = defaults.filter((amount) => amount?.unit);
+  const unit = givenUnit ?? amounts[0]?.unit ?? "pcs";
+  const quantity = amounts.find((amount) => amount.unit === unit && amount.quantity)?.quantity;
+  return { quantity: formatAmount(quantity ?? "1"), unit };
+}
+
+function chooseDateFields(fields, previousDateKind) {
+  const estimate = estimateDate(fields);
+  // A printed date outranks "no date" from last time.
+  const inheritedKind = fields.dateValue && previousDateKind === "none" ? null : previousDateKind;
+  const dateKind = fields.dateKind ?? inheritedKind ?? estimate.dateKind;
+  if (dateKind === "none") {
+    return { dateKind, dateValue: null, dateEstimated: false };
+  }
+  if (fields.dateValue) {
+    return { dateKind, dateEstimated: fields.dateEstimated ?? false };
+  }
+  return { ...estimate, dateKind };
+}
+
+function omitNullish(values) {
+  return Object.fromEntries(
+    Object.entries(values).filter(([, value]) => value !== null && value !== undefined),
+  );
+}
