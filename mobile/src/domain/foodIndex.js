@@ -1,11 +1,16 @@
 import { distance } from "fastest-levenshtein";
 
 import { listFoods } from "./catalog";
-import { normalizeText, stemWord } from "./foodNames";
+import { normalizeName, normalizeText, stemWord } from "./foodNames";
 
 const TWO_EDIT_MIN_LENGTH = 8;
 
 let cachedIndex = null;
+
+/** Returns the food that has `name` as its name or as a synonym, or null. */
+export function findFood(name) {
+  return findFoodByStems(normalizeName(name).split(" "));
+}
 
 /** Returns the food with exactly these stems in a name. Word breaks are ignored: "corn flakes". */
 export function findFoodByStems(stems) {

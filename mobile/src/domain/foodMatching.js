@@ -1,16 +1,17 @@
 import { getCatalogRule } from "./catalog";
-import { correctStem, findFoodByStems, listSearchTerms } from "./foodIndex";
+import { correctStem, findFood, findFoodByStems, listSearchTerms } from "./foodIndex";
 import { applyModifiers } from "./foodModifiers";
 import { normalizeName, normalizeText } from "./foodNames";
 import { findHeadFood } from "./foodPhrases";
 
-export { normalizeName, normalizeText };
+export { findFood, normalizeName, normalizeText };
 
 // Twice the longest valid name; bounds the work for pasted text.
 const MAX_TEXT_LENGTH = 120;
-// A short word is one edit away from too many others, unless it is the whole name.
-const MIN_TYPO_LENGTH = 4;
-const MIN_TYPO_LENGTH_IN_PHRASE = 5;
+// A short word is one edit away from many others, so its correction must complete a whole name.
+const MIN_TYPO_LENGTH_IN_NAME = 4;
+const MIN_TYPO_LENGTH_IN_PHRASE = 6;
+const ACCOMPANIMENT_WORDS = ["in", "with", "without", "no", "for"];
 
 /**
  * Finds the catalog's food for a name as people type it. `category` differs from the food's own
@@ -19,7 +20,10 @@ const MIN_TYPO_LENGTH_IN_PHRASE = 5;
  */
 export function matchFood(text) {
   const stems = normalizeName(text.slice(0, MAX_TEXT_LENGTH)).split(" ");
-  const { food, category } = matchExactName(stems) ?? matchWords(stems);
+  const { food, category } =
+    matchExactName(stems) ??
+    matchExactName(correctStems(stems, MIN_TYPO_LENGTH_IN_NAME)) ??
+    matchPhrases(stems);
   return { food, category, storage: getCatalogRule({ foodId: food?.id, category }).storage };
 }
 
@@ -44,18 +48,21 @@ function matchExactName(stems) {
   return food && { food, category: food.category };
 }
 
-function matchWords(stems) {
-  const minLength = stems.length === 1 ? MIN_TYPO_LENGTH : MIN_TYPO_LENGTH_IN_PHRASE;
-  const correctedStems = stems.map((stem) => (stem.length < minLength ? stem : correctStem(stem)));
-  const food = findHeadFood(dropAccompaniment(correctedStems)) ?? findHeadFood(correctedStems);
-  // A modifier counts in either spelling, since correction can both repair and replace one.
-  const name = [...stems, ...correctedStems].join(" ");
-  return matchExactName(correctedStems) ?? applyModifiers(name, food);
+function matchPhrases(stems) {
+  const correctedStems = correctStems(stems, MIN_TYPO_LENGTH_IN_PHRASE);
+  const food = findHeadFood(dropAccompaniment(correctedStems));
+  // Correction can repair a modifier or replace it, so both spellings are searched.
+  const modifierStems = [stems, correctedStems].flatMap(dropAccompaniment);
+  return applyModifiers(modifierStems.join(" "), food ?? findHeadFood(correctedStems));
+}
+
+function correctStems(stems, minLength) {
+  return stems.map((stem) => (stem.length < minLength ? stem : correctStem(stem)));
 }
 
 /** "Tuna in olive oil" is tuna, and "chicken with lemon" is chicken. */
 function dropAccompaniment(stems) {
-  const index = stems.findIndex((stem) => ["in", "with", "without", "no", "for"].includes(stem));
+  const index = stems.findIndex((stem) => ACCOMPANIMENT_WORDS.includes(stem));
   return index > 0 ? stems.slice(0, index) : stems;
 }
 

@@ -1,7 +1,6 @@
 // Words that change how a food keeps, for combinations that have no catalog row of their own.
-import { getFood } from "./catalog";
-import { findFoodByStems } from "./foodIndex";
-import { normalizeName } from "./foodNames";
+import { getFood, isKindOf } from "./catalog";
+import { findFood } from "./foodIndex";
 
 const RAW_CATEGORIES = ["produce", "meat", "seafood"];
 
@@ -42,6 +41,12 @@ const MODIFIERS = [
     appliesTo: (food) => food.category === "produce",
   },
   {
+    pattern: /\bfresh\b/,
+    prefix: "fresh",
+    category: "other",
+    appliesTo: (food) => isKindOf(food, getFood("pasta")),
+  },
+  {
     pattern: /\b(?:vegan|plant based|dairy free|non dairy)\b/,
     prefix: "vegan",
     category: "other",
@@ -49,7 +54,7 @@ const MODIFIERS = [
     appliesTo: (food) => food.category === "dairy",
   },
   {
-    pattern: /\b(?:vegan|plant based|vegetarian|meat free|meatless|quorn)\b/,
+    pattern: /\b(?:vegan|plant based|vegetarian|(?:meat|beef|chicken|fish) free|meatless|quorn)\b/,
     prefix: "vegan",
     category: "other",
     fallbackFoodId: "meat-substitute",
@@ -72,8 +77,6 @@ export function applyModifiers(name, food) {
     return { food, category: food?.category ?? "other" };
   }
   const { prefix, category, fallbackFoodId = food?.id } = modifier;
-  const variant = food && findFoodByStems([prefix, ...normalizeName(food.name).split(" ")]);
-  return variant
-    ? { food: variant, category: variant.category }
-    : { food: getFood(fallbackFoodId), category };
+  const variant = food && findFood(`${prefix} ${food.name}`);
+  return { food: variant?.category === category ? variant : getFood(fallbackFoodId), category };
 }

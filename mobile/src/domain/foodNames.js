@@ -3,6 +3,7 @@ const SEPARATOR_PATTERN = /[\s!-/:-@[-`{-~\u2010-\u2027]+/g;
 
 // Both forms of a word get one stem: "cookie" and "cookies" become "cooky". The first match applies.
 const STEM_RULES = [
+  [/^soya$/, "soy"],
   [/(..)i(?:es|e|s)?$/, "$1y"],
   [/(lea|loa|hal)ves$/, "$1f"],
   [/(..o|ch|sh|ss|x)es?$/, "$1"],

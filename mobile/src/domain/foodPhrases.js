@@ -6,6 +6,7 @@ const MAX_PHRASE_LENGTH = 5;
 
 // Labels and lists often put the flavour of these foods last: "Yoghurt, strawberry".
 const FLAVOURED_FOOD_IDS = new Set([
+  "cereal",
   "crisps",
   "greek-yoghurt",
   "ice-cream",
@@ -15,6 +16,7 @@ const FLAVOURED_FOOD_IDS = new Set([
   "smoothie",
   "soup",
   "tea",
+  "tinned-soup",
   "yoghurt",
 ]);
 const FLAVOUR_CATEGORIES = new Set(["produce", "meat", "seafood", "dairy"]);

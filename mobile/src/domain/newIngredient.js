@@ -17,24 +17,32 @@ const INITIAL_FIELDS = {
 };
 
 /**
- * Returns every synced field of a new ingredient. Each value comes from `overrides`, then from
- * `previousEntry` (what the household last chose for this name), then from the catalog.
- * Null and undefined values are skipped. A `dateValue` override is a printed date.
+ * Fills in what a name implies. Each value comes from `overrides`, then from `previousEntry` (what
+ * the household last chose for this name), then from the catalog. Null and undefined are skipped.
+ * @returns {{ name, foodId, category, quantity, unit, storage }}
  */
-export function buildNewIngredient({ name, today, previousEntry, ...overrides }) {
-  const given = omitNullish(overrides);
-  const chosen = { ...omitNullish(previousEntry ?? {}), ...given };
+export function resolveEntry({ name, previousEntry, ...overrides }) {
+  const chosen = { ...omitNullish(previousEntry ?? {}), ...omitNullish(overrides) };
   const { food, category } = resolveFood(name, chosen);
   const foodId = chosen.foodId ?? food?.id ?? null;
-  const fields = {
-    ...INITIAL_FIELDS,
+  const { quantity, unit } = chooseAmount(overrides.unit, [previousEntry, food]);
+  return {
     name: name.trim(),
     foodId,
     category,
-    ...chooseAmount(given.unit, [previousEntry, food]),
+    quantity: overrides.quantity ?? quantity,
+    unit,
     storage: chosen.storage ?? getCatalogRule({ foodId, category }).storage,
+  };
+}
+
+/** Returns every synced field of a new ingredient. A `dateValue` override is a printed date. */
+export function buildNewIngredient({ today, previousEntry, ...overrides }) {
+  const fields = {
+    ...INITIAL_FIELDS,
     purchasedOn: today,
-    ...given,
+    ...omitNullish(overrides),
+    ...resolveEntry({ previousEntry, ...overrides }),
   };
   return { ...fields, ...chooseDateFields(fields, previousEntry?.dateKind) };
 }

@@ -44,7 +44,7 @@ const MULTIPLIER = "(?:(?<multiplier>[1-9]\\d?) ?[x×] ?)?";
 // In order of precedence: "2 x 400 g of beans", "milk (2 l)", "6 eggs", "eggs x6", "eggs 6".
 const ENTRY_PATTERNS = [
   `^${MULTIPLIER}(?<number>${NUMBER}) ?(?<measure>${MEASURE})\\.? (?:of )?(?<name>.+)$`,
-  `^(?<name>\\D.*?) \\(?${MULTIPLIER}(?<number>${NUMERAL}) ?(?<measure>${MEASURE})\\)?$`,
+  `^(?<name>.+?) \\(?${MULTIPLIER}(?<number>${NUMERAL}) ?(?<measure>${MEASURE})\\)?$`,
   `^(?<number>${NUMBER}) (?<name>.+)$`,
   `^(?<name>.+?) [x×] ?(?<number>${NUMERAL})$`,
   `^(?<name>.+?) \\(?(?<number>[1-9]\\d?)\\)?$`,

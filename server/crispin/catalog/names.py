@@ -11,6 +11,7 @@ SEPARATOR_PATTERN = re.compile(r"[\s!-/:-@\[-`{-~\u2010-\u2027]+")
 
 # Both forms of a word get one stem: "cookie" and "cookies" become "cooky". The first match applies.
 STEM_RULES = (
+    (re.compile(r"^soya$"), "soy"),
     (re.compile(r"(..)i(?:es|e|s)?$"), r"\1y"),
     (re.compile(r"(lea|loa|hal)ves$"), r"\1f"),
     (re.compile(r"(..o|ch|sh|ss|x)es?$"), r"\1"),
