@@ -1,3 +1,7 @@
+from collections.abc import Mapping
+from datetime import datetime
+from typing import Any, ClassVar
+
 from django.db import models
 
 from crispin.catalog.choices import Category, DateKind, Storage, Unit
@@ -18,7 +22,20 @@ class Source(models.TextChoices):
     BARCODE = "barcode"
 
 
+IS_ACTIVE_INGREDIENT = models.Q(status=IngredientStatus.ACTIVE, deleted=False)
+IS_PAST_INGREDIENT = models.Q(
+    status__in=[IngredientStatus.USED, IngredientStatus.SHARED, IngredientStatus.DISCARDED],
+    deleted=False,
+)
+
+
 class Ingredient(SyncedRow):
+    FIELD_GROUPS: ClassVar[Mapping[str, str]] = {
+        **SyncedRow.FIELD_GROUPS,
+        **dict.fromkeys(["date_kind", "date_value", "date_estimated", "printed_date"], "date"),
+        "status_changed_at": "status",
+    }
+
     name = models.CharField(max_length=60)
     food_id = models.CharField(max_length=60, null=True)
     brand = models.CharField(max_length=60, null=True)
@@ -35,6 +52,7 @@ class Ingredient(SyncedRow):
     # The date on the pack, kept when the user replaces `date_value` with an estimate.
     printed_date = models.DateField(null=True)
     status = models.CharField(choices=IngredientStatus, default=IngredientStatus.ACTIVE)
+    # Null exactly while the status is active.
     status_changed_at = models.DateTimeField(null=True)
     source = models.CharField(choices=Source, default=Source.MANUAL)
     # Not a foreign key, because scans are purged after 24 hours.
@@ -43,9 +61,41 @@ class Ingredient(SyncedRow):
     note = models.CharField(max_length=500, null=True)
 
     class Meta:
-        indexes = (models.Index(fields=["household", "changed_at"]),)
+        indexes = (
+            models.Index(name="ingredient_changes", fields=["household", "changed_at"]),
+            models.Index(
+                name="ingredient_active",
+                fields=["household", "changed_at"],
+                condition=IS_ACTIVE_INGREDIENT,
+            ),
+            models.Index(
+                name="ingredient_history",
+                fields=["household", "-status_changed_at", "-id"],
+                condition=IS_PAST_INGREDIENT,
+            ),
+            models.Index(
+                name="ingredient_by_status",
+                fields=["household", "status", "-status_changed_at", "-id"],
+                condition=models.Q(deleted=False),
+            ),
+        )
         constraints = (
             models.CheckConstraint(
                 name="ingredient_quantity_positive", condition=models.Q(quantity__gt=0)
             ),
+            models.CheckConstraint(
+                name="ingredient_status_change_dated",
+                condition=models.Q(status=IngredientStatus.ACTIVE)
+                | models.Q(status_changed_at__isnull=False),
+            ),
         )
+
+    @classmethod
+    def add_derived_values(cls, values: dict[str, Any], timestamp: datetime) -> dict[str, Any]:
+        """Write `status_changed_at` only with `status`, and no later than `timestamp`."""
+        values = dict(values)
+        changed_at = min(values.pop("status_changed_at", None) or timestamp, timestamp)
+        if "status" in values:
+            is_active = values["status"] == IngredientStatus.ACTIVE
+            values["status_changed_at"] = None if is_active else changed_at
+        return values

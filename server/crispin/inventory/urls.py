@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from crispin.inventory import views
+
+urlpatterns = [path("ingredients/past-entries", views.PastEntryListView.as_view())]

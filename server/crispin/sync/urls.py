@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from crispin.sync import views
+
+urlpatterns = [path("sync", views.SyncView.as_view())]

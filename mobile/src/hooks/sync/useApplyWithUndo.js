@@ -1,0 +1,28 @@
+import { useCallback } from "react";
+
+import { useSnackbar } from "@/contexts/SnackbarContext";
+
+import { useSyncActions } from "./useSyncActions";
+
+/**
+ * Returns `applyWithUndo(changes, message)`, which shows `message` with Undo and resolves to true,
+ * or shows the storage error and resolves to false.
+ */
+export function useApplyWithUndo() {
+  const { applyChanges } = useSyncActions();
+  const { showSuccess, showError } = useSnackbar();
+
+  return useCallback(
+    async (changes, message) => {
+      try {
+        const undoChanges = await applyChanges(changes);
+        showSuccess(message, { onUndo: () => undoChanges().catch(showError) });
+        return true;
+      } catch (error) {
+        showError(error);
+        return false;
+      }
+    },
+    [applyChanges, showSuccess, showError],
+  );
+}

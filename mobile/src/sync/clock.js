@@ -1,0 +1,24 @@
+/**
+ * Returns the time for a new edit, in milliseconds on the server's clock. It is later than every
+ * edit that the phone has made or received, even if the phone's clock was set back.
+ */
+export function getNextTimestamp({ checkpoint, queue }, deviceTime) {
+  const lastQueuedTime = queue.length > 0 ? Date.parse(queue.at(-1).updatedAt) : 0;
+  const correctedTime = deviceTime + checkpoint.clockOffset;
+  return Math.max(correctedTime, checkpoint.serverTime + 1, lastQueuedTime + 1);
+}
+
+/**
+ * Moves the changes that are dated after `serverTime` back to it, in order. The server would clamp
+ * them to their arrival, and they would then overwrite edits that were made before that.
+ */
+export function clampQueue(queue, serverTime) {
+  let timestamp = serverTime;
+  return queue.map((change) => {
+    if (Date.parse(change.updatedAt) <= serverTime) {
+      return change;
+    }
+    timestamp += 1;
+    return { ...change, updatedAt: new Date(timestamp).toISOString() };
+  });
+}

@@ -1,0 +1,62 @@
+"""The kinds of rows that sync. Everything else in this app is generic over them."""
+
+from collections.abc import Sequence
+from typing import Any
+
+from django.db.models import Q
+from rest_framework.serializers import Serializer
+
+from crispin.households.models import SyncedRow
+from crispin.inventory.models import IS_ACTIVE_INGREDIENT, Ingredient
+from crispin.inventory.serializers import IngredientFieldsSerializer, IngredientSerializer
+from crispin.shopping.models import IS_ACTIVE_SHOPPING_ITEM, ShoppingItem
+from crispin.shopping.serializers import ShoppingItemFieldsSerializer, ShoppingItemSerializer
+
+
+class Collection:
+    def __init__(
+        self,
+        *,
+        name: str,
+        model: type[SyncedRow],
+        active_condition: Q,
+        input_serializer_class: type[Serializer[Any]],
+        output_serializer_class: type[Serializer[Any]],
+    ) -> None:
+        self.name = name
+        self.model = model
+        self.active_condition = active_condition
+        # Building the fields costs more than validating, and `run_validation` keeps no state.
+        self.input_serializer = input_serializer_class(partial=True)
+        self.required_columns = {
+            json_name: str(field.source)
+            for json_name, field in self.input_serializer.fields.items()
+            if field.required
+        }
+        self.output_columns = {
+            json_name: str(field.source)
+            for json_name, field in output_serializer_class().fields.items()
+        }
+
+    def serialize_row(self, values: Sequence[Any]) -> dict[str, Any]:
+        """Name the `values` of `output_columns`. The output serializer is far slower per row."""
+        row = dict(zip(self.output_columns, values, strict=True))
+        row["quantity"] = str(row["quantity"])
+        return row
+
+
+INGREDIENTS = Collection(
+    name="ingredients",
+    model=Ingredient,
+    active_condition=IS_ACTIVE_INGREDIENT,
+    input_serializer_class=IngredientFieldsSerializer,
+    output_serializer_class=IngredientSerializer,
+)
+SHOPPING_ITEMS = Collection(
+    name="shoppingItems",
+    model=ShoppingItem,
+    active_condition=IS_ACTIVE_SHOPPING_ITEM,
+    input_serializer_class=ShoppingItemFieldsSerializer,
+    output_serializer_class=ShoppingItemSerializer,
+)
+COLLECTIONS = {collection.name: collection for collection in (INGREDIENTS, SHOPPING_ITEMS)}

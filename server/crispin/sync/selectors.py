@@ -1,0 +1,82 @@
+from collections.abc import Set
+from dataclasses import dataclass
+from datetime import datetime
+from operator import attrgetter
+from typing import Any, NamedTuple
+from uuid import UUID
+
+from django.db.models import Q
+
+from crispin.accounts.models import User
+from crispin.households.models import Household
+from crispin.households.services import HouseholdChangedError
+from crispin.media.models import Photo
+from crispin.sync.collections import COLLECTIONS, Collection
+from crispin.sync.cursors import Cursor
+
+PAGE_SIZE = 500
+
+
+class ChangedRow(NamedTuple):
+    collection: Collection
+    changed_at: datetime
+    values: tuple[Any, ...]
+
+
+@dataclass(frozen=True)
+class Page:
+    rows: list[ChangedRow]
+    next_cursor: Cursor
+    has_more: bool = False
+
+
+def get_household(user: User) -> Household:
+    try:
+        return user.household
+    except Household.DoesNotExist as error:
+        raise HouseholdChangedError from error
+
+
+def get_page(household: Household, cursor: Cursor) -> Page:
+    """Return the oldest rows that changed after `cursor`, up to `household.changed_at`.
+
+    This needs no lock: a concurrent write gets a later `changed_at`, so the next page has it.
+    """
+    final_cursor = Cursor(household.id, household.changed_at, household.changed_at)
+    if cursor == final_cursor:
+        return Page([], final_cursor)
+    rows = [
+        row
+        for collection in COLLECTIONS.values()
+        for row in _list_changed_rows(collection, household, cursor)
+    ]
+    if len(rows) <= PAGE_SIZE:
+        return Page(rows, final_cursor)
+    rows = sorted(rows, key=attrgetter("changed_at"))[:PAGE_SIZE]
+    changed_at = rows[-1].changed_at
+    next_cursor = Cursor(household.id, changed_at, max(changed_at, cursor.inactive_since))
+    return Page(rows, next_cursor, has_more=True)
+
+
+def list_attachable_photo_keys(user: User, keys: Set[UUID]) -> set[UUID]:
+    """Return those of `keys` that are `user`'s photos or crops in `user`'s household."""
+    photos = Photo.objects.filter(
+        Q(owner=user) | Q(ingredient__household=user.household_id), key__in=keys
+    )
+    return set(photos.values_list("key", flat=True))
+
+
+def _list_changed_rows(
+    collection: Collection, household: Household, cursor: Cursor
+) -> list[ChangedRow]:
+    condition = Q(changed_at__gt=cursor.inactive_since)
+    if cursor.active_since < cursor.inactive_since:
+        condition |= Q(collection.active_condition, changed_at__gt=cursor.active_since)
+    records = (
+        collection.model._default_manager.filter(
+            condition, household=household.id, changed_at__lte=household.changed_at
+        )
+        .order_by("changed_at")
+        .values_list("changed_at", *collection.output_columns.values())
+    )
+    return [ChangedRow(collection, record[0], record[1:]) for record in records[: PAGE_SIZE + 1]]
