@@ -1,3 +1,4 @@
+import { useNotificationCleanup } from "@/hooks/notifications/useNotificationCleanup";
 import { CodeEntryScreen } from "@/screens/auth/CodeEntryScreen";
 import { SignInScreen } from "@/screens/auth/SignInScreen";
 
@@ -9,5 +10,6 @@ const ROUTES = {
 };
 
 export function SignInNavigator() {
+  useNotificationCleanup();
   return <RootStack routes={ROUTES} />;
 }
