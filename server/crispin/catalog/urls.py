@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from crispin.catalog.views import ProductView
+
+urlpatterns = [path("products/<str:barcode>", ProductView.as_view())]
