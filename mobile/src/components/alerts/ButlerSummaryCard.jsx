@@ -1,0 +1,108 @@
+import { useNavigation } from "@react-navigation/native";
+import { useMemo } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { Butler } from "@/components/artwork/Butler";
+import { Box } from "@/components/themed/Box";
+import { Icon } from "@/components/themed/Icon";
+import { Text } from "@/components/themed/Text";
+import { Touchable } from "@/components/themed/Touchable";
+import { translate } from "@/constants/i18n";
+import { useProfile } from "@/contexts/ProfileContext";
+import { useToday } from "@/contexts/TodayContext";
+import { formatInlineName } from "@/domain/digestText";
+import { findRecipeIngredient, listDueFoods, summarizeDueFoods } from "@/domain/dueFoods";
+import { useIngredients } from "@/hooks/sync/rows";
+import { useButlerLine } from "@/hooks/useButler";
+
+const POSES = { expiring: "neutral", pastDate: "concerned", fresh: "happy" };
+const MIN_WIDTH_FOR_FULL_ARTWORK = 360;
+
+export function ButlerSummaryCard() {
+  const navigation = useNavigation();
+  const { leadDays, displayName, displayNameConfirmed } = useProfile();
+  const today = useToday();
+  const ingredients = useIngredients();
+  const { variant, foods } = useMemo(
+    () => summarizeDueFoods(listDueFoods(ingredients, today, leadDays)),
+    [ingredients, today, leadDays],
+  );
+  const title = translate(`alerts.summary.${variant}.title`, { count: foods.length });
+  const line = useButlerLine(`alerts.summary.${variant}.line`, {
+    food: foods[0] && formatInlineName(foods[0].name),
+    address: displayNameConfirmed ? translate("alerts.summary.address", { name: displayName }) : "",
+  });
+  const action = translate(variant === "pastDate" ? "alerts.summary.review" : "alerts.findRecipe");
+
+  function openSuggestion() {
+    if (variant === "pastDate") {
+      navigation.navigate("Digest", { ingredientIds: foods.map((food) => food.id) });
+    } else {
+      navigation.navigate("Recipes", { ingredientId: findRecipeIngredient(foods)?.id });
+    }
+  }
+
+  return (
+    <Touchable
+      role="link"
+      label={`${title}. ${line} ${action}`}
+      background="summaryCard"
+      onPress={openSuggestion}
+      style={styles.card}
+    >
+      <View style={styles.texts}>
+        <Text variant="titleLarge" color="onSummaryCard">
+          {title}
+        </Text>
+        <Text color="onSummaryCard" numberOfLines={3}>
+          {line}
+        </Text>
+        <View style={styles.action}>
+          <Text variant="labelLarge" weight="bold" color="onSummaryCard">
+            {action}
+          </Text>
+          <Icon name="arrow-right" size={16} color="onSummaryCard" />
+        </View>
+      </View>
+      <ButlerOnDisc pose={POSES[variant]} />
+    </Touchable>
+  );
+}
+
+function ButlerOnDisc({ pose }) {
+  const { width, fontScale } = useWindowDimensions();
+  const scale = width / fontScale < MIN_WIDTH_FOR_FULL_ARTWORK ? 0.62 : 1;
+  return (
+    <View style={{ width: styles.artwork.width * scale }}>
+      <View style={[styles.artwork, { transform: [{ scale }] }]}>
+        <Box background="summaryRing" style={styles.ring}>
+          <Box background="summaryDisc" style={styles.disc} />
+        </Box>
+        <Butler pose={pose} size={118} style={styles.butler} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { minHeight: 100, flexDirection: "row", borderRadius: 20, overflow: "hidden" },
+  texts: {
+    flex: 1,
+    justifyContent: "center",
+    paddingLeft: 18,
+    paddingRight: 4,
+    paddingVertical: 12,
+  },
+  action: { flexDirection: "row", alignItems: "center", gap: 4, marginTop: 8 },
+  artwork: {
+    position: "absolute",
+    right: 0,
+    bottom: 0,
+    width: 146,
+    height: 100,
+    transformOrigin: "right bottom",
+  },
+  ring: { position: "absolute", top: -12, padding: 16, borderRadius: 999 },
+  disc: { width: 136, height: 136, borderRadius: 999 },
+  butler: { position: "absolute", top: 2, left: 22 },
+});

@@ -1,0 +1,34 @@
+import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+
+import { fetchDigests, fetchUnreadAlerts, markDigestsRead } from "@/api/alerts";
+import { PERSISTED_QUERY_OPTIONS } from "@/contexts/QueryProviders";
+
+import { CURSOR_QUERY_OPTIONS } from "./pagination";
+
+const ALERTS_QUERY_KEY = ["alerts"];
+
+export function useDigestsQuery() {
+  return useInfiniteQuery({
+    queryKey: [...ALERTS_QUERY_KEY, "inbox"],
+    queryFn: ({ pageParam, signal }) => fetchDigests({ cursor: pageParam, signal }),
+    ...CURSOR_QUERY_OPTIONS,
+    ...PERSISTED_QUERY_OPTIONS,
+  });
+}
+
+export function useUnreadAlertCount() {
+  const { data } = useQuery({
+    queryKey: [...ALERTS_QUERY_KEY, "unread"],
+    queryFn: fetchUnreadAlerts,
+    ...PERSISTED_QUERY_OPTIONS,
+  });
+  return data?.count ?? 0;
+}
+
+export function useMarkDigestsReadMutation() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: markDigestsRead,
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: ALERTS_QUERY_KEY }),
+  });
+}
