@@ -8,8 +8,7 @@ import { useAccountStorage } from "@/hooks/useAccountStorage";
 import { createSyncEngine } from "@/sync/engine";
 
 import { useProfile } from "./ProfileContext";
-
-const SYNC_TOPIC = "sync";
+import { useServices } from "./ServicesContext";
 
 const SyncContext = createContext(null);
 
@@ -28,7 +27,7 @@ export function SyncProvider({ children }) {
 
   // react-query refetches at start, on reconnect, on foreground and on the server's event.
   useQuery({
-    queryKey: [SYNC_TOPIC],
+    queryKey: ["sync"],
     queryFn: () => {
       // Not awaited: react-query ignores those triggers while a fetch is in flight.
       engine.syncNow();
@@ -37,7 +36,7 @@ export function SyncProvider({ children }) {
     enabled: isLoaded,
     notifyOnChangeProps: [],
   });
-  useQueryResetOnHouseholdChange(engine);
+  useCacheResetOnHouseholdChange(engine);
 
   return isLoaded ? <SyncContext value={engine}>{children}</SyncContext> : null;
 }
@@ -50,17 +49,20 @@ export function useReplica(selector) {
   return useStore(useSyncEngine().replicaStore, selector);
 }
 
-/** Cached responses, such as the history, describe the previous household. */
-function useQueryResetOnHouseholdChange(engine) {
+/** Cached photos and responses, such as the history, belong to the previous household. */
+function useCacheResetOnHouseholdChange(engine) {
   const queryClient = useQueryClient();
+  const { system } = useServices();
   useEffect(
     () =>
       engine.replicaStore.subscribe(({ checkpoint }, previousState) => {
         const previousId = previousState.checkpoint.householdId;
         if (previousId && previousId !== checkpoint.householdId) {
-          queryClient.resetQueries({ predicate: (query) => query.queryKey[0] !== SYNC_TOPIC });
+          queryClient.resetQueries({ type: "inactive" });
+          queryClient.invalidateQueries();
+          system.clearImageCache();
         }
       }),
-    [engine, queryClient],
+    [engine, queryClient, system],
   );
 }

@@ -57,6 +57,15 @@ export function createSyncEngine({
     return activeSync;
   }
 
+  /** Syncs, and rejects with the failure if changes remain queued. */
+  async function flushQueue() {
+    await syncNow();
+    const { error } = statusStore.getState();
+    if (error && replica.store.getState().queue.length > 0) {
+      throw error;
+    }
+  }
+
   async function runRequestedSyncs() {
     statusStore.setState({ isSyncing: true });
     while (isSyncRequested) {
@@ -114,6 +123,7 @@ export function createSyncEngine({
     stop,
     applyChanges,
     syncNow,
+    flushQueue,
     dismissRejections: replica.dismissRejections,
     dismissRemovalNotice: replica.dismissRemovalNotice,
   };

@@ -1,6 +1,6 @@
-import { sortNewestFirst } from "./pastEntries";
-
 import { normalizeName } from "@/domain/foodMatching";
+
+import { sortNewestFirst } from "./pastEntries";
 
 
 // Rows keep their identity, so an edit normalizes only the name of the row that it changes.

@@ -1,3 +1,11 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from crispin.memberships import views
+
+urlpatterns = [
+    path("household", views.HouseholdView.as_view()),
+    path("household/invite", views.InviteView.as_view()),
+    path("household/join", views.JoinView.as_view()),
+    path("household/leave", views.LeaveView.as_view()),
+    path("household/members/<uuid:member_id>", views.MemberView.as_view()),
+]

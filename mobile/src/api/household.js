@@ -1,0 +1,45 @@
+import { apiClient } from "./client";
+
+/** @typedef {Promise<import("./schema").Household>} HouseholdPromise */
+
+/** @returns {HouseholdPromise} */
+export async function fetchHousehold({ signal }) {
+  const response = await apiClient.get("/household", { signal });
+  return response.data;
+}
+
+/** @returns {HouseholdPromise} */
+export async function createInvite() {
+  const response = await apiClient.post("/household/invite");
+  return response.data;
+}
+
+/** @returns {HouseholdPromise} */
+export async function revokeInvite() {
+  const response = await apiClient.delete("/household/invite");
+  return response.data;
+}
+
+/**
+ * @param {import("./schema").JoinHouseholdRequest} request
+ * @returns {HouseholdPromise}
+ */
+export async function joinHousehold(request) {
+  const response = await apiClient.post("/household/join", request);
+  return response.data;
+}
+
+/**
+ * @param {import("./schema").LeaveHouseholdRequest} request
+ * @returns {HouseholdPromise}
+ */
+export async function leaveHousehold(request) {
+  const response = await apiClient.post("/household/leave", request);
+  return response.data;
+}
+
+/** @returns {HouseholdPromise} */
+export async function removeMember(memberId) {
+  const response = await apiClient.delete(`/household/members/${memberId}`);
+  return response.data;
+}
