@@ -1,1 +1,9 @@
-export const FRIDGE_ROUTES = {};
+import { IngredientDetailScreen } from "@/screens/fridge/IngredientDetailScreen";
+
+export const FRIDGE_ROUTES = {
+  IngredientDetail: {
+    component: IngredientDetailScreen,
+    path: "ingredients/:ingredientId",
+    getId: ({ params }) => params.ingredientId,
+  },
+};

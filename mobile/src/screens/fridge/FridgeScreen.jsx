@@ -1,7 +1,72 @@
+import { AddFoodFloatingButtons } from "@/components/fridge/AddFoodFloatingButtons";
+import { EmptyFridge } from "@/components/fridge/EmptyFridge";
+import { EstimateOffer } from "@/components/fridge/EstimateOffer";
+import { FridgePlaceholder } from "@/components/fridge/FridgePlaceholder";
+import { IngredientList } from "@/components/fridge/IngredientList";
+import { SelectionFooter, SelectionHeader } from "@/components/fridge/SelectionBars";
 import { Screen } from "@/components/layout/Screen";
 import { TabHeader } from "@/components/layout/TabHeader";
+import { EmptyListState } from "@/components/lists/EmptyListState";
+import { ScanDraftNotice } from "@/components/scan/ScanDraftNotice";
 import { translate } from "@/constants/i18n";
+import { useEstimateOffers } from "@/hooks/fridge/useEstimateOffers";
+import { useFridgeView } from "@/hooks/fridge/useFridgeView";
+import { useIngredientActions } from "@/hooks/fridge/useIngredientActions";
+import { useSelection } from "@/hooks/fridge/useSelection";
+import { useIngredients } from "@/hooks/sync/rows";
+import { useSyncStatus } from "@/hooks/sync/useSyncStatus";
 
 export function FridgeScreen() {
-  return <Screen header={<TabHeader title={translate("tabs.Fridge")} />} />;
+  const ingredients = useIngredients();
+  return ingredients.length > 0 ? (
+    <StockedFridgeScreen ingredients={ingredients} />
+  ) : (
+    <EmptyFridgeScreen />
+  );
+}
+
+function StockedFridgeScreen({ ingredients }) {
+  const view = useFridgeView(ingredients);
+  const selection = useSelection(ingredients);
+  const { offers, setOffers } = useEstimateOffers();
+  const actions = useIngredientActions(setOffers);
+
+  const frame = selection.isSelecting
+    ? {
+        header: (
+          <SelectionHeader selection={selection} visibleRows={view.rowsByFilter[view.filter]} />
+        ),
+        footer: <SelectionFooter selection={selection} actions={actions} />,
+      }
+    : {
+        header: <TabHeader title={translate("tabs.Fridge")} />,
+        footer: offers.length > 0 && (
+          <EstimateOffer
+            offers={offers}
+            onAccept={actions.acceptOffers}
+            onDismiss={() => setOffers([])}
+          />
+        ),
+        floatingActions: <AddFoodFloatingButtons />,
+      };
+
+  return (
+    <Screen {...frame}>
+      <IngredientList view={view} selection={selection} actions={actions} />
+    </Screen>
+  );
+}
+
+function EmptyFridgeScreen() {
+  const { hasSynced } = useSyncStatus();
+  return (
+    <Screen
+      header={<TabHeader title={translate("tabs.Fridge")} />}
+      floatingActions={!hasSynced && <AddFoodFloatingButtons />}
+    >
+      <EmptyListState notice={<ScanDraftNotice />} placeholder={<FridgePlaceholder />}>
+        <EmptyFridge />
+      </EmptyListState>
+    </Screen>
+  );
 }

@@ -1,0 +1,39 @@
+import { StyleSheet, View } from "react-native";
+
+import {
+  LoadingPlaceholder,
+  PlaceholderBlock,
+  PlaceholderRows,
+} from "@/components/states/LoadingPlaceholder";
+import { Card } from "@/components/themed/Card";
+
+const CHIP_WIDTHS = ["18%", "36%", "25%"];
+
+export function FridgePlaceholder() {
+  return (
+    <LoadingPlaceholder style={styles.container}>
+      <Card style={styles.summary}>
+        <View style={styles.summaryLines}>
+          <PlaceholderBlock width="75%" height={16} />
+          <PlaceholderBlock width="60%" height={12} />
+          <PlaceholderBlock width="36%" height={12} />
+        </View>
+        <PlaceholderBlock width={68} height={68} borderRadius={34} />
+      </Card>
+      <PlaceholderBlock height={48} borderRadius={14} />
+      <View style={styles.chips}>
+        {CHIP_WIDTHS.map((width) => (
+          <PlaceholderBlock key={width} width={width} height={36} borderRadius={18} />
+        ))}
+      </View>
+      <PlaceholderRows rowCount={6} />
+    </LoadingPlaceholder>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, gap: 10, paddingHorizontal: 16, overflow: "hidden" },
+  summary: { height: 100, flexDirection: "row", alignItems: "center", paddingHorizontal: 18 },
+  summaryLines: { flex: 1, gap: 10 },
+  chips: { flexDirection: "row", gap: 8 },
+});

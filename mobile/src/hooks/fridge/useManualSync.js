@@ -1,0 +1,17 @@
+import { useState } from "react";
+
+import { useSyncActions } from "@/hooks/sync/useSyncActions";
+
+/** `isSyncing` ignores background syncs, so a spinner shows only when the user asked for one. */
+export function useManualSync() {
+  const { syncNow } = useSyncActions();
+  const [isSyncing, setIsSyncing] = useState(false);
+
+  async function startSync() {
+    setIsSyncing(true);
+    await syncNow();
+    setIsSyncing(false);
+  }
+
+  return { isSyncing, startSync };
+}
