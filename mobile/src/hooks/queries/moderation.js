@@ -1,0 +1,45 @@
+import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+
+import {
+  applyModerationAction,
+  createReport,
+  fetchCases,
+  fetchSuspendedUsers,
+} from "@/api/moderation";
+import { translate } from "@/constants/i18n";
+import { useSnackbar } from "@/contexts/SnackbarContext";
+
+import { CURSOR_QUERY_OPTIONS } from "./pagination";
+
+const MODERATION_KEY = "moderation";
+
+export function useCreateReportMutation() {
+  return useMutation({ mutationFn: createReport });
+}
+
+/** `targetType` is "listing", "user" or undefined for both. */
+export function useCasesQuery(targetType) {
+  return useQuery({
+    queryKey: [MODERATION_KEY, "cases", targetType],
+    queryFn: ({ signal }) => fetchCases({ targetType, signal }),
+  });
+}
+
+export function useSuspendedUsersQuery() {
+  return useInfiniteQuery({
+    ...CURSOR_QUERY_OPTIONS,
+    queryKey: [MODERATION_KEY, "suspensions"],
+    queryFn: fetchSuspendedUsers,
+  });
+}
+
+export function useModerationActionMutation() {
+  const queryClient = useQueryClient();
+  const { showSuccess, showError } = useSnackbar();
+  return useMutation({
+    mutationFn: applyModerationAction,
+    onSuccess: (_, { action }) => showSuccess(translate(`moderation.results.${action}`)),
+    onError: showError,
+    onSettled: () => queryClient.invalidateQueries({ queryKey: [MODERATION_KEY] }),
+  });
+}
