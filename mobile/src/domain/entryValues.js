@@ -1,0 +1,100 @@
+// The values of an entry form hold only what the user chose. A null field follows the name, or the
+// stored ingredient when editing, so filling in the rest can never overwrite a choice.
+import { parseQuantity } from "./quantity";
+import { parseQuickEntry, parseQuickEntryList } from "./quickEntry";
+import { countCodePoints } from "./text";
+
+export const TEXT_LIMITS = { name: 60, brand: 60, note: 500 };
+const MAX_LIST_TEXT_LENGTH = 1000;
+
+export const EMPTY_ENTRY_VALUES = {
+  name: null,
+  /** How `name` is read: "list" ("milk, 6 eggs"), "single" ("6 eggs") or "literal". */
+  nameFormat: "single",
+  /** What a barcode or a scan found: `{ name, quantity?, unit?, foodId?, category?, storage? }`. */
+  detected: null,
+  category: null,
+  /** Text as typed. */
+  quantity: null,
+  unit: null,
+  storage: null,
+  purchasedOn: null,
+  dateKind: null,
+  dateValue: null,
+  /** True if the user asked for the estimate instead of the stored printed date. */
+  prefersEstimate: false,
+  barcode: null,
+  brand: null,
+  note: null,
+};
+
+/** @returns {{ name: string, quantity?: string, unit?: string, errorCode?: string }[]} One or more. */
+export function parseEntryName({ name, nameFormat, detected }) {
+  const text = name ?? "";
+  if (text.length > MAX_LIST_TEXT_LENGTH) {
+    return [{ name: "", errorCode: nameFormat === "list" ? "list_too_long" : "name_too_long" }];
+  }
+  // A product's name, such as "Salt, pepper crisps 6", is neither a list nor an amount.
+  if (nameFormat === "literal" || text === detected?.name) {
+    return [{ name: text.trim() }];
+  }
+  const entries = nameFormat === "list" ? parseQuickEntryList(text) : [parseQuickEntry(text)];
+  return entries.length > 0 ? entries : [{ name: "" }];
+}
+
+/** Returns the ingredient fields that the user set, other than the name and the date. */
+export function getChosenFields(values) {
+  const { category, unit, storage, purchasedOn, barcode } = values;
+  const { quantity } = parseQuantity(values.quantity ?? "");
+  const choices = Object.entries({ category, quantity, unit, storage, purchasedOn, barcode });
+  const texts = ["brand", "note"].filter((field) => values[field] !== null);
+  return Object.fromEntries([
+    ...choices.filter(([, value]) => value),
+    ...texts.map((field) => [field, values[field].trim() || null]),
+  ]);
+}
+
+/** @returns {Record<string, string>} A key of `fieldErrors` for each invalid field. */
+export function validateEntry(values, today) {
+  const errorCodes = {
+    name: values.name !== null && parseEntryName(values).map(getNameErrorCode).find(Boolean),
+    // An empty quantity is valid: it falls back to the food's usual amount.
+    quantity: values.quantity?.trim() && parseQuantity(values.quantity).errorCode,
+    purchasedOn: values.purchasedOn !== null && values.purchasedOn > today && "purchase_in_future",
+    brand: isTooLong(values.brand, TEXT_LIMITS.brand) && "brand_too_long",
+    note: isTooLong(values.note, TEXT_LIMITS.note) && "note_too_long",
+  };
+  return Object.fromEntries(Object.entries(errorCodes).filter(([, errorCode]) => errorCode));
+}
+
+/** Returns the changes to `values` for a looked-up barcode. `product` is null if it is unknown. */
+export function getBarcodeValues(values, barcode, product) {
+  if (product) {
+    const { name, brand } = product;
+    const detected = { name, ...getPackAmount(product) };
+    return { barcode, name, nameFormat: "single", brand: brand ?? "", detected };
+  }
+  // The previous barcode's product must not be remembered under this one.
+  const showsOtherProduct = values.detected !== null && values.name === values.detected.name;
+  return showsOtherProduct ? { barcode, name: "", brand: "", detected: null } : { barcode };
+}
+
+/** An earlier entry has `quantity` and `unit`; a product table has a `size` such as "415 g". */
+function getPackAmount({ name, size, quantity, unit }) {
+  if (!size) {
+    return { quantity, unit };
+  }
+  const entry = parseQuickEntry(`${size} ${name}`);
+  return entry.name === name ? { quantity: entry.quantity, unit: entry.unit } : {};
+}
+
+function getNameErrorCode({ name, errorCode }) {
+  if (errorCode) {
+    return errorCode;
+  }
+  return name === "" ? "name_required" : isTooLong(name, TEXT_LIMITS.name) && "name_too_long";
+}
+
+function isTooLong(text, limit) {
+  return text !== null && countCodePoints(text.trim()) > limit;
+}

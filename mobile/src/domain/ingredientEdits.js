@@ -1,0 +1,80 @@
+import { getChosenFields } from "./entryValues";
+import { matchFood } from "./foodMatching";
+import { estimateDate, moveIngredient } from "./ingredientDates";
+import { compareQuantities } from "./quantity";
+
+const NO_DATE = { dateKind: "none", dateValue: null, dateEstimated: false, printedDate: null };
+
+/**
+ * Applies the form's `values` to the `stored` ingredient.
+ * @returns {{ ingredient: object, offeredDate: string | null }} `offeredDate` is the estimate
+ *   that a move offers in place of a printed date. `values.prefersEstimate` accepts it.
+ */
+export function applyEdits(stored, values, today) {
+  const { storage = stored.storage, ...chosenFields } = getChosenFields(values);
+  const described = { ...stored, ...getRenamedFields(stored, values.name), ...chosenFields };
+  // The date is settled in the original storage first, so that the rules of a move apply to it.
+  const dated = { ...described, ...getDateFields(stored, described, values) };
+  const { fields, offeredFields } = planMove(dated, storage, today);
+  const moved = { ...dated, ...fields };
+
+  if (!values.prefersEstimate || moved.dateEstimated || moved.dateKind === "none") {
+    return { ingredient: moved, offeredDate: offeredFields?.dateValue ?? null };
+  }
+  if (offeredFields) {
+    return { ingredient: { ...moved, ...offeredFields }, offeredDate: null };
+  }
+  const estimated = { ...dated, ...getEstimatedFields(dated, dated.dateKind) };
+  const ingredient = { ...estimated, ...planMove(estimated, storage, today).fields };
+  return { ingredient, offeredDate: null };
+}
+
+/** Returns only the fields of `edited` that differ, so that saving keeps other devices' edits. */
+export function getChangedFields(stored, edited) {
+  const isChanged = ([field, value]) =>
+    field === "quantity"
+      ? compareQuantities(value, stored.quantity) !== 0
+      : value !== stored[field];
+  return Object.fromEntries(Object.entries(edited).filter(isChanged));
+}
+
+function getRenamedFields(stored, nameText) {
+  const name = nameText?.trim() ?? stored.name;
+  if (name === stored.name) {
+    return {};
+  }
+  const { food, category } = matchFood(name);
+  const isOtherFood = food && food.id !== stored.foodId;
+  return { name, foodId: food?.id ?? null, category: isOtherFood ? category : stored.category };
+}
+
+function getDateFields(stored, described, values) {
+  const dateKind = values.dateKind ?? stored.dateKind;
+  if (dateKind === "none") {
+    return NO_DATE;
+  }
+  if (values.dateValue) {
+    return { dateKind, dateValue: values.dateValue, dateEstimated: false, printedDate: null };
+  }
+  if (!stored.dateValue || (stored.dateEstimated && isEstimateStale(stored, described))) {
+    return getEstimatedFields(described, values.dateKind);
+  }
+  return { dateKind };
+}
+
+/** Renaming thawed food keeps its estimate, which counts from a day that is not stored. */
+function isEstimateStale(stored, described) {
+  const isOtherFood = described.foodId !== stored.foodId || described.category !== stored.category;
+  const countsFromPurchase = stored.dateValue === estimateDate(stored).dateValue;
+  return described.purchasedOn !== stored.purchasedOn || (isOtherFood && countsFromPurchase);
+}
+
+function getEstimatedFields(ingredient, chosenDateKind) {
+  const estimate = estimateDate(ingredient);
+  return { ...estimate, dateKind: chosenDateKind ?? estimate.dateKind };
+}
+
+function planMove(ingredient, storage, today) {
+  const isMoved = storage !== ingredient.storage;
+  return isMoved ? moveIngredient(ingredient, storage, today) : { fields: {}, offeredFields: null };
+}

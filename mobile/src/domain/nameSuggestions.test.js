@@ -1,0 +1,31 @@
+import { assert, property, string } from "fast-check";
+
+import { suggestNames } from "./nameSuggestions";
+
+const LASAGNE = { name: "Nan’s spinach lasagne", foodId: null, category: "cooked" };
+
+test("a suggestion completes the last name and keeps the rest of the text", () => {
+  expect(suggestNames("milk, 200 g spin", [])[0].completedText).toBe("milk, 200 g Spinach");
+});
+
+test("the household's own names come before the catalog's", () => {
+  const names = suggestNames("spin", [LASAGNE]).map(({ name }) => name);
+
+  expect(names.slice(0, 2)).toEqual([LASAGNE.name, "Spinach"]);
+});
+
+test("a name in both the history and the catalog is offered once", () => {
+  const suggestions = suggestNames("spin", [{ ...LASAGNE, name: "spinach" }]);
+
+  expect(suggestions.filter(({ name }) => /^spinach$/i.test(name))).toHaveLength(1);
+});
+
+test("after a comma, recent names are offered for the next food", () => {
+  expect(suggestNames("milk, ", [LASAGNE])[0].completedText).toBe(`milk, ${LASAGNE.name}`);
+});
+
+test("any text gives at most eight suggestions", () => {
+  assert(
+    property(string({ unit: "binary-ascii" }), (text) => suggestNames(text, [LASAGNE]).length <= 8),
+  );
+});

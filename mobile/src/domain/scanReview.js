@@ -1,0 +1,120 @@
+// A draft is `{ scanId, photoKey, purchasedOn, rows }`. A row is `{ id, mark, isChecked, cropKey,
+// values }`, where `values` are those of the entry form. All of it is JSON, as it is stored.
+import { v5 as deriveUuid } from "uuid";
+
+import { buildEntryIngredients } from "./entryIngredients";
+import { EMPTY_ENTRY_VALUES, getBarcodeValues, parseEntryName, validateEntry } from "./entryValues";
+import { normalizeName } from "./foodMatching";
+
+const MIN_CHECKED_CONFIDENCE = 0.6;
+
+/**
+ * @param {import("@/api/schema").Scan} scan
+ * @param {object} context
+ * @param {string} context.today
+ * @param {object[]} context.stock The household's active ingredients.
+ * @param {(barcode: string) => object | null} context.findKnownProduct
+ */
+export function createScanDraft(scan, { today, stock, findKnownProduct }) {
+  const emptyDraft = {
+    scanId: scan.id,
+    photoKey: scan.photoKey,
+    purchasedOn: scan.purchasedOn ?? today,
+    rows: [],
+  };
+  const rows = scan.items.map((item) => {
+    const product = item.barcode && findKnownProduct(item.barcode);
+    const values = buildItemValues(item, product);
+    const isSure = Boolean(product) || item.confidence >= MIN_CHECKED_CONFIDENCE;
+    const confidenceMark = isSure ? "sure" : "unsure";
+    const mark = isInStock(values, stock) ? "inStock" : confidenceMark;
+    return { mark, isChecked: mark === "sure", cropKey: item.cropKey, values };
+  });
+  return appendRows(emptyDraft, rows);
+}
+
+export function reduceScanDraft(draft, action) {
+  switch (action.type) {
+    case "toggleRow":
+      return updateRow(draft, action.rowId, (row) => ({ isChecked: !row.isChecked }));
+    case "editRow":
+      return updateRow(draft, action.rowId, (row) => ({
+        isChecked: action.isChecked,
+        values: restoreInvalidValues(action.values, row.values),
+      }));
+    case "addRows":
+      return appendRows(draft, parseEntryName(action.values).map(buildAddedRow));
+    case "setPurchaseDate":
+      return { ...draft, purchasedOn: action.purchasedOn };
+    default:
+      throw new Error(`Unknown scan review action type "${action.type}".`);
+  }
+}
+
+/** Returns the ingredient that saving `row` creates. See `buildEntryIngredients` for `context`. */
+export function buildRowIngredient(draft, row, context) {
+  const values = { ...row.values, purchasedOn: draft.purchasedOn };
+  const [ingredient] = buildEntryIngredients(values, context);
+  return { ...ingredient, source: "scan", scanId: draft.scanId, cropKey: row.cropKey };
+}
+
+/** A row's ID becomes its ingredient's ID, so saving a draft twice cannot duplicate food. */
+export function buildDraftChanges(draft, context) {
+  return draft.rows
+    .filter((row) => row.isChecked)
+    .map((row) => ({
+      collection: "ingredients",
+      id: row.id,
+      fields: buildRowIngredient(draft, row, context),
+    }));
+}
+
+function buildItemValues(item, product) {
+  const { name, foodId, category, storage, quantity, unit, barcode, brand, dateKind } = item;
+  const values = {
+    ...EMPTY_ENTRY_VALUES,
+    name,
+    detected: { name, foodId, category, storage, quantity, unit },
+    barcode,
+    brand,
+    dateKind,
+    dateValue: item.printedDate,
+  };
+  return product ? { ...values, ...getBarcodeValues(values, barcode, product) } : values;
+}
+
+function isInStock({ name, barcode, detected: { foodId } }, stock) {
+  const normalizedName = normalizeName(name);
+  return stock.some(
+    (ingredient) =>
+      (barcode && ingredient.barcode === barcode) ||
+      (foodId && ingredient.foodId === foodId) ||
+      (normalizedName && normalizeName(ingredient.name) === normalizedName),
+  );
+}
+
+function buildAddedRow({ name, quantity = null, unit = null }) {
+  const values = { ...EMPTY_ENTRY_VALUES, name, quantity, unit };
+  return { mark: "added", isChecked: true, cropKey: null, values };
+}
+
+/** Rows are never removed, so the scan ID and a row's index identify it. */
+function appendRows(draft, newRows) {
+  const rows = newRows.map((row, index) => ({
+    ...row,
+    id: deriveUuid(String(draft.rows.length + index), draft.scanId),
+  }));
+  return { ...draft, rows: [...draft.rows, ...rows] };
+}
+
+function updateRow(draft, rowId, getChanges) {
+  const rows = draft.rows.map((row) => (row.id === rowId ? { ...row, ...getChanges(row) } : row));
+  return { ...draft, rows };
+}
+
+/** The sheet can be dismissed with an invalid field, which then keeps its previous value. */
+function restoreInvalidValues(values, previousValues) {
+  const invalidFields = Object.keys(validateEntry(values));
+  const restoredEntries = invalidFields.map((field) => [field, previousValues[field]]);
+  return { ...values, ...Object.fromEntries(restoredEntries) };
+}
