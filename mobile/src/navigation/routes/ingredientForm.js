@@ -1,1 +1,5 @@
-export const INGREDIENT_FORM_ROUTES = {};
+import { IngredientFormScreen } from "@/screens/ingredientForm/IngredientFormScreen";
+
+export const INGREDIENT_FORM_ROUTES = {
+  IngredientForm: { component: IngredientFormScreen, path: "add", isModal: true },
+};

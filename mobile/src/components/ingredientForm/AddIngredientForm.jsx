@@ -1,0 +1,97 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
+
+import { Button } from "@/components/themed/Button";
+import { translate } from "@/constants/i18n";
+import { buildEntryIngredients } from "@/domain/entryIngredients";
+import { describeRows } from "@/domain/ingredientText";
+import { useEntryContext } from "@/hooks/ingredientForm/useEntryContext";
+import { useEntryForm } from "@/hooks/ingredientForm/useEntryForm";
+import { useApplyWithUndo } from "@/hooks/sync/useApplyWithUndo";
+import { useUnsavedChangesGuard } from "@/hooks/useUnsavedChangesGuard";
+
+import { EntryFormLayout } from "./EntryFormLayout";
+import { EntryListFields } from "./EntryListFields";
+import { NameField } from "./NameField";
+import { SingleEntryFields } from "./SingleEntryFields";
+
+/**
+ * `draft` holds values that were restored after a restart. `onAddAnother` receives the values
+ * that the next entry should start with, and gives them back as `carriedValues`.
+ */
+export function AddIngredientForm({ draft, carriedValues, onAddAnother }) {
+  const navigation = useNavigation();
+  const applyWithUndo = useApplyWithUndo();
+  const context = useEntryContext();
+  const { form, values } = useEntryForm({
+    name: "",
+    nameFormat: "list",
+    ...carriedValues,
+    ...draft,
+  });
+  const { isDirty, isSubmitting } = form.formState;
+  const guard = useUnsavedChangesGuard(isDirty || Boolean(draft));
+  const ingredients = buildEntryIngredients(values, context);
+
+  function submitEntry(onSaved) {
+    if (!isSubmitting) {
+      form.handleSubmit((validValues) => saveEntry(validValues, onSaved))();
+    }
+  }
+
+  async function saveEntry(validValues, onSaved) {
+    const rows = buildEntryIngredients(validValues, context);
+    const changes = rows.map((fields) => ({ collection: "ingredients", fields }));
+    const message = translate("ingredientForm.added", { subject: describeRows(rows) });
+    if (await applyWithUndo(changes, message)) {
+      onSaved();
+    }
+  }
+
+  function closeForm() {
+    guard.allowLeaving();
+    navigation.goBack();
+  }
+
+  const footer = (
+    <View style={styles.buttons}>
+      <Button
+        label={translate("ingredientForm.saveAndAddAnother")}
+        variant="tonal"
+        onPress={() => submitEntry(() => onAddAnother({ purchasedOn: values.purchasedOn }))}
+        style={styles.addAnotherButton}
+      />
+      <Button
+        label={translate("common.save")}
+        isLoading={isSubmitting}
+        onPress={() => submitEntry(closeForm)}
+        style={styles.saveButton}
+      />
+    </View>
+  );
+  return (
+    <EntryFormLayout
+      title={translate("ingredientForm.addTitle")}
+      form={form}
+      guard={guard}
+      footer={footer}
+    >
+      <NameField
+        autoFocus={!draft}
+        placeholder={translate("ingredientForm.nameExample")}
+        onSubmit={() => submitEntry(closeForm)}
+      />
+      {ingredients.length > 1 ? (
+        <EntryListFields ingredients={ingredients} />
+      ) : (
+        <SingleEntryFields ingredient={ingredients[0]} />
+      )}
+    </EntryFormLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: "row", gap: 10 },
+  addAnotherButton: { flexShrink: 1 },
+  saveButton: { flexGrow: 1 },
+});

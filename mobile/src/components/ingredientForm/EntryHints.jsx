@@ -1,0 +1,65 @@
+import { StyleSheet, View } from "react-native";
+
+import { EstimatedBadge } from "@/components/ingredients/ExpiryBadge";
+import { Notice } from "@/components/themed/Notice";
+import { Text } from "@/components/themed/Text";
+import { TextButton } from "@/components/themed/TextButton";
+import { translate } from "@/constants/i18n";
+import { STORAGE_ICONS } from "@/constants/icons";
+import { useToday } from "@/contexts/TodayContext";
+import { formatDay } from "@/domain/dateText";
+import { describeEstimate } from "@/domain/entryText";
+import { getDaysLeft } from "@/domain/expiry";
+import { getRecommendedStorage } from "@/domain/shelfLife";
+import { useSetEntryValues } from "@/hooks/ingredientForm/useEntryForm";
+
+export function StorageHint({ ingredient }) {
+  const recommendedStorage = getRecommendedStorage(ingredient);
+  if (!recommendedStorage) {
+    return null;
+  }
+  const message = translate("ingredientForm.wrongStorage", {
+    current: translate(`ingredientForm.inStorage.${ingredient.storage}`),
+    recommended: translate(`ingredientForm.inStorage.${recommendedStorage}`),
+  });
+  return <Notice tone="warning" icon={STORAGE_ICONS[recommendedStorage]} message={message} />;
+}
+
+export function EstimateHint({ ingredient }) {
+  return (
+    <View accessible style={styles.estimate}>
+      <Text variant="bodySmall" color="onSurfaceVariant" style={styles.estimateText}>
+        {describeEstimate(ingredient)}
+      </Text>
+      <EstimatedBadge />
+    </View>
+  );
+}
+
+export function PastDateHint({ ingredient }) {
+  const daysLeft = getDaysLeft(ingredient, useToday());
+  if (daysLeft === null || daysLeft >= 0) {
+    return null;
+  }
+  const message = translate("ingredientForm.pastDate", { count: -daysLeft });
+  return <Notice tone="warning" icon="calendar-alert" message={message} />;
+}
+
+/** A move never changes a printed date, so the estimate for the new storage is only offered. */
+export function EstimateOffer({ offeredDate }) {
+  const setEntryValues = useSetEntryValues();
+  const date = formatDay(offeredDate, useToday());
+  return (
+    <Notice icon="approximately-equal" message={translate("ingredientForm.offer.message")}>
+      <TextButton
+        label={translate("ingredientForm.offer.accept", { date })}
+        onPress={() => setEntryValues({ prefersEstimate: true })}
+      />
+    </Notice>
+  );
+}
+
+const styles = StyleSheet.create({
+  estimate: { flexDirection: "row", alignItems: "center", gap: 8, paddingLeft: 4 },
+  estimateText: { flex: 1 },
+});

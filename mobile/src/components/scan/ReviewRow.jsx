@@ -1,0 +1,45 @@
+import { StyleSheet, View } from "react-native";
+
+import { IngredientSummary } from "@/components/ingredientForm/IngredientSummary";
+import { Checkbox } from "@/components/themed/Checkbox";
+import { Icon } from "@/components/themed/Icon";
+import { Touchable } from "@/components/themed/Touchable";
+import { translate } from "@/constants/i18n";
+import { useToday } from "@/contexts/TodayContext";
+import { describeEntryAmount, describeEntryDate } from "@/domain/entryText";
+
+import { ReviewMark } from "./ReviewMark";
+
+export function ReviewRow({ row, ingredient, onToggle, onEdit }) {
+  const today = useToday();
+  // Only an unknown barcode has no name. It cannot be kept until the user gives it one.
+  const hasName = ingredient.name !== "";
+  const name = hasName ? ingredient.name : translate("scanReview.unknownProduct");
+  const details = [
+    describeEntryAmount(ingredient),
+    describeEntryDate(ingredient, today),
+    translate(`scanReview.marks.${row.mark}`),
+  ].join(", ");
+
+  return (
+    <View style={styles.row}>
+      <Checkbox label={name} isChecked={row.isChecked} onChange={hasName ? onToggle : onEdit} />
+      <Touchable
+        label={translate("scanReview.editRow", { name, details })}
+        onPress={onEdit}
+        style={styles.summary}
+      >
+        <IngredientSummary
+          ingredient={{ ...ingredient, name }}
+          mark={<ReviewMark mark={row.mark} />}
+          trailing={<Icon name="pencil-outline" size={20} />}
+        />
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", paddingRight: 12 },
+  summary: { flex: 1 },
+});

@@ -1,0 +1,66 @@
+import { FormProvider } from "react-hook-form";
+
+import { FoodTile } from "@/components/artwork/FoodTile";
+import { IngredientFields } from "@/components/ingredientForm/IngredientFields";
+import { NameField } from "@/components/ingredientForm/NameField";
+import { Sheet } from "@/components/overlays/Sheet";
+import { Button } from "@/components/themed/Button";
+import { translate } from "@/constants/i18n";
+import { useEntryForm } from "@/hooks/ingredientForm/useEntryForm";
+
+import { ReviewBadge } from "./ReviewMark";
+
+const SHEET_MARGIN = 20;
+
+/** `review` is the result of `useScanReview`. Dismissing the sheet keeps the corrections too. */
+export function EditRowSheet({ review, row, onClose }) {
+  const { form, values } = useEntryForm(row.values);
+  const ingredient = review.buildIngredient({ ...row, values });
+
+  function finishEditing(isChecked) {
+    review.editRow(row.id, form.getValues(), isChecked);
+    onClose();
+  }
+
+  const keepRow = form.handleSubmit(() => finishEditing(true));
+  return (
+    <Sheet
+      title={translate("scanReview.editTitle")}
+      leading={<FoodTile food={ingredient} photoKey={row.cropKey} size={52} />}
+      trailing={<ReviewBadge mark={row.mark} />}
+      onClose={() => finishEditing(row.isChecked)}
+    >
+      <FormProvider {...form}>
+        <NameField autoFocus={row.values.name === ""} margin={SHEET_MARGIN} onSubmit={keepRow} />
+        <IngredientFields ingredient={ingredient} margin={SHEET_MARGIN} />
+      </FormProvider>
+      <Button label={translate("scanReview.keep")} icon="check" onPress={keepRow} />
+    </Sheet>
+  );
+}
+
+export function AddRowSheet({ review, onClose }) {
+  const { form } = useEntryForm({ name: "", nameFormat: "list" });
+  const addRows = form.handleSubmit((values) => {
+    review.addRows(values);
+    onClose();
+  });
+
+  return (
+    <Sheet
+      title={translate("scanReview.addTitle")}
+      subtitle={translate("scanReview.addHint")}
+      onClose={onClose}
+    >
+      <FormProvider {...form}>
+        <NameField
+          autoFocus
+          placeholder={translate("ingredientForm.nameExample")}
+          margin={SHEET_MARGIN}
+          onSubmit={addRows}
+        />
+      </FormProvider>
+      <Button label={translate("scanReview.add")} icon="plus" onPress={addRows} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,34 @@
+import { useForm, useFormContext, useWatch } from "react-hook-form";
+
+import { useToday } from "@/contexts/TodayContext";
+import { EMPTY_ENTRY_VALUES, validateEntry } from "@/domain/entryValues";
+import { getFieldErrorMessage } from "@/domain/errorText";
+
+/** Pass `form` to a FormProvider around the fields. See EMPTY_ENTRY_VALUES for `values`. */
+export function useEntryForm(initialValues) {
+  const form = useForm({
+    defaultValues: { ...EMPTY_ENTRY_VALUES, ...initialValues },
+    context: { today: useToday() },
+    resolver: resolveEntry,
+  });
+  return { form, values: useWatch({ control: form.control }) };
+}
+
+/** Returns a function that sets several values of the enclosing form. */
+export function useSetEntryValues() {
+  const { setValue, clearErrors } = useFormContext();
+  return function setEntryValues(changes) {
+    for (const [field, value] of Object.entries(changes)) {
+      setValue(field, value, { shouldDirty: true });
+    }
+    clearErrors(Object.keys(changes));
+  };
+}
+
+function resolveEntry(values, { today }) {
+  const errors = Object.entries(validateEntry(values, today)).map(([field, errorCode]) => [
+    field,
+    { type: errorCode, message: getFieldErrorMessage(errorCode) },
+  ]);
+  return { values, errors: Object.fromEntries(errors) };
+}
