@@ -6,7 +6,8 @@ const sharedOptions = {
   moduleNameMapper: {
     "^@/(.*)$": "<rootDir>/mobile/src/$1",
     "^@tests/(.*)$": "<rootDir>/tests/$1",
-    // The CommonJS build of this component logs worklet errors.
+    // The CommonJS builds of these components raise worklet errors.
+    "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src",
     "^(react-native-gesture-handler)/(ReanimatedSwipeable)$": "$1/src/components/$2",
   },
   transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
