@@ -36,6 +36,7 @@ def resolve_cursor(since: str | None, household: Household) -> Cursor:
     if (
         cursor
         and cursor.household_id == household.id
+        and cursor.active_since <= cursor.inactive_since
         and (household.reset_at or EPOCH) <= cursor.inactive_since <= household.changed_at
     ):
         return cursor

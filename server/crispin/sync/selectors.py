@@ -69,7 +69,10 @@ def list_attachable_photo_keys(user: User, keys: Set[UUID]) -> set[UUID]:
 def _list_changed_rows(
     collection: Collection, household: Household, cursor: Cursor
 ) -> list[ChangedRow]:
-    condition = Q(changed_at__gt=cursor.inactive_since)
+    # Omitting an empty range lets a first sync use the index of the active rows alone.
+    condition = Q()
+    if cursor.inactive_since < household.changed_at:
+        condition |= Q(changed_at__gt=cursor.inactive_since)
     if cursor.active_since < cursor.inactive_since:
         condition |= Q(collection.active_condition, changed_at__gt=cursor.active_since)
     records = (

@@ -6,7 +6,8 @@ from hypothesis import HealthCheck, given, settings
 from hypothesis import strategies as st
 
 from crispin.inventory.models import Ingredient
-from tests.sync.requests import build_change, build_creation, list_outcomes, post_sync
+from dev.factories.sync import build_change, build_creation
+from tests.sync.requests import list_outcomes, post_sync
 
 ONE_DAY_AHEAD = -86_400
 
