@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from crispin.history.views import HistorySummaryView, HistoryView
+
+urlpatterns = [
+    path("history", HistoryView.as_view()),
+    path("history/summary", HistorySummaryView.as_view()),
+]
