@@ -1,5 +1,7 @@
 from typing import Any
 
+from rest_framework import serializers
+
 from crispin.accounts.models import User
 from crispin.alerts.models import Alert, Digest
 from crispin.alerts.serializers import DIGEST_FIELDS
@@ -7,6 +9,8 @@ from crispin.common.serializers import CamelCaseModelSerializer
 
 
 class AlertExportSerializer(CamelCaseModelSerializer):
+    ingredient_id = serializers.UUIDField()
+
     class Meta:
         model = Alert
         fields = ("ingredient_id", "kind", "date_value")

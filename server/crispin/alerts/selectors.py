@@ -10,7 +10,7 @@ from crispin.alerts.models import Alert, AlertKind, Digest
 from crispin.alerts.windows import AlertWindow, find_open_window
 from crispin.alerts.wording import DueFood, sort_by_urgency
 from crispin.inventory.expiry import ExpiryStatus, get_expiry_status
-from crispin.inventory.models import Ingredient, IngredientStatus
+from crispin.inventory.models import IS_ACTIVE_INGREDIENT, Ingredient
 
 ALERT_KINDS = {
     ExpiryStatus.SOON: AlertKind.SOON,
@@ -40,9 +40,8 @@ class DueFoodIndex:
     def __init__(self, users: Sequence[User], today: date) -> None:
         max_lead_days = max((user.lead_days for user in users), default=0)
         ingredients = Ingredient.objects.filter(
+            IS_ACTIVE_INGREDIENT,
             household_id__in={user.household_id for user in users},
-            status=IngredientStatus.ACTIVE,
-            deleted=False,
             date_value__lte=today + timedelta(days=max_lead_days),
         )
         self._rows_by_household = defaultdict(list)
