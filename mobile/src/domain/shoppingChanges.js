@@ -77,7 +77,9 @@ export function buildPutAwayChanges(items, today, findEntryByName) {
 
 function buildNewItem({ note = null, ...entry }) {
   const { name, foodId, category, quantity, unit } = resolveEntry(entry);
-  return { name, foodId, category, quantity, unit, note, checked: false };
+  // A phone's keyboard capitalizes only the first name of "Milk, 6 eggs".
+  const capitalizedName = name.charAt(0).toUpperCase() + name.slice(1);
+  return { name: capitalizedName, foodId, category, quantity, unit, note, checked: false };
 }
 
 /** Amounts that cannot be added, such as 2 pcs and 500 g, stay separate items. */

@@ -1,0 +1,47 @@
+import { StyleSheet, View } from "react-native";
+
+import { FieldError } from "@/components/inputs/FieldError";
+import { SearchBar } from "@/components/inputs/SearchBar";
+import { Button } from "@/components/themed/Button";
+import { translate } from "@/constants/i18n";
+import { useQuickEntry } from "@/hooks/shopping/useQuickEntry";
+
+import { BuyAgainChips } from "./BuyAgainChips";
+
+import { NameSuggestions } from "@/components/ingredientForm/NameSuggestions";
+
+/** Submitting keeps the keyboard open, for the next item. */
+export function QuickEntryBar() {
+  const { text, error, changeText, submitText } = useQuickEntry();
+  const hasText = text.trim() !== "";
+
+  return (
+    <View style={styles.container}>
+      <FieldError message={error}>
+        <View style={styles.row}>
+          <View style={styles.input}>
+            <SearchBar
+              label={translate("shopping.addItem")}
+              icon="plus"
+              value={text}
+              onChangeText={changeText}
+              enterKeyHint="done"
+              submitBehavior={hasText ? "submit" : "blurAndSubmit"}
+              onSubmitEditing={hasText ? () => submitText(text) : undefined}
+            />
+          </View>
+          {hasText && (
+            <Button isSmall label={translate("shopping.add")} onPress={() => submitText(text)} />
+          )}
+        </View>
+      </FieldError>
+      {hasText ? <NameSuggestions text={text} onSelect={submitText} /> : <BuyAgainChips />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: 10, paddingHorizontal: 16, paddingBottom: 10 },
+  row: { flexDirection: "row", gap: 8 },
+  input: { flex: 1 },
+});

@@ -1,0 +1,70 @@
+import { useMemo, useState } from "react";
+
+import { GroupedList } from "@/components/lists/GroupedList";
+import { SyncNotices } from "@/components/sync/SyncNotices";
+import { translate } from "@/constants/i18n";
+import { useToday } from "@/contexts/TodayContext";
+import { buildHomeStock, describeHomeStock, sortShoppingItems } from "@/domain/shoppingList";
+import { useShoppingActions } from "@/hooks/shopping/useShoppingActions";
+import { useIngredients } from "@/hooks/sync/rows";
+import { useKeySet } from "@/hooks/useKeySet";
+
+import { BasketButtons } from "./BasketButtons";
+import { ShoppingItemSheet } from "./ShoppingItemSheet";
+import { ShoppingRow } from "./ShoppingRow";
+
+export function ShoppingList({ items }) {
+  const today = useToday();
+  const ingredients = useIngredients();
+  const actions = useShoppingActions();
+  const collapsedGroups = useKeySet();
+  const [editedItemId, setEditedItemId] = useState(null);
+  const editedItem = items.find(({ id }) => id === editedItemId);
+  const homeStock = useMemo(() => buildHomeStock(ingredients, today), [ingredients, today]);
+  const groups = useMemo(() => buildGroups(items, actions), [items, actions]);
+
+  return (
+    <>
+      <GroupedList
+        groups={groups}
+        collapsedGroups={collapsedGroups}
+        header={<SyncNotices />}
+        renderRow={(item) => (
+          <ShoppingRow
+            item={item}
+            homeStockText={describeHomeStock(item, homeStock)}
+            actions={actions}
+            onEdit={setEditedItemId}
+          />
+        )}
+      />
+      {editedItem && (
+        <ShoppingItemSheet
+          item={editedItem}
+          actions={actions}
+          onClose={() => setEditedItemId(null)}
+        />
+      )}
+    </>
+  );
+}
+
+function buildGroups(items, actions) {
+  const sortedItems = sortShoppingItems(items);
+  const checkedItems = sortedItems.filter(({ checked }) => checked);
+  return [
+    {
+      key: "toBuy",
+      title: translate("shopping.toBuy"),
+      icon: "format-list-checks",
+      rows: sortedItems.filter(({ checked }) => !checked),
+    },
+    {
+      key: "basket",
+      title: translate("shopping.basket"),
+      icon: "basket-check-outline",
+      rows: checkedItems,
+      footer: <BasketButtons items={checkedItems} onClear={actions.removeItems} />,
+    },
+  ].filter(({ rows }) => rows.length > 0);
+}

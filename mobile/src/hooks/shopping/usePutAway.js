@@ -1,0 +1,26 @@
+import { useState } from "react";
+
+import { translate } from "@/constants/i18n";
+import { describeRows } from "@/domain/ingredientText";
+import { buildPutAwayChanges } from "@/domain/shoppingChanges";
+import { useApplyWithUndo } from "@/hooks/sync/useApplyWithUndo";
+
+import { useEntryContext } from "@/hooks/ingredientForm/useEntryContext";
+
+/** Disable the button while `isSaving`: a second call would create the ingredients twice. */
+export function usePutAway() {
+  const { today, findEntryByName } = useEntryContext();
+  const applyWithUndo = useApplyWithUndo();
+  const [isSaving, setIsSaving] = useState(false);
+
+  async function putAway(items) {
+    setIsSaving(true);
+    await applyWithUndo(
+      buildPutAwayChanges(items, today, findEntryByName),
+      translate("shopping.messages.putAway", { subject: describeRows(items) }),
+    );
+    setIsSaving(false);
+  }
+
+  return { putAway, isSaving };
+}

@@ -1,0 +1,38 @@
+import { useMemo } from "react";
+
+import { translate } from "@/constants/i18n";
+import { useServices } from "@/contexts/ServicesContext";
+import { useSnackbar } from "@/contexts/SnackbarContext";
+import { describeRows } from "@/domain/ingredientText";
+import { buildShoppingChange, buildShoppingRemovals } from "@/domain/shoppingChanges";
+import { useApplyWithUndo } from "@/hooks/sync/useApplyWithUndo";
+import { useSyncActions } from "@/hooks/sync/useSyncActions";
+
+/** The result is stable, so that it does not re-render rows. */
+export function useShoppingActions() {
+  const { applyChanges } = useSyncActions();
+  const applyWithUndo = useApplyWithUndo();
+  const { showError } = useSnackbar();
+  const { haptics } = useServices();
+
+  return useMemo(
+    () => ({
+      // A second tap reverses this, so it shows no Undo.
+      toggleItem(item) {
+        haptics.signalSelection();
+        applyChanges([buildShoppingChange(item, { checked: !item.checked })]).catch(showError);
+      },
+      updateItem(item, fields) {
+        const message = translate("shopping.messages.updated", {
+          subject: fields.name ?? item.name,
+        });
+        return applyWithUndo([buildShoppingChange(item, fields)], message);
+      },
+      removeItems(items) {
+        const message = translate("shopping.messages.removed", { subject: describeRows(items) });
+        return applyWithUndo(buildShoppingRemovals(items), message);
+      },
+    }),
+    [applyChanges, applyWithUndo, showError, haptics],
+  );
+}
