@@ -113,6 +113,10 @@ class User(AbstractBaseUser):
     def is_suspended(self) -> bool:
         return self.status == AccountStatus.SUSPENDED
 
+    @property
+    def can_moderate(self) -> bool:
+        return self.role == Role.MODERATOR and not self.is_suspended
+
     def get_local_date(self) -> date:
         return timezone.localdate(timezone=ZoneInfo(self.time_zone))
 

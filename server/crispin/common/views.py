@@ -1,5 +1,6 @@
 from drf_spectacular.utils import extend_schema
 from rest_framework import serializers
+from rest_framework.renderers import BaseRenderer
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
@@ -14,6 +15,14 @@ class PublicView(APIView):
 
     authentication_classes = ()
     permission_classes = ()
+
+
+class FileView(APIView):
+    # Errors are JSON, so a request such as `Accept: image/*` must not fail the negotiation.
+    def perform_content_negotiation(
+        self, request: Request, force: bool = False
+    ) -> tuple[BaseRenderer, str]:
+        return super().perform_content_negotiation(request, force=True)
 
 
 class ReadinessSerializer(CamelCaseSerializer):

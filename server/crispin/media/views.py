@@ -5,13 +5,12 @@ from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
 from rest_framework import serializers
 from rest_framework.parsers import MultiPartParser
-from rest_framework.renderers import BaseRenderer
-from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from crispin.accounts.authentication import AuthenticatedRequest
 from crispin.common.serializers import CamelCaseSerializer, validate_input
+from crispin.common.views import FileView
 from crispin.media.images import decode_image
 from crispin.media.selectors import get_visible_photo
 from crispin.media.services import read_photo, store_photo
@@ -35,13 +34,7 @@ class PhotoUploadView(APIView):
         return Response(PhotoSerializer(photo).data, status=201)
 
 
-class PhotoView(APIView):
-    def perform_content_negotiation(
-        self, request: Request, force: bool = False
-    ) -> tuple[BaseRenderer, str]:
-        # Image loaders send `Accept: image/*`, which the JSON renderer of errors does not match.
-        return super().perform_content_negotiation(request, force=True)
-
+class PhotoView(FileView):
     @extend_schema(operation_id="getPhoto", responses={(200, "image/jpeg"): OpenApiTypes.BINARY})
     def get(self, request: AuthenticatedRequest, key: UUID) -> HttpResponse:
         content = read_photo(get_visible_photo(user=request.user, key=key))

@@ -1,0 +1,56 @@
+from dataclasses import dataclass
+from uuid import UUID
+
+from django.db.models import Count, Min, Q, QuerySet
+
+from crispin.accounts.models import AccountStatus, User
+from crispin.moderation.models import Report, ReportState, TargetType
+from crispin.sharing.models import ShareListing
+
+MAX_CASE_COUNT = 30
+
+
+@dataclass(frozen=True)
+class Case:
+    """The open reports about one target."""
+
+    target_type: str
+    target_id: UUID
+    subject: User
+    is_hidden: bool
+    reports: list[Report]
+
+
+def list_open_reports() -> QuerySet[Report]:
+    return Report.objects.filter(state=ReportState.OPEN, subject__deleted_at=None)
+
+
+def list_oldest_cases(*, target_type: str | None) -> list[Case]:
+    reports = list_open_reports()
+    if target_type:
+        reports = reports.filter(target_type=target_type)
+    targets = (
+        reports.values("target_id").annotate(opened_at=Min("created_at")).order_by("opened_at")
+    )
+    target_ids = [target["target_id"] for target in targets[:MAX_CASE_COUNT]]
+    hidden_listings = ShareListing.objects.filter(id__in=target_ids, is_hidden=True)
+    hidden_ids = set(hidden_listings.values_list("id", flat=True))
+
+    cases: dict[UUID, Case] = {}
+    case_reports = reports.filter(target_id__in=target_ids).select_related("subject")
+    for report in case_reports.order_by("created_at"):
+        target_id = report.target_id
+        new_case = Case(report.target_type, target_id, report.subject, target_id in hidden_ids, [])
+        cases.setdefault(target_id, new_case).reports.append(report)
+    return list(cases.values())
+
+
+def count_cases() -> dict[str, int]:
+    return list_open_reports().aggregate(
+        listing_count=Count("target_id", distinct=True, filter=Q(target_type=TargetType.LISTING)),
+        user_count=Count("target_id", distinct=True, filter=Q(target_type=TargetType.USER)),
+    )
+
+
+def list_suspended_users() -> QuerySet[User]:
+    return User.objects.filter(status=AccountStatus.SUSPENDED, deleted_at=None)

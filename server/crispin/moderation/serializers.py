@@ -1,0 +1,62 @@
+from drf_spectacular.utils import extend_schema_field
+from rest_framework import serializers
+
+from crispin.accounts.models import User
+from crispin.common.serializers import CamelCaseModelSerializer, CamelCaseSerializer
+from crispin.moderation.models import ModerationAction, Report, TargetType
+from crispin.moderation.snapshots import SnapshotSerializer
+
+
+@extend_schema_field(SnapshotSerializer)
+class SnapshotField(serializers.JSONField):
+    pass
+
+
+class ReportInputSerializer(CamelCaseModelSerializer):
+    request_id = serializers.UUIDField(required=False, help_text="Required to report a user.")
+
+    class Meta:
+        model = Report
+        fields = ("target_type", "target_id", "reason", "comment", "request_id")
+
+
+class ReportSerializer(CamelCaseModelSerializer):
+    snapshot = SnapshotField()
+    photo_key = serializers.UUIDField(source="photo_id", allow_null=True)
+
+    class Meta:
+        model = Report
+        fields = ("id", "reason", "comment", "snapshot", "photo_key", "created_at")
+        read_only_fields = fields
+
+
+class SubjectSerializer(CamelCaseModelSerializer):
+    class Meta:
+        model = User
+        fields = ("id", "display_name")
+        read_only_fields = fields
+
+
+class CaseSerializer(CamelCaseSerializer):
+    target_type = serializers.ChoiceField(TargetType.choices)
+    target_id = serializers.UUIDField()
+    subject = SubjectSerializer()
+    is_hidden = serializers.BooleanField()
+    reports = ReportSerializer(many=True)
+
+
+class CaseFilterSerializer(CamelCaseSerializer):
+    target_type = serializers.ChoiceField(TargetType.choices, required=False)
+
+
+class CaseListSerializer(CamelCaseSerializer):
+    cases = CaseSerializer(many=True)
+    listing_count = serializers.IntegerField()
+    user_count = serializers.IntegerField()
+
+
+class ModerationActionSerializer(CamelCaseModelSerializer):
+    class Meta:
+        model = ModerationAction
+        fields = ("action", "target_type", "target_id", "created_at")
+        read_only_fields = ("created_at",)

@@ -1,0 +1,95 @@
+import pytest
+from dev.factories.sharing import ListingFactory, RequestFactory
+
+from crispin.moderation.models import ModerationAction
+from dev.factories.push import DeviceFactory
+from dev.outbox import list_messages
+from tests.clients import get_error
+from tests.moderation.requests import get_listing_state, list_cases, report_listing
+
+
+@pytest.fixture(autouse=True)
+def open_report(listing):
+    report_listing(listing)
+
+
+def apply_action(client, action, target, target_type="listing"):
+    body = {"action": action, "targetType": target_type, "targetId": target.id}
+    return client.post("/moderation/actions", body)
+
+
+def test_ordinary_user_cannot_moderate(client, listing):
+    assert get_error(apply_action(client, "dismiss", listing)) == (403, "permission_denied")
+
+
+@pytest.mark.parametrize(
+    ("action", "expected_state"),
+    [("hide_listing", "hidden"), ("suspend_user", "cancelled"), ("dismiss", "open")],
+)
+def test_action_sets_the_listing_state(moderator_client, listing, action, expected_state):
+    apply_action(moderator_client, action, listing)
+
+    assert get_listing_state(listing) == expected_state
+
+
+def test_action_closes_the_case(moderator_client, listing):
+    apply_action(moderator_client, "hide_listing", listing)
+
+    assert list_cases(moderator_client) == []
+
+
+def test_action_is_logged(moderator, moderator_client, listing):
+    apply_action(moderator_client, "hide_listing", listing)
+
+    entry = ModerationAction.objects.values_list("moderator", "action", "target_id").get()
+    assert entry == (moderator.id, "hide_listing", listing.id)
+
+
+def test_action_notifies_the_affected_user(
+    moderator_client, listing, django_capture_on_commit_callbacks
+):
+    device = DeviceFactory(user=listing.sharer)
+
+    with django_capture_on_commit_callbacks(execute=True):
+        apply_action(moderator_client, "hide_listing", listing)
+
+    assert [push["title"] for push in list_messages(device.token)] == ["Your listing was hidden"]
+
+
+def test_dismiss_restores_an_automatically_hidden_reservation(moderator_client):
+    listing = RequestFactory(is_accepted=True).listing
+    for _ in range(3):
+        report_listing(listing)
+
+    apply_action(moderator_client, "dismiss", listing)
+
+    assert get_listing_state(listing) == "reserved"
+
+
+def test_closed_case_cannot_be_dismissed(moderator_client, listing):
+    apply_action(moderator_client, "hide_listing", listing)
+
+    assert get_error(apply_action(moderator_client, "dismiss", listing)) == (409, "case_closed")
+
+
+def test_moderator_cannot_dismiss_a_report_about_themselves(moderator, moderator_client):
+    listing = ListingFactory(sharer=moderator)
+    report_listing(listing)
+
+    assert get_error(apply_action(moderator_client, "dismiss", listing)) == (403, "own_case")
+
+
+def test_suspended_user_is_listed(moderator_client, listing):
+    apply_action(moderator_client, "suspend_user", listing)
+
+    [subject] = moderator_client.get("/moderation/suspensions").json()["results"]
+
+    assert subject["id"] == str(listing.sharer_id)
+
+
+def test_suspension_can_be_lifted(moderator_client, client, listing):
+    apply_action(moderator_client, "suspend_user", listing)
+
+    apply_action(moderator_client, "lift_suspension", listing.sharer, "user")
+
+    assert client.get("/me").json()["status"] == "active"
