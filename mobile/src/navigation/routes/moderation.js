@@ -1,1 +1,5 @@
-export const MODERATION_ROUTES = {};
+import { ModerationScreen } from "@/screens/moderation/ModerationScreen";
+
+export const MODERATION_ROUTES = {
+  Moderation: { component: ModerationScreen, path: "moderation" },
+};

@@ -1,0 +1,83 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { FoodTile } from "@/components/artwork/FoodTile";
+import { Badge } from "@/components/themed/Badge";
+import { Card } from "@/components/themed/Card";
+import { InitialAvatar } from "@/components/themed/InitialAvatar";
+import { ListRow } from "@/components/themed/ListRow";
+import { joinDetails, translate } from "@/constants/i18n";
+import { formatTimeAgo } from "@/domain/dateText";
+
+import { CaseActions } from "./CaseActions";
+import { Quote } from "./Quote";
+import { ReportDetailsSheet } from "./ReportDetailsSheet";
+
+export function CaseCard({ reportCase }) {
+  const { targetType, subject, isHidden, reports } = reportCase;
+  const [areDetailsOpen, setAreDetailsOpen] = useState(false);
+  const { snapshot, photoKey, comment, createdAt } = reports.at(-1);
+  const isListing = targetType === "listing";
+  const title = isListing ? snapshot.listing.title : subject.displayName;
+  const kind = isListing
+    ? translate("moderation.listingBy", { name: subject.displayName })
+    : translate("moderation.user");
+
+  return (
+    <Card style={styles.card}>
+      <ListRow
+        label={translate("moderation.openCase", { title })}
+        leading={
+          isListing ? (
+            <FoodTile food={snapshot.listing} photoKey={photoKey} size={44} />
+          ) : (
+            <InitialAvatar name={title} size={44} />
+          )
+        }
+        title={title}
+        subtitle={joinDetails(kind, formatTimeAgo(createdAt))}
+        onPress={() => setAreDetailsOpen(true)}
+      />
+      <View style={styles.body}>
+        <View style={styles.badges}>
+          <ReasonBadges reports={reports} tone={isHidden ? "error" : "warning"} />
+          {isHidden && (
+            <Badge
+              label={translate("moderation.hiddenAutomatically")}
+              icon="eye-off-outline"
+              tone="neutral"
+            />
+          )}
+        </View>
+        <Quote text={isListing ? snapshot.listing.description : comment} />
+        <CaseActions reportCase={reportCase} />
+      </View>
+      {areDetailsOpen && (
+        <ReportDetailsSheet
+          title={title}
+          subtitle={kind}
+          reports={reports}
+          onClose={() => setAreDetailsOpen(false)}
+        />
+      )}
+    </Card>
+  );
+}
+
+function ReasonBadges({ reports, tone }) {
+  const reasons = new Set(reports.map((report) => report.reason));
+  return Array.from(reasons, (reason) => {
+    const count = reports.filter((report) => report.reason === reason).length;
+    const label = joinDetails(
+      translate(`moderation.reasons.${reason}`),
+      translate("moderation.reportCount", { count }),
+    );
+    return <Badge key={reason} label={label} icon="flag" tone={tone} />;
+  });
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: 0, paddingTop: 6 },
+  body: { gap: 10, paddingHorizontal: 14, paddingTop: 2 },
+  badges: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
+});

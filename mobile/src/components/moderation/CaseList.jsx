@@ -1,0 +1,42 @@
+import { ScreenScrollView } from "@/components/layout/Screen";
+import { QueryFallback } from "@/components/states/QueryFallback";
+import { QueryRefreshControl } from "@/components/states/QueryRefreshControl";
+import { StateView } from "@/components/states/StateView";
+import { IconTile } from "@/components/themed/IconTile";
+import { Text } from "@/components/themed/Text";
+import { translate } from "@/constants/i18n";
+import { useCasesQuery } from "@/hooks/queries/moderation";
+
+import { CaseCard } from "./CaseCard";
+
+const MAX_CASE_COUNT = 30;
+
+export function CaseList({ targetType }) {
+  const query = useCasesQuery(targetType);
+  if (!query.data) {
+    return <QueryFallback query={query} offlineMessage={translate("moderation.offline")} />;
+  }
+
+  const { cases } = query.data;
+  if (cases.length === 0) {
+    return (
+      <StateView
+        illustration={<IconTile icon="shield-check-outline" tone="success" size={96} />}
+        title={translate("moderation.emptyTitle")}
+        message={translate("moderation.emptyMessage")}
+      />
+    );
+  }
+  return (
+    <ScreenScrollView refreshControl={<QueryRefreshControl query={query} />}>
+      {cases.map((reportCase) => (
+        <CaseCard key={reportCase.targetId} reportCase={reportCase} />
+      ))}
+      {cases.length === MAX_CASE_COUNT && (
+        <Text color="onSurfaceVariant" align="center">
+          {translate("moderation.moreCases")}
+        </Text>
+      )}
+    </ScreenScrollView>
+  );
+}
