@@ -11,7 +11,7 @@ const sharedOptions = {
     "^(react-native-gesture-handler)/(ReanimatedSwipeable)$": "$1/src/components/$2",
   },
   transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
-    pattern.replace("(?!(", "(?!(uuid|"),
+    pattern.replace("(?!(", "(?!(uuid|@gorhom|"),
   ),
 };
 
