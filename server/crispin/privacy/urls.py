@@ -1,9 +1,3 @@
-from django.urls import path
+from django.urls import URLPattern
 
-from crispin.privacy import views
-
-urlpatterns = [
-    path("me", views.AccountView.as_view()),
-    path("me/export", views.AccountExportView.as_view()),
-    path("me/export/ingredients", views.IngredientExportView.as_view()),
-]
+urlpatterns: list[URLPattern] = []
