@@ -3,6 +3,8 @@ import { getFood, isKindOf } from "./catalog";
 import { findFood } from "./foodIndex";
 
 const RAW_CATEGORIES = ["produce", "meat", "seafood"];
+// With meat in the name, these are prepared dishes: "chicken pasta" does not keep for two years.
+const DISH_BASE_IDS = ["pasta", "rice", "tortilla", "baguette", "bread-roll"];
 
 // `pattern` is tested on the normalized name, and the first modifier that applies wins. `prefix`
 // starts the names of the catalog's own rows. `fallbackFoodId` replaces a food that has no such row.
@@ -65,6 +67,13 @@ const MODIFIERS = [
     prefix: "cooked",
     category: "cooked",
     appliesTo: (food) => [...RAW_CATEGORIES, "eggs"].includes(food.category),
+  },
+  {
+    pattern: /\b(?:chicken|turkey|beef|pork|lamb|ham|bacon|tuna|salmon|prawn|shrimp)\b/,
+    prefix: "cooked",
+    category: "cooked",
+    fallbackFoodId: null,
+    appliesTo: (food) => DISH_BASE_IDS.some((id) => id === food.id || id === food.parentId),
   },
 ];
 

@@ -55,8 +55,15 @@ const NUMBERED_NAME_PATTERN =
   /^(?:00+ |(?:7|seven) up\b|(?:5|7|five|seven) spice|1000 island|(?:[3-5]|three|four|five) (?:bean|cheese) (?:salad|chill?i|soup|pizza|sauce))|\b(?:omega|size|stage|type|no\.?) \d+$/i;
 const MEASURE_ONLY_PATTERN = new RegExp(`^(?:${MEASURE}|[\\d .,/]+)$`, "i");
 
-// A comma between two digits is a decimal mark; any other comma separates entries.
+// A comma separates entries, except between two digits and before a lone amount: "milk, 2 l".
 const LIST_ENTRY_PATTERN = /(?:\d,(?=\d)|[^,;\n])+/g;
+const AMOUNT_COMMA_PATTERN = new RegExp(
+  `, +(?=(?:${NUMERAL}) ?(?:${MEASURE})? *(?:,(?!\\d)|[;\\n]|$))`,
+  "gi",
+);
+
+// Twice the longest valid name; bounds the patterns' backtracking on pasted text.
+const MAX_ENTRY_LENGTH = 120;
 
 /**
  * Separates the amount from the name in text such as "6 eggs", "500g mince" or "milk 2 l".
@@ -65,7 +72,7 @@ const LIST_ENTRY_PATTERN = /(?:\d,(?=\d)|[^,;\n])+/g;
  */
 export function parseQuickEntry(text) {
   const entry = text.trim().replace(/\s+/g, " ");
-  const parts = matchEntry(entry);
+  const parts = entry.length <= MAX_ENTRY_LENGTH && matchEntry(entry);
   if (!parts) {
     return { name: entry };
   }
@@ -75,7 +82,7 @@ export function parseQuickEntry(text) {
 
 /** Parses each entry of a list separated by commas, semicolons or line breaks. */
 export function parseQuickEntryList(text) {
-  const entries = text.match(LIST_ENTRY_PATTERN) ?? [];
+  const entries = text.replace(AMOUNT_COMMA_PATTERN, " ").match(LIST_ENTRY_PATTERN) ?? [];
   return entries.map(parseQuickEntry).filter(({ name }) => name !== "");
 }
 

@@ -15,6 +15,8 @@ COLUMNS = ("code", "product_name", "brands", "quantity")
 # Bounds memory for a file without line breaks.
 MAX_LINE_LENGTH = 1_000_000
 BLANK_PATTERN = re.compile(r"[\s\x00-\x1f\x7f]+")
+# `html.unescape` alone would also read the "&not" of "Fruit&nothing" as an entity.
+ENTITY_PATTERN = re.compile(r"&#?\w+;")
 REPLACEMENT_CHARACTER = "\ufffd"
 
 
@@ -71,4 +73,5 @@ def _parse_product(code: str, name: str, brands: str, size: str) -> Product | Sk
 
 
 def _clean_text(text: str) -> str:
-    return BLANK_PATTERN.sub(" ", html.unescape(text)).strip()[:MAX_TEXT_LENGTH].rstrip()
+    unescaped_text = ENTITY_PATTERN.sub(lambda match: html.unescape(match[0]), text)
+    return BLANK_PATTERN.sub(" ", unescaped_text).strip()[:MAX_TEXT_LENGTH].rstrip()

@@ -1,0 +1,3 @@
+export function installHandlers(api) {
+  api.onGet(/^\/products\//).reply(404, { code: "not_found", message: "Not found.", fields: {} });
+}
