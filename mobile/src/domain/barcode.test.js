@@ -1,6 +1,6 @@
+import cases from "@tests/cases/barcodes.json";
 import * as fc from "fast-check";
 
-import cases from "@tests/cases/barcodes.json";
 
 import { parseBarcode } from "./barcode";
 import { findBundledProduct } from "./bundledProducts";

@@ -66,9 +66,15 @@ function dropAccompaniment(stems) {
   return index > 0 ? stems.slice(0, index) : stems;
 }
 
-function rankTerm({ text, isSynonym }, query) {
-  if (text === query) {
-    return 0;
-  }
-  return (text.startsWith(query) ? 1 : 3) + (isSynonym ? 1 : 0);
+/** Returns the index of the first criterion that the term meets, so lower is better. */
+function rankTerm({ text, food, isSynonym }, query) {
+  const isPrefix = text.startsWith(query);
+  return [
+    text === query,
+    isPrefix && !isSynonym && food.isStaple,
+    isPrefix && !isSynonym,
+    isPrefix,
+    !isSynonym,
+    true,
+  ].indexOf(true);
 }

@@ -1,6 +1,6 @@
+import cases from "@tests/cases/food-names.json";
 import * as fc from "fast-check";
 
-import cases from "@tests/cases/food-names.json";
 
 import { listFoods } from "./catalog";
 import { findFood, matchFood, normalizeName, normalizeText, suggestFoods } from "./foodMatching";

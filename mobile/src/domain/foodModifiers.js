@@ -70,7 +70,6 @@ const MODIFIERS = [
   },
   {
     pattern: /\b(?:chicken|turkey|beef|pork|lamb|ham|bacon|tuna|salmon|prawn|shrimp)\b/,
-    prefix: "cooked",
     category: "cooked",
     fallbackFoodId: null,
     appliesTo: (food) => DISH_BASE_IDS.some((id) => id === food.id || id === food.parentId),
@@ -86,6 +85,6 @@ export function applyModifiers(name, food) {
     return { food, category: food?.category ?? "other" };
   }
   const { prefix, category, fallbackFoodId = food?.id } = modifier;
-  const variant = food && findFood(`${prefix} ${food.name}`);
+  const variant = food && prefix && findFood(`${prefix} ${food.name}`);
   return { food: variant?.category === category ? variant : getFood(fallbackFoodId), category };
 }

@@ -37,6 +37,7 @@ class Food:
     # The more general food that this one can replace in a recipe.
     parent_id: str | None
     is_food: bool
+    is_staple: bool
 
 
 @dataclass(frozen=True)
@@ -95,6 +96,7 @@ def _parse_food(row: dict[str, str], file_stem: str) -> Food:
         shelf_life=_parse_shelf_life(row),
         parent_id=row["parent_id"] or None,
         is_food=is_food,
+        is_staple=row["is_staple"] == "true",
     )
 
 
