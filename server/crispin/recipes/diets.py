@@ -1,0 +1,63 @@
+"""Diet and allergen facts from data/diets.yaml, and the user's restrictions that they must meet."""
+
+from collections.abc import Iterable
+from dataclasses import dataclass
+from functools import cache
+
+from crispin.accounts.models import Allergen, Diet
+from crispin.recipes.data_files import read_data_file, resolve_food
+
+DIET_STRICTNESS = {Diet.ANY: 0, Diet.PESCATARIAN: 1, Diet.VEGETARIAN: 2, Diet.VEGAN: 3}
+
+
+@dataclass(frozen=True)
+class DietFacts:
+    strictest_diet: Diet
+    allergens: frozenset[Allergen] = frozenset()
+    has_unknown_food: bool = False
+
+
+UNKNOWN_FOOD_FACTS = DietFacts(Diet.ANY, has_unknown_food=True)
+
+
+@dataclass(frozen=True)
+class Restrictions:
+    diet: Diet = Diet.ANY
+    allergens: frozenset[str] = frozenset()
+
+    def allows(self, facts: DietFacts) -> bool:
+        if DIET_STRICTNESS[facts.strictest_diet] < DIET_STRICTNESS[self.diet]:
+            return False
+        if facts.has_unknown_food:
+            return not self.allergens
+        return self.allergens.isdisjoint(facts.allergens)
+
+
+NO_RESTRICTIONS = Restrictions()
+
+
+def get_diet_facts(food_id: str | None) -> DietFacts:
+    """A food does not inherit its parent's facts, because egg noodles are a kind of noodles."""
+    return load_diet_facts().get(food_id or "", UNKNOWN_FOOD_FACTS)
+
+
+def combine_diet_facts(parts: Iterable[DietFacts]) -> DietFacts:
+    parts = list(parts)
+    return DietFacts(
+        strictest_diet=min((part.strictest_diet for part in parts), key=DIET_STRICTNESS.__getitem__),
+        allergens=frozenset(allergen for part in parts for allergen in part.allergens),
+        has_unknown_food=any(part.has_unknown_food for part in parts),
+    )
+
+
+@cache
+def load_diet_facts() -> dict[str, DietFacts]:
+    facts_by_food_id = {}
+    for entry in read_data_file("diets.yaml"):
+        facts = DietFacts(Diet(entry["diet"]), frozenset(map(Allergen, entry["allergens"])))
+        for name in entry["foods"]:
+            food_id = resolve_food(name).id
+            if food_id in facts_by_food_id:
+                raise ValueError(f"diets.yaml lists food {food_id} twice.")
+            facts_by_food_id[food_id] = facts
+    return facts_by_food_id

@@ -1,0 +1,69 @@
+"""Scores matched recipes. The weights are points; docs/recipes.md explains their order."""
+
+from crispin.recipes.generators.base import RECIPE_COUNT
+from crispin.recipes.library.matching import Selection, TemplateMatch
+from crispin.recipes.library.templates import Course
+
+# One expiring food outweighs one minor missing ingredient, but not a missing main ingredient.
+EXPIRING_BONUS = 20
+MISSING_PENALTY = 9
+MISSING_WEIGHT_PENALTY = 16
+SHORTAGE_PENALTY = 8
+THAWING_PENALTY = 2
+OWNED_BONUS = 1.5
+REQUIRED_WEIGHT_BONUS = 10
+OPTIONAL_FACTOR = 0.5
+COURSE_BONUSES = {Course.MAIN: 5, Course.LIGHT: 2, Course.SWEET: 0}
+SAME_DISH_TYPE_PENALTY = 6
+SAME_MAIN_FOOD_PENALTY = 3
+
+
+def select_best_matches(
+    matches: list[TemplateMatch], previous_dish_keys: list[str]
+) -> list[TemplateMatch]:
+    """Select varied dishes, best first. A dish repeats only after every other has been shown."""
+    last_indexes = {dish_key: index for index, dish_key in enumerate(previous_dish_keys)}
+    scores = {match: _score_match(match) for match in matches}
+    selected_matches: list[TemplateMatch] = []
+    while scores and len(selected_matches) < RECIPE_COUNT:
+        best_match = max(
+            scores, key=lambda match: (-last_indexes.get(match.template.key, -1), scores[match])
+        )
+        selected_matches.append(best_match)
+        del scores[best_match]
+        for match in scores:
+            scores[match] -= _get_similarity_penalty(match, best_match)
+    return selected_matches
+
+
+def _score_match(match: TemplateMatch) -> float:
+    selections = [
+        selection for selection in match.selections if selection.stock or selection.is_missing
+    ]
+    total_grams = sum(selection.option.grams for selection in selections)
+    return COURSE_BONUSES[match.template.course] + sum(
+        _score_selection(selection, total_grams) for selection in selections
+    )
+
+
+def _score_selection(selection: Selection, total_grams: float) -> float:
+    slot, option, stock = selection
+    weight_share = option.grams / total_grams
+    if stock is None:
+        return -MISSING_PENALTY - MISSING_WEIGHT_PENALTY * weight_share
+    bonus = (
+        OWNED_BONUS
+        + EXPIRING_BONUS * stock.urgency
+        + REQUIRED_WEIGHT_BONUS * weight_share * stock.is_required
+    )
+    if slot.is_optional:
+        return bonus * OPTIONAL_FACTOR
+    shortage = 1 - stock.get_coverage(option)
+    return bonus - SHORTAGE_PENALTY * shortage - THAWING_PENALTY * stock.needs_thawing
+
+
+def _get_similarity_penalty(match: TemplateMatch, other: TemplateMatch) -> float:
+    """A recipe lists its main ingredient first."""
+    is_same_dish_type = match.template.dish_type == other.template.dish_type
+    is_same_main_food = match.selections[0].option.food_id == other.selections[0].option.food_id
+    return SAME_DISH_TYPE_PENALTY * is_same_dish_type + SAME_MAIN_FOOD_PENALTY * is_same_main_food
