@@ -1,7 +1,31 @@
-import { Screen } from "@/components/layout/Screen";
+import { Screen, ScreenScrollView } from "@/components/layout/Screen";
 import { TabHeader } from "@/components/layout/TabHeader";
+import { NoIngredientsState } from "@/components/recipes/NoIngredientsState";
+import { SavedRecipesSection } from "@/components/recipes/SavedRecipesSection";
+import { SuggestCard } from "@/components/recipes/SuggestCard";
+import { SuggestionNotice, SuggestionResults } from "@/components/recipes/SuggestionResults";
 import { translate } from "@/constants/i18n";
+import { useSuggestions } from "@/hooks/recipes/useSuggestions";
+import { useUsableIngredients } from "@/hooks/recipes/useUsableIngredients";
+import { useSyncStatus } from "@/hooks/sync/useSyncStatus";
 
 export function RecipesScreen() {
-  return <Screen header={<TabHeader title={translate("tabs.Recipes")} />} />;
+  const usableIngredients = useUsableIngredients();
+  const suggestions = useSuggestions(usableIngredients);
+  const { hasSynced } = useSyncStatus();
+
+  return (
+    <Screen header={<TabHeader title={translate("tabs.Recipes")} />}>
+      {hasSynced && usableIngredients.length === 0 ? (
+        <NoIngredientsState />
+      ) : (
+        <ScreenScrollView>
+          <SuggestCard suggestions={suggestions} />
+          <SuggestionNotice suggestions={suggestions} />
+          <SuggestionResults suggestions={suggestions} usableIngredients={usableIngredients} />
+          <SavedRecipesSection usableIngredients={usableIngredients} />
+        </ScreenScrollView>
+      )}
+    </Screen>
+  );
 }

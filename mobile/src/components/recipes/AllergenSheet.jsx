@@ -1,0 +1,73 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AllergenEnum } from "@/api/enums";
+import { Sheet } from "@/components/overlays/Sheet";
+import { ErrorNotice } from "@/components/states/ErrorNotice";
+import { Button } from "@/components/themed/Button";
+import { CheckMark } from "@/components/themed/Checkbox";
+import { Notice } from "@/components/themed/Notice";
+import { Text } from "@/components/themed/Text";
+import { Touchable } from "@/components/themed/Touchable";
+import { translate } from "@/constants/i18n";
+import { useProfile } from "@/contexts/ProfileContext";
+import { capitalizeText } from "@/domain/recipeText";
+import { useUpdateProfileMutation } from "@/hooks/queries/profile";
+
+/** Stays open until the server has the change, so that a failed save cannot go unnoticed. */
+export function AllergenSheet({ onClose }) {
+  const [avoidedAllergens, setAvoidedAllergens] = useState(useProfile().avoidedAllergens);
+  const mutation = useUpdateProfileMutation();
+
+  function toggleAllergen(allergen) {
+    setAvoidedAllergens(
+      avoidedAllergens.includes(allergen)
+        ? avoidedAllergens.filter((other) => other !== allergen)
+        : [...avoidedAllergens, allergen],
+    );
+  }
+
+  return (
+    <Sheet title={translate("recipes.diet.allergens")} onClose={onClose}>
+      <Notice tone="warning" icon="alert-outline" message={translate("recipes.diet.disclaimer")} />
+      <View style={styles.grid}>
+        {AllergenEnum.map((allergen) => (
+          <AllergenOption
+            key={allergen}
+            label={capitalizeText(translate(`recipes.allergen.${allergen}`))}
+            isChecked={avoidedAllergens.includes(allergen)}
+            onPress={() => toggleAllergen(allergen)}
+          />
+        ))}
+      </View>
+      <ErrorNotice error={mutation.error} />
+      <Button
+        label={translate("common.save")}
+        isLoading={mutation.isPending}
+        onPress={() => mutation.mutate({ avoidedAllergens }, { onSuccess: onClose })}
+      />
+    </Sheet>
+  );
+}
+
+function AllergenOption({ label, isChecked, onPress }) {
+  return (
+    <Touchable
+      role="checkbox"
+      label={label}
+      aria-checked={isChecked}
+      onPress={onPress}
+      style={styles.option}
+    >
+      <CheckMark isChecked={isChecked} />
+      <Text variant="bodyLarge" weight="medium">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: "row", flexWrap: "wrap" },
+  option: { minWidth: "50%", minHeight: 48, flexDirection: "row", alignItems: "center", gap: 10 },
+});

@@ -1,0 +1,60 @@
+import { ButlerAvatar } from "@/components/artwork/Butler";
+import { Sheet } from "@/components/overlays/Sheet";
+import { Button } from "@/components/themed/Button";
+import { SwitchRow } from "@/components/themed/SwitchRow";
+import { formatList, translate } from "@/constants/i18n";
+import { useCookingForm } from "@/hooks/recipes/useCookingForm";
+import { useButlerLine } from "@/hooks/useButler";
+
+import { PortionStepper } from "./PortionStepper";
+import { RemainderRow } from "./RemainderRow";
+
+export function MarkCookedSheet({ recipe, ownedLines, scale, onClose }) {
+  const form = useCookingForm({ recipe, ownedLines, scale });
+  const usedUpNames = formatList(form.usedUpFoods.map((food) => food.name));
+
+  function handleSubmit() {
+    onClose();
+    form.submitForm();
+  }
+
+  return (
+    <Sheet
+      title={useButlerLine("recipes.cooked.title")}
+      subtitle={translate("recipes.cooked.question", { count: form.rows.length })}
+      leading={<ButlerAvatar pose="happy" size={56} />}
+      onClose={onClose}
+    >
+      {form.rows.map((row) => (
+        <RemainderRow
+          key={row.pack.id}
+          row={row}
+          onChangeText={(text) => form.setRowText(row.pack, text)}
+        />
+      ))}
+      <PortionStepper
+        label={translate("recipes.cooked.leftovers")}
+        icon="food-takeout-box-outline"
+        background="background"
+        count={form.leftoverPortionCount}
+        minCount={0}
+        onChange={form.setLeftoverPortionCount}
+      />
+      {form.usedUpFoods.length > 0 && (
+        <SwitchRow
+          label={translate("recipes.cooked.restock", { names: usedUpNames })}
+          icon="basket-plus-outline"
+          background="background"
+          isOn={form.shouldRestock}
+          onChange={form.setShouldRestock}
+        />
+      )}
+      <Button
+        label={translate("recipes.cooked.submit")}
+        icon="check"
+        disabled={!form.isValid}
+        onPress={handleSubmit}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,72 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
+
+import { Text } from "@/components/themed/Text";
+import { Touchable } from "@/components/themed/Touchable";
+import { translate } from "@/constants/i18n";
+import { useProfile } from "@/contexts/ProfileContext";
+import { hasDietConflict } from "@/domain/recipeDiet";
+import { matchRecipe } from "@/domain/recipeMatching";
+import { describeMissingLines, describeOwnedLines } from "@/domain/recipeText";
+
+import { IconText } from "./IconText";
+import { RecipeArt } from "./RecipeArt";
+import { RecipeFacts } from "./RecipeFacts";
+
+export const CARD_ART_HEIGHT = 136;
+
+export function RecipeCard({ recipe, usableIngredients, width }) {
+  const navigation = useNavigation();
+  const match = matchRecipe(recipe, usableIngredients);
+  const minutesText = translate("recipes.minutes", { count: recipe.minutes });
+  const ownedText = describeOwnedLines(match);
+  const missingText = describeMissingLines(match);
+  const conflictText = hasDietConflict(recipe, useProfile()) && translate("recipes.diet.conflict");
+
+  return (
+    <Touchable
+      label={[recipe.title, minutesText, ownedText, missingText, conflictText]
+        .filter(Boolean)
+        .join(". ")}
+      background="surface"
+      border="outlineVariant"
+      onPress={() => navigation.navigate("RecipeDetail", { recipeId: recipe.id })}
+      style={[styles.card, { width }]}
+    >
+      <View style={styles.art}>
+        <RecipeArt recipe={recipe} ingredientSize={34} />
+      </View>
+      <View style={styles.content}>
+        <Text variant="titleLarge" numberOfLines={2}>
+          {recipe.title}
+        </Text>
+        <RecipeFacts recipe={recipe} match={match} servingsText={recipe.servings} />
+        {match.ownedLines.length > 0 && (
+          <IconText
+            icon="check-circle"
+            iconColor="success"
+            color="onSurface"
+            variant="bodySmall"
+            numberOfLines={2}
+            text={ownedText}
+          />
+        )}
+        <IconText
+          icon={match.missingLines.length > 0 ? "basket-plus-outline" : "basket-check-outline"}
+          variant="bodySmall"
+          numberOfLines={2}
+          text={missingText}
+        />
+        {conflictText && (
+          <IconText icon="alert" color="error" variant="bodySmall" text={conflictText} />
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: 20, overflow: "hidden" },
+  art: { height: CARD_ART_HEIGHT },
+  content: { gap: 6, padding: 14 },
+});

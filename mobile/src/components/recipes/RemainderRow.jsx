@@ -1,0 +1,60 @@
+import { StyleSheet, View } from "react-native";
+
+import { FoodTile } from "@/components/artwork/FoodTile";
+import { FieldError } from "@/components/inputs/FieldError";
+import { QuantityStepper } from "@/components/inputs/QuantityStepper";
+import { Text } from "@/components/themed/Text";
+import { translate } from "@/constants/i18n";
+import { getFieldErrorMessage } from "@/domain/errorText";
+import { formatQuantity } from "@/domain/quantity";
+
+/** Edits what is left of one pack. `row` is an entry of `useCookingForm().rows`. */
+export function RemainderRow({ row, onChangeText }) {
+  const { pack, text, quantity, errorCode } = row;
+  const amount = formatQuantity(pack.quantity, pack.unit);
+
+  return (
+    <FieldError message={errorCode && getFieldErrorMessage(errorCode)}>
+      <View style={styles.row}>
+        <FoodTile food={pack} />
+        <View accessible style={styles.texts}>
+          <Text variant="titleMedium" numberOfLines={2}>
+            {pack.name}
+          </Text>
+          {quantity === "0" ? (
+            <Text variant="bodySmall" color="onSurfaceVariant">
+              <Text variant="bodySmall" weight="bold" color="success">
+                {translate("recipes.cooked.usedUp")}
+              </Text>
+              {translate("recipes.cooked.usedUpAmount", { amount })}
+            </Text>
+          ) : (
+            <Text variant="bodySmall" color="onSurfaceVariant">
+              {translate("recipes.cooked.previousAmount", { amount })}
+            </Text>
+          )}
+        </View>
+        <QuantityStepper
+          label={translate("recipes.cooked.remainder", { name: pack.name })}
+          value={text}
+          unit={pack.unit}
+          max={pack.quantity}
+          isZeroAllowed
+          onChange={onChangeText}
+        />
+      </View>
+    </FieldError>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    columnGap: 10,
+    rowGap: 4,
+  },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+});

@@ -1,0 +1,59 @@
+import { useState } from "react";
+
+import { translate } from "@/constants/i18n";
+import { useToday } from "@/contexts/TodayContext";
+import { calculateRemainders } from "@/domain/recipeAmounts";
+import {
+  buildCookingChanges,
+  buildLeftoversChange,
+  listPacks,
+  listUsedUpFoods,
+  parseRemainder,
+} from "@/domain/recipeChanges";
+import { buildShoppingAdditions } from "@/domain/shoppingChanges";
+import { useShoppingItems } from "@/hooks/sync/rows";
+import { useApplyWithUndo } from "@/hooks/sync/useApplyWithUndo";
+
+/** The state of "Mark cooked". `submitForm` applies all of its changes with a single Undo. */
+export function useCookingForm({ recipe, ownedLines, scale }) {
+  const today = useToday();
+  const shoppingItems = useShoppingItems();
+  const applyWithUndo = useApplyWithUndo();
+  const [editedTexts, setEditedTexts] = useState({});
+  const [shouldRestock, setShouldRestock] = useState(true);
+  const [leftoverPortionCount, setLeftoverPortionCount] = useState(0);
+
+  const packs = listPacks(ownedLines);
+  const texts = { ...calculateRemainders(ownedLines, scale), ...editedTexts };
+  const rows = packs.map((pack) => ({
+    pack,
+    text: texts[pack.id],
+    ...parseRemainder(texts[pack.id], pack),
+  }));
+  const remainders = Object.fromEntries(rows.map(({ pack, quantity }) => [pack.id, quantity]));
+  const usedUpFoods = listUsedUpFoods(ownedLines, remainders);
+
+  function submitForm() {
+    const changes = buildCookingChanges(packs, remainders);
+    if (shouldRestock) {
+      const entries = usedUpFoods.map(({ name, foodId, category }) => ({ name, foodId, category }));
+      changes.push(...buildShoppingAdditions(entries, shoppingItems));
+    }
+    if (leftoverPortionCount > 0) {
+      changes.push(buildLeftoversChange(recipe, leftoverPortionCount, today));
+    }
+    return applyWithUndo(changes, translate("recipes.cooked.done"));
+  }
+
+  return {
+    rows,
+    setRowText: (pack, text) => setEditedTexts({ ...editedTexts, [pack.id]: text }),
+    isValid: rows.every((row) => !row.errorCode),
+    usedUpFoods,
+    shouldRestock,
+    setShouldRestock,
+    leftoverPortionCount,
+    setLeftoverPortionCount,
+    submitForm,
+  };
+}

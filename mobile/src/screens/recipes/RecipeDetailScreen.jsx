@@ -1,0 +1,103 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { DetailScreen } from "@/components/layout/DetailScreen";
+import { IconText } from "@/components/recipes/IconText";
+import { MarkCookedSheet } from "@/components/recipes/MarkCookedSheet";
+import { RecipeArt } from "@/components/recipes/RecipeArt";
+import { RecipeFacts } from "@/components/recipes/RecipeFacts";
+import { RecipeIngredients } from "@/components/recipes/RecipeIngredients";
+import { RecipeMethod } from "@/components/recipes/RecipeMethod";
+import { RecipeWarnings } from "@/components/recipes/RecipeWarnings";
+import { Button } from "@/components/themed/Button";
+import { Card } from "@/components/themed/Card";
+import { Text } from "@/components/themed/Text";
+import { translate } from "@/constants/i18n";
+import { matchRecipe } from "@/domain/recipeMatching";
+import { formatAllergens } from "@/domain/recipeText";
+import { useRecipe } from "@/hooks/recipes/useRecipe";
+import { useRecipeSaving } from "@/hooks/recipes/useRecipeSaving";
+import { useUsableIngredients } from "@/hooks/recipes/useUsableIngredients";
+
+export function RecipeDetailScreen({ route }) {
+  const { recipe, isSaved } = useRecipe(route.params.recipeId);
+  const match = matchRecipe(recipe, useUsableIngredients());
+  const [servings, setServings] = useState(recipe.servings);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  return (
+    <DetailScreen
+      hero={<RecipeArt recipe={recipe} ingredientSize={44} />}
+      footer={
+        <RecipeActions recipe={recipe} isSaved={isSaved} onMarkCooked={() => setIsSheetOpen(true)} />
+      }
+    >
+      <View style={styles.heading}>
+        <Text role="heading" variant="headlineSmall">
+          {recipe.title}
+        </Text>
+        <RecipeFacts
+          recipe={recipe}
+          match={match}
+          servingsText={translate("recipes.detail.serves", { count: servings })}
+        />
+      </View>
+      <RecipeWarnings recipe={recipe} ownedLines={match.ownedLines} />
+      <RecipeIngredients
+        recipe={recipe}
+        match={match}
+        servings={servings}
+        onChangeServings={setServings}
+      />
+      <RecipeMethod steps={recipe.steps} />
+      <AllergenNote allergens={recipe.allergens} />
+      {isSheetOpen && (
+        <MarkCookedSheet
+          recipe={recipe}
+          ownedLines={match.ownedLines}
+          scale={servings / recipe.servings}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </DetailScreen>
+  );
+}
+
+function AllergenNote({ allergens }) {
+  const text = translate("recipes.detail.allergens", {
+    count: allergens.length,
+    names: formatAllergens(allergens),
+  });
+  return (
+    <Card>
+      <IconText icon="information-outline" variant="bodySmall" text={text} />
+    </Card>
+  );
+}
+
+function RecipeActions({ recipe, isSaved, onMarkCooked }) {
+  const { setSaved, isSaving } = useRecipeSaving();
+  return (
+    <View style={styles.actions}>
+      <Button
+        label={translate(isSaved ? "recipes.saved.label" : "common.save")}
+        icon={isSaved ? "bookmark" : "bookmark-outline"}
+        variant="tonal"
+        isLoading={isSaving}
+        onPress={() => setSaved(recipe.id, !isSaved)}
+      />
+      <Button
+        label={translate("recipes.detail.markCooked")}
+        icon="check"
+        onPress={onMarkCooked}
+        style={styles.mainAction}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: 8, paddingHorizontal: 4 },
+  actions: { flexDirection: "row", gap: 10 },
+  mainAction: { flex: 1 },
+});
