@@ -7,10 +7,10 @@ from functools import cache
 from crispin.catalog.choices import Unit
 from crispin.catalog.foods import get_ancestor_ids
 from crispin.recipes.choices import RecipeUnit
-from crispin.recipes.data_files import read_data_file, resolve_food
+from crispin.recipes.data_files import index_by_food_id, read_data_file
 
 # A millilitre counts as a gram, which is close enough to prefill an amount that the user confirms.
-DEFAULT_UNIT_GRAMS = {
+DEFAULT_UNIT_GRAMS: dict[str, float] = {
     "g": 1,
     "kg": 1000,
     "ml": 1,
@@ -40,7 +40,7 @@ def convert_to_stock_units(amount: Amount, food_id: str | None) -> dict[str, flo
 
 
 @cache
-def get_unit_grams(food_id: str | None) -> dict[str, int]:
+def get_unit_grams(food_id: str | None) -> dict[str, float]:
     unit_grams = dict(DEFAULT_UNIT_GRAMS)
     if food_id:
         for inherited_id in [*reversed(get_ancestor_ids(food_id)), food_id]:
@@ -50,5 +50,6 @@ def get_unit_grams(food_id: str | None) -> dict[str, int]:
 
 
 @cache
-def _load_weights() -> dict[str, dict[str, int]]:
-    return {resolve_food(name).id: grams for name, grams in read_data_file("weights.yaml").items()}
+def _load_weights() -> dict[str, dict[str, float]]:
+    entries = index_by_food_id(read_data_file("weights.yaml"))
+    return {food_id: entry["grams"] for food_id, entry in entries.items()}

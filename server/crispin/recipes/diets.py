@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from functools import cache
 
 from crispin.accounts.models import Allergen, Diet
-from crispin.recipes.data_files import read_data_file, resolve_food
+from crispin.recipes.data_files import index_by_food_id, read_data_file
 
 DIET_STRICTNESS = {Diet.ANY: 0, Diet.PESCATARIAN: 1, Diet.VEGETARIAN: 2, Diet.VEGAN: 3}
 
@@ -52,12 +52,11 @@ def combine_diet_facts(parts: Iterable[DietFacts]) -> DietFacts:
 
 @cache
 def load_diet_facts() -> dict[str, DietFacts]:
-    facts_by_food_id = {}
-    for entry in read_data_file("diets.yaml"):
-        facts = DietFacts(Diet(entry["diet"]), frozenset(map(Allergen, entry["allergens"])))
-        for name in entry["foods"]:
-            food_id = resolve_food(name).id
-            if food_id in facts_by_food_id:
-                raise ValueError(f"diets.yaml lists food {food_id} twice.")
-            facts_by_food_id[food_id] = facts
-    return facts_by_food_id
+    return {
+        food_id: DietFacts(
+            strictest_diet=Diet(entry["diet"]),
+            allergens=frozenset(map(Allergen, entry["allergens"])),
+            has_unknown_food=entry.get("contents_vary", False),
+        )
+        for food_id, entry in index_by_food_id(read_data_file("diets.yaml")).items()
+    }

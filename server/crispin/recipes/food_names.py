@@ -14,16 +14,38 @@ MAX_NAME_WORD_COUNT = 4
 
 
 class FoodName(NamedTuple):
-    plural: str
-    singular: str
+    listed: str  # "tinned peaches"
+    plural: str  # "peaches"
+    singular: str  # "peach"
+    # A format string for either number, such as "chopped {}".
+    preparation: str
+
+
+class NamingRules(NamedTuple):
+    capitalized_words: list[str]
+    state_words: list[str]
+    # Both are keyed by food ID.
+    forms: dict[str, dict[str, str]]
+    preparations: dict[str, str]
 
 
 @cache
 def get_food_name(food_id: str) -> FoodName:
-    """Both forms are equal for a mass noun such as "rice"."""
-    override = _load_overrides().get(food_id, {})
-    plural = override.get("plural", load_foods()[food_id].name.lower())
-    return FoodName(plural, override.get("singular", inflection.singularize(plural)))
+    rules = _load_rules()
+    forms = rules.forms.get(food_id, {})
+    words = [
+        word if word in rules.capitalized_words else word.lower()
+        for word in load_foods()[food_id].name.split()
+    ]
+    plural = forms.get("plural", " ".join(word for word in words if word not in rules.state_words))
+    # A mass noun has one form, and `singularize` would turn "pasta" into "pastum".
+    is_plural = plural.endswith("s") and not plural.endswith(("ss", "us"))
+    return FoodName(
+        listed=forms.get("listed", " ".join(words)),
+        plural=plural,
+        singular=forms.get("singular", inflection.singularize(plural) if is_plural else plural),
+        preparation=rules.preparations.get(food_id, "{}"),
+    )
 
 
 def find_named_foods(text: str) -> Iterator[tuple[str, Food]]:
@@ -42,5 +64,15 @@ def find_named_foods(text: str) -> Iterator[tuple[str, Food]]:
 
 
 @cache
-def _load_overrides() -> dict[str, dict[str, str]]:
-    return {resolve_food(name).id: forms for name, forms in read_data_file("names.yaml").items()}
+def _load_rules() -> NamingRules:
+    data = read_data_file("names.yaml")
+    return NamingRules(
+        capitalized_words=data["capitalized_words"],
+        state_words=data["state_words"],
+        forms={resolve_food(name).id: forms for name, forms in data["forms"].items()},
+        preparations={
+            resolve_food(name).id: preparation
+            for preparation, names in data["preparations"].items()
+            for name in names
+        },
+    )

@@ -1,7 +1,6 @@
 """Parses data/library/<course>/<dish type>.yaml."""
 
 import re
-from collections.abc import Iterator
 from dataclasses import dataclass
 from decimal import Decimal
 from enum import StrEnum
@@ -16,6 +15,7 @@ from crispin.recipes.stock import list_kind_ids
 
 OPTION_PATTERN = re.compile(r"(?:(?P<quantity>[\d.]+) (?P<unit>\w+) )?(?P<name>\D.*)")
 GROUP_PREFIX = "@"
+ANY_KIND_PREFIX = "any "
 
 
 class Course(StrEnum):
@@ -29,8 +29,6 @@ class Option:
     """One food that can fill a slot."""
 
     food_id: str
-    # The food that the recipe lists: `food_id`, or one that `food_id` is a kind of.
-    listed_food_id: str
     amount: Amount
     grams: float
     # The position in the recipe's order of preference.
@@ -71,13 +69,17 @@ def load_templates() -> list[RecipeTemplate]:
 
 def parse_options(text: str) -> dict[str, Option]:
     """Parse "150 g spinach | kale | 1 pcs leek". An option inherits the amount before it."""
-    listed_amounts = dict(_parse_listed_foods(text))
     options: dict[str, Option] = {}
-    for listed_food_id, amount in listed_amounts.items():
-        for food_id in list_kind_ids(listed_food_id):
-            if food_id == listed_food_id or food_id not in listed_amounts:
-                grams = estimate_grams(amount.quantity, amount.unit, food_id)
-                options[food_id] = Option(food_id, listed_food_id, amount, grams, len(options))
+    amount = None
+    for part in text.split(" | "):
+        match = OPTION_PATTERN.fullmatch(part)
+        if match and match["quantity"]:
+            amount = Amount(Decimal(match["quantity"]), RecipeUnit(match["unit"]))
+        if not match or not amount:
+            raise ValueError(f"{part!r} does not have the form '<quantity> <unit> <food>'.")
+        for food_id in _expand_reference(match["name"]):
+            grams = estimate_grams(amount.quantity, amount.unit, food_id)
+            options.setdefault(food_id, Option(food_id, amount, grams, len(options)))
     return options
 
 
@@ -93,17 +95,15 @@ def _parse_template(path: Path, key: str, entry: dict[str, Any]) -> RecipeTempla
         raise ValueError(f"Recipe {key} in {path.name} is invalid: {error}") from error
 
 
-def _parse_listed_foods(text: str) -> Iterator[tuple[str, Amount]]:
-    amount = None
-    for part in text.split(" | "):
-        match = OPTION_PATTERN.fullmatch(part)
-        if match and match["quantity"]:
-            amount = Amount(Decimal(match["quantity"]), RecipeUnit(match["unit"]))
-        if not match or not amount:
-            raise ValueError(f"{part!r} does not have the form '<quantity> <unit> <food>'.")
-        name = match["name"]
-        for food_name in _load_groups()[name[1:]] if name.startswith(GROUP_PREFIX) else [name]:
-            yield resolve_food(food_name).id, amount
+@cache
+def _expand_reference(reference: str) -> tuple[str, ...]:
+    """Return the food IDs of "cheddar", "any cheese" or "@melting-cheese"."""
+    if reference.startswith(GROUP_PREFIX):
+        members = _load_groups()[reference.removeprefix(GROUP_PREFIX)]
+        return tuple(food_id for member in members for food_id in _expand_reference(member))
+    if reference.startswith(ANY_KIND_PREFIX):
+        return list_kind_ids(resolve_food(reference.removeprefix(ANY_KIND_PREFIX)).id)
+    return (resolve_food(reference).id,)
 
 
 @cache
