@@ -41,7 +41,7 @@ export function buildLeftoversChange(recipe, portionCount, today) {
   const fields = buildNewIngredient({
     name: translate("recipes.cooked.leftoversName", { title }),
     today,
-    foodId: null,
+    foodId: "leftovers",
     category: "cooked",
     storage: "fridge",
     quantity: String(portionCount),

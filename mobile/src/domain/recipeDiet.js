@@ -4,6 +4,8 @@ const DIET_STRICTNESS = { any: 0, pescatarian: 1, vegetarian: 2, vegan: 3 };
 export function hasDietConflict(recipe, { diet, avoidedAllergens }) {
   return (
     DIET_STRICTNESS[recipe.diet] < DIET_STRICTNESS[diet] ||
-    avoidedAllergens.some((allergen) => recipe.hasUnknownFood || recipe.allergens.includes(allergen))
+    avoidedAllergens.some(
+      (allergen) => recipe.hasUnknownFood || recipe.allergens.includes(allergen),
+    )
   );
 }

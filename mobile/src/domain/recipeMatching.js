@@ -3,10 +3,14 @@ import { getFood } from "./catalog";
 import { getDaysLeft, getExpiryStatus, isExpiringSoon, isPastUseBy } from "./expiry";
 import { normalizeName } from "./foodMatching";
 
+export function isUsableInRecipes(ingredient, today) {
+  return !isPastUseBy(ingredient, today) && (getFood(ingredient.foodId)?.isFood ?? true);
+}
+
 /** Returns the ingredients that a recipe may use, earliest date first. */
 export function listUsableIngredients(ingredients, today) {
   return ingredients
-    .filter((ingredient) => !isPastUseBy(ingredient, today))
+    .filter((ingredient) => isUsableInRecipes(ingredient, today))
     .map((ingredient) => ({
       ingredient,
       daysLeft: getDaysLeft(ingredient, today) ?? Number.MAX_SAFE_INTEGER,

@@ -1,4 +1,4 @@
-"""Diet and allergen facts from data/diets.yaml, and the user's restrictions that they must meet."""
+"""Diet and allergen facts from data/diets, and the user's restrictions that they must meet."""
 
 from collections.abc import Iterable
 from dataclasses import dataclass
@@ -44,7 +44,9 @@ def get_diet_facts(food_id: str | None) -> DietFacts:
 def combine_diet_facts(parts: Iterable[DietFacts]) -> DietFacts:
     parts = list(parts)
     return DietFacts(
-        strictest_diet=min((part.strictest_diet for part in parts), key=DIET_STRICTNESS.__getitem__),
+        strictest_diet=min(
+            (part.strictest_diet for part in parts), key=DIET_STRICTNESS.__getitem__
+        ),
         allergens=frozenset(allergen for part in parts for allergen in part.allergens),
         has_unknown_food=any(part.has_unknown_food for part in parts),
     )
@@ -52,11 +54,14 @@ def combine_diet_facts(parts: Iterable[DietFacts]) -> DietFacts:
 
 @cache
 def load_diet_facts() -> dict[str, DietFacts]:
+    entries = [
+        {"diet": diet, **entry} for diet in Diet for entry in read_data_file(f"diets/{diet}.yaml")
+    ]
     return {
         food_id: DietFacts(
-            strictest_diet=Diet(entry["diet"]),
+            strictest_diet=entry["diet"],
             allergens=frozenset(map(Allergen, entry["allergens"])),
             has_unknown_food=entry.get("contents_vary", False),
         )
-        for food_id, entry in index_by_food_id(read_data_file("diets.yaml")).items()
+        for food_id, entry in index_by_food_id(entries).items()
     }

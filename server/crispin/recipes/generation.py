@@ -29,7 +29,9 @@ def run_generator(request: GenerationRequest) -> GenerationResult:
 
 def is_usable(item: StockItem, restrictions: Restrictions) -> bool:
     # Most users have no restrictions, and `diet_facts` has to parse the item's name.
-    return item.is_food and (restrictions == NO_RESTRICTIONS or restrictions.allows(item.diet_facts))
+    return item.is_food and (
+        restrictions == NO_RESTRICTIONS or restrictions.allows(item.diet_facts)
+    )
 
 
 def get_shortfall_reason(

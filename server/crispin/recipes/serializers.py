@@ -1,5 +1,3 @@
-import uuid
-
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
@@ -45,7 +43,8 @@ class RecipeSerializer(CamelCaseSerializer):
     )
     used_ingredient_ids = serializers.ListField(child=serializers.UUIDField())
     excluded_ingredient_ids = serializers.ListField(
-        child=serializers.UUIDField(), help_text="Similar stock that the diet or allergens rule out."
+        child=serializers.UUIDField(),
+        help_text="Similar stock that the diet or allergens rule out.",
     )
     missing = serializers.ListField(child=serializers.CharField())
     diet = serializers.ChoiceField(choices=Diet.choices)
@@ -75,7 +74,6 @@ class SuggestionOverviewSerializer(CamelCaseSerializer):
 class SuggestionOptionsSerializer(CamelCaseSerializer):
     id = serializers.UUIDField(
         source="request_id",
-        default=serializers.CreateOnlyDefault(uuid.uuid4),
         help_text="A request that repeats an ID returns the first result and uses no quota.",
     )
     prioritise_expiring = serializers.BooleanField(default=True)

@@ -22,7 +22,10 @@ class FixedGenerator:
             minutes=5,
             servings=1,
             lines=[build_line(2, "pcs", "eggs"), build_line(30, "ml", "milk")],
-            steps=["Beat the eggs with the milk.", "Stir over a low heat for 3 minutes, until set."],
+            steps=[
+                "Beat the eggs with the milk.",
+                "Stir over a low heat for 3 minutes, until set.",
+            ],
         )
         pancakes = RecipeDraft(
             dish_key="pancakes",

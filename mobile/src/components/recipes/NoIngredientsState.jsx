@@ -1,6 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
+import { StyleSheet } from "react-native";
 
-import { ButlerScene } from "@/components/artwork/ButlerScene";
+import { FoodPicture } from "@/components/artwork/Artwork";
+import { ButlerScene, Sticker } from "@/components/artwork/ButlerScene";
 import { AddFoodButtons } from "@/components/scan/AddFoodButtons";
 import { StateView } from "@/components/states/StateView";
 import { Button } from "@/components/themed/Button";
@@ -13,7 +15,16 @@ export function NoIngredientsState() {
   const { data: savedRecipes = [] } = useSavedRecipesQuery();
   return (
     <StateView
-      illustration={<ButlerScene pictureNames={["carrot", "egg"]} />}
+      illustration={
+        <ButlerScene>
+          <Sticker angle={-10} style={styles.leftSticker}>
+            <FoodPicture name="carrot" size={34} />
+          </Sticker>
+          <Sticker angle={8} style={styles.rightSticker}>
+            <FoodPicture name="egg" size={30} />
+          </Sticker>
+        </ButlerScene>
+      }
       title={translate("recipes.empty.title")}
       message={useButlerLine("recipes.empty.message")}
     >
@@ -29,3 +40,8 @@ export function NoIngredientsState() {
     </StateView>
   );
 }
+
+const styles = StyleSheet.create({
+  leftSticker: { top: "12%", left: -38 },
+  rightSticker: { top: "6%", right: -30 },
+});

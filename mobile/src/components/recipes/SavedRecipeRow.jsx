@@ -25,7 +25,10 @@ export function SavedRecipeRow({ recipe, usableIngredients }) {
         <ListRow
           leading={<RecipeTile recipe={recipe} />}
           title={recipe.title}
-          subtitle={joinDetails(translate("recipes.minutes", { count: recipe.minutes }), statusText)}
+          subtitle={joinDetails(
+            translate("recipes.minutes", { count: recipe.minutes }),
+            statusText,
+          )}
           trailing={null}
           onPress={() => navigation.navigate("RecipeDetail", { recipeId: recipe.id })}
         />

@@ -9,7 +9,7 @@ import {
   suggestRecipes,
 } from "@/api/recipes";
 import { PERSISTED_QUERY_OPTIONS } from "@/contexts/QueryProviders";
-import { useSyncActions } from "@/hooks/sync/useSyncActions";
+import { useSyncEngine } from "@/contexts/SyncContext";
 
 const LATEST_QUERY_KEY = ["recipes", "latest"];
 const SAVED_QUERY_KEY = ["recipes", "saved"];
@@ -33,7 +33,7 @@ export function useSavedRecipesQuery() {
 /** Mutates with `{ prioritiseExpiring, ingredientId }`. */
 export function useSuggestMutation() {
   const queryClient = useQueryClient();
-  const { syncNow } = useSyncActions();
+  const { syncNow, statusStore } = useSyncEngine();
   const lastRequestRef = useRef(null);
 
   /** A request whose result never arrived keeps its ID, so repeating it uses no second quota. */
@@ -48,7 +48,12 @@ export function useSuggestMutation() {
 
   return useMutation({
     async mutationFn(options) {
+      // The server suggests from its own copy of the stock, which must have the queued edits.
       await syncNow();
+      const syncError = statusStore.getState().error;
+      if (syncError) {
+        throw syncError;
+      }
       lastRequestRef.current = buildRequest(options);
       return suggestRecipes(lastRequestRef.current);
     },

@@ -27,7 +27,9 @@ export function useSuggestions(usableIngredients) {
   const answerLink = useEffectEvent(() => {
     const { suggestion, recipes } = overview ?? {};
     const isAnswered =
-      suggestion?.ingredientId === ingredientId && suggestion.localDate === today && recipes.length > 0;
+      suggestion?.ingredientId === ingredientId &&
+      suggestion.localDate === today &&
+      recipes.length > 0;
     if (ingredientId && canSuggest && !isAnswered) {
       requestSuggestion();
     }

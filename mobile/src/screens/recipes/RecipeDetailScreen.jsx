@@ -29,7 +29,11 @@ export function RecipeDetailScreen({ route }) {
     <DetailScreen
       hero={<RecipeArt recipe={recipe} ingredientSize={44} />}
       footer={
-        <RecipeActions recipe={recipe} isSaved={isSaved} onMarkCooked={() => setIsSheetOpen(true)} />
+        <RecipeActions
+          recipe={recipe}
+          isSaved={isSaved}
+          onMarkCooked={() => setIsSheetOpen(true)}
+        />
       }
     >
       <View style={styles.heading}>

@@ -2,7 +2,7 @@
 bread: [bread, white bread, wholemeal bread, sourdough, rye bread, soda bread, gluten-free bread]
 buns: [burger buns, bread rolls, English muffins]
 butter: [butter, margarine, plant butter]
-chicken: [chicken breasts, chicken thighs, chicken, turkey breast]
+chicken: [chicken breasts, chicken thighs, chicken, turkey breast, turkey]
 cold-meat:
   [ham, deli turkey, deli chicken, salami, lunch meat, bologna, pastrami, roast beef, prosciutto]
 cream: [any cream, crème fraîche, plant cream]
@@ -26,7 +26,7 @@ soft-fruit: [any berries, bananas, peaches, nectarines, mangoes, apricots, cherr
 stir-fry-vegetables:
   [stir-fry vegetables, any bell peppers, any broccoli, mangetout, green beans, any carrots,
    pak choi, any cabbage, courgettes, mushrooms, baby corn, asparagus, frozen vegetables,
-   coleslaw mix]
+   coleslaw mix, vegetables]
 stock: [vegetable stock, chicken stock, stock, stock cubes]
 sweetcorn: [tinned sweetcorn, any sweetcorn]
 white-rice: [rice, basmati rice, jasmine rice]

@@ -10,8 +10,10 @@ state_words: [cooked, deli, frozen, grated, liquid, tinned, whole]
 # `listed` is for the ingredient list, `plural` for steps and `singular` for titles.
 forms:
   Brussels sprouts: { singular: sprout }
+  beans: { listed: tinned beans }
   beef mince: { singular: beef }
   bell peppers: { plural: peppers }
+  black beans: { listed: tinned black beans }
   bread rolls: { plural: rolls }
   burger buns: { plural: buns }
   cheese slices: { plural: cheese }
@@ -19,16 +21,24 @@ forms:
   chicken drumsticks: { singular: chicken }
   chicken mince: { singular: chicken }
   chicken thighs: { singular: chicken }
+  chickpeas: { listed: tinned chickpeas }
   chillies: { plural: chilli }
   cookies: { singular: cookie }
+  fromage frais: { singular: fromage frais }
+  frozen yoghurt: { plural: frozen yoghurt }
   hot dog buns: { plural: buns }
+  kidney beans: { listed: tinned kidney beans }
   lamb mince: { singular: lamb }
   liquid egg: { plural: eggs }
+  long-life milk: { plural: milk }
+  macaroni cheese: { listed: boxed macaroni cheese }
   olives: { singular: olive }
+  pinto beans: { listed: tinned pinto beans }
   pitta bread: { plural: pittas }
   pork loin: { plural: pork }
   pork mince: { singular: pork }
   salad leaves: { singular: salad }
+  semi-skimmed milk: { plural: milk }
   stewing beef: { plural: beef }
   stir-fry vegetables: { plural: vegetables }
   stock cubes: { listed: stock made from cubes, plural: stock }
@@ -36,6 +46,9 @@ forms:
   turkey breast: { plural: turkey }
   turkey mince: { singular: turkey }
   water: { plural: measured water }
+  white beans: { listed: tinned white beans }
+  white bread: { plural: bread }
+  wholemeal bread: { plural: bread }
 
 # What `{slot:prepared}` says. A food that is absent here needs no preparation.
 preparations:
@@ -44,7 +57,7 @@ preparations:
      chervil, tarragon, coriander, mint, bacon, pancetta, nuts, almonds, Brazil nuts, cashews,
      hazelnuts, macadamias, peanuts, pecans, pistachios, walnuts, dates, dried apricots, prunes,
      sun-dried tomatoes, roasted peppers, artichoke hearts, kimchi, pak choi, asparagus, rhubarb,
-     chocolate, dark chocolate, Tenderstem broccoli, tinned peaches]
+     chocolate, dark chocolate, Tenderstem broccoli, tinned peaches, vegetables]
   "crumbled {}": [feta, goat’s cheese, blue cheese, seaweed]
   "crushed {}": [crackers, graham crackers, biscuits, cookies, pretzels]
   "cubed {}": [aubergine, tofu, sweet potatoes, corned beef, tinned meat, mangoes]
@@ -66,6 +79,7 @@ preparations:
      leeks, celery, fennel, courgettes, cucumber, radishes, avocados, gherkins, smoked sausage,
      hot dogs, chorizo, squid, brie, camembert, apples, green apples, pears, bananas, strawberries,
      peaches, nectarines, apricots, plums, figs, kiwi fruit]
+  "split {}": [bagels, baguette, bread rolls, burger buns, English muffins, hot dog buns]
   "stoned {}": [cherries]
   "thinly sliced {}": [carrots, baby carrots]
   "torn {}":

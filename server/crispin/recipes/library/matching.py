@@ -2,7 +2,7 @@
 
 from collections import defaultdict
 from dataclasses import dataclass
-from functools import lru_cache
+from functools import cached_property, lru_cache
 from typing import NamedTuple
 
 from crispin.catalog.choices import Storage
@@ -45,6 +45,14 @@ class TemplateMatch:
     template: RecipeTemplate
     selections: list[Selection]
 
+    @cached_property
+    def owned_essential_ids(self) -> set[str]:
+        return {
+            option.food_id
+            for slot, option, stock in self.selections
+            if stock and not slot.is_optional
+        }
+
 
 class StockMatcher:
     def __init__(self, request: GenerationRequest) -> None:
@@ -79,12 +87,11 @@ class StockMatcher:
         return stock.is_required, stock.urgency, coverage, not stock.needs_thawing, -option.index
 
     def _is_worth_suggesting(self, match: TemplateMatch) -> bool:
-        owned = [(slot, stock) for slot, _, stock in match.selections if stock]
-        return (
-            any(not slot.is_optional for slot, _ in owned)
-            and any(stock.is_required for _, stock in owned) == self._has_required_item
-            and sum(selection.is_missing for selection in match.selections) <= MAX_MISSING_COUNT
-        )
+        stocks = (selection.stock for selection in match.selections if selection.stock)
+        if self._has_required_item and not any(stock.is_required for stock in stocks):
+            return False
+        missing_count = sum(selection.is_missing for selection in match.selections)
+        return bool(match.owned_essential_ids) and missing_count <= MAX_MISSING_COUNT
 
 
 def _group_stock_by_food(request: GenerationRequest) -> dict[str, FoodStock]:

@@ -7,15 +7,21 @@ from crispin.recipes.library.templates import Course
 # One expiring food outweighs one minor missing ingredient, but not a missing main ingredient.
 EXPIRING_BONUS = 20
 MISSING_PENALTY = 9
-MISSING_WEIGHT_PENALTY = 16
+MISSING_WEIGHT_PENALTY = 12
+MISSING_MAIN_PENALTY = 6
 SHORTAGE_PENALTY = 8
 THAWING_PENALTY = 2
 OWNED_BONUS = 1.5
 REQUIRED_WEIGHT_BONUS = 10
 OPTIONAL_FACTOR = 0.5
 COURSE_BONUSES = {Course.MAIN: 5, Course.LIGHT: 2, Course.SWEET: 0}
-SAME_DISH_TYPE_PENALTY = 6
-SAME_MAIN_FOOD_PENALTY = 3
+QUICK_DISH_MINUTES = 40
+EXTRA_MINUTE_PENALTY = 0.05
+
+# These apply against each dish that is already selected.
+SAME_DISH_TYPE_PENALTY = 5
+SHARED_FOOD_PENALTY = 4
+SECOND_SWEET_PENALTY = 14
 
 
 def select_best_matches(
@@ -41,8 +47,12 @@ def _score_match(match: TemplateMatch) -> float:
         selection for selection in match.selections if selection.stock or selection.is_missing
     ]
     total_grams = sum(selection.option.grams for selection in selections)
-    return COURSE_BONUSES[match.template.course] + sum(
-        _score_selection(selection, total_grams) for selection in selections
+    return (
+        COURSE_BONUSES[match.template.course]
+        + sum(_score_selection(selection, total_grams) for selection in selections)
+        # A recipe lists its main ingredient first.
+        - MISSING_MAIN_PENALTY * selections[0].is_missing
+        - EXTRA_MINUTE_PENALTY * max(0, match.template.minutes - QUICK_DISH_MINUTES)
     )
 
 
@@ -63,7 +73,10 @@ def _score_selection(selection: Selection, total_grams: float) -> float:
 
 
 def _get_similarity_penalty(match: TemplateMatch, other: TemplateMatch) -> float:
-    """A recipe lists its main ingredient first."""
     is_same_dish_type = match.template.dish_type == other.template.dish_type
-    is_same_main_food = match.selections[0].option.food_id == other.selections[0].option.food_id
-    return SAME_DISH_TYPE_PENALTY * is_same_dish_type + SAME_MAIN_FOOD_PENALTY * is_same_main_food
+    are_both_sweet = match.template.course == other.template.course == Course.SWEET
+    return (
+        SAME_DISH_TYPE_PENALTY * is_same_dish_type
+        + SHARED_FOOD_PENALTY * len(match.owned_essential_ids & other.owned_essential_ids)
+        + SECOND_SWEET_PENALTY * are_both_sweet
+    )

@@ -63,7 +63,7 @@ chef-salad:
     lettuce: 200 g any lettuce | spinach
     meat: 120 g @cold-meat | cooked chicken
     cheese: 70 g any cheese | blue cheese
-    dressing: 3 tbsp olive oil | any salad dressing
+    dressing: 4 tbsp any salad dressing | mayonnaise
   extras:
     eggs: 2 pcs eggs
     vegetable: 150 g any tomatoes | cucumber | avocados

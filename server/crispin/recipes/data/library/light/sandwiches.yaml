@@ -47,7 +47,7 @@ sausage-sandwich:
   steps:
     - Fry the {sausages} in the {oil} over a medium heat for 12 minutes, turning often.[ Slice the {onion} and fry alongside.]
     - Split lengthways and fry cut side down for 2–3 minutes more, until crusty with no pink left.
-    - Wipe the {bread} round the pan and fill.[ Add the {sauce}.]
+    - Wipe the {bread:prepared} round the pan and fill with the sausages.[ Add the {sauce}.]
 
 tuna-melt:
   title: Open {fish} melt
@@ -62,7 +62,7 @@ tuna-melt:
   extras:
     crunch: 40 g spring onions | celery | red onions | gherkins | tinned sweetcorn
   steps:
-    - Heat the grill and lightly toast the {bread}.
+    - Heat the grill and lightly toast the {bread:prepared}.
     - Mix the {fish:prepared} with the {binder}[, the {crunch:prepared}] and pepper, and spread right to the edges.
     - Cover with the {cheese:prepared} and grill for 3 minutes, until bubbling.
 
@@ -99,7 +99,7 @@ fried-egg-sandwich:
   steps:
     - Heat the {oil} in a frying pan over a medium heat.[ Fry the {meat} until crisp at the edges and push aside.]
     - Crack in the {eggs}, break the yolks and season. Fry for 2 minutes, flip[, top with the {cheese:prepared}] and cook for 1 minute more, until set.
-    - Toast the {bread} and fill.[ Add the {sauce}.]
+    - Toast the {bread:prepared} and pile everything inside.[ Add the {sauce}.]
 
 griddled-deli-sandwich:
   title: Hot griddled {meat} sandwich
@@ -112,11 +112,12 @@ griddled-deli-sandwich:
     fat: 2 tsp oil | 10 g @butter
   extras:
     spread: 2 tsp any mustard | mayonnaise | horseradish
+    cheese: 20 g any cheese
     pickle: 40 g sauerkraut | gherkins | coleslaw
   steps:
-    - Fry the {bread} in the {fat} over a medium heat for 2 minutes, until golden on one side. Lift out[ and spread with the {spread}].
-    - Nick the edges of the sliced {meat} to stop them curling. Fry for 1–2 minutes a side, until browned and piping hot.
-    - Fold into the sandwich with pepper[ and the {pickle:prepared}].
+    - Fry the {bread:prepared} in the {fat} over a medium heat for 2 minutes, until golden on one side. Lift out[ and spread with the {spread}].
+    - Nick the edges of the sliced {meat} to stop them curling. Fry for 1–2 minutes a side, until browned and piping hot.[ Lay the {cheese:prepared} on top to melt.]
+    - Pile into the toasted {bread}[ with the {pickle:prepared}] and season with pepper.
 
 club-wrap:
   title: "{meat} and {salad} wrap"
@@ -153,7 +154,7 @@ chicken-salad-sandwich:
     - Fill the {bread} and serve straight away, or keep chilled.
 
 smoked-salmon-bagel:
-  title: Smoked salmon and {cheese} on {bread}
+  title: Toasted {bread} with smoked salmon and {cheese}
   picture: bagel
   minutes: 5
   servings: 1
@@ -165,7 +166,7 @@ smoked-salmon-bagel:
     topping: 30 g cucumber | radishes | 2 tsp capers
     lemon: 0.25 pcs lemons
   steps:
-    - Toast the {bread} and cool for a minute, then spread with the {cheese}.
+    - Toast the {bread:prepared} and cool for a minute, then spread with the {cheese}.
     - Drape over the {salmon}[ and add the {topping:prepared}].
     - Finish with pepper[ and a squeeze of the {lemon}].
 
@@ -233,4 +234,4 @@ veggie-burger:
   steps:
     - Fry the {burgers} in half the {oil} for the time on the pack, until piping hot.
     - In a second pan, fry the {vegetable:prepared} in the remaining oil over a high heat for 7 minutes. Season[ and stir in the {sauce} off the heat].
-    - Toast the {buns} and stack everything inside.
+    - Toast the {buns:prepared} and stack everything inside.

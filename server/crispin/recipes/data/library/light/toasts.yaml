@@ -1,5 +1,5 @@
 scrambled-eggs:
-  title: Soft scrambled eggs[ on {bread} toast]
+  title: Soft scrambled eggs[ on toasted {bread}]
   picture: cooking
   minutes: 8
   servings: 1
@@ -132,7 +132,7 @@ molletes:
     salsa: 100 g any salsa | any tomatoes
   steps:
     - Heat the grill. Warm the {beans} with a splash of water until spreadable.
-    - Lay the {bread} cut side up on a tray and toast lightly. Spread with the beans and cover with the {cheese:prepared}.
+    - Lay the {bread:prepared} on a tray and toast lightly. Spread with the beans and cover with the {cheese:prepared}.
     - Grill for 3 minutes, until melted.[ Top with the {salsa:prepared}.]
 
 baked-camembert:

@@ -232,3 +232,21 @@ chicken-pot-pie:
     - Heat the oven to 200°C (400°F). Soften the {vegetable:prepared} in the {oil} over a medium heat for 7 minutes.
     - Stir in the {chicken:prepared}, {cream}[, {mustard}] and {water}. Season, bring to a simmer and tip into a pie dish.
     - Cover with the rolled {pastry} and cut a slit. Bake for 25 minutes, until golden and piping hot in the middle.
+
+chicken-divan:
+  title: Creamy chicken and {vegetable} bake
+  picture: shallow-pan-of-food
+  minutes: 25
+  servings: 2
+  ingredients:
+    chicken: 250 g cooked chicken | tinned chicken
+    vegetable: 300 g any broccoli | cauliflower | leeks | asparagus
+    sauce: 120 g cream cheese | crème fraîche | mascarpone
+    milk: 100 ml any milk
+  extras:
+    mustard: 2 tsp any mustard
+    topping: 50 g any cheese | breadcrumbs | crackers
+  steps:
+    - Heat the oven to 220°C (425°F). Boil the {vegetable:prepared} for 3 minutes and drain.
+    - In the same pan, warm the {sauce} with the {milk}[ and {mustard}] until smooth. Season well and fold in the {vegetable} and {chicken:prepared}.
+    - Tip into a baking dish[, cover with the {topping:prepared}] and bake for 15 minutes, until browned and piping hot.

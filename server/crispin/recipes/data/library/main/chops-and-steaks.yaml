@@ -190,25 +190,77 @@ cheesesteak:
   extras:
     vegetable: 150 g any onion | any bell peppers | @mushrooms
   steps:
-    - Shave the {beef} across the grain as thinly as you can. Lightly toast the {bread}.
+    - Shave the {beef} across the grain as thinly as you can. Lightly toast the {bread:prepared}.
     - Heat the {oil} in a large pan over a high heat[ and fry the {vegetable:prepared} for 5 minutes]. Add the meat, season and toss for 3 minutes, until browned on every side.
     - Push into one heap per person and top with the {cheese:prepared}. Cover for 1 minute to melt, then scoop into sandwiches.
 
 bifana:
-  title: Peppered pork sandwich
+  title: Portuguese garlic pork sandwich
   picture: sandwich
   minutes: 15
   servings: 2
   ingredients:
     pork: 250 g pork loin | pork
     bread: 2 pcs bread rolls | burger buns | 4 slices @bread
+    garlic: 3 cloves garlic
     liquid: 80 ml water | white wine | beer
     oil: 1 tbsp oil
   extras:
-    garlic: 3 cloves garlic
     paprika: 1 tsp paprika
     mustard: 2 tsp any mustard
   steps:
     - Slice the {pork} thinly and beat flat. Season with salt[, the {paprika}] and plenty of pepper.
-    - Fry in the {oil} over a high heat for 2 minutes a side. Add the {liquid}[ and {garlic:prepared}] and bubble for 3 minutes, until no pink remains.
-    - Dip the {bread} briefly in the pan juices and fill with the meat[ and the {mustard}].
+    - Fry in the {oil} over a high heat for 2 minutes a side. Add the {garlic:prepared} and {liquid} and bubble for 3 minutes, until no pink remains.
+    - Dip the {bread:prepared} briefly in the pan juices and fill with the meat[ and the {mustard}].
+
+carbonnade:
+  title: "{beef} braised in {liquid}"
+  picture: pot-of-food
+  minutes: 140
+  servings: 3
+  ingredients:
+    beef: 500 g stewing beef | beef joint | beef
+    onions: 2 pcs any onion
+    liquid: 330 ml beer | cider | red wine
+    oil: 2 tbsp oil
+  extras:
+    mustard: 1 tbsp any mustard
+    bread: 1 slices @bread
+  steps:
+    - Cut the {beef} into thick slices, season and brown in the {oil} over a high heat. Lift out, then slice the {onions} and fry for 10 minutes.
+    - Return the meat and add the {liquid}, with water to barely cover.[ Crumble in the {bread} to thicken the sauce.]
+    - Cover and cook over the lowest heat for 2 hours, stirring now and then, until the meat falls apart.[ Stir in the {mustard}.]
+
+duck-with-orange:
+  title: Duck breast with {fruit:plural}
+  picture: poultry-leg
+  minutes: 25
+  servings: 2
+  ingredients:
+    duck: 350 g duck
+    fruit: 200 g oranges | mandarins | plums | cherries | blackberries | cranberries
+    sweetener: 1 tbsp @honey | any sugar
+  extras:
+    vinegar: 2 tsp any vinegar
+  steps:
+    - Score the skin of the {duck} breasts, salt well and lay skin down in a cold pan. Cook over a medium heat for 12 minutes, until the skin is crisp.
+    - Turn and cook for 6–8 minutes more, until no pink remains inside. Rest on a board.
+    - Pour off the fat. Peel or stone the {fruit} as needed and simmer in the pan with the {sweetener}[ and {vinegar}] for 3 minutes. Spoon over the sliced meat.
+
+liver-and-onions:
+  title: Liver[, {bacon}] and onions
+  picture: cut-of-meat
+  minutes: 25
+  servings: 2
+  ingredients:
+    liver: 300 g liver
+    onions: 2 pcs any onion
+    flour: 1 tbsp @flour
+    liquid: 150 ml water | beef stock | @stock
+    oil: 2 tbsp oil
+  extras:
+    bacon: 2 slices bacon
+  steps:
+    - Slice the {onions} and fry in half the {oil}[ with the {bacon:prepared}] over a medium heat for 12 minutes, until brown. Lift out.
+    - Cut the {liver} into 1 cm slices, season and dust with the {flour}. Fry in the remaining oil over a high heat for 2 minutes a side.
+    - Return the onions, add the {liquid} and simmer for 3 minutes, until no pink remains inside the liver.

@@ -178,3 +178,21 @@ nicoise:
     - Cut the {potatoes} into bite-sized pieces and boil for 14 minutes, adding the {beans:prepared} for the last 4.
     - Boil the {eggs} for 8 minutes, cool under the tap, peel and quarter.
     - Toss the warm vegetables with the {dressing}, salt and pepper. Top with the {fish:prepared}[, {tomatoes:prepared}][, {olives}] and eggs.
+
+tuna-patties:
+  title: Quick {fish} patties
+  picture: falafel
+  minutes: 15
+  servings: 1
+  ingredients:
+    fish: 145 g tinned tuna | tinned salmon | crab
+    crumbs: 30 g breadcrumbs | crackers
+    binder: 1 pcs eggs | 2 tbsp mayonnaise
+    oil: 1 tbsp oil
+  extras:
+    mustard: 1 tsp any mustard | hot sauce
+    salad: 40 g @salad
+  steps:
+    - Mix the {fish:prepared} with the {crumbs:prepared}, the {binder}[, the {mustard}] and pepper. Leave for 5 minutes to firm up.
+    - Shape into small patties 1.5 cm thick.
+    - Fry in the {oil} over a medium heat for 3–4 minutes a side, until golden and piping hot.[ Serve on the {salad}.]

@@ -13,8 +13,8 @@ smash-burgers:
     topping: 40 g gherkins | tomatoes | any lettuce
   steps:
     - Split the {buns} and toast the cut sides in a heavy frying pan. Roll the {mince} into two loose balls per person.
-    - Get the pan very hot and add the {oil}. Press the balls flat with a spatula, season and fry for 2–3 minutes a side, until crusted with no pink inside.[ Melt the {cheese} on top.]
-    - Stack in the {buns}[ with the {topping:prepared}].[ Add the {sauce}.]
+    - Get the pan very hot and add the {oil}. Press the balls flat with a spatula, season and fry for 2–3 minutes a side, until crusted with no pink inside.[ Melt the {cheese:prepared} on top.]
+    - Stack two patties in each bun[ with the {topping:prepared}].[ Add the {sauce}.]
 
 patty-melt:
   title: Patty melt[ with fried {onion}]
@@ -49,8 +49,8 @@ diner-burgers:
     sauce: 2 tbsp ketchup | mayonnaise | barbecue sauce | 2 tsp any mustard
   steps:
     - Season the {burgers} and fry in the {oil} over a medium-high heat for the time on the pack, turning once, until no pink remains inside.[ Fry the {bacon} beside them until crisp.]
-    - Rest the meat on a plate and toast the {bread} in the pan juices for 1 minute.
-    - "[Spread with the {sauce}. ]Sandwich the meat inside[ with the {topping:prepared}] and eat while hot."
+    - Rest the meat on a plate and toast the {bread:prepared} in the pan juices for 1 minute.
+    - "[Spread with the {sauce}. ]Fill with the burgers[ and {topping:prepared}] and eat while hot."
 
 rissoles:
   title: Pan-fried {mince} rissoles
@@ -60,15 +60,15 @@ rissoles:
   ingredients:
     mince: 300 g @mince
     bread: 2 slices @bread
+    onion: 0.5 pcs any onion | 2 cloves garlic | 1 pcs shallots
     liquid: 80 ml water | any milk
     oil: 1 tbsp oil
   extras:
-    onion: 0.5 pcs any onion
     mustard: 2 tsp any mustard | Worcestershire sauce | ketchup
     salad: 80 g @salad
   steps:
     - Tear up the {bread}, soak in the {liquid} for 5 minutes and mash to a paste.
-    - Knead with the {mince}[, the grated {onion}][, the {mustard}] and plenty of salt and pepper until sticky. Shape into patties 2 cm thick.
+    - Knead with the {mince}, the grated {onion}[, the {mustard}] and plenty of salt and pepper until sticky. Shape into patties 2 cm thick.
     - Fry in the {oil} over a medium heat for 6 minutes a side, until well browned with no pink in the middle.[ Serve with the {salad}.]
 
 chilli-con-carne:
@@ -152,7 +152,7 @@ meatballs-in-sauce:
     - Season the sauce and serve[ with the {cheese:prepared}].
 
 sloppy-joes:
-  title: Sloppy joes on {bread:plural}
+  title: "{mince} sloppy joes"
   picture: hamburger
   minutes: 20
   servings: 2
@@ -167,7 +167,7 @@ sloppy-joes:
   steps:
     - Fry the {mince}[ with the {vegetable:prepared}] over a medium-high heat for 8 minutes, breaking it up finely, until no pink remains. Spoon off the fat.
     - Add the {sauce}[, {mustard}] and {water}. Simmer for 8 minutes, until thick enough to heap, and season.
-    - Toast the {bread} and pile the meat on top.
+    - Toast the {bread:prepared} and pile the meat on top.
 
 picadillo:
   title: Mexican {mince} and potato picadillo

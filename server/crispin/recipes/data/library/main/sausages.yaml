@@ -122,7 +122,7 @@ chilli-dogs:
     - "[Top with the {cheese:prepared} and grill for 2 minutes. ][Scatter with the raw {onion:prepared}.]"
 
 griddled-hot-dogs:
-  title: Charred {sausages} rolls[ with {topping:plural}]
+  title: Charred {sausages:plural} in toasted {buns:plural}[ with {topping:plural}]
   picture: hot-dog
   minutes: 15
   servings: 2
@@ -170,7 +170,7 @@ cooked-breakfast:
     bread: 1 slices @bread
   steps:
     - Fry the {meat} in the {oil} in a large pan over a medium heat for 15 minutes, turning, until brown with no pink inside.
-    - "[Halfway through, add the {bacon} and cook until crisp on both sides. ][Halve the {vegetable} and fry in the fat for 5 minutes.]"
+    - "[Add the {bacon} to the pan and cook until crisp on both sides. ][Halve the {vegetable} and fry in the fat for 5 minutes.]"
     - "[Warm the {beans} in a saucepan. ][Toast the {bread}.]"
     - Make room in the pan, crack in the {eggs} and fry for 3 minutes, until the whites are firm.
 
@@ -190,3 +190,19 @@ sausage-and-corn-skillet:
     - Fry the {sausage:prepared} in the {oil} over a medium heat for 6 minutes, until browned. Lift out, leaving the fat.
     - Turn up the heat and fry the {vegetable:prepared}[ and {onion:prepared}] for 8 minutes, until tender and catching in places.
     - Return the meat and toss until piping hot. Season with pepper[ and the {vinegar}].
+
+pigs-in-blankets:
+  title: "{sausages:plural} baked in {dough}"
+  picture: croissant
+  minutes: 25
+  servings: 2
+  ingredients:
+    sausages: 4 pcs hot dogs | 240 g smoked sausage
+    dough: 200 g puff pastry | biscuit dough | pizza dough
+  extras:
+    cheese: 40 g any cheese
+    dip: 2 tbsp any mustard | ketchup
+  steps:
+    - Heat the oven to 200°C (400°F). Roll the {dough} 4 mm thick and cut into wide strips.[ Scatter with the {cheese:prepared}.]
+    - Cut the {sausages} into finger lengths, roll each in a strip and set seam down on a lined tray.
+    - Bake for 15–18 minutes, until golden and piping hot.[ Serve with the {dip}.]

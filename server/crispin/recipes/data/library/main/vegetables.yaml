@@ -249,3 +249,20 @@ tofu-scramble:
     - Fry the {vegetable:prepared} in the {oil} over a medium-high heat for 5 minutes. Stir in the {spice}.
     - Drain the {tofu} and crumble it in. Fry for 5 minutes, until hot and lightly golden.
     - Season with[ the {savoury},] salt and pepper[ and serve on the toasted {bread}].
+
+cheesy-polenta:
+  title: Soft {grain:plural} with {cheese}[ and {topping:plural}]
+  picture: bowl-with-spoon
+  minutes: 25
+  servings: 2
+  ingredients:
+    grain: 120 g polenta | grits
+    cheese: 70 g @finishing-cheese | blue cheese
+    liquid: 600 ml water | @stock
+    fat: 2 tbsp olive oil | 25 g @butter
+  extras:
+    topping: 200 g @mushrooms | cherry tomatoes | kale
+  steps:
+    - Boil the {liquid} with a pinch of salt and whisk in the {grain} in a thin stream. Stir over a low heat for the time on the pack.
+    - "[Meanwhile, fry the {topping:prepared} in a little of the {fat} for 7 minutes to go on top.]"
+    - Beat in the {cheese:prepared} and the {fat}, loosen with hot water if stiff, and serve with plenty of pepper.

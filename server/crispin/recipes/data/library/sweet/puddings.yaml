@@ -23,7 +23,7 @@ rice-pudding:
   servings: 2
   ingredients:
     milk: 600 ml @milk
-    rice: 70 g risotto rice | rice | jasmine rice
+    rice: 70 g rice | risotto rice | jasmine rice
     sugar: 2 tbsp any sugar | @honey
   extras:
     spice: 0.5 tsp vanilla extract | cinnamon
@@ -114,7 +114,7 @@ warm-fruit-sundae:
   ingredients:
     fruit: 280 g bananas | pineapple | peaches | any apples | pears | plums | nectarines
     ice: 150 g ice cream | frozen yoghurt | custard
-    fat: 2 tsp oil | 15 g @butter
+    fat: 15 g @butter | coconut oil
   extras:
     sugar: 1 tbsp any sugar | @honey
     crunch: 25 g any nuts | biscuits | cookies | pretzels
