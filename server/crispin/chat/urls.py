@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from crispin.chat.views import MarkChatReadView, MessagesView
+
+urlpatterns = [
+    path("requests/<uuid:request_id>/messages", MessagesView.as_view()),
+    path("requests/<uuid:request_id>/messages/read", MarkChatReadView.as_view()),
+]

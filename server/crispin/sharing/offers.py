@@ -1,0 +1,110 @@
+"""Validates what the sharer entered, the `offer`, and copies it onto a listing."""
+
+from datetime import date
+from decimal import Decimal
+from typing import Any, NoReturn
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from django.db.models import Q
+from django.utils import timezone
+from rest_framework.exceptions import ErrorDetail, ValidationError
+
+from crispin.catalog.choices import DateKind
+from crispin.common.errors import ConflictError
+from crispin.inventory.selectors import list_active_ingredients
+from crispin.media.models import Photo
+from crispin.sharing.eligibility import get_listing_restriction, get_sharing_date, get_window_errors
+from crispin.sharing.models import ShareListing
+
+ENTERED_FIELDS = ("title", "quantity_text", "description", "area_cell")
+INGREDIENT_FIELDS = ("food_id", "category", "date_kind", "storage", "unit")
+
+
+def apply_offer(listing: ShareListing, offer: dict[str, Any]) -> None:
+    """Set the fields of `listing`, which has its `sharer` and `ingredient_id`, without saving."""
+    for field_name in ENTERED_FIELDS:
+        setattr(listing, field_name, offer[field_name])
+    if listing.ingredient_id:
+        _copy_ingredient(listing, listing.ingredient_id, offer["quantity"])
+    else:
+        _copy_entered_food(listing, offer)
+    if restriction := _get_restriction(listing, listing.sharer.get_local_date()):
+        raise ConflictError("food_not_shareable", f"The food cannot be shared: {restriction}.")
+    _set_pickup_window(listing, offer)
+    _set_photo(listing, offer["photo_key"])
+
+
+def _copy_ingredient(listing: ShareListing, ingredient_id: UUID, quantity: Decimal | None) -> None:
+    ingredients = list_active_ingredients(listing.sharer.household_id)
+    ingredient = ingredients.filter(id=ingredient_id).first()
+    if ingredient is None:
+        raise ConflictError(
+            "ingredient_unavailable", "ingredientId is not an active ingredient of the household."
+        )
+    if quantity and quantity > ingredient.quantity:
+        _raise_field_errors({"quantity": "more_than_owned"})
+    listing.ingredient = ingredient
+    listing.quantity = quantity or ingredient.quantity
+    listing.is_partial = listing.quantity < ingredient.quantity
+    for field_name in INGREDIENT_FIELDS:
+        setattr(listing, field_name, getattr(ingredient, field_name))
+    listing.date_value = get_sharing_date(
+        date_kind=ingredient.date_kind,
+        date_value=ingredient.date_value,
+        printed_date=ingredient.printed_date,
+    )
+    is_printed_date = listing.date_value == ingredient.printed_date
+    listing.date_estimated = ingredient.date_estimated and not is_printed_date
+
+
+def _copy_entered_food(listing: ShareListing, offer: dict[str, Any]) -> None:
+    required_values = {"category": offer["category"], "dateKind": offer["date_kind"]}
+    if offer["date_kind"] != DateKind.NONE:
+        required_values["dateValue"] = offer["date_value"]
+    if errors := {name: "required" for name, value in required_values.items() if value is None}:
+        _raise_field_errors(errors)
+    listing.food_id = offer["food_id"]
+    listing.category = offer["category"]
+    listing.date_kind = offer["date_kind"]
+    listing.date_value = required_values.get("dateValue")
+
+
+def _set_pickup_window(listing: ShareListing, offer: dict[str, Any]) -> None:
+    pickup_from, pickup_to = offer["pickup_from"], offer["pickup_to"]
+    errors = get_window_errors(
+        pickup_from=pickup_from,
+        pickup_to=pickup_to,
+        now=timezone.now(),
+        is_start_changed=pickup_from != listing.pickup_from,
+    )
+    if errors:
+        _raise_field_errors(errors)
+    if _get_restriction(listing, timezone.localdate(pickup_to, ZoneInfo(listing.sharer.time_zone))):
+        _raise_field_errors({"pickupTo": "pickup_after_food_date"})
+    listing.pickup_from, listing.pickup_to = pickup_from, pickup_to
+
+
+def _set_photo(listing: ShareListing, photo_key: UUID | None) -> None:
+    """Accept the sharer's upload or the ingredient's crop, but never the photo of a scan."""
+    crop_key = listing.ingredient.crop_id if listing.ingredient else None
+    photos = Photo.objects.filter(Q(owner=listing.sharer) | Q(key=crop_key), scans=None)
+    if photo_key and not photos.filter(key=photo_key).exists():
+        _raise_field_errors({"photoKey": "photo_not_allowed"})
+    listing.photo_id = photo_key
+
+
+def _get_restriction(listing: ShareListing, local_date: date) -> str | None:
+    return get_listing_restriction(
+        category=listing.category,
+        date_kind=listing.date_kind,
+        sharing_date=listing.date_value,
+        today=local_date,
+    )
+
+
+def _raise_field_errors(codes: dict[str, str]) -> NoReturn:
+    """`codes` maps a JSON field name to its error code."""
+    raise ValidationError(
+        {name: [ErrorDetail(f"Rejected with code {code}.", code)] for name, code in codes.items()}
+    )
