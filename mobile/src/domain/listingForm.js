@@ -1,0 +1,105 @@
+// `source` is `{ ingredient?, listing? }`: the food being offered, and the listing being edited.
+// Form values are JSON, so that they can be stored while the camera is open.
+import { toCalendarDate } from "./dates";
+import { matchFood } from "./foodMatching";
+import { getLastPickupDate, getListingRestriction } from "./listingEligibility";
+import { getDefaultPickupWindow, getPickupEndError, getPickupStartError } from "./pickupWindow";
+import {
+  compareQuantities,
+  convertQuantity,
+  formatAmount,
+  formatQuantity,
+  parseQuantity,
+} from "./quantity";
+import { countCodePoints } from "./text";
+
+export const MAX_LENGTHS = { title: 60, quantity: 40, description: 300 };
+
+export function buildDefaultValues({ ingredient, listing }, now) {
+  const food = ingredient ?? listing;
+  const photoKey = listing ? listing.photoKey : ingredient?.cropKey;
+  const { pickupFrom, pickupTo } = listing?.isLive ? listing : buildNewWindow(food, now);
+  return {
+    title: listing?.title ?? ingredient?.name ?? "",
+    quantity: ingredient ? getDefaultAmount(ingredient, listing) : (listing?.quantityText ?? ""),
+    description: listing?.description ?? "",
+    // `{ key }` of a stored photo, or `{ uri, width, height }` of one on the phone.
+    photo: photoKey ? { key: photoKey } : null,
+    // Null follows the title.
+    category: listing?.category ?? null,
+    dateKind: listing?.dateKind ?? "best_before",
+    dateValue: listing?.dateValue ?? null,
+    pickupFrom,
+    pickupTo,
+  };
+}
+
+/** Returns the `foodId`, `category` and date fields of what the form offers. */
+export function getOfferedFood({ title, category, dateKind, dateValue }, { ingredient }) {
+  if (ingredient) {
+    return ingredient;
+  }
+  const match = matchFood(title.slice(0, MAX_LENGTHS.title));
+  return {
+    foodId: match.food?.id ?? null,
+    category: category ?? match.category,
+    dateKind,
+    dateValue: dateKind === "none" ? null : dateValue,
+  };
+}
+
+/** Returns a key of `fieldErrors` for each invalid field. */
+export function getListingFormErrors(values, source, now) {
+  const food = getOfferedFood(values, source);
+  const restriction = getListingRestriction(food, toCalendarDate(now));
+  const isDateMissing = food.dateKind !== "none" && !food.dateValue;
+  const isStartChanged = values.pickupFrom !== source.listing?.pickupFrom;
+  const errors = {
+    title: getRequiredTextError(values.title, MAX_LENGTHS.title),
+    quantity: getQuantityError(values.quantity, source.ingredient),
+    description: getLengthError(values.description, MAX_LENGTHS.description),
+    category: restriction === "cooked" && "cooked_not_shareable",
+    dateValue: isDateMissing ? "required" : restriction?.startsWith("past_") && "too_old_to_share",
+    pickupFrom: isStartChanged && getPickupStartError(values.pickupFrom, now),
+    pickupTo: getPickupEndError(values, restriction ? null : getLastPickupDate(food), now),
+  };
+  return Object.fromEntries(Object.entries(errors).filter(([, code]) => code));
+}
+
+/** Converts valid form values to the API's offer, except for its `photoKey` and `areaCell`. */
+export function buildOffer(values, source) {
+  const { title, description, pickupFrom, pickupTo } = values;
+  const offer = { title: title.trim(), description: description.trim(), pickupFrom, pickupTo };
+  if (!source.ingredient) {
+    return { ...offer, ...getOfferedFood(values, source), quantityText: values.quantity.trim() };
+  }
+  const { quantity } = parseQuantity(values.quantity);
+  return { ...offer, quantity, quantityText: formatQuantity(quantity, source.ingredient.unit) };
+}
+
+function buildNewWindow(food, now) {
+  const isShareable = food && !getListingRestriction(food, toCalendarDate(now));
+  return getDefaultPickupWindow(isShareable ? getLastPickupDate(food) : null, now);
+}
+
+function getDefaultAmount(ingredient, listing) {
+  const sharedPart =
+    listing?.isPartial && convertQuantity(listing.quantity, listing.unit, ingredient.unit);
+  return formatAmount(sharedPart || ingredient.quantity);
+}
+
+function getQuantityError(text, ingredient) {
+  if (!ingredient) {
+    return getRequiredTextError(text, MAX_LENGTHS.quantity);
+  }
+  const { quantity, errorCode } = parseQuantity(text);
+  return errorCode ?? (compareQuantities(quantity, ingredient.quantity) > 0 && "more_than_owned");
+}
+
+function getRequiredTextError(text, maxLength) {
+  return text.trim() === "" ? "required" : getLengthError(text, maxLength);
+}
+
+function getLengthError(text, maxLength) {
+  return countCodePoints(text.trim()) > maxLength && "max_length";
+}

@@ -1,0 +1,38 @@
+import { isPast } from "date-fns";
+
+import { translate } from "@/constants/i18n";
+
+import { CELL_SIZE_KM } from "./areaCell";
+import { toCalendarDate } from "./dates";
+import { formatDay, formatTime } from "./dateText";
+import { describeDate } from "./ingredientText";
+
+/** "Today 17:00–20:00", "Today 17:00 – Tomorrow 20:00" or "Now – Tomorrow 20:00". */
+export function formatPickupWindow({ pickupFrom, pickupTo }, today) {
+  const values = {
+    startDay: formatDay(toCalendarDate(pickupFrom), today),
+    startTime: formatTime(pickupFrom),
+    endDay: formatDay(toCalendarDate(pickupTo), today),
+    endTime: formatTime(pickupTo),
+  };
+  if (values.startDay === values.endDay) {
+    return translate("sharing.window.sameDay", values);
+  }
+  const isInProgress = isPast(pickupFrom) && !isPast(pickupTo);
+  return translate(isInProgress ? "sharing.window.inProgress" : "sharing.window.multiDay", values);
+}
+
+/** Rounds to the cell size, because a finer figure would suggest an exact position. */
+export function formatDistance(distanceKm) {
+  const count = Math.round(distanceKm / CELL_SIZE_KM) * CELL_SIZE_KM;
+  return translate("sharing.distance", { count });
+}
+
+/** "Best before Fri 14 May", "Use by Tomorrow, estimated" or "No date". */
+export function describeFoodDate(food, today) {
+  if (!food.dateValue) {
+    return translate("dateKind.none");
+  }
+  const text = describeDate(food, today);
+  return food.dateEstimated ? `${text}, ${translate("expiry.estimated")}` : text;
+}

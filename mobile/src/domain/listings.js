@@ -1,0 +1,90 @@
+import { translate } from "@/constants/i18n";
+
+import { toCalendarDate } from "./dates";
+import { buildNewIngredient } from "./newIngredient";
+import { parseQuickEntry } from "./quickEntry";
+
+export const MAX_LIVE_LISTINGS = 10;
+export const MAX_REQUEST_MESSAGE_LENGTH = 140;
+
+// The "350 g" of "About 350 g, unopened".
+const AMOUNT_PATTERN = /\d(?:[^,]|,\d)*/;
+
+export function findAcceptedRequest(listing) {
+  return listing.requests.find((request) => request.state === "accepted");
+}
+
+export function listPendingRequests(listing) {
+  return listing.requests.filter((request) => request.state === "pending");
+}
+
+export function countUnread(listing) {
+  return listing.requests.reduce((total, request) => total + request.unreadCount, 0);
+}
+
+/**
+ * What a request means to its receiver, given the state of its listing.
+ * @returns {"pending" | "queued" | "accepted" | "collected" | "declined" | "withdrawn" | "closed"}
+ */
+export function getRequestStatus(request, listing) {
+  switch (request.state) {
+    case "pending":
+      return listing.state === "reserved" ? "queued" : "pending";
+    case "accepted":
+      return listing.state === "given" ? "collected" : "accepted";
+    case "declined":
+      return listing.state === "open" || listing.state === "reserved" ? "declined" : "closed";
+    default:
+      return "withdrawn";
+  }
+}
+
+/** Returns the receiver's newest request, unless the listing has been relisted since. */
+export function findCurrentRequest(listing) {
+  const request = listing.requests.at(-1);
+  return request && new Date(request.createdAt) >= new Date(listing.postedAt) ? request : null;
+}
+
+/** @returns {Map<string, object[]>} The listings of each area cell, in their given order. */
+export function groupListingsByCell(listings) {
+  const groups = new Map();
+  for (const listing of listings) {
+    groups.set(listing.areaCell, [...(groups.get(listing.areaCell) ?? []), listing]);
+  }
+  return groups;
+}
+
+/** Returns the fields of the ingredient that a receiver adds after collecting `listing`. */
+export function buildCollectedIngredient(listing, today) {
+  const { quantity, unit } = listing.quantity ? listing : parseQuantityText(listing);
+  return buildNewIngredient({
+    name: listing.title,
+    today,
+    quantity,
+    unit,
+    foodId: listing.foodId ?? undefined,
+    category: listing.category,
+    storage: listing.storage ?? undefined,
+    dateKind: listing.dateKind,
+    dateValue: listing.dateValue,
+    dateEstimated: listing.dateEstimated,
+    note: buildCollectedNote(listing),
+  });
+}
+
+export function isCollectedFrom(ingredient, listing) {
+  return (
+    ingredient.name === listing.title &&
+    ingredient.note === buildCollectedNote(listing) &&
+    ingredient.purchasedOn >= toCalendarDate(listing.postedAt)
+  );
+}
+
+function buildCollectedNote(listing) {
+  return translate("sharing.collectedNote", { name: listing.sharer.displayName });
+}
+
+function parseQuantityText({ quantityText, title }) {
+  const [amountText = ""] = AMOUNT_PATTERN.exec(quantityText) ?? [];
+  return parseQuickEntry(`${amountText} ${title}`);
+}

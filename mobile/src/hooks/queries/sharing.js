@@ -1,0 +1,107 @@
+import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+
+import { blockUser, fetchBlocks, unblockUser } from "@/api/blocks";
+import {
+  cancelListing,
+  fetchListing,
+  fetchNearbyListings,
+  fetchOwnListings,
+  markListingGiven,
+  markListingRead,
+  setArea,
+} from "@/api/listings";
+import { saveProfile } from "@/api/session";
+import {
+  acceptRequest,
+  cancelReservation,
+  declineRequest,
+  fetchSentRequests,
+  requestListing,
+  withdrawRequest,
+} from "@/api/shareRequests";
+import { useSnackbar } from "@/contexts/SnackbarContext";
+
+import { usePagedQuery } from "./usePagedQuery";
+
+export const SHARING_QUERY_KEY = ["sharing"];
+export const CHAT_QUERY_KEY = ["chat"];
+
+const ACTIONS = {
+  acceptRequest,
+  blockUser,
+  cancelListing,
+  cancelReservation,
+  declineRequest,
+  markListingGiven,
+  requestListing,
+  unblockUser,
+  withdrawRequest,
+};
+
+export function getListingQueryKey(listingId) {
+  return [...SHARING_QUERY_KEY, "listing", listingId];
+}
+
+export function useNearbyListingsQuery({ homeCell, radiusKm }) {
+  return usePagedQuery({
+    queryKey: [...SHARING_QUERY_KEY, "nearby", homeCell, radiusKm],
+    fetchPage: (options) => fetchNearbyListings({ radiusKm, ...options }),
+  });
+}
+
+export function useOwnListingsQuery() {
+  return usePagedQuery({ queryKey: [...SHARING_QUERY_KEY, "own"], fetchPage: fetchOwnListings });
+}
+
+export function useSentRequestsQuery() {
+  return usePagedQuery({ queryKey: [...SHARING_QUERY_KEY, "sent"], fetchPage: fetchSentRequests });
+}
+
+export function useBlocksQuery() {
+  return usePagedQuery({ queryKey: [...SHARING_QUERY_KEY, "blocks"], fetchPage: fetchBlocks });
+}
+
+export function useListingQuery(listingId) {
+  return useQuery({
+    queryKey: getListingQueryKey(listingId),
+    queryFn: ({ signal }) => fetchListing(listingId, { signal }),
+    enabled: Boolean(listingId),
+  });
+}
+
+/**
+ * The mutation for a key of ACTIONS. A failure usually means that the screen was out of date, so
+ * it is shown as a message and the data is refetched, as it is after a success.
+ */
+export function useSharingAction(actionName, { onSuccess } = {}) {
+  const queryClient = useQueryClient();
+  const { showError } = useSnackbar();
+  return useMutation({
+    mutationFn: ACTIONS[actionName],
+    onSuccess,
+    onError: showError,
+    onSettled: () =>
+      Promise.all([
+        queryClient.invalidateQueries({ queryKey: SHARING_QUERY_KEY }),
+        queryClient.invalidateQueries({ queryKey: CHAT_QUERY_KEY }),
+      ]),
+  });
+}
+
+export function useMarkListingReadMutation() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: markListingRead,
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: SHARING_QUERY_KEY }),
+  });
+}
+
+export function useSetAreaMutation() {
+  const { showError } = useSnackbar();
+  return useMutation({
+    mutationFn: setArea,
+    scope: { id: "profile" },
+    onSuccess: saveProfile,
+    onError: showError,
+  });
+}

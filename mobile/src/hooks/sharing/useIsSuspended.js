@@ -1,0 +1,5 @@
+import { useProfile } from "@/contexts/ProfileContext";
+
+export function useIsSuspended() {
+  return useProfile().status === "suspended";
+}
