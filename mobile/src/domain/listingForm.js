@@ -15,6 +15,14 @@ import { countCodePoints } from "./text";
 
 export const MAX_LENGTHS = { title: 60, quantity: 40, description: 300 };
 
+/** @returns {"create" | "edit" | "relist"} */
+export function getFormMode({ listing }) {
+  if (!listing) {
+    return "create";
+  }
+  return listing.state === "expired" ? "relist" : "edit";
+}
+
 export function buildDefaultValues({ ingredient, listing }, now) {
   const food = ingredient ?? listing;
   const photoKey = listing ? listing.photoKey : ingredient?.cropKey;

@@ -1,12 +1,16 @@
 import { translate } from "@/constants/i18n";
 
 import { toCalendarDate } from "./dates";
+import { getDaysLeft } from "./expiry";
+import { getListingRestriction } from "./listingEligibility";
 import { buildNewIngredient } from "./newIngredient";
 import { parseQuickEntry } from "./quickEntry";
 
 export const MAX_LIVE_LISTINGS = 10;
 export const MAX_REQUEST_MESSAGE_LENGTH = 140;
 
+const MAX_SUGGESTIONS = 20;
+const REQUEST_STATE_ORDER = ["accepted", "pending", "withdrawn", "declined"];
 // The "350 g" of "About 350 g, unopened".
 const AMOUNT_PATTERN = /\d(?:[^,]|,\d)*/;
 
@@ -16,6 +20,12 @@ export function findAcceptedRequest(listing) {
 
 export function listPendingRequests(listing) {
   return listing.requests.filter((request) => request.state === "pending");
+}
+
+/** The accepted request, then pending ones, then ended ones. */
+export function sortRequests(requests) {
+  const getRank = (request) => REQUEST_STATE_ORDER.indexOf(request.state);
+  return [...requests].sort((a, b) => getRank(a) - getRank(b));
 }
 
 export function countUnread(listing) {
@@ -39,6 +49,11 @@ export function getRequestStatus(request, listing) {
   }
 }
 
+/** Returns the sharer for the receiver, and the receiver for the sharer. */
+export function getOtherParty(request, userId) {
+  return request.receiver.id === userId ? request.listing.sharer : request.receiver;
+}
+
 /** Returns the receiver's newest request, unless the listing has been relisted since. */
 export function findCurrentRequest(listing) {
   const request = listing.requests.at(-1);
@@ -52,6 +67,19 @@ export function groupListingsByCell(listings) {
     groups.set(listing.areaCell, [...(groups.get(listing.areaCell) ?? []), listing]);
   }
   return groups;
+}
+
+export function findLiveListing(listings, ingredient) {
+  return listings.find((listing) => listing.isLive && listing.ingredientId === ingredient.id);
+}
+
+/** Returns shareable `ingredients` that have none of the live `listings`, soonest date first. */
+export function suggestIngredientsToShare(ingredients, listings, today) {
+  const getSortKey = (ingredient) => getDaysLeft(ingredient, today) ?? Number.MAX_SAFE_INTEGER;
+  return ingredients
+    .filter((row) => !getListingRestriction(row, today) && !findLiveListing(listings, row))
+    .sort((a, b) => getSortKey(a) - getSortKey(b))
+    .slice(0, MAX_SUGGESTIONS);
 }
 
 /** Returns the fields of the ingredient that a receiver adds after collecting `listing`. */

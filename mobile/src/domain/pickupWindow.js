@@ -7,17 +7,11 @@ const START_TOLERANCE_HOURS = 1;
 const START_STEP_MINUTES = 15;
 const DEFAULT_END_TIME = "20:00";
 
-/** Returns the latest allowed end: 7 days ahead, or the end of `lastPickupDate` if earlier. */
-export function getLatestPickupTime(lastPickupDate, now) {
-  const advanceLimit = addHours(now, MAX_ADVANCE_HOURS);
-  return lastPickupDate ? min([advanceLimit, parseISO(`${lastPickupDate}T23:59`)]) : advanceLimit;
-}
-
 /** From now until tomorrow evening, as far as the food's date allows. Both are ISO timestamps. */
 export function getDefaultPickupWindow(lastPickupDate, now) {
   const tomorrow = addCalendarDays(toCalendarDate(now), 1);
   const defaultEnd = parseISO(`${tomorrow}T${DEFAULT_END_TIME}`);
-  const end = min([defaultEnd, getLatestPickupTime(lastPickupDate, now)]);
+  const end = min([defaultEnd, parseISO(`${lastPickupDate ?? tomorrow}T23:59`)]);
   const nextStep = roundToNearestMinutes(now, {
     nearestTo: START_STEP_MINUTES,
     roundingMethod: "ceil",

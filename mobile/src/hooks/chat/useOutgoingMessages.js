@@ -36,6 +36,6 @@ export function useOutgoingMessages(outbox, chatQuery) {
       sendMessages();
     },
     retryFailed: sendMessages,
-    discardFailed: () => removeMessages(messages.filter(({ status }) => status === "failed")),
+    discardMessage: (message) => removeMessages([message]),
   };
 }

@@ -46,6 +46,7 @@ export function useNearbyListingsQuery({ homeCell, radiusKm }) {
   return usePagedQuery({
     queryKey: [...SHARING_QUERY_KEY, "nearby", homeCell, radiusKm],
     fetchPage: (options) => fetchNearbyListings({ radiusKm, ...options }),
+    enabled: homeCell !== null,
   });
 }
 

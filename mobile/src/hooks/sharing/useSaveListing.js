@@ -3,7 +3,7 @@ import { useState } from "react";
 import { v4 as generateUuid } from "uuid";
 
 import { createListing, relistListing, updateListing } from "@/api/listings";
-import { buildOffer } from "@/domain/listingForm";
+import { buildOffer, getFormMode } from "@/domain/listingForm";
 import { getListingQueryKey, SHARING_QUERY_KEY } from "@/hooks/queries/sharing";
 import { useIsPending } from "@/hooks/sync/rows";
 import { useSyncActions } from "@/hooks/sync/useSyncActions";
@@ -12,7 +12,7 @@ import { usePhotoUpload } from "@/hooks/usePhotoUpload";
 const SAVE_FUNCTIONS = { create: createListing, edit: updateListing, relist: relistListing };
 
 /** A mutation of `{ values, areaCell }` that uploads the photo and then saves the listing. */
-export function useSaveListing({ mode, source, onPhotoUploaded }) {
+export function useSaveListing({ source, onPhotoUploaded }) {
   const queryClient = useQueryClient();
   const { uploadPhoto } = usePhotoUpload();
   const { syncNow } = useSyncActions();
@@ -37,7 +37,7 @@ export function useSaveListing({ mode, source, onPhotoUploaded }) {
       await syncNow();
     }
     const offer = { ...buildOffer(values, source), ingredientId, photoKey, areaCell };
-    return SAVE_FUNCTIONS[mode](listingId, offer);
+    return SAVE_FUNCTIONS[getFormMode(source)](listingId, offer);
   }
 
   return useMutation({

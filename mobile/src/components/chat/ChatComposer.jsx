@@ -1,0 +1,62 @@
+import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
+
+import { BareInput } from "@/components/inputs/BareInput";
+import { FieldError } from "@/components/inputs/FieldError";
+import { OfflineNotice } from "@/components/states/OfflineState";
+import { Box } from "@/components/themed/Box";
+import { IconButton } from "@/components/themed/IconButton";
+import { TONES } from "@/constants/colors";
+import { translate } from "@/constants/i18n";
+import { useProfile } from "@/contexts/ProfileContext";
+import { MAX_MESSAGE_LENGTH } from "@/domain/chatMessages";
+import { getOtherParty } from "@/domain/listings";
+import { countCodePoints } from "@/domain/text";
+import { useIsOnline } from "@/hooks/useIsOnline";
+
+export function ChatComposer({ request, outbox, onSend }) {
+  const isOnline = useIsOnline();
+  const { draft, setDraft } = useStore(outbox);
+  const name = getOtherParty(request, useProfile().id).displayName;
+  const label = translate("chat.input", { name });
+  const length = countCodePoints(draft.trim());
+  const isTooLong = length > MAX_MESSAGE_LENGTH;
+  const canSend = isOnline && length > 0 && !isTooLong;
+  const { foreground, background } = TONES[canSend ? "accent" : "neutral"];
+
+  return (
+    <>
+      {!isOnline && <OfflineNotice message={translate("chat.offline")} />}
+      <FieldError message={isTooLong && translate("chat.tooLong", { limit: MAX_MESSAGE_LENGTH })}>
+        <View style={styles.row}>
+          <Box background="surfaceVariant" style={styles.field}>
+            <BareInput
+              label={label}
+              placeholder={label}
+              value={draft}
+              onChangeText={setDraft}
+              multiline
+              style={styles.input}
+            />
+          </Box>
+          <IconButton
+            label={translate("chat.send")}
+            icon="send"
+            color={foreground}
+            background={background}
+            disabled={!canSend}
+            onPress={onSend}
+            style={styles.sendButton}
+          />
+        </View>
+      </FieldError>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "flex-end", gap: 8 },
+  field: { flex: 1, borderRadius: 16 },
+  input: { minHeight: 48, maxHeight: 128, paddingHorizontal: 16, paddingTop: 14, paddingBottom: 14 },
+  sendButton: { width: 48, height: 48, borderRadius: 16 },
+});

@@ -1,0 +1,49 @@
+import { StyleSheet, View } from "react-native";
+
+import { FoodHero } from "@/components/artwork/FoodHero";
+import { DetailScreen } from "@/components/layout/DetailScreen";
+import { OfflineNotice } from "@/components/states/OfflineState";
+import { QueryRefreshControl } from "@/components/states/QueryRefreshControl";
+import { Text } from "@/components/themed/Text";
+import { translate } from "@/constants/i18n";
+import { useIsOnline } from "@/hooks/useIsOnline";
+
+import { ListingBadge } from "./ListingBadge";
+
+/** What both sides of Listing detail share. `summary` sits between title and description. */
+export function ListingLayout({ query, summary, children, ...props }) {
+  const isOnline = useIsOnline();
+  const listing = query.data;
+  return (
+    <DetailScreen
+      hero={<FoodHero food={listing} photoKey={listing.photoKey} photoLabel={listing.title} />}
+      refreshControl={<QueryRefreshControl query={query} />}
+      {...props}
+    >
+      <View style={styles.introduction}>
+        <View style={styles.titleRow}>
+          <Text role="heading" variant="headlineMedium" style={styles.title}>
+            {listing.title}
+          </Text>
+          <ListingBadge status={listing.state} />
+        </View>
+        {summary}
+        {listing.description !== "" && <Text variant="bodyLarge">{listing.description}</Text>}
+      </View>
+      {!isOnline && <OfflineNotice message={translate("sharing.offlineNotice")} />}
+      {children}
+    </DetailScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: { gap: 8, paddingHorizontal: 4 },
+  titleRow: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: 6,
+  },
+  title: { flexShrink: 1 },
+});

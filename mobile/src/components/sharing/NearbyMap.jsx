@@ -1,0 +1,112 @@
+import { useNavigation } from "@react-navigation/native";
+import { useEffect, useState } from "react";
+import { FlatList, StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { ErrorNotice } from "@/components/states/ErrorNotice";
+import { IconButton } from "@/components/themed/IconButton";
+import { Notice } from "@/components/themed/Notice";
+import { FLOATING_SHADOW } from "@/constants/colors";
+import { translate } from "@/constants/i18n";
+import { useProfile } from "@/contexts/ProfileContext";
+import { useServices } from "@/contexts/ServicesContext";
+import { getCellCenter } from "@/domain/areaCell";
+import { buildNearbyEntry } from "@/domain/listingEntries";
+import { groupListingsByCell } from "@/domain/listings";
+import { useColors } from "@/hooks/useColors";
+
+import { ListingCard } from "./ListingCard";
+import { FoodPin, HomePin } from "./MapPins";
+
+const MAX_MAPPED_LISTINGS = 300;
+const SPAN_PER_RADIUS = 2.2;
+
+export function NearbyMap({ query, radiusKm }) {
+  const navigation = useNavigation();
+  const { MapCanvas, MapCircle, MapMarker } = useServices().maps;
+  const { brand } = useColors();
+  const center = getCellCenter(useProfile().homeCell);
+  const groups = groupListingsByCell(query.data ?? []);
+  const [pressedCell, setPressedCell] = useState(null);
+  const selectedCell = groups.has(pressedCell) ? pressedCell : query.data?.[0]?.areaCell;
+  useRemainingPages(query);
+
+  return (
+    <View style={styles.map}>
+      <MapCanvas center={center} spanKm={radiusKm * SPAN_PER_RADIUS}>
+        <MapCircle center={center} radiusKm={radiusKm} strokeColor={brand} fillColor={`${brand}14`} />
+        <MapMarker coordinate={center} label={translate("sharing.area.yours")} zIndex={0}>
+          <HomePin />
+        </MapMarker>
+        {[...groups].map(([cell, listings]) => (
+          <MapMarker
+            key={cell}
+            coordinate={getCellCenter(cell)}
+            label={describeGroup(listings)}
+            zIndex={cell === selectedCell ? 2 : 1}
+            onPress={() => setPressedCell(cell)}
+          >
+            <FoodPin listings={listings} isSelected={cell === selectedCell} />
+          </MapMarker>
+        ))}
+      </MapCanvas>
+      <IconButton
+        label={translate("sharing.area.change")}
+        icon="map-marker-radius-outline"
+        color="primary"
+        isOutlined
+        onPress={() => navigation.navigate("SetArea")}
+        style={styles.areaButton}
+      />
+      <View style={styles.overlay}>
+        {selectedCell && <CellCarousel key={selectedCell} listings={groups.get(selectedCell)} />}
+        {query.data?.length === 0 && (
+          <Notice message={translate("sharing.nearby.emptyTitle", { radiusKm })} tone="inverse" style={styles.notice} />
+        )}
+        <ErrorNotice error={query.error} style={styles.notice} />
+      </View>
+    </View>
+  );
+}
+
+/** A map has no end to scroll to, so it loads the further pages by itself. */
+function useRemainingPages({ data, hasNextPage, isFetching, isError, fetchNextPage }) {
+  const rowCount = data?.length;
+  const isIdle = !isFetching && !isError;
+  useEffect(() => {
+    if (hasNextPage && isIdle && rowCount < MAX_MAPPED_LISTINGS) {
+      fetchNextPage();
+    }
+  }, [hasNextPage, isIdle, rowCount, fetchNextPage]);
+}
+
+function describeGroup([{ title }, ...otherListings]) {
+  return translate("sharing.nearby.marker", { title, count: otherListings.length });
+}
+
+function CellCarousel({ listings }) {
+  // With several cards, the edge of the next one shows that the row scrolls.
+  const cardWidth = useWindowDimensions().width - (listings.length > 1 ? 56 : 32);
+  return (
+    <FlatList
+      horizontal
+      data={listings}
+      renderItem={({ item }) => (
+        <ListingCard entry={buildNearbyEntry(item)} style={[styles.card, { width: cardWidth }]} />
+      )}
+      snapToInterval={cardWidth + styles.carousel.gap}
+      decelerationRate="fast"
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.carousel}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 1 },
+  areaButton: { position: "absolute", top: 12, right: 16, boxShadow: FLOATING_SHADOW },
+  overlay: { position: "absolute", left: 0, right: 0, bottom: 0 },
+  notice: { marginHorizontal: 16, marginBottom: 12 },
+  carousel: { gap: 10, paddingHorizontal: 16, paddingTop: 10 },
+  // The margin leaves the map provider's logo and legal link visible.
+  card: { marginBottom: 28, boxShadow: FLOATING_SHADOW },
+});

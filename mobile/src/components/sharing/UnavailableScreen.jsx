@@ -1,0 +1,55 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { Screen } from "@/components/layout/Screen";
+import { StackHeader } from "@/components/layout/StackHeader";
+import { QueryFallback } from "@/components/states/QueryFallback";
+import { StateView } from "@/components/states/StateView";
+import { Button } from "@/components/themed/Button";
+import { translate } from "@/constants/i18n";
+import { useIsSuspended } from "@/hooks/sharing/useIsSuspended";
+import { useButlerLine } from "@/hooks/useButler";
+
+import { SuspendedState } from "./SuspendedState";
+
+/** Returns the query's data, unless the user has lost access to it since it was cached. */
+export function useAccessibleData(query) {
+  return useIsSuspended() || isNotFound(query) ? undefined : query.data;
+}
+
+/** The screen for a listing's or a chat's `query` while `useAccessibleData` returns nothing. */
+export function UnavailableScreen({ query, notFoundTitle }) {
+  return (
+    <Screen header={<StackHeader />}>
+      <UnavailableState query={query} notFoundTitle={notFoundTitle} />
+    </Screen>
+  );
+}
+
+function UnavailableState({ query, notFoundTitle = translate("sharing.notFound.title") }) {
+  const navigation = useNavigation();
+  const offlineMessage = useButlerLine("sharing.offlineMessage");
+  if (useIsSuspended()) {
+    return <SuspendedState />;
+  }
+  if (!isNotFound(query)) {
+    return <QueryFallback query={query} offlineMessage={offlineMessage} />;
+  }
+  return (
+    <StateView
+      pose="concerned"
+      icon="basket-off-outline"
+      title={notFoundTitle}
+      message={translate("sharing.notFound.message")}
+    >
+      <Button
+        label={translate("sharing.browse")}
+        icon="magnify"
+        onPress={() => navigation.popTo("Tabs", { screen: "Share", params: { segment: "nearby" } })}
+      />
+    </StateView>
+  );
+}
+
+function isNotFound(query) {
+  return query.error?.status === 404;
+}

@@ -1,0 +1,34 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { FoodPicture } from "@/components/artwork/Artwork";
+import { Chip, ChipRow } from "@/components/themed/Chip";
+import { GroupLabel } from "@/components/themed/SectionTitle";
+import { translate } from "@/constants/i18n";
+import { useToday } from "@/contexts/TodayContext";
+import { suggestIngredientsToShare } from "@/domain/listings";
+import { getPictureName } from "@/domain/pictures";
+import { useIngredients } from "@/hooks/sync/rows";
+
+/** Fills the form from the user's own food in one tap. `listings` are those already posted. */
+export function IngredientShortcuts({ listings }) {
+  const navigation = useNavigation();
+  const ingredients = suggestIngredientsToShare(useIngredients(), listings, useToday());
+  if (ingredients.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <GroupLabel title={translate("sharing.form.shortcuts")} />
+      <ChipRow>
+        {ingredients.map((ingredient) => (
+          <Chip
+            key={ingredient.id}
+            label={ingredient.name}
+            leading={<FoodPicture name={getPictureName(ingredient)} size={20} />}
+            onPress={() => navigation.setParams({ ingredientId: ingredient.id, draft: undefined })}
+          />
+        ))}
+      </ChipRow>
+    </>
+  );
+}

@@ -1,0 +1,104 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { FormProvider, useWatch } from "react-hook-form";
+import { Keyboard } from "react-native";
+
+import { FormTextField } from "@/components/inputs/TextField";
+import { Screen, ScreenScrollView } from "@/components/layout/Screen";
+import { StackHeader } from "@/components/layout/StackHeader";
+import { UnsavedChangesDialog } from "@/components/overlays/UnsavedChangesDialog";
+import { ErrorNotice } from "@/components/states/ErrorNotice";
+import { Button } from "@/components/themed/Button";
+import { translate } from "@/constants/i18n";
+import { useSnackbar } from "@/contexts/SnackbarContext";
+import { getFormMode, getOfferedFood, MAX_LENGTHS } from "@/domain/listingForm";
+import { useOwnListingsQuery } from "@/hooks/queries/sharing";
+import { setServerErrors, useListingForm } from "@/hooks/sharing/useListingForm";
+import { useSaveListing } from "@/hooks/sharing/useSaveListing";
+import { useIsOnline } from "@/hooks/useIsOnline";
+import { useUnsavedChangesGuard } from "@/hooks/useUnsavedChangesGuard";
+
+import { useDisplayNameGuard } from "../useDisplayNameGuard";
+import { IngredientShortcuts } from "./IngredientShortcuts";
+import { EnteredFoodFields, SharedAmountField } from "./ListingFoodFields";
+import { ListingPhotoField } from "./ListingPhotoField";
+import { PickupAreaField, PickupWindowFields } from "./PickupFields";
+import { PostingNotice } from "./PostingNotice";
+
+/** `source` is `{ ingredient?, listing? }`. */
+export function ListingForm({ source, areaCell, draft }) {
+  const navigation = useNavigation();
+  const { showSuccess } = useSnackbar();
+  const isOnline = useIsOnline();
+  const [initialMode] = useState(getFormMode(source));
+  const form = useListingForm(source, draft);
+  const { isDirty, errors } = form.formState;
+  const guard = useUnsavedChangesGuard(isDirty || Boolean(draft));
+  const { runWithDisplayName, displayNameSheet } = useDisplayNameGuard();
+  const saveListing = useSaveListing({
+    source,
+    onPhotoUploaded: (photo) => form.setValue("photo", photo),
+  });
+
+  function handleSaved(listing) {
+    guard.allowLeaving();
+    showSuccess(translate(`sharing.form.saved.${initialMode}`));
+    navigation.popTo("ListingDetail", { listingId: listing.id });
+  }
+
+  const submitForm = form.handleSubmit((values) => {
+    const callbacks = { onSuccess: handleSaved, onError: (error) => setServerErrors(form, error) };
+    Keyboard.dismiss();
+    runWithDisplayName(() => saveListing.mutate({ values, areaCell }, callbacks));
+  });
+
+  const hasFieldErrors = Object.keys(errors).length > 0;
+  const footer = (
+    <>
+      <ErrorNotice error={hasFieldErrors ? { code: "validation_error" } : saveListing.error} />
+      <Button
+        label={translate(`sharing.form.submit.${initialMode}`)}
+        disabled={!isOnline}
+        isLoading={saveListing.isPending}
+        onPress={submitForm}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      background="surface"
+      header={<StackHeader isModal title={translate(`sharing.form.title.${initialMode}`)} />}
+      footer={footer}
+    >
+      <FormProvider {...form}>
+        <Fields source={source} areaCell={areaCell} isPristine={!isDirty && !draft} />
+      </FormProvider>
+      {displayNameSheet}
+      <UnsavedChangesDialog guard={guard} />
+    </Screen>
+  );
+}
+
+function Fields({ source, areaCell, isPristine }) {
+  const { ingredient, listing } = source;
+  const food = getOfferedFood(useWatch(), source);
+  const ownListings = useOwnListingsQuery().data ?? [];
+  return (
+    <ScreenScrollView>
+      <PostingNotice source={source} ownListings={ownListings} />
+      <ListingPhotoField food={food} ingredient={ingredient} />
+      <FormTextField name="title" label={translate("sharing.fields.title")} />
+      {isPristine && !ingredient && !listing && <IngredientShortcuts listings={ownListings} />}
+      {ingredient ? <SharedAmountField ingredient={ingredient} /> : <EnteredFoodFields food={food} />}
+      <FormTextField
+        name="description"
+        label={translate("sharing.fields.description")}
+        multiline
+        characterLimit={MAX_LENGTHS.description}
+      />
+      <PickupWindowFields />
+      <PickupAreaField areaCell={areaCell} />
+    </ScreenScrollView>
+  );
+}

@@ -1,0 +1,34 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { OfflineNotice } from "@/components/states/OfflineState";
+import { Notice } from "@/components/themed/Notice";
+import { TextButton } from "@/components/themed/TextButton";
+import { translate } from "@/constants/i18n";
+import { findLiveListing, MAX_LIVE_LISTINGS } from "@/domain/listings";
+import { useIsOnline } from "@/hooks/useIsOnline";
+
+/** Says why posting would fail, before the user fills in the form. */
+export function PostingNotice({ source: { ingredient, listing }, ownListings }) {
+  const navigation = useNavigation();
+  const otherListings = ownListings.filter(({ id, isLive }) => isLive && id !== listing?.id);
+  const duplicate = ingredient && findLiveListing(otherListings, ingredient);
+
+  if (!useIsOnline()) {
+    return <OfflineNotice message={translate("sharing.offlineNotice")} />;
+  }
+  if (duplicate) {
+    return (
+      <Notice message={translate("errors.ingredient_already_listed")}>
+        <TextButton
+          label={translate("sharing.form.showListing")}
+          onPress={() => navigation.replace("ListingDetail", { listingId: duplicate.id })}
+        />
+      </Notice>
+    );
+  }
+  return (
+    otherListings.length >= MAX_LIVE_LISTINGS && (
+      <Notice tone="warning" message={translate("errors.listing_limit_reached")} />
+    )
+  );
+}

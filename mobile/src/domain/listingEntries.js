@@ -1,0 +1,67 @@
+// An entry is what a list shows for one listing:
+// `{ id, listing, subtitle, route, distance?, status?, unreadCount?, isLive? }`.
+import { joinDetails, translate } from "@/constants/i18n";
+
+import {
+  countUnread,
+  findAcceptedRequest,
+  getRequestStatus,
+  listPendingRequests,
+} from "./listings";
+import { formatDistance } from "./listingText";
+
+export function buildNearbyEntry(listing) {
+  return {
+    id: listing.id,
+    listing,
+    subtitle: describeOffer(listing),
+    distance: formatDistance(listing.distanceKm),
+    route: buildDetailRoute(listing),
+  };
+}
+
+export function buildOwnEntry(listing) {
+  return {
+    id: listing.id,
+    listing,
+    subtitle: joinDetails(listing.quantityText, describeRequests(listing)),
+    status: listing.state,
+    unreadCount: countUnread(listing),
+    isLive: listing.isLive,
+    route: buildDetailRoute(listing),
+  };
+}
+
+export function buildRequestEntry(request) {
+  const { id, listing, unreadCount, isLive } = request;
+  const status = getRequestStatus(request, listing);
+  const route =
+    status === "accepted" ? { name: "Chat", params: { requestId: id } } : buildDetailRoute(listing);
+  return { id, listing, subtitle: describeOffer(listing), status, unreadCount, isLive, route };
+}
+
+/** The accessible name of an entry. */
+export function describeEntry(entry, pickupWindow) {
+  const { listing, subtitle, distance, status, unreadCount = 0 } = entry;
+  const statusText = status && translate(`sharing.status.${status}`);
+  const parts = [listing.title, statusText, subtitle, distance, pickupWindow];
+  const label = parts.filter(Boolean).join(", ");
+  return translate("common.withUnreadCount", { label, count: unreadCount });
+}
+
+function buildDetailRoute(listing) {
+  return { name: "ListingDetail", params: { listingId: listing.id } };
+}
+
+function describeOffer({ quantityText, sharer }) {
+  return joinDetails(quantityText, translate("sharing.fromSharer", { name: sharer.displayName }));
+}
+
+function describeRequests(listing) {
+  const name = findAcceptedRequest(listing)?.receiver.displayName;
+  if (name) {
+    return translate(listing.isLive ? "sharing.forReceiver" : "sharing.toReceiver", { name });
+  }
+  const count = listPendingRequests(listing).length;
+  return count > 0 && translate("sharing.requestCount", { count });
+}

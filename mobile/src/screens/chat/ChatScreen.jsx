@@ -1,0 +1,55 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect } from "react";
+
+import { ChatComposer } from "@/components/chat/ChatComposer";
+import { ChatHeader } from "@/components/chat/ChatHeader";
+import { MessageList } from "@/components/chat/MessageList";
+import { Screen } from "@/components/layout/Screen";
+import { UnavailableScreen, useAccessibleData } from "@/components/sharing/UnavailableScreen";
+import { Notice } from "@/components/themed/Notice";
+import { translate } from "@/constants/i18n";
+import { useOutgoingMessages } from "@/hooks/chat/useOutgoingMessages";
+import { useChatOutbox, useChatQuery, useMarkChatReadMutation } from "@/hooks/queries/chat";
+
+export function ChatScreen({ route }) {
+  const { requestId } = route.params;
+  const isFocused = useIsFocused();
+  const query = useChatQuery(requestId, { isPolling: isFocused });
+  const outbox = useChatOutbox(requestId);
+
+  if (!useAccessibleData(query) || !outbox) {
+    return <UnavailableScreen query={query} notFoundTitle={translate("chat.notFound")} />;
+  }
+  return <Conversation query={query} outbox={outbox} />;
+}
+
+function Conversation({ query, outbox }) {
+  const chat = query.data;
+  const outgoing = useOutgoingMessages(outbox, query);
+  useMarkAsRead(chat);
+
+  const footer = chat.isOpen ? (
+    <ChatComposer request={chat.request} outbox={outbox} onSend={outgoing.sendDraft} />
+  ) : (
+    <Notice tone="neutral" icon="lock-outline" message={translate("chat.readOnly")} />
+  );
+  return (
+    <Screen background="surface" header={<ChatHeader request={chat.request} />} footer={footer}>
+      <MessageList chat={chat} outgoing={outgoing} />
+    </Screen>
+  );
+}
+
+function useMarkAsRead({ request, messages }) {
+  const isFocused = useIsFocused();
+  const { mutate: markRead } = useMarkChatReadMutation();
+  const { id: requestId, unreadCount } = request;
+  const sequence = messages.at(-1)?.sequence ?? 0;
+  const listingState = request.listing.state;
+
+  useEffect(() => {
+    if (isFocused && unreadCount > 0) {
+      markRead({ requestId, sequence });
+    }
+  }, [isFocused, unreadCount, requestId, sequence, listingState, markRead]);
+}

@@ -1,0 +1,38 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect } from "react";
+
+import { ReceiverListing } from "@/components/sharing/ReceiverListing";
+import { SharerListing } from "@/components/sharing/SharerListing";
+import { UnavailableScreen, useAccessibleData } from "@/components/sharing/UnavailableScreen";
+import { useProfile } from "@/contexts/ProfileContext";
+import { useListingQuery, useMarkListingReadMutation } from "@/hooks/queries/sharing";
+
+export function ListingDetailScreen({ route }) {
+  const { listingId } = route.params;
+  const userId = useProfile().id;
+  const query = useListingQuery(listingId);
+  const listing = useAccessibleData(query);
+  useMarkAsRead(listingId, listing?.requests ?? []);
+
+  if (!listing) {
+    return <UnavailableScreen query={query} />;
+  }
+  const isSharer = listing.sharer.id === userId;
+  return isSharer ? <SharerListing query={query} /> : <ReceiverListing query={query} />;
+}
+
+function useMarkAsRead(listingId, requests) {
+  const isFocused = useIsFocused();
+  const { mutate: markRead } = useMarkListingReadMutation();
+  // Unread chat messages keep a count above 0, so the effect runs on a change, not on the count.
+  const unreadKey = requests
+    .filter((request) => request.unreadCount > 0)
+    .map(({ id, state, unreadCount }) => `${id}:${state}:${unreadCount}`)
+    .join();
+
+  useEffect(() => {
+    if (isFocused && unreadKey) {
+      markRead(listingId);
+    }
+  }, [isFocused, unreadKey, listingId, markRead]);
+}
