@@ -44,7 +44,9 @@ def get_distance_km(start: Coordinate, end: Coordinate) -> float:
     half_longitude_difference = math.radians(end.longitude - start.longitude) / 2
     haversine = (
         math.sin((end_latitude - start_latitude) / 2) ** 2
-        + math.cos(start_latitude) * math.cos(end_latitude) * math.sin(half_longitude_difference) ** 2
+        + math.cos(start_latitude)
+        * math.cos(end_latitude)
+        * math.sin(half_longitude_difference) ** 2
     )
     return round(2 * EARTH_RADIUS_KM * math.asin(min(1, math.sqrt(haversine))), 1)
 

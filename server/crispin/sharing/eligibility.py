@@ -1,13 +1,10 @@
 """Which food may be shared, and until when. Mirrors the app's `domain/listingEligibility.js`."""
 
-from datetime import date, datetime, timedelta
+from datetime import date
 
 from crispin.catalog.choices import Category, DateKind
 
 BEST_BEFORE_GRACE_DAYS = 30
-MAX_PICKUP_ADVANCE = timedelta(days=7)
-# A window that starts "now" is in the past by the time that the form is submitted.
-PICKUP_START_TOLERANCE = timedelta(hours=1)
 
 
 def get_sharing_date(
@@ -31,19 +28,3 @@ def get_listing_restriction(
     if date_kind == DateKind.USE_BY:
         return "past_use_by" if days_past_date > 0 else None
     return "past_best_before_limit" if days_past_date > BEST_BEFORE_GRACE_DAYS else None
-
-
-def get_window_errors(
-    *, pickup_from: datetime, pickup_to: datetime, now: datetime, is_start_changed: bool
-) -> dict[str, str]:
-    """Return the error code of each invalid end of the window, keyed by its JSON field name."""
-    errors = {}
-    if is_start_changed and pickup_from < now - PICKUP_START_TOLERANCE:
-        errors["pickupFrom"] = "pickup_in_past"
-    if pickup_to <= now:
-        errors["pickupTo"] = "pickup_in_past"
-    elif pickup_to <= pickup_from:
-        errors["pickupTo"] = "pickup_before_start"
-    elif pickup_to > now + MAX_PICKUP_ADVANCE:
-        errors["pickupTo"] = "pickup_too_far_ahead"
-    return errors

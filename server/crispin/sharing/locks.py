@@ -39,7 +39,7 @@ def lock_participant(user: User) -> None:
 
 def lock_sharer(sharer: User) -> None:
     """Also lock the household, so that sync cannot change the listing's ingredient meanwhile."""
-    lock_household(sharer.household_id)
+    lock_household(household_id=sharer.household_id, member_id=sharer.id)
     lock_participant(sharer)
 
 

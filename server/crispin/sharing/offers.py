@@ -1,22 +1,24 @@
 """Validates what the sharer entered, the `offer`, and copies it onto a listing."""
 
-from datetime import date
+from datetime import date, timedelta
 from decimal import Decimal
-from typing import Any, NoReturn
+from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from django.db.models import Q
 from django.utils import timezone
-from rest_framework.exceptions import ErrorDetail, ValidationError
 
 from crispin.catalog.choices import DateKind
-from crispin.common.errors import ConflictError
+from crispin.common.errors import ConflictError, FieldError
 from crispin.inventory.selectors import list_active_ingredients
 from crispin.media.models import Photo
-from crispin.sharing.eligibility import get_listing_restriction, get_sharing_date, get_window_errors
+from crispin.sharing.eligibility import get_listing_restriction, get_sharing_date
 from crispin.sharing.models import ShareListing
 
+MAX_PICKUP_ADVANCE = timedelta(days=7)
+# A window that starts "now" is in the past by the time that the form is submitted.
+PICKUP_START_TOLERANCE = timedelta(hours=1)
 ENTERED_FIELDS = ("title", "quantity_text", "description", "area_cell")
 INGREDIENT_FIELDS = ("food_id", "category", "date_kind", "storage", "unit")
 
@@ -43,7 +45,7 @@ def _copy_ingredient(listing: ShareListing, ingredient_id: UUID, quantity: Decim
             "ingredient_unavailable", "ingredientId is not an active ingredient of the household."
         )
     if quantity and quantity > ingredient.quantity:
-        _raise_field_errors({"quantity": "more_than_owned"})
+        raise FieldError("quantity", "more_than_owned", f"Expected at most {ingredient.quantity}.")
     listing.ingredient = ingredient
     listing.quantity = quantity or ingredient.quantity
     listing.is_partial = listing.quantity < ingredient.quantity
@@ -62,8 +64,9 @@ def _copy_entered_food(listing: ShareListing, offer: dict[str, Any]) -> None:
     required_values = {"category": offer["category"], "dateKind": offer["date_kind"]}
     if offer["date_kind"] != DateKind.NONE:
         required_values["dateValue"] = offer["date_value"]
-    if errors := {name: "required" for name, value in required_values.items() if value is None}:
-        _raise_field_errors(errors)
+    for json_name, value in required_values.items():
+        if value is None:
+            raise FieldError(json_name, "required", "Required without ingredientId.")
     listing.food_id = offer["food_id"]
     listing.category = offer["category"]
     listing.date_kind = offer["date_kind"]
@@ -72,16 +75,17 @@ def _copy_entered_food(listing: ShareListing, offer: dict[str, Any]) -> None:
 
 def _set_pickup_window(listing: ShareListing, offer: dict[str, Any]) -> None:
     pickup_from, pickup_to = offer["pickup_from"], offer["pickup_to"]
-    errors = get_window_errors(
-        pickup_from=pickup_from,
-        pickup_to=pickup_to,
-        now=timezone.now(),
-        is_start_changed=pickup_from != listing.pickup_from,
-    )
-    if errors:
-        _raise_field_errors(errors)
+    now = timezone.now()
+    if pickup_to <= now:
+        raise FieldError("pickupTo", "pickup_in_past", "Expected a future time.")
+    if pickup_to > now + MAX_PICKUP_ADVANCE:
+        raise FieldError("pickupTo", "pickup_too_far_ahead", "Expected a time within 7 days.")
+    if pickup_to <= pickup_from:
+        raise FieldError("pickupTo", "pickup_before_start", "Expected a time after pickupFrom.")
+    if pickup_from != listing.pickup_from and pickup_from < now - PICKUP_START_TOLERANCE:
+        raise FieldError("pickupFrom", "pickup_in_past", "Expected a future time.")
     if _get_restriction(listing, timezone.localdate(pickup_to, ZoneInfo(listing.sharer.time_zone))):
-        _raise_field_errors({"pickupTo": "pickup_after_food_date"})
+        raise FieldError("pickupTo", "pickup_after_food_date", "The food is not shareable by then.")
     listing.pickup_from, listing.pickup_to = pickup_from, pickup_to
 
 
@@ -90,7 +94,7 @@ def _set_photo(listing: ShareListing, photo_key: UUID | None) -> None:
     crop_key = listing.ingredient.crop_id if listing.ingredient else None
     photos = Photo.objects.filter(Q(owner=listing.sharer) | Q(key=crop_key), scans=None)
     if photo_key and not photos.filter(key=photo_key).exists():
-        _raise_field_errors({"photoKey": "photo_not_allowed"})
+        raise FieldError("photoKey", "photo_not_allowed", "Expected an own upload or the crop.")
     listing.photo_id = photo_key
 
 
@@ -100,11 +104,4 @@ def _get_restriction(listing: ShareListing, local_date: date) -> str | None:
         date_kind=listing.date_kind,
         sharing_date=listing.date_value,
         today=local_date,
-    )
-
-
-def _raise_field_errors(codes: dict[str, str]) -> NoReturn:
-    """`codes` maps a JSON field name to its error code."""
-    raise ValidationError(
-        {name: [ErrorDetail(f"Rejected with code {code}.", code)] for name, code in codes.items()}
     )

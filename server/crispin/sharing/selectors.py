@@ -19,6 +19,7 @@ from django.db.models import (
     When,
 )
 from django.db.models.functions import Cast
+from django.db.models.lookups import Exact
 from django.utils import timezone
 
 from crispin.accounts.models import User
@@ -37,6 +38,13 @@ from crispin.sharing.models import (
 
 # The `sort_time` of live rows, which therefore precede all others in descending order.
 LIVE_SORT_TIME = datetime(9999, 1, 1, tzinfo=UTC)
+
+
+class EqualsAny(Exact):  # type: ignore[type-arg]
+    """`IN` with one array parameter, which the ORM compiles faster than hundreds of values."""
+
+    def get_rhs_op(self, connection: object, rhs: str) -> str:
+        return f"= ANY({rhs})"
 
 
 def list_live_listings() -> QuerySet[ShareListing]:
@@ -63,12 +71,11 @@ def list_nearby_listings(*, user: User, radius_km: int) -> QuerySet[ShareListing
     """Return the open listings of others. `cell_rank` increases with the distance."""
     if user.home_cell is None:
         raise ConflictError("area_not_set", "Set an area with PUT /me/area first.")
-    # One array parameter: an IN list of several hundred cells is slow for the ORM to compile.
     cells = Cast(Value(list(list_cells_within(user.home_cell, radius_km))), ArrayField(CharField()))
     return (
         ShareListing.objects.filter(
             _build_contact_filter(user, "sharer"),
-            area_cell=Func(cells, function="ANY", output_field=CharField()),
+            EqualsAny(F("area_cell"), cells),
             state=ListingState.OPEN,
             is_hidden=False,
             pickup_to__gt=timezone.now(),
@@ -76,7 +83,9 @@ def list_nearby_listings(*, user: User, radius_km: int) -> QuerySet[ShareListing
         .exclude(sharer=user)
         .select_related("sharer")
         .annotate(
-            cell_rank=Func(cells, "area_cell", function="array_position", output_field=IntegerField())
+            cell_rank=Func(
+                cells, "area_cell", function="array_position", output_field=IntegerField()
+            )
         )
     )
 
@@ -116,7 +125,9 @@ def list_requests_with_unread_counts(user: User) -> QuerySet[ShareRequest]:
 def list_sent_requests(user: User) -> QuerySet[ShareRequest]:
     is_live = _build_live_request_filter()
     sort_time = Case(When(is_live, then=Value(LIVE_SORT_TIME)), default=F("created_at"))
-    return list_requests_with_unread_counts(user).filter(receiver=user).annotate(sort_time=sort_time)
+    return (
+        list_requests_with_unread_counts(user).filter(receiver=user).annotate(sort_time=sort_time)
+    )
 
 
 def count_unread_markers(user: User) -> dict[str, int]:

@@ -7,7 +7,7 @@ from crispin.accounts.models import Radius
 from crispin.catalog.choices import Category, DateKind
 from crispin.common.serializers import CamelCaseModelSerializer, CamelCaseSerializer
 from crispin.sharing.areas import CELL_PATTERN, get_cell_center, get_distance_km, is_valid_cell
-from crispin.sharing.models import ListingState, RequestState, ShareListing, ShareRequest
+from crispin.sharing.models import ListingState, RequestState, ShareListing
 
 
 def validate_area_cell(cell: str) -> None:
@@ -16,9 +16,7 @@ def validate_area_cell(cell: str) -> None:
 
 
 class AreaSerializer(CamelCaseSerializer):
-    area_cell = serializers.RegexField(
-        f"^{CELL_PATTERN.pattern}$", validators=[validate_area_cell]
-    )
+    area_cell = serializers.RegexField(f"^{CELL_PATTERN.pattern}$", validators=[validate_area_cell])
 
 
 class NearbyQuerySerializer(CamelCaseSerializer):
@@ -127,7 +125,9 @@ class ShareRequestDetailSerializer(ShareRequestSerializer):
 
 class ListingDetailSerializer(ListingSerializer):
     ingredient_id = serializers.SerializerMethodField()
-    is_live = serializers.BooleanField(read_only=True, help_text="Open or reserved, even if hidden.")
+    is_live = serializers.BooleanField(
+        read_only=True, help_text="Open or reserved, even if hidden."
+    )
     requests = ShareRequestSerializer(
         source="visible_requests",
         many=True,

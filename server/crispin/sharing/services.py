@@ -9,9 +9,7 @@ from django.db.models import Q
 from django.shortcuts import get_object_or_404
 
 from crispin.accounts.models import User
-from crispin.accounts.permissions import require_not_suspended
 from crispin.common.errors import BadRequestError, ConflictError
-from crispin.households.services import lock_household
 from crispin.realtime.events import Topic, publish_to_users
 from crispin.sharing import state_machine
 from crispin.sharing.locks import (
@@ -42,7 +40,6 @@ from crispin.sharing.selectors import (
 from crispin.sharing.stock import deduct_given_quantity
 
 MAX_LIVE_LISTINGS = 10
-
 
 
 @transaction.atomic

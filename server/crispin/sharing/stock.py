@@ -29,6 +29,6 @@ def deduct_given_quantity(listing: ShareListing) -> None:
     factor = CONVERSION_FACTORS.get((listing.unit, ingredient.unit), Decimal(0))
     remainder = round(ingredient.quantity - listing.quantity * factor, 3)
     if listing.is_partial and remainder > 0:
-        update_ingredient(ingredient=ingredient, values={"quantity": remainder})
+        update_ingredient(ingredient_id=ingredient.id, values={"quantity": remainder})
     else:
-        update_ingredient(ingredient=ingredient, values={"status": IngredientStatus.SHARED})
+        update_ingredient(ingredient_id=ingredient.id, values={"status": IngredientStatus.SHARED})
