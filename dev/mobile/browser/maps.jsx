@@ -16,7 +16,9 @@ export const isMapAvailable = true;
 export function MapCanvas({ center, spanKm, ...props }) {
   // A new key discards the panning when the app moves the map.
   const key = `${center.latitude},${center.longitude},${spanKm}`;
-  return <PannableMap key={key} center={center} spanKm={Math.min(spanKm, MAX_SPAN_KM)} {...props} />;
+  return (
+    <PannableMap key={key} center={center} spanKm={Math.min(spanKm, MAX_SPAN_KM)} {...props} />
+  );
 }
 
 function PannableMap({ center, spanKm, onViewChange, children }) {

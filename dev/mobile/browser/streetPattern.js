@@ -34,7 +34,8 @@ const PARKS = [
   "M612 300 696 306 690 356 606 350Z",
   "M160 40 270 34 268 92 168 96Z",
 ];
-const RIVER = "M-120 590C-60 600-40 596 0 590 150 566 230 640 380 600S570 614 720 590 780 580 840 580";
+const RIVER =
+  "M-120 590C-60 600-40 596 0 590 150 566 230 640 380 600S570 614 720 590 780 580 840 580";
 
 /** Returns a CSS `background-image`. `scheme` is "light" or "dark". */
 export function buildStreetPattern(scheme) {

@@ -1,7 +1,7 @@
 import { apiClient } from "./client";
 
 /** @returns {Promise<import("./schema").PaginatedBlockList>} */
-export async function fetchBlocks({ signal, cursor }) {
+export async function fetchBlocks({ pageParam: cursor, signal }) {
   const response = await apiClient.get("/blocks", { params: { cursor }, signal });
   return response.data;
 }

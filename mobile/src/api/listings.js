@@ -7,13 +7,14 @@ export async function setArea(areaCell) {
 }
 
 /** @returns {Promise<import("./schema").PaginatedListingList>} */
-export async function fetchNearbyListings({ signal, ...params }) {
+export async function fetchNearbyListings(radiusKm, { pageParam: cursor, signal }) {
+  const params = { radiusKm, cursor };
   const response = await apiClient.get("/listings/nearby", { params, signal });
   return response.data;
 }
 
 /** @returns {Promise<import("./schema").PaginatedListingDetailList>} */
-export async function fetchOwnListings({ signal, cursor }) {
+export async function fetchOwnListings({ pageParam: cursor, signal }) {
   const response = await apiClient.get("/me/listings", { params: { cursor }, signal });
   return response.data;
 }

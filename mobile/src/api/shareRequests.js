@@ -1,7 +1,7 @@
 import { apiClient } from "./client";
 
 /** @returns {Promise<import("./schema").PaginatedShareRequestDetailList>} */
-export async function fetchSentRequests({ signal, cursor }) {
+export async function fetchSentRequests({ pageParam: cursor, signal }) {
   const response = await apiClient.get("/me/requests", { params: { cursor }, signal });
   return response.data;
 }

@@ -1,14 +1,16 @@
-import { addCalendarDays } from "./dates";
+import { addCalendarDays, countDaysBetween } from "./dates";
 
 const BEST_BEFORE_GRACE_DAYS = 30;
 
-/** Returns the last calendar date on which the food may be collected, or null if it has no date. */
-export function getLastPickupDate({ dateKind, dateValue, printedDate }) {
+/** Returns `calendarDate`, or the last date on which the food may be collected if that is earlier. */
+export function clampToLastPickupDate(calendarDate, { dateKind, dateValue, printedDate }) {
   if (dateKind === "none" || !dateValue) {
-    return null;
+    return calendarDate;
   }
-  const earliestDate = printedDate && printedDate < dateValue ? printedDate : dateValue;
-  return addCalendarDays(earliestDate, dateKind === "use_by" ? 0 : BEST_BEFORE_GRACE_DAYS);
+  const sharingDate = printedDate && printedDate < dateValue ? printedDate : dateValue;
+  const graceDays = dateKind === "use_by" ? 0 : BEST_BEFORE_GRACE_DAYS;
+  const isTooLate = countDaysBetween(sharingDate, calendarDate) > graceDays;
+  return isTooLate ? addCalendarDays(sharingDate, graceDays) : calendarDate;
 }
 
 /**
@@ -19,8 +21,7 @@ export function getListingRestriction(food, today) {
   if (food.category === "cooked") {
     return "cooked";
   }
-  const lastPickupDate = getLastPickupDate(food);
-  if (lastPickupDate === null || today <= lastPickupDate) {
+  if (clampToLastPickupDate(today, food) === today) {
     return null;
   }
   return food.dateKind === "use_by" ? "past_use_by" : "past_best_before_limit";

@@ -2,7 +2,7 @@
 // Form values are JSON, so that they can be stored while the camera is open.
 import { toCalendarDate } from "./dates";
 import { matchFood } from "./foodMatching";
-import { getLastPickupDate, getListingRestriction } from "./listingEligibility";
+import { getListingRestriction } from "./listingEligibility";
 import { getDefaultPickupWindow, getPickupEndError, getPickupStartError } from "./pickupWindow";
 import {
   compareQuantities,
@@ -69,7 +69,7 @@ export function getListingFormErrors(values, source, now) {
     category: restriction === "cooked" && "cooked_not_shareable",
     dateValue: isDateMissing ? "required" : restriction?.startsWith("past_") && "too_old_to_share",
     pickupFrom: isStartChanged && getPickupStartError(values.pickupFrom, now),
-    pickupTo: getPickupEndError(values, restriction ? null : getLastPickupDate(food), now),
+    pickupTo: !restriction && getPickupEndError(values, food, now),
   };
   return Object.fromEntries(Object.entries(errors).filter(([, code]) => code));
 }
@@ -87,7 +87,7 @@ export function buildOffer(values, source) {
 
 function buildNewWindow(food, now) {
   const isShareable = food && !getListingRestriction(food, toCalendarDate(now));
-  return getDefaultPickupWindow(isShareable ? getLastPickupDate(food) : null, now);
+  return getDefaultPickupWindow(isShareable ? food : { dateKind: "none" }, now);
 }
 
 function getDefaultAmount(ingredient, listing) {

@@ -1,6 +1,7 @@
 import { addHours, min, parseISO, roundToNearestMinutes, subHours, subMinutes } from "date-fns";
 
 import { addCalendarDays, toCalendarDate } from "./dates";
+import { clampToLastPickupDate } from "./listingEligibility";
 
 const MAX_ADVANCE_HOURS = 7 * 24;
 const START_TOLERANCE_HOURS = 1;
@@ -8,10 +9,10 @@ const START_STEP_MINUTES = 15;
 const DEFAULT_END_TIME = "20:00";
 
 /** From now until tomorrow evening, as far as the food's date allows. Both are ISO timestamps. */
-export function getDefaultPickupWindow(lastPickupDate, now) {
+export function getDefaultPickupWindow(food, now) {
   const tomorrow = addCalendarDays(toCalendarDate(now), 1);
   const defaultEnd = parseISO(`${tomorrow}T${DEFAULT_END_TIME}`);
-  const end = min([defaultEnd, parseISO(`${lastPickupDate ?? tomorrow}T23:59`)]);
+  const end = min([defaultEnd, parseISO(`${clampToLastPickupDate(tomorrow, food)}T23:59:59`)]);
   const nextStep = roundToNearestMinutes(now, {
     nearestTo: START_STEP_MINUTES,
     roundingMethod: "ceil",
@@ -26,7 +27,7 @@ export function getPickupStartError(pickupFrom, now) {
 }
 
 /** @returns {string | null} A key of `fieldErrors`. */
-export function getPickupEndError({ pickupFrom, pickupTo }, lastPickupDate, now) {
+export function getPickupEndError({ pickupFrom, pickupTo }, food, now) {
   const end = new Date(pickupTo);
   if (end <= now) {
     return "pickup_in_past";
@@ -37,5 +38,6 @@ export function getPickupEndError({ pickupFrom, pickupTo }, lastPickupDate, now)
   if (end > addHours(now, MAX_ADVANCE_HOURS)) {
     return "pickup_too_far_ahead";
   }
-  return lastPickupDate && toCalendarDate(end) > lastPickupDate ? "pickup_after_food_date" : null;
+  const endDate = toCalendarDate(end);
+  return clampToLastPickupDate(endDate, food) === endDate ? null : "pickup_after_food_date";
 }

@@ -57,6 +57,12 @@ export function ChatComposer({ request, outbox, onSend }) {
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "flex-end", gap: 8 },
   field: { flex: 1, borderRadius: 16 },
-  input: { minHeight: 48, maxHeight: 128, paddingHorizontal: 16, paddingTop: 14, paddingBottom: 14 },
+  input: {
+    minHeight: 48,
+    maxHeight: 128,
+    paddingHorizontal: 16,
+    paddingTop: 14,
+    paddingBottom: 14,
+  },
   sendButton: { width: 48, height: 48, borderRadius: 16 },
 });

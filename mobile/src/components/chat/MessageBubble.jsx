@@ -8,7 +8,11 @@ import { TONES } from "@/constants/colors";
 import { joinDetails, translate } from "@/constants/i18n";
 import { formatTime } from "@/domain/dateText";
 
-const RECEIVED_COLORS = { foreground: "onSurface", background: "surface", border: "outlineVariant" };
+const RECEIVED_COLORS = {
+  foreground: "onSurface",
+  background: "surface",
+  border: "outlineVariant",
+};
 
 export function MessageBubble({ message, isOwn, isGroupEnd, onRetry, onDiscard }) {
   const isFailed = message.status === "failed";
@@ -19,7 +23,12 @@ export function MessageBubble({ message, isOwn, isGroupEnd, onRetry, onDiscard }
   return (
     <View style={[styles.row, isOwn && styles.ownRow]}>
       <Box {...boxColors} style={[styles.bubble, isOwn ? styles.ownBubble : styles.receivedBubble]}>
-        <Text selectable aria-label={translate(labelKey, { body: message.body })} variant="bodyLarge" color={foreground}>
+        <Text
+          selectable
+          aria-label={translate(labelKey, { body: message.body })}
+          variant="bodyLarge"
+          color={foreground}
+        >
           {message.body}
         </Text>
       </Box>
@@ -62,6 +71,12 @@ const styles = StyleSheet.create({
   ownBubble: { borderBottomRightRadius: 6 },
   receivedBubble: { borderBottomLeftRadius: 6 },
   caption: { paddingHorizontal: 4, paddingBottom: 6 },
-  failure: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 20, paddingRight: 4 },
+  failure: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: 20,
+    paddingRight: 4,
+  },
   failureLabel: { flexDirection: "row", alignItems: "center", gap: 4 },
 });

@@ -2,7 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
 import { FoodTile } from "@/components/artwork/FoodTile";
-import { PagedList } from "@/components/layout/PagedList";
+import { FLOATING_BUTTON_CLEARANCE } from "@/components/layout/FloatingButton";
+import { PagedList } from "@/components/lists/PagedList";
 import { CardSlice } from "@/components/themed/Card";
 import { CountBadge } from "@/components/themed/CountBadge";
 import { ListRow } from "@/components/themed/ListRow";
@@ -35,6 +36,7 @@ export function ActivityList({ query, entries, liveTitle }) {
   return (
     <PagedList
       query={query}
+      contentContainerStyle={styles.list}
       data={entries}
       getItemType={(entry) => (entry.isLive ? "live" : "past")}
       renderItem={renderEntry}
@@ -63,6 +65,7 @@ function PastRow({ entry }) {
 }
 
 const styles = StyleSheet.create({
+  list: { paddingHorizontal: 16, paddingBottom: FLOATING_BUTTON_CLEARANCE },
   sectionTitle: { marginBottom: 8 },
   unreadCount: { position: "absolute", top: -5, right: -8 },
 });

@@ -5,7 +5,6 @@ import { FoodTile } from "@/components/artwork/FoodTile";
 import { CountBadge } from "@/components/themed/CountBadge";
 import { Text } from "@/components/themed/Text";
 import { Touchable } from "@/components/themed/Touchable";
-import { translate } from "@/constants/i18n";
 import { useToday } from "@/contexts/TodayContext";
 import { describeEntry } from "@/domain/listingEntries";
 import { formatPickupWindow } from "@/domain/listingText";

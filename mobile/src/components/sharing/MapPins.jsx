@@ -10,7 +10,12 @@ import { useColors } from "@/hooks/useColors";
 /** A translucent disc that stands for an area, with `children` at its centre. */
 export function AreaDisc({ size, children }) {
   const { brand } = useColors();
-  const discStyle = { width: size, height: size, borderColor: brand, backgroundColor: `${brand}38` };
+  const discStyle = {
+    width: size,
+    height: size,
+    borderColor: brand,
+    backgroundColor: `${brand}38`,
+  };
   return <View style={[styles.disc, styles.areaDisc, discStyle]}>{children}</View>;
 }
 

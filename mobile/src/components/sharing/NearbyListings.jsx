@@ -2,7 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
 import { RadiusKmEnum } from "@/api/enums";
-import { PagedList } from "@/components/layout/PagedList";
+import { FLOATING_BUTTON_CLEARANCE } from "@/components/layout/FloatingButton";
+import { PagedList } from "@/components/lists/PagedList";
 import { StateView } from "@/components/states/StateView";
 import { Button } from "@/components/themed/Button";
 import { Chip } from "@/components/themed/Chip";
@@ -53,11 +54,14 @@ export function NearbyListings({ query, radiusKm, onRadiusChange, onOffer }) {
     return <ListingsFallback query={query} />;
   }
   if (query.data.length === 0) {
-    return <NearbyEmptyState radiusKm={radiusKm} onRadiusChange={onRadiusChange} onOffer={onOffer} />;
+    return (
+      <NearbyEmptyState radiusKm={radiusKm} onRadiusChange={onRadiusChange} onOffer={onOffer} />
+    );
   }
   return (
     <PagedList
       query={query}
+      contentContainerStyle={styles.list}
       renderItem={({ item }) => <ListingCard entry={buildNearbyEntry(item)} />}
     />
   );
@@ -93,6 +97,7 @@ function NearbyEmptyState({ radiusKm, onRadiusChange, onOffer }) {
 }
 
 const styles = StyleSheet.create({
+  list: { paddingHorizontal: 16, paddingBottom: FLOATING_BUTTON_CLEARANCE },
   toolbar: {
     flexDirection: "row",
     flexWrap: "wrap",

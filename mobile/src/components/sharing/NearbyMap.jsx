@@ -33,7 +33,12 @@ export function NearbyMap({ query, radiusKm }) {
   return (
     <View style={styles.map}>
       <MapCanvas center={center} spanKm={radiusKm * SPAN_PER_RADIUS}>
-        <MapCircle center={center} radiusKm={radiusKm} strokeColor={brand} fillColor={`${brand}14`} />
+        <MapCircle
+          center={center}
+          radiusKm={radiusKm}
+          strokeColor={brand}
+          fillColor={`${brand}14`}
+        />
         <MapMarker coordinate={center} label={translate("sharing.area.yours")} zIndex={0}>
           <HomePin />
         </MapMarker>
@@ -60,7 +65,11 @@ export function NearbyMap({ query, radiusKm }) {
       <View style={styles.overlay}>
         {selectedCell && <CellCarousel key={selectedCell} listings={groups.get(selectedCell)} />}
         {query.data?.length === 0 && (
-          <Notice message={translate("sharing.nearby.emptyTitle", { radiusKm })} tone="inverse" style={styles.notice} />
+          <Notice
+            message={translate("sharing.nearby.emptyTitle", { radiusKm })}
+            tone="inverse"
+            style={styles.notice}
+          />
         )}
         <ErrorNotice error={query.error} style={styles.notice} />
       </View>

@@ -79,7 +79,11 @@ function Facts({ listing }) {
     { name: "category", icon: "shape-outline", value: translate(`category.${listing.category}`) },
     { name: "date", icon: "calendar-blank-outline", value: describeFoodDate(listing, today) },
     { name: "pickup", icon: "clock-outline", value: formatPickupWindow(listing, today) },
-    { name: "distance", icon: "map-marker-outline", value: distanceKm !== null && formatDistance(distanceKm) },
+    {
+      name: "distance",
+      icon: "map-marker-outline",
+      value: distanceKm !== null && formatDistance(distanceKm),
+    },
   ].filter((fact) => fact.value);
 
   return (

@@ -3,6 +3,7 @@ import { Keyboard } from "react-native";
 import { v4 as generateUuid } from "uuid";
 
 import { TextField } from "@/components/inputs/TextField";
+import { UnsavedChangesDialog } from "@/components/overlays/UnsavedChangesDialog";
 import { Button } from "@/components/themed/Button";
 import { translate } from "@/constants/i18n";
 import { useSnackbar } from "@/contexts/SnackbarContext";
@@ -12,7 +13,6 @@ import { countCodePoints } from "@/domain/text";
 import { useSharingAction } from "@/hooks/queries/sharing";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useUnsavedChangesGuard } from "@/hooks/useUnsavedChangesGuard";
-import { UnsavedChangesDialog } from "@/components/overlays/UnsavedChangesDialog";
 
 import { useDisplayNameGuard } from "./useDisplayNameGuard";
 

@@ -19,7 +19,9 @@ export function ShareSegments(props) {
       trailing: <CountBadge count={count} style={styles.badge} />,
     };
   });
-  return <Segments label={translate("tabs.Share")} options={options} style={styles.track} {...props} />;
+  return (
+    <Segments label={translate("tabs.Share")} options={options} style={styles.track} {...props} />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -29,7 +29,12 @@ export function SharerListing({ query }) {
   const openForm = () => navigation.navigate("ListingForm", { listingId: listing.id });
 
   const editButton = state === "open" && (
-    <IconButton label={translate("sharing.form.title.edit")} icon="pencil-outline" isOutlined onPress={openForm} />
+    <IconButton
+      label={translate("sharing.form.title.edit")}
+      icon="pencil-outline"
+      isOutlined
+      onPress={openForm}
+    />
   );
   const relistButton = state === "expired" && (
     <Button label={translate("sharing.detail.relist")} icon="refresh" onPress={openForm} />
@@ -43,7 +48,10 @@ export function SharerListing({ query }) {
       footer={listing.isLive ? <LiveActions listing={listing} /> : relistButton}
     >
       {STATES_WITH_NOTICE.includes(state) && (
-        <Notice {...STATUS_APPEARANCES[state]} message={translate(`sharing.sharerNotices.${state}`)} />
+        <Notice
+          {...STATUS_APPEARANCES[state]}
+          message={translate(`sharing.sharerNotices.${state}`)}
+        />
       )}
       <Requests listing={listing} />
     </ListingLayout>

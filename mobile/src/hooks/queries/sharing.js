@@ -1,4 +1,4 @@
-import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 
 import { blockUser, fetchBlocks, unblockUser } from "@/api/blocks";
 import {
@@ -21,7 +21,7 @@ import {
 } from "@/api/shareRequests";
 import { useSnackbar } from "@/contexts/SnackbarContext";
 
-import { usePagedQuery } from "./usePagedQuery";
+import { CURSOR_QUERY_OPTIONS } from "./pagination";
 
 export const SHARING_QUERY_KEY = ["sharing"];
 export const CHAT_QUERY_KEY = ["chat"];
@@ -43,23 +43,36 @@ export function getListingQueryKey(listingId) {
 }
 
 export function useNearbyListingsQuery({ homeCell, radiusKm }) {
-  return usePagedQuery({
+  return useInfiniteQuery({
+    ...CURSOR_QUERY_OPTIONS,
     queryKey: [...SHARING_QUERY_KEY, "nearby", homeCell, radiusKm],
-    fetchPage: (options) => fetchNearbyListings({ radiusKm, ...options }),
+    queryFn: (context) => fetchNearbyListings(radiusKm, context),
     enabled: homeCell !== null,
   });
 }
 
 export function useOwnListingsQuery() {
-  return usePagedQuery({ queryKey: [...SHARING_QUERY_KEY, "own"], fetchPage: fetchOwnListings });
+  return useInfiniteQuery({
+    ...CURSOR_QUERY_OPTIONS,
+    queryKey: [...SHARING_QUERY_KEY, "own"],
+    queryFn: fetchOwnListings,
+  });
 }
 
 export function useSentRequestsQuery() {
-  return usePagedQuery({ queryKey: [...SHARING_QUERY_KEY, "sent"], fetchPage: fetchSentRequests });
+  return useInfiniteQuery({
+    ...CURSOR_QUERY_OPTIONS,
+    queryKey: [...SHARING_QUERY_KEY, "sent"],
+    queryFn: fetchSentRequests,
+  });
 }
 
 export function useBlocksQuery() {
-  return usePagedQuery({ queryKey: [...SHARING_QUERY_KEY, "blocks"], fetchPage: fetchBlocks });
+  return useInfiniteQuery({
+    ...CURSOR_QUERY_OPTIONS,
+    queryKey: [...SHARING_QUERY_KEY, "blocks"],
+    queryFn: fetchBlocks,
+  });
 }
 
 export function useListingQuery(listingId) {

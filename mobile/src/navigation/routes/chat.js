@@ -1,5 +1,9 @@
 import { ChatScreen } from "@/screens/chat/ChatScreen";
 
 export const CHAT_ROUTES = {
-  Chat: { component: ChatScreen, path: "chats/:requestId", getId: ({ params }) => params.requestId },
+  Chat: {
+    component: ChatScreen,
+    path: "chats/:requestId",
+    getId: ({ params }) => params.requestId,
+  },
 };

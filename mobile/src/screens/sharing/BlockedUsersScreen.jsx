@@ -1,6 +1,6 @@
-import { PagedList } from "@/components/layout/PagedList";
 import { Screen } from "@/components/layout/Screen";
 import { StackHeader } from "@/components/layout/StackHeader";
+import { PagedList } from "@/components/lists/PagedList";
 import { QueryFallback } from "@/components/states/QueryFallback";
 import { StateView } from "@/components/states/StateView";
 import { Button } from "@/components/themed/Button";

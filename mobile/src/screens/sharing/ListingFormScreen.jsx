@@ -36,7 +36,12 @@ export function ListingFormScreen({ route }) {
     );
   }
   return (
-    <ListingForm key={ingredientId} source={{ ingredient, listing }} areaCell={areaCell} draft={params.draft} />
+    <ListingForm
+      key={ingredientId}
+      source={{ ingredient, listing }}
+      areaCell={areaCell}
+      draft={params.draft}
+    />
   );
 }
 

@@ -64,7 +64,12 @@ export function SetAreaScreen({ navigation, route }) {
 
   return (
     <Screen background="surface" header={<StackHeader isModal title={title} />} footer={footer}>
-      <AreaPicker key={start.revision} areaCell={start.areaCell} locateArea={locateArea} onChange={setChosenCell} />
+      <AreaPicker
+        key={start.revision}
+        areaCell={start.areaCell}
+        locateArea={locateArea}
+        onChange={setChosenCell}
+      />
     </Screen>
   );
 }

@@ -15,7 +15,11 @@ import { SuspendedState } from "@/components/sharing/SuspendedState";
 import { OfflineState } from "@/components/states/OfflineState";
 import { translate } from "@/constants/i18n";
 import { useProfile } from "@/contexts/ProfileContext";
-import { SHARING_QUERY_KEY, useNearbyListingsQuery, useOwnListingsQuery } from "@/hooks/queries/sharing";
+import {
+  SHARING_QUERY_KEY,
+  useNearbyListingsQuery,
+  useOwnListingsQuery,
+} from "@/hooks/queries/sharing";
 import { useIsSuspended } from "@/hooks/sharing/useIsSuspended";
 import { useButlerLine } from "@/hooks/useButler";
 import { useIsOnline } from "@/hooks/useIsOnline";
@@ -48,7 +52,11 @@ export function ShareScreen({ navigation, route }) {
   const radiusProps = { radiusKm, onRadiusChange: setRadiusKm };
   const nearbyContent = (
     <>
-      <NearbyToolbar {...radiusProps} isMapShown={isMapShown} onToggleMap={() => setIsMapShown(!isMapShown)} />
+      <NearbyToolbar
+        {...radiusProps}
+        isMapShown={isMapShown}
+        onToggleMap={() => setIsMapShown(!isMapShown)}
+      />
       {isMapShown ? (
         <NearbyMap query={nearbyQuery} radiusKm={radiusKm} />
       ) : (

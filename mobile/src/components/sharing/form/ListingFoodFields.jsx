@@ -1,9 +1,12 @@
+import { useFormState } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
-import { CategoryEnum, DateKindEnum } from "@/api/enums";
+import { DateKindEnum } from "@/api/enums";
+import { CategoryField } from "@/components/ingredientForm/EntryFields";
+import { FieldRow } from "@/components/ingredientForm/FieldRow";
 import { DateField } from "@/components/inputs/DateField";
+import { FieldError } from "@/components/inputs/FieldError";
 import { QuantityStepper } from "@/components/inputs/QuantityStepper";
-import { SelectField } from "@/components/inputs/SelectField";
 import { FormTextField } from "@/components/inputs/TextField";
 import { Segments } from "@/components/themed/Segments";
 import { Text } from "@/components/themed/Text";
@@ -38,40 +41,40 @@ export function SharedAmountField({ ingredient }) {
 
 /** What a listing without an ingredient needs in order to be checked and shown. */
 export function EnteredFoodFields({ food }) {
+  const { errors } = useFormState();
   return (
     <>
-      <View style={styles.row}>
-        <FormTextField name="quantity" label={translate("sharing.fields.quantity")} style={styles.column} />
-        <FormField
-          name="category"
-          component={SelectField}
-          label={translate("sharing.fields.category")}
-          options={buildOptions("category", CategoryEnum)}
-          value={food.category}
-          style={styles.column}
-        />
-      </View>
+      <FieldRow>
+        <FormTextField name="quantity" label={translate("sharing.fields.quantity")} />
+        <FieldError message={errors.category?.message}>
+          <CategoryField ingredient={food} />
+        </FieldError>
+      </FieldRow>
       <FormField
         name="dateKind"
         component={Segments}
         label={translate("sharing.form.dateKind")}
-        options={buildOptions("dateKind", DateKindEnum)}
+        options={DateKindEnum.map((value) => ({ value, label: translate(`dateKind.${value}`) }))}
       />
       {food.dateKind !== "none" && (
-        <FormField name="dateValue" component={DateField} label={translate(`dateKind.${food.dateKind}`)} />
+        <FormField
+          name="dateValue"
+          component={DateField}
+          label={translate(`dateKind.${food.dateKind}`)}
+        />
       )}
     </>
   );
 }
 
-function buildOptions(scope, values) {
-  return values.map((value) => ({ value, label: translate(`${scope}.${value}`) }));
-}
-
 const styles = StyleSheet.create({
-  amountRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 8, paddingLeft: 4 },
+  amountRow: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: 8,
+    paddingLeft: 4,
+  },
   amountLabel: { flexGrow: 1, flexBasis: 96 },
   stepper: { maxWidth: "100%" },
-  row: { flexDirection: "row", flexWrap: "wrap", gap: 12 },
-  column: { flexGrow: 1, flexBasis: 150 },
 });

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
 import { FormProvider, useWatch } from "react-hook-form";
 import { Keyboard } from "react-native";
 
@@ -30,7 +29,7 @@ export function ListingForm({ source, areaCell, draft }) {
   const navigation = useNavigation();
   const { showSuccess } = useSnackbar();
   const isOnline = useIsOnline();
-  const [initialMode] = useState(getFormMode(source));
+  const mode = getFormMode(source);
   const form = useListingForm(source, draft);
   const { isDirty, errors } = form.formState;
   const guard = useUnsavedChangesGuard(isDirty || Boolean(draft));
@@ -42,7 +41,7 @@ export function ListingForm({ source, areaCell, draft }) {
 
   function handleSaved(listing) {
     guard.allowLeaving();
-    showSuccess(translate(`sharing.form.saved.${initialMode}`));
+    showSuccess(translate(`sharing.form.saved.${mode}`));
     navigation.popTo("ListingDetail", { listingId: listing.id });
   }
 
@@ -57,7 +56,7 @@ export function ListingForm({ source, areaCell, draft }) {
     <>
       <ErrorNotice error={hasFieldErrors ? { code: "validation_error" } : saveListing.error} />
       <Button
-        label={translate(`sharing.form.submit.${initialMode}`)}
+        label={translate(`sharing.form.submit.${mode}`)}
         disabled={!isOnline}
         isLoading={saveListing.isPending}
         onPress={submitForm}
@@ -68,7 +67,7 @@ export function ListingForm({ source, areaCell, draft }) {
   return (
     <Screen
       background="surface"
-      header={<StackHeader isModal title={translate(`sharing.form.title.${initialMode}`)} />}
+      header={<StackHeader isModal title={translate(`sharing.form.title.${mode}`)} />}
       footer={footer}
     >
       <FormProvider {...form}>
@@ -90,7 +89,11 @@ function Fields({ source, areaCell, isPristine }) {
       <ListingPhotoField food={food} ingredient={ingredient} />
       <FormTextField name="title" label={translate("sharing.fields.title")} />
       {isPristine && !ingredient && !listing && <IngredientShortcuts listings={ownListings} />}
-      {ingredient ? <SharedAmountField ingredient={ingredient} /> : <EnteredFoodFields food={food} />}
+      {ingredient ? (
+        <SharedAmountField ingredient={ingredient} />
+      ) : (
+        <EnteredFoodFields food={food} />
+      )}
       <FormTextField
         name="description"
         label={translate("sharing.fields.description")}

@@ -72,7 +72,10 @@ export function ListingPhotoField({ food, ingredient }) {
           message={translate("sharing.form.cameraDenied")}
           style={styles.notice}
         >
-          <TextButton label={translate("common.openSettings")} onPress={picker.openCameraSettings} />
+          <TextButton
+            label={translate("common.openSettings")}
+            onPress={picker.openCameraSettings}
+          />
         </Notice>
       )}
     </FieldError>

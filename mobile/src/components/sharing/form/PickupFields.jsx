@@ -38,7 +38,11 @@ export function PickupWindowFields() {
 
 function TimestampField({ value, onChange, ...props }) {
   return (
-    <DateTimeField value={new Date(value)} onChange={(date) => onChange(date.toISOString())} {...props} />
+    <DateTimeField
+      value={new Date(value)}
+      onChange={(date) => onChange(date.toISOString())}
+      {...props}
+    />
   );
 }
 

@@ -1,0 +1,148 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { buildIngredient } from "@tests/builders/ingredient";
+import { ALEX, buildListing, buildRequest, HOME_CELL, PRIYA } from "@tests/builders/sharing";
+import { advanceTime, listRequestBodies, renderApp } from "@tests/renderApp";
+
+import { getAreaCell } from "@/domain/areaCell";
+
+const SHARE_TAB = ["Tabs", { screen: "Share" }];
+const LISTING_DETAIL = ["ListingDetail", { listingId: "listing" }];
+const LONDON = { latitude: 51.5074, longitude: -0.1278 };
+const LONDON_BODIES = [{ areaCell: getAreaCell(LONDON) }];
+const OWN_LISTING = buildListing({ sharer: ALEX });
+
+async function pressButton(label) {
+  fireEvent.press(screen.getByLabelText(label));
+  await advanceTime(50);
+}
+
+function openMilkForm() {
+  const milk = buildIngredient();
+  return renderApp({
+    profile: { homeCell: HOME_CELL },
+    ingredients: [milk],
+    listings: [OWN_LISTING],
+    route: ["ListingForm", { ingredientId: milk.id }],
+    configure: ({ api }) => api.onPost("/listings").reply(201, OWN_LISTING),
+  });
+}
+
+test("only the area cell of the phone's position is sent", async () => {
+  const { api } = await renderApp({ route: SHARE_TAB });
+
+  await pressButton("Use my location");
+
+  expect(listRequestBodies(api, "put", "/me/area")).toEqual(LONDON_BODIES);
+});
+
+test("with location denied, a pin sets the area", async () => {
+  const { api, services } = await renderApp({ route: SHARE_TAB });
+  services.location.requestCoordinate.mockRejectedValue(new Error("Permission denied."));
+
+  await pressButton("Use my location");
+  fireEvent(screen.getByTestId("map"), "viewChange", { center: LONDON, spanKm: 2 });
+  await pressButton("Use this area");
+
+  expect(listRequestBodies(api, "put", "/me/area")).toEqual(LONDON_BODIES);
+});
+
+test("without maps, pasted coordinates set the area", async () => {
+  const { api } = await renderApp({ route: ["SetArea"], isMapAvailable: false });
+
+  fireEvent.changeText(screen.getByLabelText("Coordinates"), "51,5074° N 0,1278° W");
+  await pressButton("Use this area");
+
+  expect(listRequestBodies(api, "put", "/me/area")).toEqual(LONDON_BODIES);
+});
+
+test("listings of one cell share a marker", async () => {
+  const listings = [buildListing(), buildListing({ id: "other", title: "Lemons" })];
+  await renderApp({ route: SHARE_TAB, profile: { homeCell: HOME_CELL }, listings });
+
+  await pressButton("Map");
+
+  expect(screen.getByLabelText("Sourdough loaf and 1 more")).toBeOnTheScreen();
+});
+
+test.each([
+  [{ isOnline: false }, "You’re offline"],
+  [{ profile: { status: "suspended" } }, "Your account is suspended"],
+])("with %j, the Share tab says %j", async (options, expectedText) => {
+  await renderApp({ route: SHARE_TAB, ...options });
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test("after a failed upload, the same form posts on the next try", async () => {
+  const { api } = await openMilkForm();
+  api.onPost("/media").replyOnce(400, { code: "photo_unreadable" });
+  api.onPost("/media").replyOnce(201, { photoKey: "photo" });
+  fireEvent.changeText(screen.getByLabelText("Description"), "Unopened");
+  await pressButton("Choose from gallery");
+
+  await pressButton("Post listing");
+  await screen.findByText(/couldn’t open that photo/);
+  await pressButton("Post listing");
+
+  expect(listRequestBodies(api, "post", "/listings")).toMatchObject([
+    { title: "Milk", quantityText: "1 l", description: "Unopened", photoKey: "photo" },
+  ]);
+});
+
+test("the server's error for the window shows beside its field", async () => {
+  const { api } = await openMilkForm();
+  const fields = { pickupTo: "pickup_after_food_date" };
+  api.onPost("/listings").reply(400, { code: "validation_error", fields });
+
+  await pressButton("Post listing");
+
+  expect(screen.getByText("That’s too late for this food’s date.")).toBeOnTheScreen();
+});
+
+test("a first request is sent only once the display name is confirmed", async () => {
+  const profile = { displayNameConfirmed: false };
+  const { api } = await renderApp({ route: LISTING_DETAIL, profile, listings: [buildListing()] });
+  const listRequests = () => listRequestBodies(api, "post", "/listings/listing/requests");
+
+  await pressButton("Request");
+  expect(listRequests()).toHaveLength(0);
+  await pressButton("Save");
+
+  expect(listRequests()).toHaveLength(1);
+});
+
+test("accepting a withdrawn request explains and refreshes the screen", async () => {
+  const buildListingWith = (state) => ({
+    ...OWN_LISTING,
+    requests: [buildRequest({ receiver: PRIYA, state })],
+  });
+  const { api } = await renderApp({
+    route: LISTING_DETAIL,
+    listings: [buildListingWith("pending")],
+  });
+  api.onPost("/requests/request/accept").reply(409, { code: "request_changed" });
+  api.onGet("/listings/listing").reply(200, buildListingWith("withdrawn"));
+
+  await pressButton("Accept");
+
+  expect(screen.getByText(/That request has just changed/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Withdrawn/)).toBeOnTheScreen();
+});
+
+test("the sharer of a hidden listing is told why", async () => {
+  await renderApp({ route: LISTING_DETAIL, listings: [{ ...OWN_LISTING, state: "hidden" }] });
+
+  expect(screen.getByText(/was reported and is hidden/)).toBeOnTheScreen();
+});
+
+test("an expired listing is relisted with a new window", async () => {
+  const listing = { ...OWN_LISTING, state: "expired", isLive: false };
+  const { api } = await renderApp({ route: LISTING_DETAIL, listings: [listing] });
+
+  await pressButton("Relist");
+  await pressButton("Post again");
+
+  expect(listRequestBodies(api, "post", "/listings/listing/relist")).toMatchObject([
+    { title: listing.title, pickupTo: new Date(2027, 2, 10, 20).toISOString() },
+  ]);
+});
