@@ -9,5 +9,4 @@ urlpatterns = [
     path("auth/social", social_views.SocialSignInView.as_view()),
     path("auth/refresh", views.TokenRefreshView.as_view()),
     path("auth/sign-out", views.SignOutView.as_view()),
-    path("me", views.ProfileView.as_view()),
 ]

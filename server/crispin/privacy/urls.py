@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from crispin.privacy import views
+
+urlpatterns = [
+    path("me", views.AccountView.as_view()),
+    path("me/export", views.AccountExportView.as_view()),
+    path("me/export/ingredients", views.IngredientExportView.as_view()),
+]
