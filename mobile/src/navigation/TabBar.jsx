@@ -1,3 +1,5 @@
+import { BottomTabBarHeightCallbackContext } from "@react-navigation/bottom-tabs";
+import { useContext } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Box } from "@/components/themed/Box";
@@ -20,6 +22,7 @@ const TABS = {
 export function TabBar({ state, navigation, insets }) {
   const { AdBanner, haptics } = useServices();
   const sharingUnreadCount = useSharingUnreadCount();
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   const selectedRoute = state.routes[state.index];
 
   function selectRoute(route) {
@@ -32,7 +35,11 @@ export function TabBar({ state, navigation, insets }) {
   }
 
   return (
-    <Box background="surface" style={{ paddingBottom: insets.bottom }}>
+    <Box
+      background="surface"
+      onLayout={(event) => reportHeight(event.nativeEvent.layout.height)}
+      style={{ paddingBottom: insets.bottom }}
+    >
       {TABS[selectedRoute.name].hasAdBanner && <AdBanner />}
       <Divider />
       <View role="tablist" style={styles.tabs}>

@@ -25,8 +25,8 @@ export function Screen({
   children,
 }) {
   const insets = useSafeAreaInsets();
-  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
-  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+  const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0;
+  const bottomInset = tabBarHeight > 0 ? 0 : insets.bottom;
   const [footerHeight, setFooterHeight] = useState(0);
 
   return (
@@ -37,10 +37,14 @@ export function Screen({
       {header}
       <View style={[styles.fill, !footer && { marginBottom: bottomInset }]}>
         <FooterHeightContext value={footerHeight}>{children}</FooterHeightContext>
-        <View style={styles.floatingLayer}>
+        <KeyboardStickyView
+          offset={{ opened: bottomInset + tabBarHeight }}
+          pointerEvents="box-none"
+          style={styles.floatingLayer}
+        >
           {floatingActions && <View style={styles.floatingActions}>{floatingActions}</View>}
           <Snackbar />
-        </View>
+        </KeyboardStickyView>
       </View>
       {footer && (
         <KeyboardStickyView offset={{ opened: bottomInset }}>
@@ -80,7 +84,6 @@ const styles = StyleSheet.create({
     right: 16,
     bottom: 12,
     gap: 12,
-    pointerEvents: "box-none",
   },
   floatingActions: {
     flexDirection: "row",

@@ -10,7 +10,7 @@ import { Overlay } from "./Overlay";
 const SPRING = { damping: 24, stiffness: 260, mass: 1, overshootClamping: true };
 
 /** A bottom sheet that fits its content, scrolls if it must, and is open while mounted. */
-export function Sheet({ title, subtitle, leading, trailing, onClose, children }) {
+export function Sheet({ title, subtitle, leading, trailing, onOpen, onClose, children }) {
   const insets = useSafeAreaInsets();
   return (
     <Overlay label={title} onClose={onClose}>
@@ -23,6 +23,7 @@ export function Sheet({ title, subtitle, leading, trailing, onClose, children })
         topInset={insets.top + 12}
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
+        onChange={(index) => index === 0 && onOpen?.()}
         onClose={onClose}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
