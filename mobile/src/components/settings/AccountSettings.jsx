@@ -1,0 +1,69 @@
+import { useState } from "react";
+
+import { ConfirmDialog } from "@/components/overlays/ConfirmDialog";
+import { RowCard } from "@/components/themed/Card";
+import { ListRow } from "@/components/themed/ListRow";
+import { translate } from "@/constants/i18n";
+import { useProfile } from "@/contexts/ProfileContext";
+import { useSignOutMutation } from "@/hooks/queries/account";
+import { useSyncStatus } from "@/hooks/sync/useSyncStatus";
+
+import { DisplayNameSheet } from "./DisplayNameSheet";
+import { ExportSheet } from "./ExportSheet";
+
+export function AccountSettings() {
+  const { displayName } = useProfile();
+  const { pendingCount } = useSyncStatus();
+  const signOut = useSignOutMutation();
+  const [openOverlay, setOpenOverlay] = useState(null);
+  const closeOverlay = () => setOpenOverlay(null);
+
+  function requestSignOut() {
+    if (pendingCount > 0) {
+      setOpenOverlay("signOut");
+    } else {
+      signOut.mutate({ keepLocalData: false });
+    }
+  }
+
+  return (
+    <>
+      <RowCard>
+        <ListRow
+          icon="account-outline"
+          title={translate("displayName.label")}
+          value={displayName}
+          onPress={() => setOpenOverlay("displayName")}
+        />
+        <ListRow
+          icon="export-variant"
+          title={translate("dataExport.action")}
+          onPress={() => setOpenOverlay("export")}
+        />
+        <ListRow
+          icon="logout"
+          title={translate("signOut.action")}
+          trailing={null}
+          isLoading={signOut.isPending}
+          onPress={requestSignOut}
+        />
+      </RowCard>
+      {openOverlay === "displayName" && (
+        <DisplayNameSheet onSaved={closeOverlay} onClose={closeOverlay} />
+      )}
+      {openOverlay === "export" && <ExportSheet onClose={closeOverlay} />}
+      {openOverlay === "signOut" && (
+        <ConfirmDialog
+          icon="cloud-alert-outline"
+          title={translate("signOut.title", { count: pendingCount })}
+          message={translate("signOut.message")}
+          confirmLabel={translate("signOut.confirm")}
+          cancelLabel={translate("signOut.cancel")}
+          isLoading={signOut.isPending}
+          onConfirm={() => signOut.mutate({ keepLocalData: true })}
+          onCancel={closeOverlay}
+        />
+      )}
+    </>
+  );
+}

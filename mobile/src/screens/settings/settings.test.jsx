@@ -1,0 +1,108 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { screen, waitFor } from "@testing-library/react-native";
+import { buildIngredient } from "@tests/builders/ingredient";
+import { advanceTime, listRequestBodies, renderApp } from "@tests/renderApp";
+
+const SETTINGS = { route: ["Settings"] };
+
+function getButton(name) {
+  return screen.getAllByRole("button", { name }).at(-1);
+}
+
+test("each changed setting is saved", async () => {
+  const { api, user } = await renderApp(SETTINGS);
+
+  await user.press(screen.getByRole("radio", { name: "Juno" }));
+  await user.press(screen.getByRole("radio", { name: "5 km" }));
+  await user.press(getButton("Daily alert, 09:00"));
+  await user.press(screen.getByRole("radio", { name: "18:00" }));
+
+  expect(listRequestBodies(api, "patch", "/me")).toEqual([
+    { butlerId: "butler4" },
+    { radiusKm: 5 },
+    { alertHour: 18 },
+  ]);
+});
+
+test("a setting that cannot be saved reverts with a message", async () => {
+  const { user } = await renderApp({ ...SETTINGS, isOnline: false });
+
+  await user.press(screen.getByRole("radio", { name: "Juno" }));
+
+  expect(await screen.findByText(/Check your connection/)).toBeOnTheScreen();
+  expect(screen.getByRole("radio", { name: "Crispin" })).toBeChecked();
+});
+
+test("a one-letter display name shows a field error", async () => {
+  const { user } = await renderApp(SETTINGS);
+
+  await user.press(getButton("Display name, Alex"));
+  await user.paste(screen.getByLabelText("Display name"), " A ");
+  await user.press(getButton("Save"));
+
+  expect(screen.getByText("Use 2 to 20 characters.")).toBeOnTheScreen();
+});
+
+test("signing out removes the account's stored data", async () => {
+  const { user } = await renderApp({
+    ...SETTINGS,
+    ingredients: [buildIngredient({ name: "Tofu" })],
+  });
+
+  await user.press(getButton("Sign out"));
+  await advanceTime(2000);
+
+  const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  expect(JSON.stringify(entries)).not.toMatch(/Tofu|alex@example/);
+});
+
+test("signing out with an unsent edit asks first", async () => {
+  const ingredient = buildIngredient();
+  const { user } = await renderApp({
+    isOnline: false,
+    ingredients: [ingredient],
+    route: ["IngredientDetail", { ingredientId: ingredient.id }],
+  });
+  await user.press(getButton("Used up"));
+  await user.press(await screen.findByRole("button", { name: "Profile" }));
+  await user.press(getButton(/^Settings/));
+
+  await user.press(getButton("Sign out"));
+
+  expect(screen.getByText("1 change hasn’t synced")).toBeOnTheScreen();
+});
+
+test("the export goes to the share sheet", async () => {
+  const { api, services, user } = await renderApp(SETTINGS);
+  api.onGet("/me/export/ingredients").reply(200, new ArrayBuffer(4));
+
+  await user.press(getButton("Export my data"));
+  await user.press(getButton(/^Ingredients/));
+
+  await waitFor(() =>
+    expect(services.fileSharing.shareFile).toHaveBeenCalledWith(
+      expect.objectContaining({ name: "crispin-ingredients.csv" }),
+    ),
+  );
+});
+
+test("a failed deletion keeps the dialog open with the reason", async () => {
+  const { user } = await renderApp({ ...SETTINGS, isOnline: false });
+
+  await user.press(getButton("Delete my account and data"));
+  await user.press(getButton("Delete my account and data"));
+
+  expect(await screen.findByText(/Check your connection/)).toBeOnTheScreen();
+  expect(getButton("Keep my account")).toBeOnTheScreen();
+});
+
+test.each([
+  ["user", 0],
+  ["moderator", 1],
+])("the profile menu of a %s has %d Moderation entries", async (role, expectedCount) => {
+  const { user } = await renderApp({ profile: { role } });
+
+  await user.press(getButton("Profile"));
+
+  expect(screen.queryAllByRole("button", { name: /^Moderation/ })).toHaveLength(expectedCount);
+});
