@@ -1,8 +1,8 @@
 import { FlashList } from "@shopify/flash-list";
-import { useMutation } from "@tanstack/react-query";
-import { ActivityIndicator, RefreshControl, StyleSheet, View } from "react-native";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { ErrorNotice } from "@/components/states/ErrorNotice";
+import { QueryRefreshControl } from "@/components/states/QueryRefreshControl";
 import { Button } from "@/components/themed/Button";
 import { translate } from "@/constants/i18n";
 import { useColors } from "@/hooks/useColors";
@@ -12,9 +12,6 @@ const NO_SCROLL_ANCHORING = { disabled: true };
 
 /** A FlashList that loads the next page of an infinite `query` at its end, and refreshes on pull. */
 export function PagedList({ query, ...props }) {
-  const colors = useColors();
-  const refresh = useMutation({ mutationFn: () => query.refetch() });
-
   function loadNextPage() {
     if (query.hasNextPage && !query.isFetching && !query.isError) {
       query.fetchNextPage();
@@ -27,15 +24,7 @@ export function PagedList({ query, ...props }) {
       keyExtractor={(item) => item.id}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       onEndReached={loadNextPage}
-      refreshControl={
-        <RefreshControl
-          refreshing={refresh.isPending && !query.isPaused}
-          onRefresh={() => refresh.mutate()}
-          tintColor={colors.primary}
-          colors={[colors.primary]}
-          progressBackgroundColor={colors.surface}
-        />
-      }
+      refreshControl={<QueryRefreshControl query={query} />}
       ListFooterComponent={<PageFooter query={query} />}
       contentContainerStyle={styles.content}
       {...props}

@@ -1,1 +1,3 @@
-export const HISTORY_ROUTES = {};
+import { HistoryScreen } from "@/screens/history/HistoryScreen";
+
+export const HISTORY_ROUTES = { History: { component: HistoryScreen, path: "history" } };
