@@ -28,6 +28,7 @@ forms:
   frozen yoghurt: { plural: frozen yoghurt }
   hot dog buns: { plural: buns }
   kidney beans: { listed: tinned kidney beans }
+  kiwi fruit: { singular: kiwi }
   lamb mince: { singular: lamb }
   liquid egg: { plural: eggs }
   long-life milk: { plural: milk }

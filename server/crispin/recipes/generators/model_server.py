@@ -79,13 +79,15 @@ def _list_unlisted_food_ids(draft: RecipeDraft) -> list[str]:
     """Return the foods that only the title or a step names, such as a garnish of peanuts.
 
     A term that is part of a line's name refers to that line, as "the noodles" to rice noodles.
+    A term without diet facts, such as "omelette" or "sauce", names what is being made.
     """
     line_words = [set(normalize_name(line.name).split()) for line in draft.lines]
     return [
         food.id
         for text in [draft.title, *draft.steps]
         for term, food in find_named_foods(text)
-        if food.is_food and not any(words.issuperset(term.split()) for words in line_words)
+        if not get_diet_facts(food.id).has_unknown_food
+        and not any(words.issuperset(term.split()) for words in line_words)
     ]
 
 

@@ -246,9 +246,9 @@ tofu-scramble:
     savoury: 1 tbsp nutritional yeast | soy sauce
     bread: 2 slices @bread
   steps:
-    - Fry the {vegetable:prepared} in the {oil} over a medium-high heat for 5 minutes. Stir in the {spice}.
-    - Drain the {tofu} and crumble it in. Fry for 5 minutes, until hot and lightly golden.
-    - Season with[ the {savoury},] salt and pepper[ and serve on the toasted {bread}].
+    - Squeeze the water out of the {tofu}, crumble it into rough curds and toss with the {spice}[, the {savoury}] and a good pinch of salt.
+    - Give the {vegetable:prepared} a 5-minute start in the {oil} over a medium-high heat.
+    - Add the tofu and leave it to colour for 2 minutes before stirring. Cook for 3 minutes more, with a splash of water if you like it soft.[ Heap onto the toasted {bread}.]
 
 cheesy-polenta:
   title: Soft {grain:plural} with {cheese}[ and {topping:plural}]
