@@ -7,6 +7,7 @@ from PIL import Image
 
 from crispin.media.images import decode_image
 from crispin.media.services import read_photo, store_photo
+from crispin.scans.geometry import Box
 from crispin.scans.models import ScanJob, ScanPurpose
 from crispin.scans.recognizers.interface import (
     PrintedDate,
@@ -52,7 +53,7 @@ def _serialize_item(item: RecognizedItem) -> dict[str, Any]:
         "storage": item.storage,
         "barcode": item.barcode,
         "brand": item.brand,
-        "confidence": round(item.confidence, 2),
+        "confidence": item.confidence,
         **_serialize_date(item.printed_date),
     }
 
@@ -60,7 +61,7 @@ def _serialize_item(item: RecognizedItem) -> dict[str, Any]:
 def _store_crop(scan: ScanJob, image: Image.Image, item: RecognizedItem) -> str | None:
     if item.box is None:
         return None
-    crop = image.crop(item.box)
+    crop = image.crop(item.box.intersect(Box(0, 0, *image.size)))
     crop.thumbnail((MAX_CROP_SIDE_PIXELS, MAX_CROP_SIDE_PIXELS))
     photo = store_photo(owner_id=scan.owner_id, image=crop)
     scan.crops.add(photo)

@@ -1,0 +1,128 @@
+"""Finds the food that a product title names."""
+
+import re
+from collections.abc import Iterator
+from dataclasses import dataclass
+from functools import cache
+
+from rapidfuzz import fuzz, process
+
+from crispin.catalog.choices import Category
+from crispin.catalog.foods import Food, get_ancestor_ids, load_foods
+from crispin.catalog.names import normalize_name
+from crispin.scans.text.vocabulary import (
+    GENERIC_NAMES,
+    IGNORED_NAMES,
+    NON_FOOD_WORDS,
+    TRANSLATED_FOOD_IDS,
+)
+
+MAX_NAME_WORD_COUNT = 4
+# Shorter words are too similar to correct: "butter" and "better", "cream" and "dream".
+MIN_CORRECTED_LENGTH = 7
+MIN_CORRECTION_SCORE = 87
+FLAVOUR_IDS = {"chocolate", "cinnamon", "coffee", "honey", "nut", "vanilla-extract"}
+NEGATION_PATTERN = re.compile(
+    r"\b(?:no|zero|low|less|reduced|without)(?: added| in)? \w+|\b\w+ free\b(?! range)"
+)
+# "Tuna in olive oil" is tuna.
+ACCOMPANIMENT_PATTERN = re.compile(r"\b(?:with|w|in|for|mit|avec|met)\b")
+
+
+@dataclass(frozen=True)
+class NamedFood:
+    # The catalog's spelling of the name that was found, with its flavour: "Strawberry yoghurt".
+    name: str
+    food: Food
+
+    @property
+    def is_generic(self) -> bool:
+        return normalize_name(self.name) in GENERIC_NAMES
+
+    @property
+    def can_be_flavour(self) -> bool:
+        food_ids = {self.food.id, *get_ancestor_ids(self.food.id)}
+        return self.food.category == Category.PRODUCE or bool(food_ids & FLAVOUR_IDS)
+
+
+def find_title_food(text: str) -> NamedFood | None:
+    """Return the product that `text` names, which in English is its last food."""
+    key = NEGATION_PATTERN.sub(" ", normalize_name(text))
+    foods = list(_find_foods(ACCOMPANIMENT_PATTERN.split(key)[0].split()))
+    return combine_foods(foods) if foods else None
+
+
+def combine_foods(foods: list[NamedFood]) -> NamedFood:
+    """Return the product among the `foods` of one title, named with its flavour."""
+    foods = [named for named in foods if not named.is_generic] or foods[-1:]
+    product = ([named for named in foods if not named.can_be_flavour] or foods)[-1]
+    flavours = [named for named in foods if not are_related(named.food, product.food)]
+    if len({named.food.id for named in flavours}) != 1:
+        return product
+    return NamedFood(f"{_get_singular_name(flavours[0])} {product.name.lower()}", product.food)
+
+
+def is_non_food(text: str) -> bool:
+    key = normalize_name(text)
+    foods = list(_find_foods(key.split()))
+    food_words = {word for named in foods for word in normalize_name(named.name).split()}
+    has_non_food_word = bool(NON_FOOD_WORDS & (set(key.split()) - food_words))
+    return has_non_food_word or any(not named.food.is_food for named in foods[-1:])
+
+
+def are_related(food: Food, other: Food) -> bool:
+    """Return whether the foods are equal, or one is a kind of the other."""
+    return food.id in (other.id, *get_ancestor_ids(other.id)) or other.id in get_ancestor_ids(
+        food.id
+    )
+
+
+def correct_spelling(text: str) -> str:
+    """Replace each long word that the OCR misread slightly with its catalog word."""
+    return " ".join(map(_correct_word, normalize_name(text).split()))
+
+
+@cache
+def list_food_words() -> tuple[str, ...]:
+    names = (name for food in load_foods().values() for name in (food.name, *food.synonyms))
+    return tuple(sorted({word for name in names for word in normalize_name(name).split()}))
+
+
+def _correct_word(word: str) -> str:
+    if len(word) < MIN_CORRECTED_LENGTH:
+        return word
+    match = process.extractOne(
+        word, list_food_words(), scorer=fuzz.ratio, score_cutoff=MIN_CORRECTION_SCORE
+    )
+    return match[0] if match and len(match[0]) >= MIN_CORRECTED_LENGTH else word
+
+
+def _find_foods(words: list[str]) -> Iterator[NamedFood]:
+    start = 0
+    while start < len(words):
+        for end in range(min(len(words), start + MAX_NAME_WORD_COUNT), start, -1):
+            if named := _build_name_index().get("".join(words[start:end])):
+                yield named
+                break
+        start = end
+
+
+def _get_singular_name(named: NamedFood) -> str:
+    """Catalog names are plural and IDs are singular: "Strawberries" has the ID "strawberry"."""
+    is_plural = named.name == named.food.name and named.name.endswith("s")
+    return named.food.id.replace("-", " ").capitalize() if is_plural else named.name
+
+
+@cache
+def _build_name_index() -> dict[str, NamedFood]:
+    """The keys have no spaces, because the OCR both drops and inserts them."""
+    foods = load_foods()
+    index = {
+        key: NamedFood(foods[food_id].name, foods[food_id])
+        for key, food_id in TRANSLATED_FOOD_IDS.items()
+    } | {
+        normalize_name(name): NamedFood(name[0].upper() + name[1:], food)
+        for food in foods.values()
+        for name in (*food.synonyms, food.name)
+    }
+    return {key.replace(" ", ""): named for key, named in index.items() if key not in IGNORED_NAMES}

@@ -1,0 +1,57 @@
+"""Reads everything that is printed in a photo: a receipt, packs or a single date."""
+
+import math
+from functools import cached_property
+
+from PIL import Image
+
+from crispin.scans.recognizers.interface import (
+    PrintedDate,
+    Recognition,
+    RecognizedItem,
+    ScanContext,
+)
+from crispin.scans.text.barcodes import read_barcodes
+from crispin.scans.text.date_resolution import get_date_conventions
+from crispin.scans.text.lines import TextLine, join_rows
+from crispin.scans.text.ocr import COARSE_SIDE_PIXELS, read_lines
+from crispin.scans.text.pack_items import build_pack_item
+from crispin.scans.text.packs import group_packs
+from crispin.scans.text.printed_dates import find_date_candidates, find_printed_date
+from crispin.scans.text.receipt_rows import is_receipt
+from crispin.scans.text.receipts import parse_receipt
+
+MIN_REPLACED_OVERLAP = 0.6
+
+
+class PhotoText:
+    def __init__(self, image: Image.Image, context: ScanContext) -> None:
+        self.lines = read_lines(image)
+        self._image = image
+        self._conventions = get_date_conventions(context.today, context.region_code)
+
+    def read_receipt(self) -> Recognition | None:
+        """Return None if the photo is not a receipt."""
+        rows = [row.text for row in join_rows(self.lines, max_gap_heights=math.inf)]
+        return parse_receipt(rows, self._conventions) if is_receipt(rows) else None
+
+    def read_packs(self) -> list[RecognizedItem]:
+        packs = group_packs(self._lines_with_dates, read_barcodes(self._image))
+        return [item for pack in packs if (item := build_pack_item(pack, self._conventions))]
+
+    def read_date(self) -> PrintedDate | None:
+        return find_printed_date(self._lines_with_dates, self._conventions)
+
+    @cached_property
+    def _lines_with_dates(self) -> list[TextLine]:
+        """If `lines` hold no date, add the dates that a second pass at a lower resolution finds."""
+        if any(find_date_candidates(self.lines, self._conventions)):
+            return self.lines
+        coarse_lines = read_lines(self._image, COARSE_SIDE_PIXELS)
+        date_lines = {found.line for found in find_date_candidates(coarse_lines, self._conventions)}
+        kept_lines = [
+            line
+            for line in self.lines
+            if all(line.box.measure_overlap(new.box) < MIN_REPLACED_OVERLAP for new in date_lines)
+        ]
+        return [*kept_lines, *date_lines]
