@@ -1,1 +1,5 @@
-export const HOUSEHOLD_ROUTES = {};
+import { HouseholdScreen } from "@/screens/household/HouseholdScreen";
+
+export const HOUSEHOLD_ROUTES = {
+  Household: { component: HouseholdScreen, path: "household" },
+};
