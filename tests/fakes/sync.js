@@ -4,6 +4,7 @@ import { createReplica } from "@/sync/replica";
 import { createSyncServer } from "../syncServer";
 
 let server;
+let replica;
 
 /**
  * Options of `renderApp`: `ingredients`, `shoppingItems` and `pastEntries` are on the server, and
@@ -16,11 +17,16 @@ export async function installHandlers(api, { hasSynced = true, pastEntries = [],
   if (hasSynced) {
     const userId = options.profile.id;
     const accountStorage = createAccountStorage(userId);
-    const replica = createReplica({ userId, accountStorage, getDeviceTime: Date.now });
+    replica = createReplica({ userId, accountStorage, getDeviceTime: Date.now });
     await replica.loadState();
     await replica.applyResponse(server.handleSync({}));
     await replica.applyPastEntries(pastEntries);
   }
+}
+
+/** Call in `configure` to start the app with `changes` that an earlier run queued. */
+export function queueChanges(changes) {
+  return replica.enqueueChanges(changes);
 }
 
 /** Returns the fake server of the last `renderApp`. */
