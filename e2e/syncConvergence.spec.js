@@ -27,10 +27,13 @@ const VALUE_BUILDERS = {
   shoppingItems: { name: (index) => `Name ${index}`, deleted: () => true },
 };
 
-const clockSkewsArbitrary = array(constantFrom(-172_800_000, -90_000, 0, 400, 90_000, 172_800_000), {
-  minLength: DEVICE_COUNT,
-  maxLength: DEVICE_COUNT,
-});
+const clockSkewsArbitrary = array(
+  constantFrom(-172_800_000, -90_000, 0, 400, 90_000, 172_800_000),
+  {
+    minLength: DEVICE_COUNT,
+    maxLength: DEVICE_COUNT,
+  },
+);
 const stepsArbitrary = array(
   record({
     action: constantFrom(
@@ -75,7 +78,10 @@ async function editRow(step) {
     return;
   }
   const row = pickItem(rows, firstChoice);
-  const [fieldName, buildValue] = pickItem(Object.entries(VALUE_BUILDERS[collection]), secondChoice);
+  const [fieldName, buildValue] = pickItem(
+    Object.entries(VALUE_BUILDERS[collection]),
+    secondChoice,
+  );
   const edit = { collection, id: row.id, fieldName, value: buildValue(index) };
   const change = { collection, id: row.id, fields: { [fieldName]: edit.value } };
   const undoChange = await logEdit(step, edit, () => device.engine.applyChanges([change]));
@@ -133,7 +139,10 @@ function expectNoLostEdit(log, serverRows) {
   const rows = COLLECTION_NAMES.flatMap((name) => serverRows[name]);
   const violations = log
     .listAllowedValues()
-    .filter(({ id, fieldName, values }) => !values.includes(rows.find((row) => row.id === id)?.[fieldName]));
+    .filter(
+      ({ id, fieldName, values }) =>
+        !values.includes(rows.find((row) => row.id === id)?.[fieldName]),
+    );
   expect(violations).toEqual([]);
 }
 
@@ -145,7 +154,9 @@ test("three devices with skewed clocks converge, and lose an edit only to a late
     await addMember(owner, member);
     const { since } = await postSync(owner, {});
     const devices = await Promise.all(
-      [owner, owner, member].map((account, index) => startOfflineDevice(account, clockSkews[index])),
+      [owner, owner, member].map((account, index) =>
+        startOfflineDevice(account, clockSkews[index]),
+      ),
     );
     const log = createEditLog();
 

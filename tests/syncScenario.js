@@ -8,7 +8,9 @@ export async function startSyncedDevice({ ingredients = [], getChangeError, ...p
   jest.useFakeTimers({ now: NOW });
   const milk = buildIngredient();
   const server = createSyncServer({ ingredients: [milk, ...ingredients], getChangeError });
-  const sendRequest = jest.fn(async (request) => JSON.parse(JSON.stringify(server.handleSync(request))));
+  const sendRequest = jest.fn(async (request) =>
+    JSON.parse(JSON.stringify(server.handleSync(request))),
+  );
   const device = await startDevice({ sendRequest, ...properties });
   await device.engine.syncNow();
   sendRequest.mockClear();

@@ -8,16 +8,19 @@ function listTimestamps(queue) {
   return queue.map((change) => Date.parse(change.updatedAt));
 }
 
-test.each([DAY_MS, -DAY_MS])("a clock skew of %i ms is corrected after a restart", async (clockSkew) => {
-  const { device, milk } = await startSyncedDevice({ clockSkew });
-  device.network = "offline";
-  jest.advanceTimersByTime(60_000);
-  await device.restart();
+test.each([DAY_MS, -DAY_MS])(
+  "a clock skew of %i ms is corrected after a restart",
+  async (clockSkew) => {
+    const { device, milk } = await startSyncedDevice({ clockSkew });
+    device.network = "offline";
+    jest.advanceTimersByTime(60_000);
+    await device.restart();
 
-  await device.engine.applyChanges([buildEdit(milk, { note: "Top shelf" })]);
+    await device.engine.applyChanges([buildEdit(milk, { note: "Top shelf" })]);
 
-  expect(listTimestamps(device.getState().queue)).toEqual([Date.now()]);
-});
+    expect(listTimestamps(device.getState().queue)).toEqual([Date.now()]);
+  },
+);
 
 test("edits keep their order when the phone's clock is set back", async () => {
   const { device, milk } = await startSyncedDevice();

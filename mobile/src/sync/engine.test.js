@@ -1,7 +1,8 @@
-import { ApiError } from "@/api/ApiError";
 import { buildIngredient } from "@tests/builders/ingredient";
 import { startDevice } from "@tests/syncDevice";
 import { buildCreation, buildEdit, listNames, startSyncedDevice } from "@tests/syncScenario";
+
+import { ApiError } from "@/api/ApiError";
 
 import { UPLOAD_PAGE_SIZE } from "./engine";
 

@@ -2,7 +2,6 @@ import { normalizeName } from "@/domain/foodMatching";
 
 import { sortNewestFirst } from "./pastEntries";
 
-
 // Rows keep their identity, so an edit normalizes only the name of the row that it changes.
 const normalizedNames = new WeakMap();
 

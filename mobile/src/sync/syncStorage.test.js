@@ -13,9 +13,7 @@ async function killAtEveryWrite(checkKill) {
 }
 
 async function startWithLargeInventory() {
-  const ingredients = Array.from({ length: 2000 }, () =>
-    buildIngredient({ note: LONGEST_NOTE }),
-  );
+  const ingredients = Array.from({ length: 2000 }, () => buildIngredient({ note: LONGEST_NOTE }));
   return { ingredients, ...(await startSyncedDevice({ ingredients })) };
 }
 

@@ -1,7 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { focusManager } from "@tanstack/react-query";
 import { act, screen } from "@testing-library/react-native";
-
 import { buildIngredient } from "@tests/builders/ingredient";
 import { getSyncServer, queueChanges } from "@tests/fakes/sync";
 import { advanceTime, renderApp } from "@tests/renderApp";

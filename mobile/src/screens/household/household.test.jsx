@@ -1,5 +1,4 @@
 import { screen } from "@testing-library/react-native";
-
 import { buildHousehold, buildMember } from "@tests/builders/household";
 import { listRequestBodies, renderApp } from "@tests/renderApp";
 
