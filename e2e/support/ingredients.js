@@ -1,5 +1,7 @@
 import { randomUUID } from "node:crypto";
 
+import { getButton } from "./actions";
+
 const DAY_MS = 86_400_000;
 const MAX_CHANGE_COUNT = 500;
 
@@ -45,6 +47,19 @@ export function listShoppingItems(account) {
 export async function watchIngredients(account) {
   const { since } = await postSync(account, {});
   return () => listRows(account, "ingredients", since);
+}
+
+/** Returns the row of the Fridge tab whose food is called `name`. */
+export function getFoodRow(page, name) {
+  return getButton(page, new RegExp(`^${name},`));
+}
+
+/** Adds a food through the form, from the Fridge tab. */
+export async function addFoodManually(page, name) {
+  await getButton(page, "Add manually").click();
+  await page.getByLabel("Name", { exact: true }).fill(name);
+  await getButton(page, "Save").click();
+  await getFoodRow(page, name).waitFor();
 }
 
 export async function postSync(account, data) {
