@@ -24,6 +24,11 @@ class Cursor:
         return self.active_since == EPOCH
 
 
+def build_current_cursor(household: Household) -> Cursor:
+    """Return the cursor of a device that has every change of `household`."""
+    return Cursor(household.id, household.changed_at, household.changed_at)
+
+
 def encode_cursor(cursor: Cursor) -> str:
     timestamps = (cursor.active_since, cursor.inactive_since)
     microseconds = (str((timestamp - EPOCH) // MICROSECOND) for timestamp in timestamps)

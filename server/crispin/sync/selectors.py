@@ -9,10 +9,9 @@ from django.db.models import Q
 
 from crispin.accounts.models import User
 from crispin.households.models import Household
-from crispin.households.services import HouseholdChangedError
 from crispin.media.models import Photo
 from crispin.sync.collections import COLLECTIONS, Collection
-from crispin.sync.cursors import Cursor
+from crispin.sync.cursors import Cursor, build_current_cursor
 
 PAGE_SIZE = 500
 
@@ -30,28 +29,21 @@ class Page:
     has_more: bool = False
 
 
-def get_household(user: User) -> Household:
-    try:
-        return user.household
-    except Household.DoesNotExist as error:
-        raise HouseholdChangedError from error
-
-
 def get_page(household: Household, cursor: Cursor) -> Page:
     """Return the oldest rows that changed after `cursor`, up to `household.changed_at`.
 
     This needs no lock: a concurrent write gets a later `changed_at`, so the next page has it.
     """
-    final_cursor = Cursor(household.id, household.changed_at, household.changed_at)
-    if cursor == final_cursor:
-        return Page([], final_cursor)
+    current_cursor = build_current_cursor(household)
+    if cursor == current_cursor:
+        return Page([], current_cursor)
     rows = [
         row
         for collection in COLLECTIONS.values()
         for row in _list_changed_rows(collection, household, cursor)
     ]
     if len(rows) <= PAGE_SIZE:
-        return Page(rows, final_cursor)
+        return Page(rows, current_cursor)
     rows = sorted(rows, key=attrgetter("changed_at"))[:PAGE_SIZE]
     changed_at = rows[-1].changed_at
     next_cursor = Cursor(household.id, changed_at, max(changed_at, cursor.inactive_since))
@@ -75,11 +67,7 @@ def _list_changed_rows(
         condition |= Q(changed_at__gt=cursor.inactive_since)
     if cursor.active_since < cursor.inactive_since:
         condition |= Q(collection.active_condition, changed_at__gt=cursor.active_since)
-    records = (
-        collection.model._default_manager.filter(
-            condition, household=household.id, changed_at__lte=household.changed_at
-        )
-        .order_by("changed_at")
-        .values_list("changed_at", *collection.output_columns.values())
+    records = collection.records.filter(
+        condition, household=household.id, changed_at__lte=household.changed_at
     )
     return [ChangedRow(collection, record[0], record[1:]) for record in records[: PAGE_SIZE + 1]]

@@ -1,45 +1,85 @@
 from collections.abc import Sequence
+from dataclasses import dataclass, field
 
 from django.db import transaction
 
 from crispin.accounts.models import User
 from crispin.households.models import Household, SyncedRow
-from crispin.households.services import lock_household, save_rows
+from crispin.households.services import HouseholdChangedError, lock_household, save_rows
 from crispin.inventory.models import Ingredient, IngredientStatus
 from crispin.realtime.events import Topic, publish_to_household
 from crispin.sharing.services import cancel_listings_for_ingredients
 from crispin.sync.changes import Change, ChangeResult, Outcome
 from crispin.sync.collections import COLLECTIONS, Collection
+from crispin.sync.cursors import Cursor, build_current_cursor, resolve_cursor
 from crispin.sync.merging import merge_changes
-from crispin.sync.selectors import list_attachable_photo_keys
+from crispin.sync.selectors import ChangedRow, Page, get_page, list_attachable_photo_keys
+
+
+@dataclass(frozen=True)
+class SyncResult:
+    household: Household
+    is_reset: bool
+    page: Page
+    change_results: dict[Change, ChangeResult]
+
+
+@dataclass
+class Upload:
+    household: Household
+    previous_cursor: Cursor
+    results: dict[Change, ChangeResult] = field(default_factory=dict)
+    saved_rows: list[ChangedRow] = field(default_factory=list)
+
+
+def sync_device(*, user: User, since: str | None, changes: Sequence[Change]) -> SyncResult:
+    """Merge `changes` and read the next page. The query count is independent of their number."""
+    upload = _upload_changes(user, changes) if changes else _build_empty_upload(user)
+    household = upload.household
+    cursor = resolve_cursor(since, household)
+    if cursor == upload.previous_cursor:
+        # The usual case needs no query: the device lacks only what this request saved.
+        page = Page(upload.saved_rows, build_current_cursor(household))
+    else:
+        page = get_page(household, cursor)
+    return SyncResult(household, cursor.is_initial, page, upload.results)
+
+
+def _build_empty_upload(user: User) -> Upload:
+    try:
+        return Upload(user.household, build_current_cursor(user.household))
+    except Household.DoesNotExist as error:
+        raise HouseholdChangedError from error
 
 
 @transaction.atomic
-def apply_changes(*, user: User, changes: Sequence[Change]) -> dict[Change, ChangeResult]:
-    """Merge `changes` into `user.household`. The query count is independent of their number."""
-    household = user.household = lock_household(household_id=user.household_id, member_id=user.id)
+def _upload_changes(user: User, changes: Sequence[Change]) -> Upload:
+    household = lock_household(household_id=user.household_id, member_id=user.id)
+    upload = Upload(household, build_current_cursor(household))
     _drop_inaccessible_crops(user, changes)
-    results: dict[Change, ChangeResult] = {}
     for collection in COLLECTIONS.values():
         if collection_changes := [change for change in changes if change.collection is collection]:
-            results |= _apply_to_collection(user, household, collection, collection_changes)
-    if Outcome.APPLIED in results.values():
+            _add_to_upload(upload, user, collection, collection_changes)
+    if upload.saved_rows:
         publish_to_household(household.id, Topic.SYNC)
-    return results
+    return upload
 
 
-def _apply_to_collection(
-    user: User, household: Household, collection: Collection, changes: Sequence[Change]
-) -> dict[Change, ChangeResult]:
+def _add_to_upload(
+    upload: Upload, user: User, collection: Collection, changes: Sequence[Change]
+) -> None:
     # Not filtered by household: the upsert would overwrite another household's row of that ID.
     rows = collection.model._default_manager.in_bulk({change.row_id for change in changes})
     results = merge_changes(user, changes, rows)
     changed_ids = [change.row_id for change in changes if results[change] == Outcome.APPLIED]
     changed_rows = [rows[row_id] for row_id in dict.fromkeys(changed_ids)]
-    save_rows(household=household, rows=changed_rows)
+    save_rows(household=upload.household, rows=changed_rows)
     if inactive_ids := [row.id for row in changed_rows if _is_inactive_ingredient(row)]:
         cancel_listings_for_ingredients(ingredient_ids=inactive_ids)
-    return results
+    upload.results |= results
+    upload.saved_rows += [
+        ChangedRow(collection, row.changed_at, collection.get_values(row)) for row in changed_rows
+    ]
 
 
 def _drop_inaccessible_crops(user: User, changes: Sequence[Change]) -> None:

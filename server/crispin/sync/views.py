@@ -6,8 +6,7 @@ from rest_framework.views import APIView
 from crispin.accounts.authentication import AuthenticatedRequest
 from crispin.common.serializers import validate_input
 from crispin.sync.changes import Change
-from crispin.sync.cursors import resolve_cursor
-from crispin.sync.selectors import get_household, get_page
+from crispin.sync.renderers import OrjsonRenderer
 from crispin.sync.serializers import (
     SyncResponseSerializer,
     SyncSerializer,
@@ -15,10 +14,12 @@ from crispin.sync.serializers import (
     serialize_page,
     serialize_result,
 )
-from crispin.sync.services import apply_changes
+from crispin.sync.services import sync_device
 
 
 class SyncView(APIView):
+    renderer_classes = (OrjsonRenderer,)
+
     @extend_schema(operation_id="sync", request=SyncSerializer, responses=SyncResponseSerializer)
     def post(self, request: AuthenticatedRequest) -> Response:
         """Apply up to 500 changes, and return up to 500 rows that changed after `since`.
@@ -28,20 +29,18 @@ class SyncView(APIView):
         values = validate_input(SyncSerializer, request.data)
         parsed_items = [parse_change(item) for item in values["changes"]]
         changes = [item for item in parsed_items if isinstance(item, Change)]
-        results = apply_changes(user=request.user, changes=changes) if changes else {}
-
-        household = get_household(request.user)
-        cursor = resolve_cursor(values["since"], household)
+        result = sync_device(user=request.user, since=values["since"], changes=changes)
+        change_results = (
+            result.change_results[item] if isinstance(item, Change) else item
+            for item in parsed_items
+        )
         return Response(
             {
-                "householdId": household.id,
-                "wasRemoved": household.created_by_removal,
-                "isReset": cursor.is_initial,
-                **serialize_page(get_page(household, cursor)),
-                "results": [
-                    serialize_result(results[item] if isinstance(item, Change) else item)
-                    for item in parsed_items
-                ],
+                "householdId": result.household.id,
+                "wasRemoved": result.household.created_by_removal,
+                "isReset": result.is_reset,
+                **serialize_page(result.page),
+                "results": [serialize_result(change_result) for change_result in change_results],
                 "serverTime": timezone.now(),
             }
         )

@@ -8,7 +8,7 @@ from crispin.inventory.models import Ingredient
 from crispin.inventory.selectors import list_past_ingredients
 from crispin.memberships.models import MAX_MEMBER_COUNT
 from crispin.sync.serializers import parse_change
-from crispin.sync.services import apply_changes
+from crispin.sync.services import sync_device
 from dev.factories.accounts import UserFactory
 from dev.factories.inventory import IngredientFactory
 from dev.factories.shopping import ShoppingItemFactory
@@ -110,7 +110,7 @@ def test_sync_authenticated_before_the_join_cannot_write_to_the_old_household(
     join_household()
 
     with pytest.raises(HouseholdChangedError):
-        apply_changes(user=invitee, changes=[parse_change(build_creation())])
+        sync_device(user=invitee, since=None, changes=[parse_change(build_creation())])
 
 
 @pytest.mark.django_db(transaction=True)

@@ -1,5 +1,9 @@
+import json
+
+
 def post_sync(client, *changes, since=None):
-    response = client.post("/sync", {"since": since, "changes": changes})
+    body = json.dumps({"since": since, "changes": changes}, default=str)
+    response = client.post("/sync", body, content_type="application/json")
     assert response.status_code == 200, response.content
     return response.json()
 

@@ -47,7 +47,10 @@ async def test_removal_closes_the_socket_of_the_member(client, member, member_so
 def test_sync_does_not_wait_for_an_unresponsive_redis(client, settings):
     with socket.create_server(("127.0.0.1", 0)) as silent_server:
         layer = settings.CHANNEL_LAYERS["default"]
-        host = {"address": f"redis://127.0.0.1:{silent_server.getsockname()[1]}", "socket_timeout": 10}
+        host = {
+            "address": f"redis://127.0.0.1:{silent_server.getsockname()[1]}",
+            "socket_timeout": 10,
+        }
         settings.CHANNEL_LAYERS = {"default": layer | {"CONFIG": {"hosts": [host]}}}
         start_time = time.monotonic()
 

@@ -39,12 +39,13 @@ def test_invalid_field_is_named_in_the_result(client, field_name, value, expecte
         "change",
         {},
         build_creation(quantity="-1"),
+        build_creation(category="\ud800"),
         build_creation() | {"collection": "users"},
         build_creation() | {"id": "1"},
         build_creation() | {"updatedAt": "0001-01-01T00:00:00+14:00"},
         build_creation() | {"fields": []},
     ],
-    ids=range(8),
+    ids=range(9),
 )
 def test_invalid_change_does_not_block_the_others(client, invalid_change):
     body = post_sync(client, build_creation(name="Milk"), invalid_change, build_creation())
