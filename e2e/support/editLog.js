@@ -10,13 +10,13 @@ export function createEditLog() {
 
   /**
    * `visibleValue` is what the device showed before the edit. `clockError` bounds how far the
-   * device's corrected clock is behind, and is Infinity if its clock was never corrected.
+   * device's corrected clock is off, and is Infinity if its clock was never corrected.
    */
   function recordEdit({ device, id, fieldName, value, visibleValue, startTime, clockError }) {
     const key = `${id}:${fieldName}`;
     const edits = editsByField.get(key) ?? [];
     const earliestTime = startTime - clockError;
-    const latestTime = clockError === Infinity ? Infinity : Date.now() + TIMESTAMP_TOLERANCE_MS;
+    const latestTime = Date.now() + clockError + TIMESTAMP_TOLERANCE_MS;
     const visibleEdits = edits.filter((edit) => edit.value === visibleValue);
     for (const edit of edits) {
       const wasVisible = visibleEdits.length === 1 && visibleEdits[0] === edit;

@@ -9,13 +9,23 @@ export function getNextTimestamp({ checkpoint, queue }, deviceTime) {
 }
 
 /**
- * Moves the changes that are dated after `serverTime` back to it, in order. The server would clamp
+ * The server read its clock at some moment between `sentAt` and `receivedAt`. The previous offset
+ * stays if it agrees with that, because a response can wait for hours in a suspended app.
+ */
+export function getClockOffset(previousOffset, serverTime, { sentAt, receivedAt }) {
+  const minOffset = serverTime - receivedAt;
+  const maxOffset = serverTime - sentAt;
+  return previousOffset >= minOffset && previousOffset <= maxOffset ? previousOffset : minOffset;
+}
+
+/**
+ * Moves the changes that are dated after `now` back to it, in order. The server would clamp
  * them to their arrival, and they would then overwrite edits that were made before that.
  */
-export function clampQueue(queue, serverTime) {
-  let timestamp = serverTime;
+export function clampQueue(queue, now) {
+  let timestamp = now;
   return queue.map((change) => {
-    if (Date.parse(change.updatedAt) <= serverTime) {
+    if (Date.parse(change.updatedAt) <= now) {
       return change;
     }
     timestamp += 1;

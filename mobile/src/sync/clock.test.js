@@ -44,6 +44,19 @@ test("an edit is later than the rows that the phone has received", async () => {
   expect(listTimestamps(device.getState().queue)[0]).toBeGreaterThan(Date.now());
 });
 
+test("a response that waited in a suspended app does not set the clock back", async () => {
+  const { device, server, sendRequest } = await startSyncedDevice();
+  sendRequest.mockImplementationOnce(async (request) => {
+    const response = server.handleSync(request);
+    jest.advanceTimersByTime(DAY_MS);
+    return response;
+  });
+
+  await device.engine.syncNow();
+
+  expect(device.getState().checkpoint.clockOffset).toBe(0);
+});
+
 test("queued changes dated after the server's time move back to it in order", () => {
   const queue = [500, 8000, 9000].map((time) => ({ updatedAt: new Date(time).toISOString() }));
 

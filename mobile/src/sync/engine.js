@@ -98,9 +98,10 @@ export function createSyncEngine({
     while (isRunning && hasMore) {
       const { checkpoint, queue } = replica.store.getState();
       const changes = queue.slice(0, UPLOAD_PAGE_SIZE).map(buildRequestChange);
+      const sentAt = getDeviceTime();
       const response = await api.postSync({ since: checkpoint.since, changes });
       if (isRunning) {
-        await replica.applyResponse(response);
+        await replica.applyResponse(response, { sentAt, receivedAt: getDeviceTime() });
       }
       hasMore = response.hasMore || queue.length > changes.length;
     }

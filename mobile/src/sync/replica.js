@@ -66,8 +66,8 @@ export function createReplica({ userId, accountStorage, getDeviceTime }) {
     return buildUndoChanges(changes, queuedChanges, state.rows);
   }
 
-  async function applyResponse(state, response) {
-    const nextState = reduceResponse(state, response, getDeviceTime());
+  async function applyResponse(state, response, roundTrip) {
+    const nextState = reduceResponse(state, response, roundTrip);
     // A change leaves the queue only after the row that contains it is stored.
     await storage.saveServerState(nextState);
     await storage.saveQueue(nextState);

@@ -1,4 +1,4 @@
-import { clampQueue } from "./clock";
+import { clampQueue, getClockOffset } from "./clock";
 import { addPastEntries, isPastIngredient } from "./pastEntries";
 import { EMPTY_ROWS, mergeResponseRows } from "./rows";
 
@@ -25,9 +25,10 @@ export const INITIAL_STORED_STATE = {
 };
 
 /** Returns the stored state after `response`, whose results are for the head of the queue. */
-export function reduceResponse(state, response, deviceTime) {
+export function reduceResponse(state, response, roundTrip) {
   const { checkpoint, queue } = state;
   const serverTime = Date.parse(response.serverTime);
+  const clockOffset = getClockOffset(checkpoint.clockOffset, serverTime, roundTrip);
   const hasChangedHousehold =
     checkpoint.householdId !== null && checkpoint.householdId !== response.householdId;
   const pastIngredients = response.ingredients.filter(isPastIngredient);
@@ -38,11 +39,11 @@ export function reduceResponse(state, response, deviceTime) {
       since: response.since,
       householdId: response.householdId,
       serverTime,
-      clockOffset: serverTime - deviceTime,
+      clockOffset,
       hasPastEntries: checkpoint.hasPastEntries && !response.isReset,
       hasRemovalNotice: hasChangedHousehold ? response.wasRemoved : checkpoint.hasRemovalNotice,
     },
-    queue: clampQueue(queue.slice(response.results.length), serverTime),
+    queue: clampQueue(queue.slice(response.results.length), roundTrip.receivedAt + clockOffset),
     rejections: addRejections(state.rejections, queue, response.results),
   };
 }

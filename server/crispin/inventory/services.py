@@ -1,3 +1,4 @@
+from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
@@ -27,8 +28,9 @@ def lock_ingredient(*, ingredient_id: UUID) -> Ingredient:
 def update_ingredient(*, ingredient_id: UUID, values: dict[str, Any]) -> Ingredient:
     """Write `values`, keyed by model field, as an edit that reaches the household's devices."""
     ingredient = lock_ingredient(ingredient_id=ingredient_id)
-    now = timezone.now()
-    ingredient.merge_values(Ingredient.add_derived_values(values, now), now)
+    # Later than every edit, even one that was clamped by a server whose clock is ahead.
+    timestamp = max(timezone.now(), ingredient.updated_at + timedelta(microseconds=1))
+    ingredient.merge_values(Ingredient.add_derived_values(values, timestamp), timestamp)
     save_rows(household=ingredient.household, rows=[ingredient])
     publish_to_household(ingredient.household_id, Topic.SYNC)
     return ingredient

@@ -28,8 +28,8 @@ export function useMemberName(userId) {
   const { data: displayName } = useQuery({
     ...HOUSEHOLD_QUERY,
     enabled: isOtherUser,
-    // Every row of a list mounts this hook.
-    refetchOnMount: false,
+    // Every row of a list mounts this hook, and the server's events invalidate the query.
+    staleTime: Infinity,
     select: ({ members }) => members.find((member) => member.id === userId)?.displayName,
   });
   return isOtherUser ? displayName : undefined;
