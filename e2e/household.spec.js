@@ -54,7 +54,10 @@ test("a removed member's phone drops the food at once and says why", async ({
 }) => {
   const { alex, sam } = await createAlexAndSam(createAccount);
   await addMember(alex, sam);
-  const [alexPage, samPage] = await Promise.all([openApp(alex, { path: "/household" }), openApp(sam)]);
+  const [alexPage, samPage] = await Promise.all([
+    openApp(alex, { path: "/household" }),
+    openApp(sam),
+  ]);
   await expect(getFoodRow(samPage, "Milk")).toBeVisible();
 
   await getButton(alexPage, "Remove Sam").click();
@@ -71,7 +74,10 @@ test("an owner leaves with their own food, and ownership passes on", async ({
 }) => {
   const { alex, sam } = await createAlexAndSam(createAccount);
   await addMember(alex, sam);
-  const [alexPage, samPage] = await Promise.all([openApp(alex, { path: "/household" }), openApp(sam)]);
+  const [alexPage, samPage] = await Promise.all([
+    openApp(alex, { path: "/household" }),
+    openApp(sam),
+  ]);
   await expect(getFoodRow(samPage, "Milk")).toBeVisible();
 
   await getButton(alexPage, "Leave household").click();

@@ -1,6 +1,11 @@
 import { getButton, getVisibleText } from "./support/actions";
 import { expect, test } from "./support/fixtures";
-import { addFoodManually, addIngredients, getFoodRow, listIngredients } from "./support/ingredients";
+import {
+  addFoodManually,
+  addIngredients,
+  getFoodRow,
+  listIngredients,
+} from "./support/ingredients";
 
 const HOUR_MS = 3_600_000;
 // Far below the API client's timeout, so a screen that waits for a request fails the test.

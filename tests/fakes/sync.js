@@ -19,7 +19,10 @@ export async function installHandlers(api, { hasSynced = true, pastEntries = [],
     const accountStorage = createAccountStorage(userId);
     replica = createReplica({ userId, accountStorage, getDeviceTime: Date.now });
     await replica.loadState();
-    await replica.applyResponse(server.handleSync({}), { sentAt: Date.now(), receivedAt: Date.now() });
+    await replica.applyResponse(server.handleSync({}), {
+      sentAt: Date.now(),
+      receivedAt: Date.now(),
+    });
     await replica.applyPastEntries(pastEntries);
   }
 }

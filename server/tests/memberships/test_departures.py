@@ -1,5 +1,4 @@
 import pytest
-from dev.factories.sharing import ListingFactory
 from PIL import Image
 
 from crispin.media.services import store_photo
@@ -7,6 +6,7 @@ from crispin.memberships.services import detach_user
 from crispin.sharing.models import ShareListing
 from dev.factories.accounts import UserFactory
 from dev.factories.inventory import IngredientFactory
+from dev.factories.sharing import ListingFactory
 from dev.factories.sync import build_change, build_creation
 from tests.clients import get_error
 from tests.sync.requests import list_names, list_outcomes, post_sync
