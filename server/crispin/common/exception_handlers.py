@@ -27,9 +27,11 @@ def serialize_error(error: APIException) -> dict[str, Any]:
     """Return the response body for `error`. `fields` maps a dotted field path to an error code."""
     details = dict(_flatten_details(error.detail))
     if isinstance(error, ValidationError):
+        message = " ".join(f"{path}: {detail}" for path, detail in details.items())
         return {
             "code": "validation_error",
-            "message": " ".join(f"{path}: {detail}" for path, detail in details.items()),
+            # DRF's messages quote the input, which can hold a lone surrogate.
+            "message": message.encode(errors="replace").decode(),
             "fields": {path: detail.code for path, detail in details.items()},
         }
     detail = next(iter(details.values()))
