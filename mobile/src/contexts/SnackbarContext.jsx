@@ -21,7 +21,7 @@ export function SnackbarProvider({ children }) {
       showSuccess(text, { onUndo } = {}) {
         haptics.signalSuccess();
         const action = onUndo && { label: translate("common.undo"), onPress: onUndo };
-        setMessage({ text, icon: "check-circle", action });
+        setMessage({ text, icon: "check-circle", action, isSuccess: true });
       },
       /** `action` is an optional `{ label, onPress }`. */
       showInfo(text, action) {

@@ -12,6 +12,12 @@ export function formatDay(calendarDate, today) {
   return formatRelativeDay(calendarDate, today, "dates.dayFormat");
 }
 
+/** Like `formatDay`, for the middle of a sentence: "today" instead of "Today". */
+export function formatInlineDay(calendarDate, today) {
+  const day = formatDay(calendarDate, today);
+  return countDaysBetween(today, calendarDate) in RELATIVE_DAY_KEYS ? day.toLowerCase() : day;
+}
+
 /** "Yesterday" or "Friday 7 May", for the heading of a day's entries. */
 export function formatDayHeading(calendarDate, today) {
   return formatRelativeDay(calendarDate, today, "dates.headingFormat");

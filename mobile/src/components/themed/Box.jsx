@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { useColors } from "@/hooks/useColors";
 
@@ -11,6 +11,10 @@ export function useBoxStyle(background, border) {
   const colors = useColors();
   return [
     background && { backgroundColor: colors[background] },
-    border && { borderWidth: 1, borderColor: colors[border] },
+    border && [styles.border, { borderColor: colors[border] }],
   ];
 }
+
+const styles = StyleSheet.create({
+  border: { borderWidth: 1 },
+});
