@@ -1,7 +1,6 @@
 import cases from "@tests/cases/barcodes.json";
 import * as fc from "fast-check";
 
-
 import { parseBarcode } from "./barcode";
 import { findBundledProduct } from "./bundledProducts";
 

@@ -1,7 +1,6 @@
 import cases from "@tests/cases/food-names.json";
 import * as fc from "fast-check";
 
-
 import { listFoods } from "./catalog";
 import { findFood, matchFood, normalizeName, normalizeText, suggestFoods } from "./foodMatching";
 
@@ -37,7 +36,7 @@ test.each([
   ["mlik", "milk"],
   ["brocoli", "broccoli"],
   ["chiken brest", "chicken-breast"],
-  ["organic strawbery yoghrt", "yoghurt"],
+  ["organic strawbery yoghrt", "flavoured-yoghurt"],
 ])("the typo in '%s' is tolerated", (text, expected) => {
   expect(matchFoodId(text)).toBe(expected);
 });
@@ -45,8 +44,8 @@ test.each([
 test.each([
   ["eggplant", "aubergine"],
   ["egg plant", "aubergine"],
-  ["strawberry yoghurt", "yoghurt"],
-  ["yoghurt, strawberry", "yoghurt"],
+  ["strawberry yoghurt", "flavoured-yoghurt"],
+  ["yoghurt, strawberry", "flavoured-yoghurt"],
   ["crunchy peanut butter", "peanut-butter"],
   ["oat barista milk", "oat-milk"],
   ["beef, ground", "beef-mince"],
@@ -66,6 +65,10 @@ test.each([
   ["tin of plum tomatoes", "tinned-tomato", "dry", "pantry"],
   ["canned lychees", "tinned-food", "dry", "pantry"],
   ["can of cola", "cola", "drink", "pantry"],
+  ["dried red kidney beans", "dried-beans", "dry", "pantry"],
+  ["can of green lentils", "tinned-lentil", "dry", "pantry"],
+  ["gluten-free penne", "gluten-free-pasta", "dry", "pantry"],
+  ["peach Greek yogurt", "flavoured-yoghurt", "dairy", "fridge"],
   ["dried parsley", null, "dry", "pantry"],
   ["pickled cabbage", "pickled-vegetable", "condiment", "pantry"],
   ["leftover rice", "cooked-rice", "cooked", "fridge"],

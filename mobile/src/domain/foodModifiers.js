@@ -2,6 +2,7 @@
 import { getFood, isKindOf } from "./catalog";
 import { findFood } from "./foodIndex";
 
+const TINNED_PATTERN = /\b(?:tinned|canned|tin|can|jarred)\b/;
 const RAW_CATEGORIES = ["produce", "meat", "seafood"];
 // With meat in the name, these are prepared dishes: "chicken pasta" does not keep for two years.
 const DISH_BASE_IDS = ["pasta", "rice", "tortilla", "baguette", "bread-roll"];
@@ -16,7 +17,7 @@ const MODIFIERS = [
     appliesTo: () => true,
   },
   {
-    pattern: /\b(?:tinned|canned|tin|can|jarred)\b/,
+    pattern: TINNED_PATTERN,
     prefix: "tinned",
     category: "dry",
     fallbackFoodId: "tinned-food",
@@ -46,7 +47,7 @@ const MODIFIERS = [
     pattern: /\bfresh\b/,
     prefix: "fresh",
     category: "other",
-    appliesTo: (food) => isKindOf(food, getFood("pasta")),
+    appliesTo: (food) => belongsToAny(food, ["pasta", "noodles"]),
   },
   {
     pattern: /\b(?:vegan|plant based|dairy free|non dairy)\b/,
@@ -72,19 +73,45 @@ const MODIFIERS = [
     pattern: /\b(?:chicken|turkey|beef|pork|lamb|ham|bacon|tuna|salmon|prawn|shrimp)\b/,
     category: "cooked",
     fallbackFoodId: null,
-    appliesTo: (food) => DISH_BASE_IDS.some((id) => id === food.id || id === food.parentId),
+    appliesTo: (food) => belongsToAny(food, DISH_BASE_IDS),
   },
 ];
 
-/** @returns {{ food: object | null, category: string }} `food` as the words of `name` change it. */
-export function applyModifiers(name, food) {
+// Words that select a related row, which recipes must not confuse with the plain food.
+const SUBSTITUTIONS = [
+  { pattern: /\b(?:dried|dry)\b/, baseIds: ["beans", "chickpea"], foodId: "dried-beans" },
+  { pattern: TINNED_PATTERN, baseIds: ["lentil"], foodId: "tinned-lentil" },
+  { pattern: /\bgluten free\b/, baseIds: ["pasta"], foodId: "gluten-free-pasta" },
+  { pattern: /\bgluten free\b/, baseIds: ["bread"], foodId: "gluten-free-bread" },
+  {
+    pattern:
+      /\b(?:\w*berry|cherry|peach|apricot|mango|lemon|rhubarb|banana|vanilla|toffee|honey)\b/,
+    baseIds: ["yoghurt"],
+    foodId: "flavoured-yoghurt",
+  },
+];
+
+/** @returns {{ food: object | null, category: string }} The food as the words of `name` change it. */
+export function applyModifiers(name, headFood) {
+  const food = headFood && applySubstitutions(name, headFood);
   const modifier = MODIFIERS.find(
     ({ pattern, appliesTo }) => pattern.test(name) && (!food || (food.isFood && appliesTo(food))),
   );
-  if (!modifier || modifier.category === food?.category) {
+  if (!modifier) {
     return { food, category: food?.category ?? "other" };
   }
   const { prefix, category, fallbackFoodId = food?.id } = modifier;
   const variant = food && prefix && findFood(`${prefix} ${food.name}`);
   return { food: variant?.category === category ? variant : getFood(fallbackFoodId), category };
+}
+
+function applySubstitutions(name, food) {
+  const substitution = SUBSTITUTIONS.find(
+    ({ pattern, baseIds }) => pattern.test(name) && belongsToAny(food, baseIds),
+  );
+  return substitution ? getFood(substitution.foodId) : food;
+}
+
+function belongsToAny(food, foodIds) {
+  return foodIds.some((id) => id === food.id || isKindOf(food, getFood(id)));
 }
