@@ -1,5 +1,6 @@
 import { getFood, isKindOf } from "./catalog";
-import { findFood, normalizeName, normalizeText } from "./foodMatching";
+import { findFood } from "./foodMatching";
+import { normalizeText, stemWord } from "./foodNames";
 
 // An unchanged row keeps its identity, so each is normalized once and not on every keystroke.
 const searchTextCache = new WeakMap();
@@ -14,7 +15,7 @@ export function searchIngredients(ingredients, query) {
     // A query of only symbols, such as an emoji, is compared as typed.
     return ingredients.filter(({ name }) => name.includes(query.trim()));
   }
-  const wordForms = normalizedQuery.split(" ").map((word) => [word, normalizeName(word)]);
+  const wordForms = normalizedQuery.split(" ").map((word) => [word, stemWord(word)]);
   const queriedFood = findFood(query);
 
   return ingredients.filter((ingredient) => {
@@ -26,14 +27,11 @@ export function searchIngredients(ingredients, query) {
   });
 }
 
-/** Holds each word as written and in the singular, so that "berri" and "berry" both match. */
+/** Holds each word as written and as its stem, so that "berri" and "berry" both match. */
 function getSearchText(ingredient) {
   if (!searchTextCache.has(ingredient)) {
-    const { name, brand } = ingredient;
-    searchTextCache.set(
-      ingredient,
-      `${normalizeText(`${name} ${brand ?? ""}`)} ${normalizeName(name)}`,
-    );
+    const text = normalizeText(`${ingredient.name} ${ingredient.brand ?? ""}`);
+    searchTextCache.set(ingredient, `${text} ${text.split(" ").map(stemWord).join(" ")}`);
   }
   return searchTextCache.get(ingredient);
 }

@@ -57,12 +57,16 @@ export function buildEditedFields(item, values) {
   };
 }
 
-/** Removes `items` from the list, and creates an ingredient for each of them that is food. */
+/**
+ * Removes `items` from the list, and creates an ingredient for each of them that is food. It takes
+ * the item's ID, so two offline phones that put one item away create one ingredient.
+ */
 export function buildPutAwayChanges(items, today, findEntryByName) {
   const creations = items
     .filter(({ foodId }) => getFood(foodId)?.isFood ?? true)
-    .map(({ name, foodId, quantity, unit }) => ({
+    .map(({ id, name, foodId, quantity, unit }) => ({
       collection: "ingredients",
+      id,
       fields: buildNewIngredient({
         name,
         foodId,

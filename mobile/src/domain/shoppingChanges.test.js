@@ -121,6 +121,12 @@ describe("buildPutAwayChanges", () => {
     ]);
   });
 
+  test("the ingredient takes the item's ID, so that a repeat creates no duplicate", () => {
+    const bread = buildItem("Bread");
+
+    expect(buildPutAwayChanges([bread], TODAY, () => undefined)[0].id).toBe(bread.id);
+  });
+
   test("food goes where the household kept it last time", () => {
     const [{ fields }] = buildPutAwayChanges([buildItem("Bread")], TODAY, () => ({
       storage: "freezer",

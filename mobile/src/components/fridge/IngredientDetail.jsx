@@ -60,8 +60,8 @@ export function IngredientDetail({ ingredient, onRemove }) {
     }
     return (
       <View style={styles.footerButtons}>
-        <Button variant="tonal" style={styles.fill} {...usedSome} />
-        <Button style={styles.fill} {...usedUp} />
+        <Button variant="tonal" style={styles.footerButton} {...usedSome} />
+        <Button style={styles.footerButton} {...usedUp} />
       </View>
     );
   }
@@ -161,5 +161,5 @@ const styles = StyleSheet.create({
   },
   headingTexts: { flexShrink: 1 },
   footerButtons: { flexDirection: "row", gap: 10 },
-  fill: { flexGrow: 1, flexShrink: 1 },
+  footerButton: { minWidth: "44%", flexGrow: 1, flexShrink: 1 },
 });

@@ -6,6 +6,7 @@ import { TextButton } from "@/components/themed/TextButton";
 import { translate } from "@/constants/i18n";
 import { STORAGE_ICONS } from "@/constants/icons";
 import { useToday } from "@/contexts/TodayContext";
+import { toCalendarDate } from "@/domain/dates";
 import { formatDay } from "@/domain/dateText";
 import { useMemberName } from "@/hooks/queries/household";
 
@@ -18,6 +19,7 @@ export function IngredientFacts({ ingredient, onMarkOpened }) {
   const today = useToday();
   const ownerName = useMemberName(ingredient.ownerId);
   const { storage, printedDate, openedOn, brand, barcode, source, note } = ingredient;
+  const creationDay = formatDay(toCalendarDate(ingredient.createdAt), today);
   const facts = [
     { name: "storage", icon: STORAGE_ICONS[storage], value: translate(`storage.${storage}`) },
     {
@@ -31,7 +33,7 @@ export function IngredientFacts({ ingredient, onMarkOpened }) {
     {
       name: "source",
       icon: SOURCE_ICONS[source],
-      value: translate(`fridge.detail.source.${source}`),
+      value: translate(`fridge.detail.source.${source}`, { day: creationDay }),
     },
     { name: "owner", icon: "account-outline", value: ownerName },
     { name: "note", icon: "note-text-outline", value: note },

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useCallback, useMemo } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { ButlerSummaryCard } from "@/components/alerts/ButlerSummaryCard";
 import { SearchBar } from "@/components/inputs/SearchBar";
@@ -45,7 +46,7 @@ export function IngredientList({ view, selection, actions }) {
 function ListHeader({ view }) {
   const isOnline = useIsOnline();
   return (
-    <>
+    <View style={styles.header}>
       <SyncNotices />
       {/* The card gives its space to the offline notice, and to results above the keyboard. */}
       {isOnline && view.query === "" && <ButlerSummaryCard />}
@@ -66,7 +67,7 @@ function ListHeader({ view }) {
           />
         ))}
       </ChipRow>
-    </>
+    </View>
   );
 }
 
@@ -80,3 +81,7 @@ function buildListGroup({ storage, rows, attentionCount }) {
       attentionCount > 0 && translate("fridge.needAttention", { count: attentionCount }),
   };
 }
+
+const styles = StyleSheet.create({
+  header: { gap: 10, paddingBottom: 10 },
+});

@@ -16,6 +16,7 @@ export function IngredientNotices({ ingredient, status, restriction }) {
       {restriction && (
         <Notice
           tone={isExpired ? "error" : "neutral"}
+          title={isExpired && translate("fridge.detail.unsafe")}
           message={translate(`sharing.restrictions.${restriction}`)}
         />
       )}

@@ -64,7 +64,6 @@ export function GroupedList({ groups, collapsedGroups, renderRow, header, emptyS
         getItemType={(entry) => entry.type}
         CellRendererComponent={AnimatedCell}
         ListHeaderComponent={header}
-        ListHeaderComponentStyle={styles.header}
         ListEmptyComponent={emptyState}
         maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         keyboardDismissMode="on-drag"
@@ -87,5 +86,4 @@ export function GroupedList({ groups, collapsedGroups, renderRow, header, emptyS
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: 16, paddingBottom: FLOATING_BUTTON_CLEARANCE },
-  header: { gap: 10, paddingBottom: 10 },
 });

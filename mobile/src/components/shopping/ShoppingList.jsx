@@ -1,4 +1,5 @@
 import { useMemo, useState } from "react";
+import { StyleSheet } from "react-native";
 
 import { GroupedList } from "@/components/lists/GroupedList";
 import { SyncNotices } from "@/components/sync/SyncNotices";
@@ -28,7 +29,7 @@ export function ShoppingList({ items }) {
       <GroupedList
         groups={groups}
         collapsedGroups={collapsedGroups}
-        header={<SyncNotices />}
+        header={<SyncNotices style={styles.notices} />}
         renderRow={(item) => (
           <ShoppingRow
             item={item}
@@ -68,3 +69,7 @@ function buildGroups(items, actions) {
     },
   ].filter(({ rows }) => rows.length > 0);
 }
+
+const styles = StyleSheet.create({
+  notices: { paddingBottom: 10 },
+});

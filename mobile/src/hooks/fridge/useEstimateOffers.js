@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useMemo, useState } from "react";
 
 import { useIngredients } from "@/hooks/sync/rows";
 
@@ -9,9 +9,10 @@ import { useIngredients } from "@/hooks/sync/rows";
 export function useEstimateOffers() {
   const ingredients = useIngredients();
   const [offers, setOffers] = useState([]);
+  const rowsById = useMemo(() => new Map(ingredients.map((row) => [row.id, row])), [ingredients]);
 
   function isOfferCurrent({ ingredient, fields }) {
-    const currentRow = ingredients.find(({ id }) => id === ingredient.id);
+    const currentRow = rowsById.get(ingredient.id);
     const expectedFields = { dateValue: ingredient.dateValue, ...fields };
     return Object.entries(expectedFields).every(([name, value]) => currentRow?.[name] === value);
   }

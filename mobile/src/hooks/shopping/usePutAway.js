@@ -7,7 +7,7 @@ import { useApplyWithUndo } from "@/hooks/sync/useApplyWithUndo";
 
 import { useEntryContext } from "@/hooks/ingredientForm/useEntryContext";
 
-/** Disable the button while `isSaving`: a second call would create the ingredients twice. */
+/** Disable the button while `isSaving`: a second call would replace the first one's Undo. */
 export function usePutAway() {
   const { today, findEntryByName } = useEntryContext();
   const applyWithUndo = useApplyWithUndo();

@@ -1,9 +1,12 @@
+import { StyleSheet, View } from "react-native";
+
 import { AddFoodFloatingButtons } from "@/components/fridge/AddFoodFloatingButtons";
 import { EmptyFridge } from "@/components/fridge/EmptyFridge";
 import { EstimateOffer } from "@/components/fridge/EstimateOffer";
 import { FridgePlaceholder } from "@/components/fridge/FridgePlaceholder";
 import { IngredientList } from "@/components/fridge/IngredientList";
 import { SelectionFooter, SelectionHeader } from "@/components/fridge/SelectionBars";
+import { FLOATING_BUTTON_CLEARANCE } from "@/components/layout/FloatingButton";
 import { Screen } from "@/components/layout/Screen";
 import { TabHeader } from "@/components/layout/TabHeader";
 import { EmptyListState } from "@/components/lists/EmptyListState";
@@ -15,6 +18,7 @@ import { useIngredientActions } from "@/hooks/fridge/useIngredientActions";
 import { useSelection } from "@/hooks/fridge/useSelection";
 import { useIngredients } from "@/hooks/sync/rows";
 import { useSyncStatus } from "@/hooks/sync/useSyncStatus";
+import { useIsOnline } from "@/hooks/useIsOnline";
 
 export function FridgeScreen() {
   const ingredients = useIngredients();
@@ -47,7 +51,7 @@ function StockedFridgeScreen({ ingredients }) {
             onDismiss={() => setOffers([])}
           />
         ),
-        floatingActions: <AddFoodFloatingButtons />,
+        floatingActions: view.groups.length > 0 && <AddFoodFloatingButtons />,
       };
 
   return (
@@ -58,15 +62,25 @@ function StockedFridgeScreen({ ingredients }) {
 }
 
 function EmptyFridgeScreen() {
-  const { hasSynced } = useSyncStatus();
+  const { hasSynced, error } = useSyncStatus();
+  const isOnline = useIsOnline();
+  const hasRetryButton = !hasSynced && (!isOnline || error !== null);
+
   return (
     <Screen
       header={<TabHeader title={translate("tabs.Fridge")} />}
       floatingActions={!hasSynced && <AddFoodFloatingButtons />}
     >
-      <EmptyListState notice={<ScanDraftNotice />} placeholder={<FridgePlaceholder />}>
-        <EmptyFridge />
-      </EmptyListState>
+      <View style={[styles.fill, hasRetryButton && styles.aboveFloatingButtons]}>
+        <EmptyListState notice={<ScanDraftNotice />} placeholder={<FridgePlaceholder />}>
+          <EmptyFridge />
+        </EmptyListState>
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  aboveFloatingButtons: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
+});
