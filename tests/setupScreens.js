@@ -19,6 +19,8 @@ jest.mock(
   "react-native-safe-area-context",
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
+// The library looks up a native view handle here, and warns because Jest has none.
+jest.mock("@gorhom/bottom-sheet/src/hooks/useScrollableSetter");
 
 globalThis.WebSocket = class DisconnectedWebSocket {
   close() {}

@@ -9,7 +9,6 @@ SPECTACULAR_SETTINGS = {
     "ENUM_NAME_OVERRIDES": {
         "AccountStatusEnum": "crispin.accounts.models.AccountStatus",
         "AllergenEnum": "crispin.accounts.models.Allergen",
-        "HistoryStatusEnum": "crispin.history.selectors.HISTORY_STATUSES",
         "IngredientStatusEnum": "crispin.inventory.models.IngredientStatus",
         "ListingStateEnum": "crispin.sharing.models.ListingState",
         "ProviderEnum": "crispin.accounts.models.Provider",

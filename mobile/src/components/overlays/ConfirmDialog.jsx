@@ -24,7 +24,7 @@ export function ConfirmDialog({
 }) {
   return (
     <Overlay label={title} onClose={onCancel} style={styles.layer}>
-      <Box background="surface" style={styles.dialog}>
+      <Box background="surface" border="outlineVariant" style={styles.dialog}>
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           <Box style={styles.icon}>
             <IconTile icon={icon} size={64} tone={isDestructive ? "error" : "primary"} />

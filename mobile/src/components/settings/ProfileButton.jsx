@@ -6,8 +6,10 @@ import { RowCard } from "@/components/themed/Card";
 import { IconButton } from "@/components/themed/IconButton";
 import { InitialAvatar } from "@/components/themed/InitialAvatar";
 import { ListRow } from "@/components/themed/ListRow";
-import { translate } from "@/constants/i18n";
+import { formatList, translate } from "@/constants/i18n";
 import { useProfile } from "@/contexts/ProfileContext";
+import { useHistorySummaryQuery } from "@/hooks/queries/history";
+import { useHouseholdQuery } from "@/hooks/queries/household";
 
 export function ProfileButton() {
   const [isMenuOpen, setIsMenuOpen] = useState(false);
@@ -27,6 +29,8 @@ export function ProfileButton() {
 function ProfileMenu({ onClose }) {
   const navigation = useNavigation();
   const { displayName, email, role } = useProfile();
+  const historyHint = useHistoryHint();
+  const householdHint = useHouseholdHint();
 
   function openScreen(routeName) {
     onClose();
@@ -44,13 +48,13 @@ function ProfileMenu({ onClose }) {
         <ListRow
           icon="chart-bar"
           title={translate("profileMenu.history")}
-          subtitle={translate("profileMenu.historyHint")}
+          subtitle={historyHint}
           onPress={() => openScreen("History")}
         />
         <ListRow
           icon="home-heart"
           title={translate("profileMenu.household")}
-          subtitle={translate("profileMenu.householdHint")}
+          subtitle={householdHint}
           onPress={() => openScreen("Household")}
         />
         <ListRow
@@ -70,4 +74,21 @@ function ProfileMenu({ onClose }) {
       </RowCard>
     </Sheet>
   );
+}
+
+function useHistoryHint() {
+  const percent = useHistorySummaryQuery().data?.savedPercent;
+  return translate(percent ? "profileMenu.savedPercent" : "profileMenu.historyHint", { percent });
+}
+
+function useHouseholdHint() {
+  const userId = useProfile().id;
+  const members = useHouseholdQuery().data?.members ?? [];
+  const otherNames = members
+    .filter(({ id }) => id !== userId)
+    .map(({ displayName }) => displayName);
+  if (otherNames.length === 0) {
+    return translate("profileMenu.householdHint");
+  }
+  return formatList([translate("profileMenu.you"), ...otherNames]);
 }
