@@ -28,12 +28,8 @@ export function buildCookingChanges(packs, remainders) {
     .map((pack) => buildRemainderChange(pack, remainders[pack.id]));
 }
 
-/** Returns one pack of each food of which no pack has anything left. */
-export function listUsedUpFoods(ownedLines, remainders) {
-  const usedUpLines = ownedLines.filter(({ packs }) =>
-    packs.every((pack) => remainders[pack.id] === "0"),
-  );
-  return [...new Set(usedUpLines.map((line) => line.packs[0]))];
+export function listUsedUpLines(ownedLines, remainders) {
+  return ownedLines.filter(({ packs }) => packs.every((pack) => remainders[pack.id] === "0"));
 }
 
 export function buildLeftoversChange(recipe, portionCount, today) {

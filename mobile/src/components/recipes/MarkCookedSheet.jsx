@@ -11,7 +11,7 @@ import { RemainderRow } from "./RemainderRow";
 
 export function MarkCookedSheet({ recipe, ownedLines, scale, onClose }) {
   const form = useCookingForm({ recipe, ownedLines, scale });
-  const usedUpNames = formatList(form.usedUpFoods.map((food) => food.name));
+  const usedUpNames = formatList(form.usedUpLines.map((line) => line.name));
 
   function handleSubmit() {
     onClose();
@@ -40,7 +40,7 @@ export function MarkCookedSheet({ recipe, ownedLines, scale, onClose }) {
         minCount={0}
         onChange={form.setLeftoverPortionCount}
       />
-      {form.usedUpFoods.length > 0 && (
+      {form.usedUpLines.length > 0 && (
         <SwitchRow
           label={translate("recipes.cooked.restock", { names: usedUpNames })}
           icon="basket-plus-outline"

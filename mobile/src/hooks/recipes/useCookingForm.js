@@ -7,7 +7,7 @@ import {
   buildCookingChanges,
   buildLeftoversChange,
   listPacks,
-  listUsedUpFoods,
+  listUsedUpLines,
   parseRemainder,
 } from "@/domain/recipeChanges";
 import { buildShoppingAdditions } from "@/domain/shoppingChanges";
@@ -31,12 +31,16 @@ export function useCookingForm({ recipe, ownedLines, scale }) {
     ...parseRemainder(texts[pack.id], pack),
   }));
   const remainders = Object.fromEntries(rows.map(({ pack, quantity }) => [pack.id, quantity]));
-  const usedUpFoods = listUsedUpFoods(ownedLines, remainders);
+  const usedUpLines = listUsedUpLines(ownedLines, remainders);
 
   function submitForm() {
     const changes = buildCookingChanges(packs, remainders);
     if (shouldRestock) {
-      const entries = usedUpFoods.map(({ name, foodId, category }) => ({ name, foodId, category }));
+      const entries = usedUpLines.map(({ packs: [{ name, foodId, category }] }) => ({
+        name,
+        foodId,
+        category,
+      }));
       changes.push(...buildShoppingAdditions(entries, shoppingItems));
     }
     if (leftoverPortionCount > 0) {
@@ -49,7 +53,7 @@ export function useCookingForm({ recipe, ownedLines, scale }) {
     rows,
     setRowText: (pack, text) => setEditedTexts({ ...editedTexts, [pack.id]: text }),
     isValid: rows.every((row) => !row.errorCode),
-    usedUpFoods,
+    usedUpLines,
     shouldRestock,
     setShouldRestock,
     leftoverPortionCount,

@@ -1,5 +1,5 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
-import { useEffect, useEffectEvent, useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 
 import { useToday } from "@/contexts/TodayContext";
 import { useLatestSuggestionQuery, useSuggestMutation } from "@/hooks/queries/recipes";
@@ -30,11 +30,19 @@ export function useSuggestions(usableIngredients) {
       suggestion?.ingredientId === ingredientId &&
       suggestion.localDate === today &&
       recipes.length > 0;
-    if (ingredientId && canSuggest && !isAnswered) {
+    if (canSuggest && !isAnswered) {
       requestSuggestion();
     }
   });
-  useEffect(() => answerLink(), [params]);
+  const isLinkReady = ingredientId !== null && !latestQuery.isLoading;
+  const answeredParamsRef = useRef(null);
+  useEffect(() => {
+    // Each navigation makes a new `params` object, and may use the quota once.
+    if (isLinkReady && answeredParamsRef.current !== params) {
+      answeredParamsRef.current = params;
+      answerLink();
+    }
+  }, [isLinkReady, params]);
 
   // The quota restarts at midnight.
   useEffect(() => {

@@ -1,0 +1,47 @@
+import { buildIngredient } from "@tests/builders/ingredient";
+import { buildRecipe, buildRecipeLine } from "@tests/builders/recipe";
+import { TODAY } from "@tests/builders/time";
+
+import {
+  buildCookingChanges,
+  buildLeftoversChange,
+  buildShoppingEntry,
+  listUsedUpLines,
+} from "./recipeChanges";
+import { countCodePoints } from "./text";
+
+test("a pack that keeps its quantity is not changed", () => {
+  const pack = buildIngredient({ quantity: "6.000" });
+
+  expect(buildCookingChanges([pack], { [pack.id]: "6" })).toEqual([]);
+});
+
+test("a food is not used up while another pack of it remains", () => {
+  const packs = [buildIngredient(), buildIngredient()];
+
+  expect(listUsedUpLines([{ packs }], { [packs[0].id]: "0", [packs[1].id]: "1" })).toEqual([]);
+});
+
+test("leftovers are cooked food in the fridge with an estimated use-by date", () => {
+  expect(buildLeftoversChange(buildRecipe(), 2, TODAY).fields).toMatchObject({
+    name: "Egg fried rice (leftovers)",
+    category: "cooked",
+    storage: "fridge",
+    quantity: "2",
+    dateKind: "use_by",
+    dateValue: "2027-03-12",
+    dateEstimated: true,
+  });
+});
+
+test("the name of leftovers fits an ingredient for the longest title", () => {
+  const { fields } = buildLeftoversChange(buildRecipe({ title: "🍳".repeat(80) }), 1, TODAY);
+
+  expect(countCodePoints(fields.name)).toBe(60);
+});
+
+test("a shopping entry has an amount only when one usual pack is too little", () => {
+  const buildEntry = (scale) => buildShoppingEntry(buildRecipeLine(), buildRecipe(), scale);
+
+  expect([buildEntry(1).quantity, buildEntry(3).quantity]).toEqual([undefined, "9"]);
+});

@@ -1,0 +1,79 @@
+import { buildIngredient } from "@tests/builders/ingredient";
+import { buildRecipe, buildRecipeLine } from "@tests/builders/recipe";
+import { TODAY } from "@tests/builders/time";
+
+import { buildNewIngredient } from "./newIngredient";
+import { listUsableIngredients, matchRecipe } from "./recipeMatching";
+
+const CHEESE_IDS = ["cheese", "cheddar", "gouda"];
+const CHEDDAR_LINE = buildRecipeLine({ foodId: "cheddar", acceptedFoodIds: CHEESE_IDS });
+
+function matchLines(lines, ingredients, recipeFields) {
+  const recipe = buildRecipe({ lines, ...recipeFields });
+  return matchRecipe(recipe, listUsableIngredients(ingredients, TODAY));
+}
+
+function listNames(lines) {
+  return lines.map((line) => line.name);
+}
+
+test("spring onions satisfy spring onion, but eggplant does not satisfy egg", () => {
+  const stock = ["Spring onions", "Eggplant"].map((name) =>
+    buildIngredient(buildNewIngredient({ name, today: TODAY })),
+  );
+  const lines = [
+    buildRecipeLine({ name: "spring onion", foodId: "spring-onion" }),
+    buildRecipeLine({ name: "egg" }),
+  ];
+
+  const { ownedLines, missingLines } = matchLines(lines, stock);
+
+  expect([listNames(ownedLines), listNames(missingLines)]).toEqual([["spring onion"], ["egg"]]);
+});
+
+test("packs are ordered by date, with undated ones last", () => {
+  const [undated, later, sooner] = [{ dateKind: "none" }, { daysLeft: 9 }, { daysLeft: 1 }].map(
+    (fields) => buildIngredient({ foodId: "egg", ...fields }),
+  );
+
+  const { ownedLines } = matchLines([buildRecipeLine()], [undated, later, sooner]);
+
+  expect(ownedLines[0].packs).toEqual([sooner, later, undated]);
+});
+
+test.each([
+  ["past its use-by date", { daysLeft: -1 }],
+  ["already cooked into a dish", { category: "cooked" }],
+])("food that is %s counts as missing", (_, fields) => {
+  const eggs = buildIngredient({ foodId: "egg", ...fields });
+
+  expect(matchLines([buildRecipeLine()], [eggs]).missingLines).toHaveLength(1);
+});
+
+test("food that the server ruled out for an allergen counts as missing", () => {
+  const cheddar = buildIngredient({ name: "Walnut cheddar", foodId: "cheddar" });
+
+  const match = matchLines([CHEDDAR_LINE], [cheddar], { excludedIngredientIds: [cheddar.id] });
+
+  expect(match.missingLines).toHaveLength(1);
+});
+
+test("staples and optional extras are never missing", () => {
+  const lines = [buildRecipeLine({ isStaple: true }), buildRecipeLine({ isOptional: true })];
+
+  expect(matchLines(lines, []).missingLines).toEqual([]);
+});
+
+test("another kind of the food is used only without the named one", () => {
+  const [cheddar, gouda] = ["cheddar", "gouda"].map((foodId) => buildIngredient({ foodId }));
+
+  expect(matchLines([CHEDDAR_LINE], [gouda]).ownedLines[0].packs).toEqual([gouda]);
+  expect(matchLines([CHEDDAR_LINE], [gouda, cheddar]).ownedLines[0].packs).toEqual([cheddar]);
+});
+
+test("food outside the catalog is matched by name, ignoring case, accents and plurals", () => {
+  const line = buildRecipeLine({ name: "piment d’Espelette", foodId: null });
+  const stock = [buildIngredient({ name: "Piments d'Éspelette", foodId: null })];
+
+  expect(matchLines([line], stock).ownedLines).toHaveLength(1);
+});
