@@ -28,15 +28,15 @@ function buildHeadline(foods) {
   return fillTemplate(template, { count: foods.length });
 }
 
-/** Names the most urgent foods in the butler's voice, and the others plainly. */
+/** Returns one line per expiry status, the first in the butler's voice. */
 function buildBody(foods, butlerId, today) {
   const expiryStatuses = [...new Set(foods.map((food) => food.expiryStatus))];
-  const sentences = expiryStatuses.map((status, index) => {
+  const lines = expiryStatuses.map((status, index) => {
     const template = index === 0 ? selectOpening(status, butlerId, today) : TEXT.groups[status];
     const group = foods.filter((food) => food.expiryStatus === status);
     return fillTemplate(template, { foods: formatNames(group) });
   });
-  return sentences.join(" ");
+  return lines.join("\n");
 }
 
 function selectOpening(expiryStatus, butlerId, today) {

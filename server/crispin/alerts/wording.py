@@ -52,15 +52,15 @@ def build_headline(foods: Sequence[DueFood]) -> str:
 
 
 def build_body(foods: Sequence[DueFood], *, butler_id: str, today: date) -> str:
-    """Name the most urgent of the sorted `foods` in the butler's voice, and the others plainly."""
-    sentences = []
+    """Return one line per expiry status of the sorted `foods`, the first in the butler's voice."""
+    lines = []
     for expiry_status, group in groupby(foods, key=lambda food: food.expiry_status):
         if expiry_status == foods[0].expiry_status:
             template = _select_opening(foods[0], butler_id, today)
         else:
             template = TEXT["groups"][expiry_status]
-        sentences.append(_fill_template(template, foods=_format_names(group)))
-    return " ".join(sentences)
+        lines.append(_fill_template(template, foods=_format_names(group)))
+    return "\n".join(lines)
 
 
 def _select_opening(food: DueFood, butler_id: str, today: date) -> str:

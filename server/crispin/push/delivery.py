@@ -32,9 +32,12 @@ def deliver_pushes(pushes: Mapping[UUID, Push]) -> set[UUID]:
 
     Return the IDs of the users to retry: a device was unavailable and no other accepted the push.
     """
+    if settings.PUSH_SENDER is None:
+        return set()
+    sender = import_string(settings.PUSH_SENDER)()
     with ThreadPoolExecutor(MAX_CONCURRENT_PUSHES) as executor:
         attempts = {
-            device: executor.submit(_send_to_device, device, pushes[device.session.user_id])
+            device: executor.submit(_send_to_device, sender, device, pushes[device.session.user_id])
             for device in list_reachable_devices(pushes.keys())
         }
     reached_user_ids, failed_user_ids = set(), set()
@@ -51,8 +54,7 @@ def deliver_pushes(pushes: Mapping[UUID, Push]) -> set[UUID]:
     return failed_user_ids - reached_user_ids
 
 
-def _send_to_device(device: Device, push: Push) -> None:
-    sender: PushSender = import_string(settings.PUSH_SENDER)()
+def _send_to_device(sender: PushSender, device: Device, push: Push) -> None:
     sender.send(
         device.token,
         push.title,

@@ -4,6 +4,8 @@ import { ButlerAvatar } from "@/components/artwork/Butler";
 import { Text } from "@/components/themed/Text";
 
 export function DigestHeader({ butlerId, pose, headline, body, trailing }) {
+  // The later lines of `body` only list foods, which the rows below the header already show.
+  const [butlerLine] = body.split("\n");
   return (
     <View accessible style={styles.header}>
       <ButlerAvatar butlerId={butlerId} pose={pose} size={44} />
@@ -14,7 +16,7 @@ export function DigestHeader({ butlerId, pose, headline, body, trailing }) {
           </Text>
           {trailing}
         </View>
-        <Text color="onSurfaceVariant">{body}</Text>
+        <Text color="onSurfaceVariant">{butlerLine}</Text>
       </View>
     </View>
   );
