@@ -2,8 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import { useMemo } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { Butler } from "@/components/artwork/Butler";
-import { Box } from "@/components/themed/Box";
 import { Icon } from "@/components/themed/Icon";
 import { Text } from "@/components/themed/Text";
 import { Touchable } from "@/components/themed/Touchable";
@@ -15,12 +13,16 @@ import { findRecipeIngredient, listDueFoods, summarizeDueFoods } from "@/domain/
 import { useIngredients } from "@/hooks/sync/rows";
 import { useButlerLine } from "@/hooks/useButler";
 
+import { ButlerOnDisc } from "./ButlerOnDisc";
+
 const POSES = { expiring: "neutral", pastDate: "concerned", fresh: "happy" };
-const MIN_WIDTH_FOR_FULL_ARTWORK = 360;
+const MIN_REGULAR_WIDTH = 380;
 
 export function ButlerSummaryCard() {
   const navigation = useNavigation();
   const { leadDays, displayName, displayNameConfirmed } = useProfile();
+  const { width, fontScale } = useWindowDimensions();
+  const isCompact = width / fontScale < MIN_REGULAR_WIDTH;
   const today = useToday();
   const ingredients = useIngredients();
   const { variant, foods } = useMemo(
@@ -51,7 +53,11 @@ export function ButlerSummaryCard() {
       style={styles.card}
     >
       <View style={styles.texts}>
-        <Text variant="titleLarge" color="onSummaryCard">
+        <Text
+          variant={isCompact ? "titleMedium" : "titleLarge"}
+          weight="bold"
+          color="onSummaryCard"
+        >
           {title}
         </Text>
         <Text color="onSummaryCard" numberOfLines={3}>
@@ -64,23 +70,8 @@ export function ButlerSummaryCard() {
           <Icon name="arrow-right" size={16} color="onSummaryCard" />
         </View>
       </View>
-      <ButlerOnDisc pose={POSES[variant]} />
+      <ButlerOnDisc pose={POSES[variant]} scale={isCompact ? 0.64 : 1} />
     </Touchable>
-  );
-}
-
-function ButlerOnDisc({ pose }) {
-  const { width, fontScale } = useWindowDimensions();
-  const scale = width / fontScale < MIN_WIDTH_FOR_FULL_ARTWORK ? 0.62 : 1;
-  return (
-    <View style={{ width: styles.artwork.width * scale }}>
-      <View style={[styles.artwork, { transform: [{ scale }] }]}>
-        <Box background="summaryRing" style={styles.ring}>
-          <Box background="summaryDisc" style={styles.disc} />
-        </Box>
-        <Butler pose={pose} size={118} style={styles.butler} />
-      </View>
-    </View>
   );
 }
 
@@ -94,15 +85,4 @@ const styles = StyleSheet.create({
     paddingVertical: 12,
   },
   action: { flexDirection: "row", alignItems: "center", gap: 4, marginTop: 8 },
-  artwork: {
-    position: "absolute",
-    right: 0,
-    bottom: 0,
-    width: 146,
-    height: 100,
-    transformOrigin: "right bottom",
-  },
-  ring: { position: "absolute", top: -12, padding: 16, borderRadius: 999 },
-  disc: { width: 136, height: 136, borderRadius: 999 },
-  butler: { position: "absolute", top: 2, left: 22 },
 });

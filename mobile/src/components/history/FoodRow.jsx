@@ -15,7 +15,7 @@ export function FoodRow({ food, details, badge, statusText, isCompact, onPress }
     >
       <FoodTile food={food} size={isCompact ? 32 : 40} />
       <View style={[styles.content, isCompact && styles.compactContent]}>
-        <View style={styles.texts}>
+        <View style={[styles.texts, isCompact && styles.compactTexts]}>
           <Text variant={isCompact ? "labelLarge" : "titleMedium"} numberOfLines={2}>
             {food.name}
           </Text>
@@ -46,4 +46,5 @@ const styles = StyleSheet.create({
   },
   compactContent: { marginLeft: 18, marginRight: 8 },
   texts: { flexGrow: 1, flexBasis: 104 },
+  compactTexts: { flexBasis: 84 },
 });

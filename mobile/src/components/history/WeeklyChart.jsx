@@ -56,7 +56,7 @@ function WeekColumn({ date, count, maxCount, isCurrent }) {
 }
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: "row", alignItems: "flex-end", marginTop: 12 },
+  columns: { flexDirection: "row", alignItems: "flex-end", marginTop: 12, marginHorizontal: -8 },
   column: { flex: 1, alignItems: "center" },
   bar: { width: "62%", marginTop: 2, borderTopLeftRadius: 8, borderTopRightRadius: 8 },
   axis: { alignSelf: "stretch", marginBottom: 6 },

@@ -47,12 +47,13 @@ export function AlertsScreen({ navigation }) {
 
 function MarkAllReadButton() {
   const { showError } = useSnackbar();
+  const isOnline = useIsOnline();
   const markRead = useMarkDigestsReadMutation();
   return (
     useUnreadAlertCount() > 0 && (
       <TextButton
         label={translate("alerts.markAllRead")}
-        disabled={markRead.isPending}
+        disabled={!isOnline || markRead.isPending}
         onPress={() => markRead.mutate({}, { onError: showError })}
       />
     )

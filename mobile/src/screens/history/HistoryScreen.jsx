@@ -4,15 +4,12 @@ import { StyleSheet, View } from "react-native";
 
 import { ButlerAvatar } from "@/components/artwork/Butler";
 import { HistoryList } from "@/components/history/HistoryList";
+import { HistoryPlaceholder } from "@/components/history/HistoryPlaceholder";
 import { HistorySummaryCard } from "@/components/history/HistorySummaryCard";
 import { MostDiscardedCard } from "@/components/history/MostDiscardedCard";
 import { Screen } from "@/components/layout/Screen";
 import { StackHeader } from "@/components/layout/StackHeader";
-import {
-  LoadingPlaceholder,
-  PlaceholderBlock,
-  PlaceholderRows,
-} from "@/components/states/LoadingPlaceholder";
+import { LoadingPlaceholder, PlaceholderRows } from "@/components/states/LoadingPlaceholder";
 import { OfflineNotice } from "@/components/states/OfflineState";
 import { QueryFallback } from "@/components/states/QueryFallback";
 import { StateView } from "@/components/states/StateView";
@@ -47,7 +44,7 @@ function HistoryContent() {
       <QueryFallback
         query={{ error: queryWithoutData.error, refetch }}
         offlineMessage={translate("history.offline")}
-        placeholder={<HistoryPlaceholder hasSummary />}
+        placeholder={<HistoryPlaceholder />}
       />
     );
   }
@@ -56,7 +53,11 @@ function HistoryContent() {
     return <EmptyHistory />;
   }
   const emptyState = isPlaceholderData
-    ? !isPaused && <HistoryPlaceholder />
+    ? !isPaused && (
+        <LoadingPlaceholder>
+          <PlaceholderRows rowCount={3} />
+        </LoadingPlaceholder>
+      )
     : status && <NoMatches status={status} onClear={() => setStatus(null)} />;
 
   return (
@@ -113,16 +114,6 @@ function NoMatches({ status, onClear }) {
   );
 }
 
-function HistoryPlaceholder({ hasSummary }) {
-  return (
-    <LoadingPlaceholder style={hasSummary && styles.placeholder}>
-      {hasSummary && <PlaceholderBlock height={340} borderRadius={20} />}
-      <PlaceholderRows rowCount={3} />
-    </LoadingPlaceholder>
-  );
-}
-
 const styles = StyleSheet.create({
   noMatches: { alignItems: "center", gap: 6, paddingVertical: 20 },
-  placeholder: { gap: 12, paddingHorizontal: 16, paddingTop: 4 },
 });
