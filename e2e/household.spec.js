@@ -33,7 +33,9 @@ test("a user joins with a code, and both then share food and the shopping list l
 
   await openHousehold(samPage);
   await getButton(samPage, "Join another household").click();
-  await samPage.getByLabel("Invite code").fill(code.toLowerCase().replace("-", " "));
+  await samPage
+    .getByRole("textbox", { name: "Invite code" })
+    .fill(code.toLowerCase().replace("-", " "));
   await getButton(samPage, "Join").click();
 
   for (const page of [alexPage, samPage]) {

@@ -30,7 +30,7 @@ function expectServerNames(account, expectedNames) {
   return expect.poll(listNames).toEqual(expectedNames);
 }
 
-test("food added offline appears at once, and on a second device after reconnecting", async ({
+test("acceptance check 7: food added offline shows at once, and later on a second device", async ({
   createAccount,
   openApp,
 }) => {

@@ -12,7 +12,7 @@ test("household", async ({ createAccount, openApp }) => {
   await captureScreen(page, "household/alone");
 
   await getButton(page, "Join another household").click();
-  await page.getByLabel("Invite code").fill("K7QM-42XD");
+  await page.getByRole("textbox", { name: "Invite code" }).fill("K7QM-42XD");
   await getButton(page, "Join").click();
   await expect(page.getByText("That code isn’t right")).toBeVisible();
   await captureScreen(page, "household/join-wrong-code");

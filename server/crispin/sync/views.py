@@ -6,6 +6,7 @@ from rest_framework.views import APIView
 from crispin.accounts.authentication import AuthenticatedRequest
 from crispin.common.serializers import validate_input
 from crispin.sync.changes import Change
+from crispin.sync.renderers import OrjsonRenderer
 from crispin.sync.serializers import (
     SyncResponseSerializer,
     SyncSerializer,
@@ -17,6 +18,8 @@ from crispin.sync.services import sync_device
 
 
 class SyncView(APIView):
+    renderer_classes = (OrjsonRenderer,)
+
     @extend_schema(operation_id="sync", request=SyncSerializer, responses=SyncResponseSerializer)
     def post(self, request: AuthenticatedRequest) -> Response:
         """Apply up to 500 changes, and return up to 500 rows that changed after `since`.

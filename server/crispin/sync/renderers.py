@@ -1,0 +1,11 @@
+from typing import Any
+
+import orjson
+from rest_framework.renderers import JSONRenderer
+
+
+class OrjsonRenderer(JSONRenderer):
+    """Encodes UUIDs and dates natively; DRF's encoder makes a Python call for each of them."""
+
+    def render(self, data: Any, *args: Any, **kwargs: Any) -> bytes:
+        return orjson.dumps(data, option=orjson.OPT_UTC_Z)
