@@ -54,7 +54,7 @@ test("Fridge tab", async ({ createAccount, openApp }) => {
   await swipeElement(getButton(page, /^Chicken/), -160);
   await captureScreen(page, "fridge/swipe-left");
 
-  await swipeElement(getButton(page, /^Semi-skimmed/), 110, () =>
+  await swipeElement(getButton(page, /^Semi-skimmed/), 130, () =>
     captureScreen(page, "fridge/swipe-right"),
   );
   await captureScreen(page, "fridge/undo");
@@ -75,6 +75,10 @@ test("Fridge tab", async ({ createAccount, openApp }) => {
   await getButton(page, "Keep printed date").click();
   await getButton(page, /^Fridge, /).click();
   await captureScreen(page, "fridge/offline");
+
+  await page.context().setOffline(false);
+  await page.getByLabel("Search your food").fill("sauce");
+  await captureScreen(page, "fridge/long-name");
 });
 
 test("Ingredient detail", async ({ createAccount, openApp }) => {

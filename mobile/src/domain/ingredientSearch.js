@@ -15,23 +15,34 @@ export function searchIngredients(ingredients, query) {
     // A query of only symbols, such as an emoji, is compared as typed.
     return ingredients.filter(({ name }) => name.includes(query.trim()));
   }
-  const wordForms = normalizedQuery.split(" ").map((word) => [word, stemWord(word)]);
+  const terms = normalizedQuery.split(" ").map((word) => ({ word, stem: stemWord(word) }));
   const queriedFood = findFood(query);
 
   return ingredients.filter((ingredient) => {
     const searchText = getSearchText(ingredient);
     return (
-      wordForms.every((forms) => forms.some((form) => searchText.includes(form))) ||
+      terms.every((term) => containsTerm(searchText, term)) ||
       (queriedFood !== null && isFoodOrKind(ingredient, queriedFood))
     );
   });
 }
 
-/** Holds each word as written and as its stem, so that "berri" and "berry" both match. */
+/** "strawberries" contains "berri" as typed, and "berry" by its stem. */
+function containsTerm(text, { word, stem }) {
+  if (text.includes(word)) {
+    return true;
+  }
+  // Stemming is the slow part. It keeps a word's first two letters, which rule out most rows.
+  return (
+    text.includes(stem.slice(0, 2)) &&
+    text.split(" ").some((textWord) => stemWord(textWord).includes(stem))
+  );
+}
+
 function getSearchText(ingredient) {
   if (!searchTextCache.has(ingredient)) {
     const text = normalizeText(`${ingredient.name} ${ingredient.brand ?? ""}`);
-    searchTextCache.set(ingredient, `${text} ${text.split(" ").map(stemWord).join(" ")}`);
+    searchTextCache.set(ingredient, text);
   }
   return searchTextCache.get(ingredient);
 }

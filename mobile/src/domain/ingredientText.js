@@ -1,6 +1,6 @@
 import { joinDetails, translate } from "@/constants/i18n";
 
-import { formatDay, formatDaysLeft } from "./dateText";
+import { formatDaysLeft, formatInlineDay } from "./dateText";
 import { getDaysLeft } from "./expiry";
 import { formatQuantity } from "./quantity";
 
@@ -12,7 +12,7 @@ export function describeStock(ingredient, today) {
 
 /** "Best before Thu 13 May". */
 export function describeDate({ dateKind, dateValue }, today) {
-  return `${translate(`dateKind.${dateKind}`)} ${formatDay(dateValue, today)}`;
+  return `${translate(`dateKind.${dateKind}`)} ${formatInlineDay(dateValue, today)}`;
 }
 
 /** The subject of a message about `rows`: "Milk" or "3 items". */

@@ -5,7 +5,7 @@ import { Notice } from "@/components/themed/Notice";
 import { TextButton } from "@/components/themed/TextButton";
 import { translate } from "@/constants/i18n";
 import { useToday } from "@/contexts/TodayContext";
-import { formatDay } from "@/domain/dateText";
+import { formatInlineDay } from "@/domain/dateText";
 
 /** Proposes the estimates of `offers`, which is not empty, in place of printed dates. */
 export function EstimateOffer({ offers, onAccept, onDismiss }) {
@@ -13,7 +13,7 @@ export function EstimateOffer({ offers, onAccept, onDismiss }) {
   const values = {
     count: offers.length,
     name: ingredient.name,
-    day: formatDay(offeredFields.dateValue, useToday()),
+    day: formatInlineDay(offeredFields.dateValue, useToday()),
   };
 
   return (

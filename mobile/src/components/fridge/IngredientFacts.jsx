@@ -7,7 +7,7 @@ import { translate } from "@/constants/i18n";
 import { STORAGE_ICONS } from "@/constants/icons";
 import { useToday } from "@/contexts/TodayContext";
 import { toCalendarDate } from "@/domain/dates";
-import { formatDay } from "@/domain/dateText";
+import { formatDay, formatInlineDay } from "@/domain/dateText";
 import { useMemberName } from "@/hooks/queries/household";
 
 import { buildAction } from "./ingredientActions";
@@ -19,7 +19,7 @@ export function IngredientFacts({ ingredient, onMarkOpened }) {
   const today = useToday();
   const ownerName = useMemberName(ingredient.ownerId);
   const { storage, printedDate, openedOn, brand, barcode, source, note } = ingredient;
-  const creationDay = formatDay(toCalendarDate(ingredient.createdAt), today);
+  const creationDay = formatInlineDay(toCalendarDate(ingredient.createdAt), today);
   const facts = [
     { name: "storage", icon: STORAGE_ICONS[storage], value: translate(`storage.${storage}`) },
     {

@@ -6,7 +6,7 @@ import { Card } from "@/components/themed/Card";
 import { Text } from "@/components/themed/Text";
 import { translate } from "@/constants/i18n";
 import { useToday } from "@/contexts/TodayContext";
-import { formatDay, formatDaysLeft } from "@/domain/dateText";
+import { formatDaysLeft, formatInlineDay } from "@/domain/dateText";
 import { getDaysLeft, isPastDate } from "@/domain/expiry";
 import { describeDate } from "@/domain/ingredientText";
 import { getShelfLifeProgress } from "@/domain/shelfLifeProgress";
@@ -34,7 +34,9 @@ export function ShelfLifeCard({ ingredient, status }) {
       {status && <ShelfLifeBar status={status} {...getShelfLifeProgress(ingredient, today)} />}
       <View style={styles.row}>
         <Text variant="bodySmall" color="onSurfaceVariant">
-          {translate("fridge.detail.bought", { day: formatDay(ingredient.purchasedOn, today) })}
+          {translate("fridge.detail.bought", {
+            day: formatInlineDay(ingredient.purchasedOn, today),
+          })}
         </Text>
         {status && (
           <Text variant="bodySmall" weight="semiBold">
