@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
+import { NameSuggestions } from "@/components/ingredientForm/NameSuggestions";
 import { FieldError } from "@/components/inputs/FieldError";
 import { SearchBar } from "@/components/inputs/SearchBar";
 import { Button } from "@/components/themed/Button";
@@ -8,7 +9,6 @@ import { useQuickEntry } from "@/hooks/shopping/useQuickEntry";
 
 import { BuyAgainChips } from "./BuyAgainChips";
 
-import { NameSuggestions } from "@/components/ingredientForm/NameSuggestions";
 
 /** Submitting keeps the keyboard open, for the next item. */
 export function QuickEntryBar() {

@@ -12,7 +12,6 @@ import { Segments } from "@/components/themed/Segments";
 import { translate } from "@/constants/i18n";
 import { formatAmount } from "@/domain/quantity";
 import { buildEditedFields } from "@/domain/shoppingChanges";
-
 import { useEntryForm } from "@/hooks/ingredientForm/useEntryForm";
 
 /** Dismissing the sheet also saves valid edits, so that a stray tap outside it loses nothing. */

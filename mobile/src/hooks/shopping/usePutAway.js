@@ -3,9 +3,9 @@ import { useState } from "react";
 import { translate } from "@/constants/i18n";
 import { describeRows } from "@/domain/ingredientText";
 import { buildPutAwayChanges } from "@/domain/shoppingChanges";
+import { useEntryContext } from "@/hooks/ingredientForm/useEntryContext";
 import { useApplyWithUndo } from "@/hooks/sync/useApplyWithUndo";
 
-import { useEntryContext } from "@/hooks/ingredientForm/useEntryContext";
 
 /** Disable the button while `isSaving`: a second call would replace the first one's Undo. */
 export function usePutAway() {

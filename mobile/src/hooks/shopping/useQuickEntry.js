@@ -1,13 +1,12 @@
 import { useState } from "react";
 
+import { EMPTY_ENTRY_VALUES, validateEntry } from "@/domain/entryValues";
 import { getFieldErrorMessage } from "@/domain/errorText";
 import { parseQuickEntryList } from "@/domain/quickEntry";
-
+import { useEntryContext } from "@/hooks/ingredientForm/useEntryContext";
 
 import { useAddToShoppingList } from "./useAddToShoppingList";
 
-import { EMPTY_ENTRY_VALUES, validateEntry } from "@/domain/entryValues";
-import { useEntryContext } from "@/hooks/ingredientForm/useEntryContext";
 
 /** The text of the shopping list's input. Text that is invalid, or that fails to save, is kept. */
 export function useQuickEntry() {
