@@ -21,24 +21,25 @@ export const EMPTY_ENTRY_VALUES = {
   purchasedOn: null,
   dateKind: null,
   dateValue: null,
-  /** True if the user asked for the estimate instead of the stored printed date. */
-  prefersEstimate: false,
+  /** When an estimate replaces a stored printed date: "never", "ifOffered" or "always". */
+  estimatePolicy: "never",
   barcode: null,
   brand: null,
   note: null,
 };
 
 /** @returns {{ name: string, quantity?: string, unit?: string, errorCode?: string }[]} One or more. */
-export function parseEntryName({ name, nameFormat, detected }) {
+export function parseEntryName({ name, nameFormat, detected, barcode }) {
   const text = name ?? "";
+  const isList = nameFormat === "list" && !barcode;
   if (text.length > MAX_LIST_TEXT_LENGTH) {
-    return [{ name: "", errorCode: nameFormat === "list" ? "list_too_long" : "name_too_long" }];
+    return [{ name: "", errorCode: isList ? "list_too_long" : "name_too_long" }];
   }
   // A product's name, such as "Salt, pepper crisps 6", is neither a list nor an amount.
   if (nameFormat === "literal" || text === detected?.name) {
     return [{ name: text.trim() }];
   }
-  const entries = nameFormat === "list" ? parseQuickEntryList(text) : [parseQuickEntry(text)];
+  const entries = isList ? parseQuickEntryList(text) : [parseQuickEntry(text)];
   return entries.length > 0 ? entries : [{ name: "" }];
 }
 
@@ -72,7 +73,7 @@ export function getBarcodeValues(values, barcode, product) {
   if (product) {
     const { name, brand } = product;
     const detected = { name, ...getPackAmount(product) };
-    return { barcode, name, nameFormat: "single", brand: brand ?? "", detected };
+    return { barcode, name, brand: brand ?? "", detected };
   }
   // The previous barcode's product must not be remembered under this one.
   const showsOtherProduct = values.detected !== null && values.name === values.detected.name;

@@ -8,25 +8,25 @@ const NO_DATE = { dateKind: "none", dateValue: null, dateEstimated: false, print
 /**
  * Applies the form's `values` to the `stored` ingredient.
  * @returns {{ ingredient: object, offeredDate: string | null }} `offeredDate` is the estimate
- *   that a move offers in place of a printed date. `values.prefersEstimate` accepts it.
+ *   that a move offers in place of a printed date. `values.estimatePolicy` accepts it.
  */
 export function applyEdits(stored, values, today) {
   const { storage = stored.storage, ...chosenFields } = getChosenFields(values);
   const described = { ...stored, ...getRenamedFields(stored, values.name), ...chosenFields };
   // The date is settled in the original storage first, so that the rules of a move apply to it.
   const dated = { ...described, ...getDateFields(stored, described, values) };
-  const { fields, offeredFields } = planMove(dated, storage, today);
+  const { fields, offeredFields } = moveIngredient(dated, storage, today);
   const moved = { ...dated, ...fields };
 
-  if (!values.prefersEstimate || moved.dateEstimated || moved.dateKind === "none") {
-    return { ingredient: moved, offeredDate: offeredFields?.dateValue ?? null };
-  }
-  if (offeredFields) {
+  if (offeredFields && values.estimatePolicy !== "never") {
     return { ingredient: { ...moved, ...offeredFields }, offeredDate: null };
   }
-  const estimated = { ...dated, ...getEstimatedFields(dated, dated.dateKind) };
-  const ingredient = { ...estimated, ...planMove(estimated, storage, today).fields };
-  return { ingredient, offeredDate: null };
+  if (values.estimatePolicy === "always" && dated.dateValue && !dated.dateEstimated) {
+    const estimated = { ...dated, ...getEstimatedFields(dated, dated.dateKind) };
+    const move = moveIngredient(estimated, storage, today);
+    return { ingredient: { ...estimated, ...move.fields }, offeredDate: null };
+  }
+  return { ingredient: moved, offeredDate: offeredFields?.dateValue ?? null };
 }
 
 /** Returns only the fields of `edited` that differ, so that saving keeps other devices' edits. */
@@ -72,9 +72,4 @@ function isEstimateStale(stored, described) {
 function getEstimatedFields(ingredient, chosenDateKind) {
   const estimate = estimateDate(ingredient);
   return { ...estimate, dateKind: chosenDateKind ?? estimate.dateKind };
-}
-
-function planMove(ingredient, storage, today) {
-  const isMoved = storage !== ingredient.storage;
-  return isMoved ? moveIngredient(ingredient, storage, today) : { fields: {}, offeredFields: null };
 }

@@ -82,15 +82,21 @@ test("freezing keeps a printed date and offers the estimate", () => {
 test("accepting the offered estimate keeps the original as printedDate", () => {
   const stored = buildIngredient(MINCE);
 
-  const { fields } = editIngredient(stored, { storage: "freezer", prefersEstimate: true });
+  const { fields } = editIngredient(stored, { storage: "freezer", estimatePolicy: "ifOffered" });
 
   expect(fields).toMatchObject({ dateEstimated: true, printedDate: stored.dateValue });
+});
+
+test("taking back a move also takes back its accepted estimate", () => {
+  const values = { storage: "fridge", estimatePolicy: "ifOffered" };
+
+  expect(editIngredient(buildIngredient(MINCE), values).fields).toEqual({});
 });
 
 test("going back to the estimate without a move drops the typed date", () => {
   const stored = buildIngredient({ ...SPINACH, daysLeft: 30 });
 
-  const { fields } = editIngredient(stored, { prefersEstimate: true });
+  const { fields } = editIngredient(stored, { estimatePolicy: "always" });
 
   expect(fields).toEqual({ dateValue: "2027-03-14", dateEstimated: true });
 });

@@ -27,7 +27,7 @@ export function createScanDraft(scan, { today, stock, findKnownProduct }) {
     const values = buildItemValues(item, product);
     const isSure = Boolean(product) || item.confidence >= MIN_CHECKED_CONFIDENCE;
     const confidenceMark = isSure ? "sure" : "unsure";
-    const mark = isInStock(values, stock) ? "inStock" : confidenceMark;
+    const mark = isInStock({ ...item, name: values.name }, stock) ? "inStock" : confidenceMark;
     return { mark, isChecked: mark === "sure", cropKey: item.cropKey, values };
   });
   return appendRows(emptyDraft, rows);
@@ -83,7 +83,7 @@ function buildItemValues(item, product) {
   return product ? { ...values, ...getBarcodeValues(values, barcode, product) } : values;
 }
 
-function isInStock({ name, barcode, detected: { foodId } }, stock) {
+function isInStock({ name, barcode, foodId }, stock) {
   const normalizedName = normalizeName(name);
   return stock.some(
     (ingredient) =>

@@ -43,17 +43,17 @@ export function usePhotoPicker({ onPhoto, getDraft }) {
 
   const picker = useMutation({
     mutationFn: runPicker,
-    onSuccess(photo) {
-      if (photo) {
-        onPhoto(photo);
-      }
-    },
     onError: () => showError({ code: "photo_unreadable" }),
   });
 
+  /** A callback passed to `mutate` is dropped if the screen closes while the photo is resized. */
+  function pickPhoto(openPicker) {
+    picker.mutate(openPicker, { onSuccess: (photo) => photo && onPhoto(photo) });
+  }
+
   return {
-    takePhoto: () => picker.mutate(openCamera),
-    choosePhoto: () => picker.mutate(photos.choosePhoto),
+    takePhoto: () => pickPhoto(openCamera),
+    choosePhoto: () => pickPhoto(photos.choosePhoto),
     /** True until the photo is chosen and resized. */
     isPicking: picker.isPending,
     isCameraDenied,

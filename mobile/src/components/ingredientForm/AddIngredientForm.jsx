@@ -29,9 +29,11 @@ export function AddIngredientForm({ draft, carriedValues, onAddAnother }) {
     ...carriedValues,
     ...draft,
   });
-  const { isDirty, isSubmitting } = form.formState;
+  const { errors, isDirty, isSubmitting } = form.formState;
   const guard = useUnsavedChangesGuard(isDirty || Boolean(draft));
   const ingredients = buildEntryIngredients(values, context);
+  // The rows of a list replace the fields, unless that would hide an error.
+  const showsList = ingredients.length > 1 && !errors.quantity && !errors.brand && !errors.note;
 
   function submitEntry(onSaved) {
     if (!isSubmitting) {
@@ -81,7 +83,7 @@ export function AddIngredientForm({ draft, carriedValues, onAddAnother }) {
         placeholder={translate("ingredientForm.nameExample")}
         onSubmit={() => submitEntry(closeForm)}
       />
-      {ingredients.length > 1 ? (
+      {showsList ? (
         <EntryListFields ingredients={ingredients} />
       ) : (
         <SingleEntryFields ingredient={ingredients[0]} />

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useFormContext } from "react-hook-form";
 import { Keyboard, StyleSheet } from "react-native";
 
@@ -12,10 +12,16 @@ import { BarcodeScanner } from "./BarcodeScanner";
 
 /** "Scan barcode number": fills the enclosing form from a product, and reports the lookup. */
 export function BarcodeField() {
-  const { getValues } = useFormContext();
+  const { getValues, setFocus } = useFormContext();
   const setEntryValues = useSetEntryValues();
   const [isScannerOpen, setIsScannerOpen] = useState(false);
   const [lookupStatus, setLookupStatus] = useState(null);
+
+  useEffect(() => {
+    if (lookupStatus && !getValues("name")) {
+      setFocus("name");
+    }
+  }, [lookupStatus, getValues, setFocus]);
 
   function openScanner() {
     Keyboard.dismiss();
@@ -28,6 +34,11 @@ export function BarcodeField() {
     setEntryValues(getBarcodeValues(getValues(), barcode, product));
   }
 
+  function removeBarcode() {
+    setLookupStatus(null);
+    setEntryValues({ barcode: null });
+  }
+
   return (
     <>
       <TextButton
@@ -38,10 +49,11 @@ export function BarcodeField() {
       />
       {lookupStatus && (
         <Notice
-          tone={lookupStatus === "found" ? "success" : "primary"}
           icon={lookupStatus === "found" ? "check-circle" : "barcode"}
           message={translate(`barcodeEntry.${lookupStatus}`)}
-        />
+        >
+          <TextButton label={translate("barcodeEntry.remove")} onPress={removeBarcode} />
+        </Notice>
       )}
       {isScannerOpen && (
         <BarcodeScanner onResult={handleResult} onClose={() => setIsScannerOpen(false)} />

@@ -34,7 +34,7 @@ export function DateFields({ ingredient, leadingField, margin }) {
 
   /** Null selects the estimate. */
   function selectDate(dateValue) {
-    setEntryValues({ dateValue, prefersEstimate: dateValue === null });
+    setEntryValues({ dateValue, estimatePolicy: dateValue ? "never" : "always" });
   }
 
   return (

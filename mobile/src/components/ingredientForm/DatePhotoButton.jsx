@@ -29,7 +29,7 @@ export function DatePhotoButton() {
     setEntryValues({
       dateValue: printedDate,
       dateKind: dateKind ?? getValues("dateKind"),
-      prefersEstimate: false,
+      estimatePolicy: "never",
     });
     showSuccess(translate("datePhoto.read", { date: formatDay(printedDate, today) }));
   }

@@ -46,14 +46,14 @@ export function PastDateHint({ ingredient }) {
 }
 
 /** A move never changes a printed date, so the estimate for the new storage is only offered. */
-export function EstimateOffer({ offeredDate }) {
+export function OfferedEstimateHint({ offeredDate }) {
   const setEntryValues = useSetEntryValues();
   const date = formatDay(offeredDate, useToday());
   return (
     <Notice icon="approximately-equal" message={translate("ingredientForm.offer.message")}>
       <TextButton
         label={translate("ingredientForm.offer.accept", { date })}
-        onPress={() => setEntryValues({ prefersEstimate: true })}
+        onPress={() => setEntryValues({ estimatePolicy: "ifOffered" })}
       />
     </Notice>
   );

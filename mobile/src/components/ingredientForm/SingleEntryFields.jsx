@@ -1,7 +1,7 @@
 import { BarcodeField } from "./BarcodeField";
 import { DatePhotoButton } from "./DatePhotoButton";
 import { OptionalTextFields, PurchaseDateField } from "./EntryFields";
-import { EstimateOffer } from "./EntryHints";
+import { OfferedEstimateHint } from "./EntryHints";
 import { IngredientFields } from "./IngredientFields";
 
 /** Everything below the name when one food is added or edited. */
@@ -13,7 +13,7 @@ export function SingleEntryFields({ ingredient, offeredDate }) {
         ingredient={ingredient}
         purchaseDateField={<PurchaseDateField ingredient={ingredient} />}
       />
-      {offeredDate && <EstimateOffer offeredDate={offeredDate} />}
+      {offeredDate && <OfferedEstimateHint offeredDate={offeredDate} />}
       {ingredient.dateKind !== "none" && <DatePhotoButton />}
       <OptionalTextFields ingredient={ingredient} />
     </>

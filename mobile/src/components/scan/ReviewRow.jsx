@@ -12,7 +12,7 @@ import { ReviewMark } from "./ReviewMark";
 
 export function ReviewRow({ row, ingredient, onToggle, onEdit }) {
   const today = useToday();
-  // Only an unknown barcode has no name. It cannot be kept until the user gives it one.
+  // A pack that shows only a barcode or a date has no name, and needs one before it is kept.
   const hasName = ingredient.name !== "";
   const name = hasName ? ingredient.name : translate("scanReview.unknownProduct");
   const details = [

@@ -28,10 +28,11 @@ export function EditRowSheet({ review, row, onClose }) {
       title={translate("scanReview.editTitle")}
       leading={<FoodTile food={ingredient} photoKey={row.cropKey} size={52} />}
       trailing={<ReviewBadge mark={row.mark} />}
+      onOpen={() => values.name === "" && form.setFocus("name")}
       onClose={() => finishEditing(row.isChecked)}
     >
       <FormProvider {...form}>
-        <NameField autoFocus={row.values.name === ""} margin={SHEET_MARGIN} onSubmit={keepRow} />
+        <NameField margin={SHEET_MARGIN} onSubmit={keepRow} />
         <IngredientFields ingredient={ingredient} margin={SHEET_MARGIN} />
       </FormProvider>
       <Button label={translate("scanReview.keep")} icon="check" onPress={keepRow} />
@@ -50,11 +51,11 @@ export function AddRowSheet({ review, onClose }) {
     <Sheet
       title={translate("scanReview.addTitle")}
       subtitle={translate("scanReview.addHint")}
+      onOpen={() => form.setFocus("name")}
       onClose={onClose}
     >
       <FormProvider {...form}>
         <NameField
-          autoFocus
           placeholder={translate("ingredientForm.nameExample")}
           margin={SHEET_MARGIN}
           onSubmit={addRows}

@@ -16,7 +16,8 @@ export function usePhotoScan({ purpose, onReady }) {
   const query = useScanQuery(start.data?.id);
   const attempt = start.variables;
   const scan = query.data;
-  const error = start.error ?? query.error ?? (scan?.error ? { code: scan.error } : null);
+  const pollError = query.isFetching ? null : query.error;
+  const error = start.error ?? pollError ?? (scan?.error ? { code: scan.error } : null);
   const isReady = scan?.state === "ready";
   const isRunning = Boolean(attempt) && !error && !isReady;
 
@@ -27,8 +28,8 @@ export function usePhotoScan({ purpose, onReady }) {
   /** Repeats only the step that failed, so that a lost response does not use a second scan. */
   function retryScan() {
     if (start.error) {
-      startAttempt(attempt);
-    } else if (query.error && query.error.code !== "not_found") {
+      startAttempt({ photo: attempt.photo, scanId: attempt.scanId });
+    } else if (pollError && pollError.code !== "not_found") {
       query.refetch();
     } else {
       startAttempt({ photo: attempt.photo, photoKey: scan?.error && scan.photoKey });

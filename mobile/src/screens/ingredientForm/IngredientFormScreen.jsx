@@ -41,7 +41,7 @@ export function IngredientFormScreen({ navigation, route }) {
       >
         <Button
           label={translate("ingredientForm.gone.action")}
-          onPress={() => navigation.popToTop()}
+          onPress={() => navigation.popTo("Tabs", { screen: "Fridge" })}
         />
       </StateView>
     </Screen>
