@@ -59,6 +59,27 @@ test("food in the wrong storage gets a hint", async () => {
   expect(screen.getByText(/It belongs in the fridge/)).toBeOnTheScreen();
 });
 
+test("a past date is accepted with a hint", async () => {
+  const { pressButton } = await openForm();
+  fillField("Name", "Milk");
+  await pressButton(/^Use by:/);
+
+  fireEvent(screen.getByTestId("date-time-picker"), "confirm", new Date(2027, 2, 2));
+  expect(screen.getByText(/That date was 7 days ago/)).toBeOnTheScreen();
+  await pressButton("Save");
+
+  await expectSavedRows([{ dateValue: "2027-03-02", dateEstimated: false }]);
+});
+
+test("a quick date stays when the name changes", async () => {
+  const { user } = await openForm();
+  await user.press(screen.getByRole("radio", { name: "In 3 days" }));
+
+  fillField("Name", "Milk");
+
+  expect(screen.getByLabelText("Use by: Fri 12 Mar")).toBeOnTheScreen();
+});
+
 test("leaving with typed text asks first", async () => {
   const { pressButton } = await openForm();
   fillField("Name", "Tofu");
@@ -84,13 +105,24 @@ test("editing sends only the changed field", async () => {
 test("a barcode read by the camera fills name and brand from the server", async () => {
   const { api, pressButton } = await openForm();
   const product = { name: "Smoked tofu", brand: "Hedgerow", size: "225 g" };
-  api.onGet(`/products/0${UNLISTED_BARCODE}`).reply(200, product);
+  api.onGet(/^\/products\//).reply(200, product);
   await pressButton("Scan barcode number");
 
   fireEvent(await screen.findByTestId("barcode-camera"), "read", UNLISTED_BARCODE);
 
   expect(await screen.findByDisplayValue("Smoked tofu")).toBeOnTheScreen();
   expect(screen.getByLabelText("Brand (optional)")).toHaveDisplayValue("Hedgerow");
+});
+
+test("a wrong check digit asks to check the number", async () => {
+  const { pressButton } = await openForm();
+  await pressButton("Scan barcode number");
+  fillField("Number under the barcode", "036000291453");
+
+  await pressButton("Look it up");
+
+  expect(await screen.findByText(/^Check the number/)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue("036000291453")).toBeOnTheScreen();
 });
 
 test("without camera or connection, a typed barcode finds an earlier entry", async () => {
