@@ -5,6 +5,7 @@ from pathlib import Path
 from typing import Any
 
 import environ
+from botocore.config import Config
 
 from config.openapi import SPECTACULAR_SETTINGS as SPECTACULAR_SETTINGS
 
@@ -56,9 +57,9 @@ INSTALLED_APPS = [
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
     "django.middleware.common.CommonMiddleware",
-    "django.middleware.csrf.CsrfViewMiddleware",
-    "django.middleware.clickjacking.XFrameOptionsMiddleware",
 ]
+# The API has no HTML and no cookies, so it needs no clickjacking or CSRF middleware.
+SILENCED_SYSTEM_CHECKS = ["security.W002", "security.W003"]
 
 TEMPLATES = [{"BACKEND": "django.template.backends.django.DjangoTemplates", "APP_DIRS": True}]
 
@@ -70,14 +71,13 @@ SECURE_REDIRECT_EXEMPT = [r"^health/"]
 SECURE_HSTS_SECONDS = int(timedelta(days=365).total_seconds())
 SECURE_HSTS_INCLUDE_SUBDOMAINS = True
 SECURE_HSTS_PRELOAD = True
-CSRF_COOKIE_SECURE = True
 
 # API
 
 REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["crispin.accounts.authentication.BearerAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
-    "DEFAULT_PARSER_CLASSES": ["rest_framework.parsers.JSONParser"],
+    "DEFAULT_PARSER_CLASSES": ["crispin.common.parsers.JSONParser"],
     "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
     "DEFAULT_SCHEMA_CLASS": "crispin.common.schema.ErrorAwareSchema",
     "EXCEPTION_HANDLER": "crispin.common.exception_handlers.handle_api_exception",
@@ -98,6 +98,10 @@ DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     "min_size": 2,
     "max_size": env.int("DATABASE_POOL_SIZE", 10),
     "timeout": 10,
+    # After a restart of PostgreSQL, a request waits while the pool discards each idle connection.
+    "max_idle": 60,
+    # The delay between attempts doubles. Giving up early lets the next request try again at once.
+    "reconnect_timeout": 5,
 }
 
 # Redis. REDIS_NAMESPACE prefixes every key, so several installations can share one server.
@@ -112,6 +116,8 @@ CHANNEL_LAYERS = {
             # `socket_timeout` must exceed the 5 s for which the layer blocks on a read.
             "hosts": [{"address": REDIS_URL, "socket_connect_timeout": 1, "socket_timeout": 10}],
             "prefix": f"{REDIS_NAMESPACE}:channels",
+            # A socket is closed after this time.
+            "group_expiry": int(SIMPLE_JWT["ACCESS_TOKEN_LIFETIME"].total_seconds()),
         },
     }
 }
@@ -119,13 +125,19 @@ CHANNEL_LAYERS = {
 CELERY_BROKER_URL = REDIS_URL
 CELERY_BROKER_TRANSPORT_OPTIONS = {
     "global_keyprefix": f"{REDIS_NAMESPACE}:celery:",
+    # These bound how long a request that queues a task waits for an unavailable Redis.
+    "max_retries": 0,
     "socket_connect_timeout": 1,
+    "socket_timeout": 2,
 }
+# One retry replaces a connection from before a restart of Redis.
+CELERY_TASK_PUBLISH_RETRY_POLICY = {"max_retries": 1}
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_TASK_DEFAULT_QUEUE = "default"
 CELERY_TASK_ROUTES = {"crispin.scans.tasks.process_scan": {"queue": "scans"}}
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
+CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 
 # Photo storage: an S3-compatible bucket if MEDIA_BUCKET is set, otherwise the local disk.
 
@@ -139,6 +151,12 @@ if bucket_name := env.str("MEDIA_BUCKET", ""):
         "OPTIONS": {
             "bucket_name": bucket_name,
             "endpoint_url": env.str("MEDIA_ENDPOINT_URL", None),
+            # The defaults are 60 s for each timeout and 5 attempts.
+            "client_config": Config(
+                connect_timeout=3,
+                read_timeout=10,
+                retries={"mode": "standard", "total_max_attempts": 2},
+            ),
         },
     }
 
@@ -209,8 +227,16 @@ PUSH_SENDER = "crispin.push.gorush.GorushSender" if PUSH_GATEWAY_URL else None
 LOGGING: dict[str, Any] = {
     "version": 1,
     "disable_existing_loggers": False,
-    "formatters": {"default": {"format": "%(asctime)s %(levelname)s %(name)s %(message)s"}},
-    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "default"}},
+    "formatters": {
+        "default": {
+            "class": "crispin.common.logs.RedactingFormatter",
+            "format": "%(asctime)s %(levelname)s %(name)s %(message)s",
+        }
+    },
+    # At DEBUG, libraries log task arguments and request headers.
+    "handlers": {
+        "console": {"class": "logging.StreamHandler", "formatter": "default", "level": "INFO"}
+    },
     "root": {"handlers": ["console"], "level": env.str("LOG_LEVEL", "WARNING")},
-    "loggers": {"django": {"level": "NOTSET"}},
+    "loggers": {"django": {"level": "NOTSET"}, "psycopg": {"level": "WARNING"}},
 }

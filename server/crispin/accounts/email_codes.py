@@ -2,6 +2,7 @@
 
 import logging
 import secrets
+import smtplib
 from datetime import timedelta
 
 from django.conf import settings
@@ -13,13 +14,15 @@ from django.template.loader import render_to_string
 from django.utils import timezone
 
 from crispin.accounts.models import EmailCode
-from crispin.common.errors import BadRequestError, ServiceUnavailableError
+from crispin.common.database import release_connection
+from crispin.common.errors import BadRequestError, FieldError, ServiceUnavailableError
 from crispin.common.quotas import Quota, build_hourly_quota
 
 logger = logging.getLogger(__name__)
 
 CODE_LIFETIME_MINUTES = 10
 MAX_ATTEMPT_COUNT = 5
+UNKNOWN_MAILBOX_STATUS_CODES = (501, 550, 553)
 
 
 def send_email_code(*, email: str, ip_address: str) -> None:
@@ -83,9 +86,16 @@ def _build_quotas(*, email: str, ip_address: str) -> list[Quota]:
 
 def _send_message(*, email: str, code: str) -> None:
     context = {"code": code, "lifetime_minutes": CODE_LIFETIME_MINUTES}
-    send_mail(
-        subject=render_to_string("accounts/code_subject.txt", context).strip(),
-        message=render_to_string("accounts/code_body.txt", context),
-        from_email=None,
-        recipient_list=[email],
-    )
+    subject = render_to_string("accounts/code_subject.txt", context).strip()
+    body = render_to_string("accounts/code_body.txt", context)
+    release_connection()
+    try:
+        send_mail(subject, body, from_email=None, recipient_list=[email])
+    except ValueError as error:
+        raise FieldError("email", "invalid", "email cannot be encoded for SMTP.") from error
+    except smtplib.SMTPRecipientsRefused as error:
+        [(status_code, _)] = error.recipients.values()
+        if status_code not in UNKNOWN_MAILBOX_STATUS_CODES:
+            raise
+        logger.warning("The SMTP server refused a recipient with status %d.", status_code)
+        raise FieldError("email", "invalid", "The SMTP server refused email.") from error

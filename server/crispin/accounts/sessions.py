@@ -12,6 +12,11 @@ from crispin.common.errors import UnauthorizedError
 
 SESSION_ID_CLAIM = "sid"
 
+# A sign-in that races with the deletion of its account can leave a session behind.
+_valid_sessions = DeviceSession.objects.select_related("user__household").filter(
+    user__deleted_at=None
+)
+
 
 @dataclass(frozen=True)
 class Credentials:
@@ -50,7 +55,7 @@ def issue_credentials(session: DeviceSession) -> Credentials:
 def _load_session(token_class: type[Token], encoded_token: str) -> DeviceSession:
     try:
         token = token_class(encoded_token)  # type: ignore[arg-type]
-        return DeviceSession.objects.select_related("user").get(id=token[SESSION_ID_CLAIM])
+        return _valid_sessions.get(id=token[SESSION_ID_CLAIM])
     except (TokenError, DeviceSession.DoesNotExist) as error:
         raise UnauthorizedError(
             "invalid_token", f"The {token_class.token_type} token is invalid, expired or revoked."

@@ -1,7 +1,6 @@
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
-from rest_framework.throttling import BaseThrottle
 from rest_framework.views import APIView
 
 from crispin.accounts.authentication import AuthenticatedRequest
@@ -16,6 +15,7 @@ from crispin.accounts.serializers import (
 )
 from crispin.accounts.services import sign_in_with_code, update_profile
 from crispin.accounts.sessions import refresh_session
+from crispin.common.addresses import get_client_network
 from crispin.common.serializers import validate_input
 from crispin.common.views import PublicView
 
@@ -25,7 +25,7 @@ class EmailCodeView(PublicView):
     def post(self, request: Request) -> Response:
         """Send a one-time sign-in code."""
         values = validate_input(EmailCodeSerializer, request.data)
-        send_email_code(email=values["email"], ip_address=BaseThrottle().get_ident(request))
+        send_email_code(email=values["email"], ip_address=get_client_network(request))
         return Response(status=204)
 
 

@@ -7,6 +7,8 @@ from typing import Any, ClassVar
 import httpx
 from django.conf import settings
 
+from crispin.common.database import release_connection
+
 CONNECT_TIMEOUT_SECONDS = 5
 # Leaves room for the prompt and an image in Ollama's default context of 4,096 tokens.
 MAX_OUTPUT_TOKENS = 2048
@@ -40,6 +42,7 @@ def request_json(
     """
     base_url = settings.MODEL_SERVER_URL.rstrip("/").removesuffix("/v1")
     api_key = settings.MODEL_SERVER_API_KEY
+    release_connection()
     try:
         response = httpx.post(
             f"{base_url}/v1/chat/completions",

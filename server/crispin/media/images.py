@@ -15,10 +15,14 @@ ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 JPEG_QUALITY = 88
 
 
+def validate_file_size(byte_count: int) -> None:
+    if byte_count > MAX_FILE_BYTES:
+        raise PayloadTooLargeError("photo_too_large", f"file exceeds {MAX_FILE_BYTES} bytes.")
+
+
 def decode_image(file: IO[bytes]) -> Image.Image:
     """Return `file` as an upright RGB image whose longer side is at most MAX_SIDE_PIXELS."""
-    if file.seek(0, os.SEEK_END) > MAX_FILE_BYTES:
-        raise PayloadTooLargeError("photo_too_large", f"file exceeds {MAX_FILE_BYTES} bytes.")
+    validate_file_size(file.seek(0, os.SEEK_END))
     try:
         source = Image.open(file, formats=ACCEPTED_FORMATS)
         if source.width * source.height > MAX_PIXEL_COUNT:

@@ -9,7 +9,7 @@ class Photo(models.Model):
 
     key = models.UUIDField(primary_key=True, default=uuid.uuid4)
     owner = models.ForeignKey("accounts.User", null=True, on_delete=models.SET_NULL)
-    file = models.FileField(upload_to="photos/%Y/%m")
+    file = models.FileField()
     created_at = models.DateTimeField(default=timezone.now, db_index=True)
 
     def __str__(self) -> str:

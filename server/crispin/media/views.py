@@ -11,9 +11,11 @@ from rest_framework.views import APIView
 from crispin.accounts.authentication import AuthenticatedRequest
 from crispin.common.serializers import CamelCaseSerializer, validate_input
 from crispin.common.views import FileView
-from crispin.media.images import decode_image
+from crispin.media.images import validate_file_size
 from crispin.media.selectors import get_visible_photo
-from crispin.media.services import read_photo, store_photo
+from crispin.media.services import read_photo, upload_photo
+
+MAX_FORM_OVERHEAD_BYTES = 4096
 
 
 class PhotoSerializer(CamelCaseSerializer):
@@ -29,8 +31,12 @@ class PhotoUploadView(APIView):
     )
     def post(self, request: AuthenticatedRequest) -> Response:
         """Store a JPEG, PNG or WebP photo of at most 10 MB and 50 megapixels."""
-        image = decode_image(validate_input(PhotoSerializer, request.data)["file"])
-        photo = store_photo(owner_id=request.user.id, image=image)
+        # Checked first, because parsing copies the whole body to a temporary file.
+        validate_file_size(
+            int(request.headers.get("Content-Length") or 0) - MAX_FORM_OVERHEAD_BYTES
+        )
+        file = validate_input(PhotoSerializer, request.data)["file"]
+        photo = upload_photo(owner_id=request.user.id, file=file)
         return Response(PhotoSerializer(photo).data, status=201)
 
 

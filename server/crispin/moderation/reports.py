@@ -10,7 +10,7 @@ from crispin.accounts.models import User
 from crispin.accounts.permissions import require_not_suspended
 from crispin.common.errors import BadRequestError, FieldError
 from crispin.common.quotas import Quota
-from crispin.moderation.models import Report, TargetType
+from crispin.moderation.models import Report, ReportState, TargetType
 from crispin.moderation.notifications import LISTING_UNDER_REVIEW, notify_subject
 from crispin.moderation.selectors import list_open_reports
 from crispin.moderation.snapshots import build_chat_snapshot, build_listing_snapshot
@@ -53,12 +53,25 @@ def create_report(
     if report.subject_id == reporter.id:
         raise BadRequestError("cannot_report_self", "The target belongs to the reporter.")
 
-    open_reports = list_open_reports().filter(target_type=target_type, target_id=target_id)
-    open_reports.filter(reporter=reporter).delete()
+    list_open_reports().filter(
+        reporter=reporter, target_type=target_type, target_id=target_id
+    ).delete()
     report.save()
-    if target_type == TargetType.LISTING and open_reports.count() >= AUTO_HIDE_REPORTER_COUNT:
+    if (
+        target_type == TargetType.LISTING
+        and _count_new_reporters(report) >= AUTO_HIDE_REPORTER_COUNT
+    ):
         set_listing_hidden(listing_id=target_id, is_hidden=True)
         notify_subject(report.subject_id, LISTING_UNDER_REVIEW, listing_id=target_id)
+
+
+def _count_new_reporters(report: Report) -> int:
+    """Users whose report was dismissed do not count, or they could undo the dismissal."""
+    reports = report.subject.received_reports.filter(
+        target_type=report.target_type, target_id=report.target_id
+    )
+    dismissed_ids = reports.filter(state=ReportState.DISMISSED).values("reporter")
+    return reports.filter(state=ReportState.OPEN).exclude(reporter__in=dismissed_ids).count()
 
 
 def _attach_listing(report: Report) -> None:

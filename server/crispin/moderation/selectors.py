@@ -36,12 +36,13 @@ def list_oldest_cases(*, target_type: str | None) -> list[Case]:
     hidden_listings = ShareListing.objects.filter(id__in=target_ids, is_hidden=True)
     hidden_ids = set(hidden_listings.values_list("id", flat=True))
 
-    cases: dict[UUID, Case] = {}
+    # A sharer chooses the ID of a listing, so it can equal the ID of a user.
+    cases: dict[tuple[str, UUID], Case] = {}
     case_reports = reports.filter(target_id__in=target_ids).select_related("subject")
     for report in case_reports.order_by("created_at"):
         target_id = report.target_id
         new_case = Case(report.target_type, target_id, report.subject, target_id in hidden_ids, [])
-        cases.setdefault(target_id, new_case).reports.append(report)
+        cases.setdefault((report.target_type, target_id), new_case).reports.append(report)
     return list(cases.values())
 
 

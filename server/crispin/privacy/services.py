@@ -1,3 +1,4 @@
+import logging
 from datetime import timedelta
 
 from django.db import transaction
@@ -12,6 +13,8 @@ from crispin.media.services import delete_photos
 from crispin.memberships.services import detach_user
 from crispin.realtime.events import disconnect_user
 from crispin.sharing.services import close_user_activity
+
+logger = logging.getLogger(__name__)
 
 # How long a purge waits for Apple to confirm a revocation, well within the promised 30 days.
 REVOCATION_RETRY_PERIOD = timedelta(days=7)
@@ -33,11 +36,16 @@ def purge_deleted_accounts() -> None:
     retry_deadline = timezone.now() - REVOCATION_RETRY_PERIOD
     for user in User.objects.exclude(deleted_at=None).iterator():
         is_overdue = user.deleted_at is not None and user.deleted_at < retry_deadline
-        if _revoke_apple_tokens(user) or is_overdue:
-            purge_account(user=user)
+        try:
+            if is_overdue or _revoke_apple_tokens(user):
+                purge_account(user=user)
+        except Exception:
+            logger.exception("Purging account %s failed. The next run tries again.", user.id)
 
 
 def purge_account(*, user: User) -> None:
+    # A request that raced with the deletion can have joined the account to a household.
+    detach_user(user=user)
     # Files go first: after a failure, the remaining rows make the next run try again.
     delete_photos(
         Photo.objects.filter(Q(owner=user) | Q(ingredient__household=user.household)).distinct()

@@ -1,22 +1,38 @@
 import asyncio
+import json
+import logging
+from typing import Any
 
 from channels.db import database_sync_to_async
-from channels.generic.websocket import AsyncJsonWebsocketConsumer
+from channels.generic.websocket import AsyncWebsocketConsumer
+from django.db import OperationalError
+from redis import RedisError
 from rest_framework_simplejwt.tokens import AccessToken
 
 from crispin.accounts.sessions import authenticate_access_token
 from crispin.common.errors import UnauthorizedError
 from crispin.realtime.events import get_household_group, get_user_group
 
+logger = logging.getLogger(__name__)
+
 SUBPROTOCOL = "bearer"
 
 
-class EventConsumer(AsyncJsonWebsocketConsumer):
+class EventConsumer(AsyncWebsocketConsumer):
     """Sends `{"topic"}` events. The client offers the subprotocols `["bearer", accessToken]`,
     which keeps the token out of URLs and access logs.
     """
 
-    expiry_task: asyncio.Task[None] | None = None
+    async def __call__(self, *args: Any, **kwargs: Any) -> None:
+        """Close after a token's lifetime or in an outage. The app reconnects and refetches."""
+        try:
+            async with asyncio.timeout(AccessToken.lifetime.total_seconds()):
+                await super().__call__(*args, **kwargs)
+        except TimeoutError:
+            await self.close()
+        except (OperationalError, RedisError) as error:
+            logger.warning("Closing a socket: %s", error)
+            await self.close()
 
     async def connect(self) -> None:
         access_token = next(
@@ -35,18 +51,9 @@ class EventConsumer(AsyncJsonWebsocketConsumer):
         for group in self.groups:
             await self.channel_layer.group_add(group, self.channel_name)
         await self.accept(SUBPROTOCOL)
-        self.expiry_task = asyncio.create_task(self.close_after_token_lifetime())
-
-    async def disconnect(self, code: int) -> None:
-        if self.expiry_task:
-            self.expiry_task.cancel()
 
     async def send_topic(self, message: dict[str, str]) -> None:
-        await self.send_json({"topic": message["topic"]})
+        await self.send(json.dumps({"topic": message["topic"]}))
 
     async def close_socket(self, message: dict[str, str]) -> None:
-        await self.close()
-
-    async def close_after_token_lifetime(self) -> None:
-        await asyncio.sleep(AccessToken.lifetime.total_seconds())
         await self.close()

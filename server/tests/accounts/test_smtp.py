@@ -15,6 +15,12 @@ class RecordingHandler(Message):
         super().__init__()
         self.messages = []
 
+    async def handle_RCPT(self, server, session, envelope, address, options):  # noqa: N802
+        if address != EMAIL:
+            return "550 No such user"
+        envelope.rcpt_tos.append(address)
+        return "250 OK"
+
     def handle_message(self, message):
         self.messages.append(message)
 
@@ -57,3 +63,10 @@ def test_smtp_failure_does_not_count_toward_the_rate_limit(anonymous_client, set
     anonymous_client.post("/auth/code", {"email": EMAIL})
 
     assert anonymous_client.post("/auth/code", {"email": EMAIL}).status_code == 503
+
+
+@pytest.mark.parametrize("email", ["unknown@example.com", "alex@\ufffd.example"])
+def test_undeliverable_address_is_a_field_error(anonymous_client, smtp_messages, email):
+    response = anonymous_client.post("/auth/code", {"email": email})
+
+    assert response.json()["fields"] == {"email": "invalid"}

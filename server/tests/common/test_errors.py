@@ -15,3 +15,9 @@ def test_oversized_json_body_is_rejected(client):
     response = client.patch("/me", {"displayName": "A" * 3_000_000})
 
     assert get_error(response) == (413, "request_too_large")
+
+
+def test_deeply_nested_json_is_rejected(client):
+    response = client.patch("/me", "[" * 100_000, content_type="application/json")
+
+    assert get_error(response) == (400, "parse_error")

@@ -95,3 +95,32 @@ def test_purge_deletes_only_old_unreferenced_photos(client, user, settings, time
     purge_unused_photos()
 
     assert {path.stem for path in settings.MEDIA_ROOT.rglob("*.jpg")} == {crop_key, recent_key}
+
+
+def test_oversized_upload_is_rejected_without_parsing_its_body(client):
+    response = client.post("/media", bytes(11_000_000), content_type="multipart/form-data")
+
+    assert get_error(response) == (413, "photo_too_large")
+
+
+def test_uploads_are_rate_limited(client, monkeypatch, time_machine):
+    time_machine.move_to(timezone.now(), tick=False)
+    monkeypatch.setattr("crispin.media.services.UPLOADS_PER_HOUR", 1)
+    upload_photo(client)
+
+    assert get_error(post_photo(client, build_image_bytes())) == (429, "photo_limit_reached")
+
+
+def test_purge_deletes_a_partly_written_file(client, monkeypatch, settings, time_machine):
+    def fail_after_first_chunk(content):
+        yield b"partial"
+        raise OSError("No space left on device")
+
+    monkeypatch.setattr("django.core.files.base.ContentFile.chunks", fail_after_first_chunk)
+    post_photo(client, build_image_bytes())
+    [partial_file] = settings.MEDIA_ROOT.rglob("*.jpg")
+    time_machine.move_to(timezone.now() + timedelta(hours=25))
+
+    purge_unused_photos()
+
+    assert not partial_file.exists()

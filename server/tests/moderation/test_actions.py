@@ -1,11 +1,12 @@
 import pytest
-from dev.factories.sharing import ListingFactory, RequestFactory
 
 from crispin.moderation.models import ModerationAction
+from dev.factories.accounts import UserFactory
 from dev.factories.push import DeviceFactory
+from dev.factories.sharing import ListingFactory, RequestFactory
 from dev.outbox import list_messages
-from tests.clients import get_error
-from tests.moderation.requests import get_listing_state, list_cases, report_listing
+from tests.clients import create_client, get_error
+from tests.moderation.requests import get_listing_state, list_cases, report_listing, report_receiver
 
 
 @pytest.fixture(autouse=True)
@@ -93,3 +94,24 @@ def test_suspension_can_be_lifted(moderator_client, client, listing):
     apply_action(moderator_client, "lift_suspension", listing.sharer, "user")
 
     assert client.get("/me").json()["status"] == "active"
+
+
+def test_dismissed_reporters_cannot_hide_the_listing_again(moderator_client, listing):
+    reporter_clients = [create_client(reporter) for reporter in UserFactory.create_batch(3)]
+    for reporter_client in reporter_clients:
+        report_listing(listing, reporter_client)
+    apply_action(moderator_client, "dismiss", listing)
+
+    for reporter_client in reporter_clients:
+        report_listing(listing, reporter_client)
+
+    assert get_listing_state(listing) == "open"
+
+
+def test_listing_with_the_id_of_a_user_has_its_own_case(moderator_client):
+    request = RequestFactory()
+    report_listing(ListingFactory(id=request.receiver_id))
+
+    report_receiver(request, request.listing.sharer)
+
+    assert list_cases(moderator_client)[-1]["targetType"] == "user"

@@ -1,5 +1,7 @@
 from django.core.management import call_command
+from django.utils import timezone
 
+from crispin.accounts.models import User
 from crispin.accounts.services import get_or_create_user
 from crispin.households.models import Household
 from crispin.privacy.tasks import purge_deleted_accounts
@@ -71,3 +73,29 @@ def test_operator_can_delete_an_account(user, client):
     call_command("delete_account", user.email)
 
     assert client.get("/me").status_code == 401
+
+
+def test_session_that_raced_with_the_deletion_is_invalid(user, client):
+    client.delete("/me")
+
+    assert get_error(create_client(user).get("/me")) == (401, "invalid_token")
+
+
+def test_purge_keeps_a_household_that_the_account_joined_during_its_deletion(user, client):
+    ingredient = IngredientFactory(owner=user, crop_id=upload_photo(client))
+    UserFactory(household=user.household, deleted_at=timezone.now())
+
+    purge_deleted_accounts()
+
+    assert list(user.household.members.all()) == [user]
+    assert client.get(f"/media/{ingredient.crop_id}").status_code == 200
+
+
+def test_failing_account_does_not_block_the_purge_of_others(db, settings):
+    settings.APPLE_PRIVATE_KEY = "not a key"
+    failing_user, _ = UserFactory.create_batch(2, deleted_at=timezone.now())
+    failing_user.social_accounts.create(provider="apple", apple_refresh_token="token")
+
+    purge_deleted_accounts()
+
+    assert list(User.objects.all()) == [failing_user]

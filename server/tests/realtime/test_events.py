@@ -1,6 +1,9 @@
+from datetime import timedelta
+
 import pytest
 from channels.db import database_sync_to_async
 from channels.testing import WebsocketCommunicator
+from rest_framework_simplejwt.tokens import AccessToken
 
 from config.asgi import application
 from crispin.accounts.sessions import start_session
@@ -50,3 +53,18 @@ async def test_disconnect_user_closes_the_socket(socket, user):
     await database_sync_to_async(disconnect_user)(user.id)
 
     assert (await socket.receive_output(timeout=10))["type"] == "websocket.close"
+
+
+async def test_frames_from_the_client_are_ignored(socket, user):
+    await socket.send_to(text_data="not JSON")
+
+    await database_sync_to_async(publish_to_users)([user.id], Topic.CHAT)
+
+    assert await socket.receive_json_from(timeout=10) == {"topic": "chat"}
+
+
+async def test_socket_closes_after_the_token_lifetime(access_token, monkeypatch):
+    monkeypatch.setattr(AccessToken, "lifetime", timedelta(0))
+    communicator = WebsocketCommunicator(application, "/events", None, ["bearer", access_token])
+
+    assert (await communicator.receive_output(timeout=10))["type"] == "websocket.close"

@@ -20,7 +20,7 @@ class Migration(migrations.Migration):
             name="Photo",
             fields=[
                 ("key", models.UUIDField(default=uuid.uuid4, primary_key=True, serialize=False)),
-                ("file", models.FileField(upload_to="photos/%Y/%m")),
+                ("file", models.FileField(upload_to="")),
                 (
                     "created_at",
                     models.DateTimeField(db_index=True, default=django.utils.timezone.now),
