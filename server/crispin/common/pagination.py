@@ -1,5 +1,5 @@
 from typing import Any
-from urllib.parse import parse_qs, urlsplit
+from urllib.parse import parse_qsl, urlsplit
 
 from django.core.exceptions import ValidationError
 from django.db import DataError
@@ -21,9 +21,8 @@ class CursorPagination(pagination.CursorPagination):
             raise NotFound(self.invalid_cursor_message) from error
 
     def get_paginated_response(self, data: Any) -> Response:
-        next_link = self.get_next_link()
-        next_cursor = parse_qs(urlsplit(next_link).query)["cursor"][0] if next_link else None
-        return Response({"results": data, "nextCursor": next_cursor})
+        next_query = dict(parse_qsl(urlsplit(self.get_next_link() or "").query))
+        return Response({"results": data, "nextCursor": next_query.get("cursor")})
 
     def get_paginated_response_schema(self, schema: dict[str, Any]) -> dict[str, Any]:
         return {
