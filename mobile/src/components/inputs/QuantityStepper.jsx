@@ -10,9 +10,22 @@ import { BareInput } from "./BareInput";
 import { FieldError } from "./FieldError";
 import { StepControl } from "./StepControl";
 
+const LONG_VALUE_LENGTH = 5;
 const SIZES = {
-  compact: { buttonSize: 36, width: 76, valueVariant: "titleMedium", unitVariant: "bodySmall" },
-  large: { buttonSize: 56, width: 150, valueVariant: "displaySmall", unitVariant: "titleLarge" },
+  compact: {
+    buttonSize: 36,
+    width: 76,
+    valueVariant: "titleMedium",
+    longValueVariant: "labelMedium",
+    unitVariant: "bodySmall",
+  },
+  large: {
+    buttonSize: 56,
+    width: 150,
+    valueVariant: "displaySmall",
+    longValueVariant: "headlineSmall",
+    unitVariant: "titleLarge",
+  },
 };
 
 /** A quantity that is typed or stepped. `value` is its text: read it with `parseQuantity`. */
@@ -26,7 +39,9 @@ export function QuantityStepper({
   error,
   onChange,
 }) {
-  const { buttonSize, width, valueVariant, unitVariant } = isLarge ? SIZES.large : SIZES.compact;
+  const { buttonSize, width, valueVariant, longValueVariant, unitVariant } = isLarge
+    ? SIZES.large
+    : SIZES.compact;
   const { fontScale } = useWindowDimensions();
   const { quantity = "0" } = parseQuantity(value);
   const getNextQuantity = (direction) =>
@@ -49,7 +64,7 @@ export function QuantityStepper({
         >
           <BareInput
             label={label}
-            variant={valueVariant}
+            variant={value.length < LONG_VALUE_LENGTH ? valueVariant : longValueVariant}
             value={value}
             onChangeText={onChange}
             inputMode="decimal"

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { useNavigation } from "@react-navigation/native";
 
 import { AddFoodFloatingButtons } from "@/components/fridge/AddFoodFloatingButtons";
 import { EmptyFridge } from "@/components/fridge/EmptyFridge";
@@ -6,11 +6,11 @@ import { EstimateOffer } from "@/components/fridge/EstimateOffer";
 import { FridgePlaceholder } from "@/components/fridge/FridgePlaceholder";
 import { IngredientList } from "@/components/fridge/IngredientList";
 import { SelectionFooter, SelectionHeader } from "@/components/fridge/SelectionBars";
-import { FLOATING_BUTTON_CLEARANCE } from "@/components/layout/FloatingButton";
 import { Screen } from "@/components/layout/Screen";
 import { TabHeader } from "@/components/layout/TabHeader";
 import { EmptyListState } from "@/components/lists/EmptyListState";
 import { ScanDraftNotice } from "@/components/scan/ScanDraftNotice";
+import { Button } from "@/components/themed/Button";
 import { translate } from "@/constants/i18n";
 import { useEstimateOffers } from "@/hooks/fridge/useEstimateOffers";
 import { useFridgeView } from "@/hooks/fridge/useFridgeView";
@@ -62,25 +62,29 @@ function StockedFridgeScreen({ ingredients }) {
 }
 
 function EmptyFridgeScreen() {
+  const navigation = useNavigation();
   const { hasSynced, error } = useSyncStatus();
-  const isOnline = useIsOnline();
-  const hasRetryButton = !hasSynced && (!isOnline || error !== null);
+  const isLoading = useIsOnline() && !hasSynced && !error;
+  const hasFirstSyncFailed = !hasSynced && !isLoading;
 
   return (
     <Screen
       header={<TabHeader title={translate("tabs.Fridge")} />}
-      floatingActions={!hasSynced && <AddFoodFloatingButtons />}
+      floatingActions={isLoading && <AddFoodFloatingButtons />}
     >
-      <View style={[styles.fill, hasRetryButton && styles.aboveFloatingButtons]}>
-        <EmptyListState notice={<ScanDraftNotice />} placeholder={<FridgePlaceholder />}>
-          <EmptyFridge />
-        </EmptyListState>
-      </View>
+      <EmptyListState notice={<ScanDraftNotice />} placeholder={<FridgePlaceholder />}>
+        <EmptyFridge />
+      </EmptyListState>
+      {/* On a small phone, floating buttons would cover "Try again". */}
+      {hasFirstSyncFailed && (
+        <Button
+          isSmall
+          variant="text"
+          label={translate("scan.addManually")}
+          icon="plus"
+          onPress={() => navigation.navigate("IngredientForm")}
+        />
+      )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  aboveFloatingButtons: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
-});

@@ -145,6 +145,12 @@ test("Scan is disabled offline, while Add manually is not", async () => {
   expect(getButton("Add manually")).toBeEnabled();
 });
 
+test("food can be added before the first sync", async () => {
+  await renderApp({ hasSynced: false, isOnline: false });
+
+  expect(getButton("Add manually")).toBeEnabled();
+});
+
 test("a failed first sync offers a retry instead of an empty fridge", async () => {
   const { api, user } = await renderApp({
     ingredients,
