@@ -37,11 +37,11 @@ test("acceptance 6: one grouped push arrives, and a second run sends no duplicat
   runCommand,
 }) => {
   const account = await createAccount(buildDueProfile());
+  const { pushToken } = await openAppWithPush(openApp, account);
   await addIngredients(account, [
     { name: "Milk", daysLeft: 1 },
     { name: "Eggs", daysLeft: 1 },
   ]);
-  const { pushToken } = await openAppWithPush(openApp, account);
 
   await runCommand("send_alerts");
   await runCommand("send_alerts");
@@ -58,6 +58,7 @@ test("tapping the push with the app closed opens the three foods it counts", asy
   runCommand,
 }) => {
   const account = await createAccount(buildDueProfile());
+  const pushToken = await registerPushToken(account);
   await addIngredients(account, [
     { name: "Spinach", daysLeft: 2 },
     { name: "Milk", daysLeft: 0 },
@@ -65,7 +66,6 @@ test("tapping the push with the app closed opens the three foods it counts", asy
     { name: "Butter", daysLeft: 0, status: "used" },
     { name: "Rice", daysLeft: 90 },
   ]);
-  const pushToken = await registerPushToken(account);
   await runCommand("send_alerts");
   const [push] = await readOutbox(pushToken);
 
