@@ -125,7 +125,7 @@ test("after the receiver withdraws, the next one is accepted into a new chat", a
   ]);
   await expect(getButton(sharerPage, "Accept")).toBeDisabled();
 
-  await confirmAction(receiverPage, "Withdraw request");
+  await confirmAction(receiverPage, "Withdraw");
   await expect(getVisibleText(sharerPage, "Withdrawn")).toBeVisible();
   await getButton(sharerPage, "Accept").click();
 

@@ -1,4 +1,4 @@
-// A drawn town that tiles seamlessly: every road and the river leave one edge where they enter the other.
+// A drawn town. It tiles, because roads and river cross opposite edges at the same offset.
 const TILE_SIZE = 720;
 
 const THEMES = {
@@ -43,6 +43,7 @@ export function buildStreetPattern(scheme) {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${TILE_SIZE}" height="${TILE_SIZE}" fill="none" stroke-linejoin="round" stroke-linecap="square">
     <rect width="100%" height="100%" fill="${land}"/>
     <path d="${SIDE_STREETS.join("")}" stroke="${road}" stroke-width="3"/>
+    <path d="${SIDE_STREETS.join("")}" stroke="${road}" stroke-width="2" transform="matrix(0 1 1 0 0 0)"/>
     <path d="${PARKS.join("")}" fill="${park}" stroke="${park}" stroke-width="16"/>
     <path d="${RIVER}" stroke="${water}" stroke-width="28"/>
     <path d="${MAIN_ROADS.join("")}" stroke="${road}" stroke-width="9"/>

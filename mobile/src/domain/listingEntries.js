@@ -1,5 +1,5 @@
 // An entry is what a list shows for one listing:
-// `{ id, listing, subtitle, route, distance?, status?, unreadCount?, isLive? }`.
+// `{ id, listing, subtitle, route, distance?, status?, unreadCount?, isLive?, createdAt? }`.
 import { joinDetails, translate } from "@/constants/i18n";
 
 import {
@@ -28,16 +28,26 @@ export function buildOwnEntry(listing) {
     status: listing.state,
     unreadCount: countUnread(listing),
     isLive: listing.isLive,
+    createdAt: listing.postedAt,
     route: buildDetailRoute(listing),
   };
 }
 
 export function buildRequestEntry(request) {
-  const { id, listing, unreadCount, isLive } = request;
+  const { id, listing, unreadCount, isLive, createdAt } = request;
   const status = getRequestStatus(request, listing);
   const route =
     status === "accepted" ? { name: "Chat", params: { requestId: id } } : buildDetailRoute(listing);
-  return { id, listing, subtitle: describeOffer(listing), status, unreadCount, isLive, route };
+  return {
+    id,
+    listing,
+    subtitle: describeOffer(listing),
+    status,
+    unreadCount,
+    isLive,
+    createdAt,
+    route,
+  };
 }
 
 /** The accessible name of an entry. */

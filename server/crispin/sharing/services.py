@@ -49,6 +49,8 @@ def create_listing(
     lock_sharer(sharer)
     if existing_listing := ShareListing.objects.filter(id=listing_id).first():
         _require_retry(existing_listing.sharer_id == sharer.id)
+        # The sharer may have changed the form after the first response was lost.
+        update_listing(sharer=sharer, listing_id=listing_id, offer=offer)
         return
     listing = ShareListing(id=listing_id, sharer=sharer, ingredient_id=ingredient_id)
     apply_offer(listing, offer)

@@ -126,6 +126,12 @@ def test_repeated_post_creates_one_listing(client):
     assert (status_codes, ShareListing.objects.count()) == ([201, 201], 1)
 
 
+def test_repeated_post_keeps_the_later_edits(client):
+    listing_id = post_listing(client).json()["id"]
+
+    assert post_listing(client, id=listing_id, title="Rye").json()["title"] == "Rye"
+
+
 def test_id_of_another_users_listing_is_refused(client):
     assert get_error(post_listing(client, id=ListingFactory().id)) == (409, "id_conflict")
 

@@ -1,8 +1,9 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useStore } from "zustand";
 
 import { BareInput } from "@/components/inputs/BareInput";
 import { FieldError } from "@/components/inputs/FieldError";
+import { ErrorNotice } from "@/components/states/ErrorNotice";
 import { OfflineNotice } from "@/components/states/OfflineState";
 import { Box } from "@/components/themed/Box";
 import { IconButton } from "@/components/themed/IconButton";
@@ -14,7 +15,10 @@ import { getOtherParty } from "@/domain/listings";
 import { countCodePoints } from "@/domain/text";
 import { useIsOnline } from "@/hooks/useIsOnline";
 
-export function ChatComposer({ request, outbox, onSend }) {
+const INPUT_PADDING = 14;
+const LINE_HEIGHT = 20;
+
+export function ChatComposer({ request, outbox, error, onSend }) {
   const isOnline = useIsOnline();
   const { draft, setDraft } = useStore(outbox);
   const name = getOtherParty(request, useProfile().id).displayName;
@@ -22,11 +26,16 @@ export function ChatComposer({ request, outbox, onSend }) {
   const length = countCodePoints(draft.trim());
   const isTooLong = length > MAX_MESSAGE_LENGTH;
   const canSend = isOnline && length > 0 && !isTooLong;
+  // Keeps the empty input at one line, even if a long name makes the placeholder wrap.
+  const emptyStyle = {
+    maxHeight: 2 * INPUT_PADDING + LINE_HEIGHT * useWindowDimensions().fontScale,
+  };
   const { foreground, background } = TONES[canSend ? "accent" : "neutral"];
 
   return (
     <>
       {!isOnline && <OfflineNotice message={translate("chat.offline")} />}
+      {isOnline && error?.code !== "offline" && <ErrorNotice error={error} />}
       <FieldError message={isTooLong && translate("chat.tooLong", { limit: MAX_MESSAGE_LENGTH })}>
         <View style={styles.row}>
           <Box background="surfaceVariant" style={styles.field}>
@@ -36,7 +45,7 @@ export function ChatComposer({ request, outbox, onSend }) {
               value={draft}
               onChangeText={setDraft}
               multiline
-              style={styles.input}
+              style={[styles.input, draft === "" && emptyStyle]}
             />
           </Box>
           <IconButton
@@ -61,8 +70,8 @@ const styles = StyleSheet.create({
     minHeight: 48,
     maxHeight: 128,
     paddingHorizontal: 16,
-    paddingTop: 14,
-    paddingBottom: 14,
+    paddingTop: INPUT_PADDING,
+    paddingBottom: INPUT_PADDING,
   },
   sendButton: { width: 48, height: 48, borderRadius: 16 },
 });

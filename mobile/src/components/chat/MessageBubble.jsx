@@ -59,7 +59,7 @@ function FailureActions({ onRetry, onDiscard }) {
         </Text>
       </View>
       <TextButton label={translate("chat.discard")} color="onSurfaceVariant" onPress={onDiscard} />
-      <TextButton label={translate("chat.retry")} onPress={onRetry} />
+      {onRetry && <TextButton label={translate("chat.retry")} onPress={onRetry} />}
     </View>
   );
 }

@@ -1,5 +1,7 @@
+import { useEffect, useRef } from "react";
 import { FlatList, StyleSheet } from "react-native";
-import { KeyboardChatScrollView } from "react-native-keyboard-controller";
+import { useReanimatedKeyboardAnimation } from "react-native-keyboard-controller";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { ButlerNote } from "@/components/sharing/ButlerNote";
@@ -13,6 +15,7 @@ import { buildChatRows, hasOlderMessages } from "@/domain/chatMessages";
 import { formatDayHeading } from "@/domain/dateText";
 import { getOtherParty } from "@/domain/listings";
 import { useLoadOlderMessagesMutation } from "@/hooks/queries/chat";
+import { useIsOnline } from "@/hooks/useIsOnline";
 
 import { MessageBubble } from "./MessageBubble";
 
@@ -20,6 +23,14 @@ import { MessageBubble } from "./MessageBubble";
 export function MessageList({ chat, outgoing }) {
   const { request, messages } = chat;
   const loadOlder = useLoadOlderMessagesMutation(request.id);
+  const listRef = useRef(null);
+  const newestOutgoingId = outgoing.messages.at(-1)?.id;
+
+  useEffect(() => {
+    if (newestOutgoingId) {
+      listRef.current.scrollToOffset({ offset: 0 });
+    }
+  }, [newestOutgoingId]);
 
   function loadOlderMessages() {
     if (hasOlderMessages(messages) && !loadOlder.isPending) {
@@ -40,25 +51,31 @@ export function MessageList({ chat, outgoing }) {
   return (
     <Box background="background" style={styles.list}>
       <FlatList
+        ref={listRef}
         inverted
         data={buildChatRows(chat, outgoing.messages).reverse()}
-        renderItem={({ item }) => <ChatRow row={item} request={request} outgoing={outgoing} />}
-        renderScrollComponent={(props) => <ChatScrollView {...props} />}
+        renderItem={({ item }) => <ChatRow row={item} chat={chat} outgoing={outgoing} />}
         keyboardShouldPersistTaps="handled"
         onEndReached={loadOlderMessages}
         ListFooterComponent={hasOlderMessages(messages) ? olderButton : null}
         contentContainerStyle={styles.content}
       />
+      <KeyboardSpacer />
     </Box>
   );
 }
 
-/** Lifts the messages with the keyboard, as far as the screen's footer rises. */
-function ChatScrollView(props) {
-  return <KeyboardChatScrollView {...props} inverted offset={useSafeAreaInsets().bottom} />;
+/** Shortens the list by as much as the screen's footer rises with the keyboard. */
+function KeyboardSpacer() {
+  const bottomInset = useSafeAreaInsets().bottom;
+  // `height` is the keyboard's translation, so it is negative while the keyboard is open.
+  const { height } = useReanimatedKeyboardAnimation();
+  const style = useAnimatedStyle(() => ({ height: Math.max(0, -height.get() - bottomInset) }));
+  return <Animated.View style={style} />;
 }
 
-function ChatRow({ row, request, outgoing }) {
+function ChatRow({ row, chat: { request, isOpen }, outgoing }) {
+  const isOnline = useIsOnline();
   const userId = useProfile().id;
   const today = useToday();
   if (row.type === "day") {
@@ -79,7 +96,7 @@ function ChatRow({ row, request, outgoing }) {
       message={row.message}
       isOwn={row.message.senderId === userId}
       isGroupEnd={row.isGroupEnd}
-      onRetry={outgoing.retryFailed}
+      onRetry={isOpen && isOnline ? outgoing.retryFailed : undefined}
       onDiscard={() => outgoing.discardMessage(row.message)}
     />
   );

@@ -8,7 +8,10 @@ import { CardSlice } from "@/components/themed/Card";
 import { CountBadge } from "@/components/themed/CountBadge";
 import { ListRow } from "@/components/themed/ListRow";
 import { GroupLabel } from "@/components/themed/SectionTitle";
-import { translate } from "@/constants/i18n";
+import { joinDetails, translate } from "@/constants/i18n";
+import { useToday } from "@/contexts/TodayContext";
+import { toCalendarDate } from "@/domain/dates";
+import { formatDay } from "@/domain/dateText";
 import { describeEntry } from "@/domain/listingEntries";
 
 import { ListingBadge } from "./ListingBadge";
@@ -47,6 +50,7 @@ export function ActivityList({ query, entries, liveTitle }) {
 function PastRow({ entry }) {
   const navigation = useNavigation();
   const { listing, subtitle, status, unreadCount, route } = entry;
+  const day = formatDay(toCalendarDate(entry.createdAt), useToday());
   return (
     <ListRow
       label={describeEntry(entry)}
@@ -57,7 +61,7 @@ function PastRow({ entry }) {
         </View>
       }
       title={listing.title}
-      subtitle={subtitle}
+      subtitle={joinDetails(subtitle, day)}
       trailing={<ListingBadge status={status} />}
       onPress={() => navigation.navigate(route.name, route.params)}
     />

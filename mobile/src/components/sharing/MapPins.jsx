@@ -25,7 +25,7 @@ export function FoodPin({ listings, isSelected }) {
     <View style={[styles.disc, styles.bounds]}>
       <Box
         background="surface"
-        border={isSelected ? "primary" : "outlineVariant"}
+        border={isSelected ? "primary" : "outline"}
         style={[styles.disc, styles.pin, isSelected && styles.selectedPin]}
       >
         <FoodPicture name={getPictureName(listings[0])} size={isSelected ? 34 : 27} />
@@ -58,7 +58,12 @@ const styles = StyleSheet.create({
   disc: { alignItems: "center", justifyContent: "center", borderRadius: 999 },
   areaDisc: { borderWidth: 2 },
   bounds: { width: 60, height: 60 },
-  pin: { width: 44, height: 44, boxShadow: "0 2px 5px rgba(9, 22, 30, 0.22)" },
+  pin: {
+    width: 44,
+    height: 44,
+    borderWidth: StyleSheet.hairlineWidth,
+    boxShadow: "0 2px 5px rgba(9, 22, 30, 0.22)",
+  },
   selectedPin: { width: 56, height: 56, borderWidth: 3 },
   count: { position: "absolute", top: 1, right: 1, minWidth: 21, height: 21, paddingHorizontal: 4 },
   // The top padding equals the label's height, which puts the dot at the centre.

@@ -9,7 +9,7 @@ import { FLOATING_SHADOW } from "@/constants/colors";
 import { translate } from "@/constants/i18n";
 import { useProfile } from "@/contexts/ProfileContext";
 import { useServices } from "@/contexts/ServicesContext";
-import { getCellCenter } from "@/domain/areaCell";
+import { getCellCenter, KM_PER_LATITUDE_DEGREE } from "@/domain/areaCell";
 import { buildNearbyEntry } from "@/domain/listingEntries";
 import { groupListingsByCell } from "@/domain/listings";
 import { useColors } from "@/hooks/useColors";
@@ -25,6 +25,11 @@ export function NearbyMap({ query, radiusKm }) {
   const { MapCanvas, MapCircle, MapMarker } = useServices().maps;
   const { brand } = useColors();
   const center = getCellCenter(useProfile().homeCell);
+  // South of the user's area, which lifts the circle clear of the cards.
+  const viewCenter = {
+    ...center,
+    latitude: center.latitude - radiusKm / 3 / KM_PER_LATITUDE_DEGREE,
+  };
   const groups = groupListingsByCell(query.data ?? []);
   const [pressedCell, setPressedCell] = useState(null);
   const selectedCell = groups.has(pressedCell) ? pressedCell : query.data?.[0]?.areaCell;
@@ -32,7 +37,7 @@ export function NearbyMap({ query, radiusKm }) {
 
   return (
     <View style={styles.map}>
-      <MapCanvas center={center} spanKm={radiusKm * SPAN_PER_RADIUS}>
+      <MapCanvas center={viewCenter} spanKm={radiusKm * SPAN_PER_RADIUS}>
         <MapCircle
           center={center}
           radiusKm={radiusKm}

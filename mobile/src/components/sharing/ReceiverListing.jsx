@@ -43,8 +43,8 @@ export function ReceiverListing({ query }) {
       {endedChats.map((endedRequest) => (
         <ChatButton key={endedRequest.id} request={endedRequest} variant="tonal" isSmall />
       ))}
-      <Facts listing={listing} />
       <SharerRow listing={listing} />
+      <Facts listing={listing} />
     </ListingLayout>
   );
 }

@@ -28,7 +28,8 @@ export function useChatQuery(requestId, { isPolling }) {
   return useQuery({
     queryKey,
     queryFn: fetchNewMessages,
-    refetchInterval: isPolling && POLL_INTERVAL_MS,
+    // Without data, each poll would replace the error state with the loading state.
+    refetchInterval: ({ state }) => isPolling && state.data !== undefined && POLL_INTERVAL_MS,
   });
 }
 

@@ -29,7 +29,12 @@ function Conversation({ query, outbox }) {
   useMarkAsRead(chat);
 
   const footer = chat.isOpen ? (
-    <ChatComposer request={chat.request} outbox={outbox} onSend={outgoing.sendDraft} />
+    <ChatComposer
+      request={chat.request}
+      outbox={outbox}
+      error={outgoing.error}
+      onSend={outgoing.sendDraft}
+    />
   ) : (
     <Notice tone="neutral" icon="lock-outline" message={translate("chat.readOnly")} />
   );

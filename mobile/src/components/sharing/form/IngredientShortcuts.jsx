@@ -1,10 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
+import { useWatch } from "react-hook-form";
 
 import { FoodPicture } from "@/components/artwork/Artwork";
 import { Chip, ChipRow } from "@/components/themed/Chip";
 import { GroupLabel } from "@/components/themed/SectionTitle";
 import { translate } from "@/constants/i18n";
 import { useToday } from "@/contexts/TodayContext";
+import { normalizeText } from "@/domain/foodMatching";
 import { suggestIngredientsToShare } from "@/domain/listings";
 import { getPictureName } from "@/domain/pictures";
 import { useIngredients } from "@/hooks/sync/rows";
@@ -12,7 +14,9 @@ import { useIngredients } from "@/hooks/sync/rows";
 /** Fills the form from the user's own food in one tap. `listings` are those already posted. */
 export function IngredientShortcuts({ listings }) {
   const navigation = useNavigation();
-  const ingredients = suggestIngredientsToShare(useIngredients(), listings, useToday());
+  const searchText = normalizeText(useWatch({ name: "title" }));
+  const matches = useIngredients().filter(({ name }) => normalizeText(name).includes(searchText));
+  const ingredients = suggestIngredientsToShare(matches, listings, useToday());
   if (ingredients.length === 0) {
     return null;
   }

@@ -31,7 +31,7 @@ export function ListingForm({ source, areaCell, draft }) {
   const isOnline = useIsOnline();
   const mode = getFormMode(source);
   const form = useListingForm(source, draft);
-  const { isDirty, errors } = form.formState;
+  const { isDirty, dirtyFields, errors } = form.formState;
   const guard = useUnsavedChangesGuard(isDirty || Boolean(draft));
   const { runWithDisplayName, displayNameSheet } = useDisplayNameGuard();
   const saveListing = useSaveListing({
@@ -51,6 +51,9 @@ export function ListingForm({ source, areaCell, draft }) {
     runWithDisplayName(() => saveListing.mutate({ values, areaCell }, callbacks));
   });
 
+  // A shortcut replaces the form, so it is offered only while at most the title would be lost.
+  const hasShortcuts =
+    mode === "create" && !draft && Object.keys(dirtyFields).every((name) => name === "title");
   const hasFieldErrors = Object.keys(errors).length > 0;
   const footer = (
     <>
@@ -71,7 +74,7 @@ export function ListingForm({ source, areaCell, draft }) {
       footer={footer}
     >
       <FormProvider {...form}>
-        <Fields source={source} areaCell={areaCell} isPristine={!isDirty && !draft} />
+        <Fields source={source} areaCell={areaCell} hasShortcuts={hasShortcuts} />
       </FormProvider>
       {displayNameSheet}
       <UnsavedChangesDialog guard={guard} />
@@ -79,8 +82,8 @@ export function ListingForm({ source, areaCell, draft }) {
   );
 }
 
-function Fields({ source, areaCell, isPristine }) {
-  const { ingredient, listing } = source;
+function Fields({ source, areaCell, hasShortcuts }) {
+  const { ingredient } = source;
   const food = getOfferedFood(useWatch(), source);
   const ownListings = useOwnListingsQuery().data ?? [];
   return (
@@ -88,7 +91,7 @@ function Fields({ source, areaCell, isPristine }) {
       <PostingNotice source={source} ownListings={ownListings} />
       <ListingPhotoField food={food} ingredient={ingredient} />
       <FormTextField name="title" label={translate("sharing.fields.title")} />
-      {isPristine && !ingredient && !listing && <IngredientShortcuts listings={ownListings} />}
+      {hasShortcuts && !ingredient && <IngredientShortcuts listings={ownListings} />}
       {ingredient ? (
         <SharedAmountField ingredient={ingredient} />
       ) : (
