@@ -1,21 +1,21 @@
-import { isPast } from "date-fns";
+import { isPast, isSameDay } from "date-fns";
 
 import { translate } from "@/constants/i18n";
 
 import { CELL_SIZE_KM } from "./areaCell";
 import { toCalendarDate } from "./dates";
-import { formatDay, formatTime } from "./dateText";
+import { formatDay, formatInlineDay, formatTime } from "./dateText";
 import { describeDate } from "./ingredientText";
 
-/** "Today 17:00–20:00", "Today 17:00 – Tomorrow 20:00" or "Now – Tomorrow 20:00". */
+/** "Today 17:00–20:00", "Today 17:00 – tomorrow 20:00" or "Until tomorrow 20:00". */
 export function formatPickupWindow({ pickupFrom, pickupTo }, today) {
   const values = {
     startDay: formatDay(toCalendarDate(pickupFrom), today),
     startTime: formatTime(pickupFrom),
-    endDay: formatDay(toCalendarDate(pickupTo), today),
+    endDay: formatInlineDay(toCalendarDate(pickupTo), today),
     endTime: formatTime(pickupTo),
   };
-  if (values.startDay === values.endDay) {
+  if (isSameDay(pickupFrom, pickupTo)) {
     return translate("sharing.window.sameDay", values);
   }
   const isInProgress = isPast(pickupFrom) && !isPast(pickupTo);

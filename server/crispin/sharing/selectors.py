@@ -11,6 +11,7 @@ from django.db.models import (
     F,
     Func,
     IntegerField,
+    JSONField,
     OuterRef,
     Prefetch,
     Q,
@@ -71,23 +72,18 @@ def list_nearby_listings(*, user: User, radius_km: int) -> QuerySet[ShareListing
     """Return the open listings of others. `cell_rank` increases with the distance."""
     if user.home_cell is None:
         raise ConflictError("area_not_set", "Set an area with PUT /me/area first.")
-    cells = Cast(Value(list(list_cells_within(user.home_cell, radius_km))), ArrayField(CharField()))
-    return (
-        ShareListing.objects.filter(
-            _build_contact_filter(user, "sharer"),
-            EqualsAny(F("area_cell"), cells),
-            state=ListingState.OPEN,
-            is_hidden=False,
-            pickup_to__gt=timezone.now(),
-        )
-        .exclude(sharer=user)
-        .select_related("sharer")
-        .annotate(
-            cell_rank=Func(
-                cells, "area_cell", function="array_position", output_field=IntegerField()
-            )
-        )
+    cells = list_cells_within(user.home_cell, radius_km)
+    ranks = Value({cell: rank for rank, cell in enumerate(cells)}, JSONField())
+    cell_rank = Func(ranks, "area_cell", function="jsonb_extract_path", output_field=JSONField())
+    listings = ShareListing.objects.filter(
+        _build_contact_filter(user, "sharer"),
+        EqualsAny(F("area_cell"), Cast(Value(list(cells)), ArrayField(CharField()))),
+        ~Q(sharer=user),
+        state=ListingState.OPEN,
+        is_hidden=False,
+        pickup_to__gt=timezone.now(),
     )
+    return listings.select_related("sharer").annotate(cell_rank=Cast(cell_rank, IntegerField()))
 
 
 def list_own_listings(user: User) -> QuerySet[ShareListing]:

@@ -11,7 +11,7 @@ import { GroupLabel } from "@/components/themed/SectionTitle";
 import { joinDetails, translate } from "@/constants/i18n";
 import { useToday } from "@/contexts/TodayContext";
 import { toCalendarDate } from "@/domain/dates";
-import { formatDay } from "@/domain/dateText";
+import { formatInlineDay } from "@/domain/dateText";
 import { describeEntry } from "@/domain/listingEntries";
 
 import { ListingBadge } from "./ListingBadge";
@@ -50,7 +50,7 @@ export function ActivityList({ query, entries, liveTitle }) {
 function PastRow({ entry }) {
   const navigation = useNavigation();
   const { listing, subtitle, status, unreadCount, route } = entry;
-  const day = formatDay(toCalendarDate(entry.createdAt), useToday());
+  const day = formatInlineDay(toCalendarDate(entry.createdAt), useToday());
   return (
     <ListRow
       label={describeEntry(entry)}
