@@ -17,12 +17,12 @@ export function createEditLog() {
     const edits = editsByField.get(key) ?? [];
     const earliestTime = startTime - clockError;
     const latestTime = Date.now() + clockError + TIMESTAMP_TOLERANCE_MS;
-    const visibleEdits = edits.filter((edit) => edit.value === visibleValue);
+    const visibleEdit = findSourceEdit(edits, visibleValue);
     for (const edit of edits) {
-      const wasVisible = visibleEdits.length === 1 && visibleEdits[0] === edit;
-      edit.isSuperseded ||= edit.device === device || wasVisible || edit.latestTime < earliestTime;
+      edit.isSuperseded ||=
+        edit.device === device || edit === visibleEdit || edit.latestTime < earliestTime;
     }
-    editsByField.set(key, [...edits, { device, id, fieldName, value, latestTime }]);
+    editsByField.set(key, [...edits, { device, id, fieldName, value, visibleValue, latestTime }]);
   }
 
   /** Returns `{ id, fieldName, values }`: the values that no provably later edit replaced. */
@@ -35,4 +35,10 @@ export function createEditLog() {
   }
 
   return { recordEdit, listAllowedValues };
+}
+
+/** Returns the edit that wrote `value`, unless Undo has made its source ambiguous. */
+function findSourceEdit(edits, value) {
+  const matches = edits.filter((edit) => edit.value === value);
+  return matches.length === 1 && value !== edits[0].visibleValue ? matches[0] : undefined;
 }

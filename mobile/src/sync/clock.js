@@ -2,10 +2,10 @@
  * Returns the time for a new edit, in milliseconds on the server's clock. It is later than every
  * edit that the phone has made or received, even if the phone's clock was set back.
  */
-export function getNextTimestamp({ checkpoint, queue }, deviceTime) {
+export function getNextTimestamp({ clock, queue }, deviceTime) {
   const lastQueuedTime = queue.length > 0 ? Date.parse(queue.at(-1).updatedAt) : 0;
-  const correctedTime = deviceTime + checkpoint.clockOffset;
-  return Math.max(correctedTime, checkpoint.serverTime + 1, lastQueuedTime + 1);
+  const correctedTime = deviceTime + clock.offset;
+  return Math.max(correctedTime, clock.serverTime + 1, lastQueuedTime + 1);
 }
 
 /**

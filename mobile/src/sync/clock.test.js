@@ -1,3 +1,4 @@
+import { startDevice } from "@tests/syncDevice";
 import { buildEdit, startSyncedDevice } from "@tests/syncScenario";
 
 import { clampQueue } from "./clock";
@@ -44,6 +45,19 @@ test("an edit is later than the rows that the phone has received", async () => {
   expect(listTimestamps(device.getState().queue)[0]).toBeGreaterThan(Date.now());
 });
 
+test("a kill during the first sync never leaves rows with an uncorrected clock", async () => {
+  const { sendRequest } = await startSyncedDevice();
+  const device = await startDevice({ sendRequest, clockSkew: -DAY_MS });
+
+  for (let writeCount = 0; device.listRows().length === 0; writeCount += 1) {
+    device.remainingWriteCount = writeCount;
+    await device.engine.syncNow();
+    await device.restart();
+  }
+
+  expect(device.getState().clock.offset).toBe(DAY_MS);
+});
+
 test("a response that waited in a suspended app does not set the clock back", async () => {
   const { device, server, sendRequest } = await startSyncedDevice();
   sendRequest.mockImplementationOnce(async (request) => {
@@ -54,7 +68,7 @@ test("a response that waited in a suspended app does not set the clock back", as
 
   await device.engine.syncNow();
 
-  expect(device.getState().checkpoint.clockOffset).toBe(0);
+  expect(device.getState().clock.offset).toBe(0);
 });
 
 test("queued changes dated after the server's time move back to it in order", () => {

@@ -10,12 +10,11 @@ export const INITIAL_STORED_STATE = {
   serverRows: EMPTY_ROWS,
   // What was entered for food that is gone, newest first.
   pastEntries: [],
+  // Milliseconds: the server's clock at the last response, and its lead over the phone's.
+  clock: { serverTime: 0, offset: 0 },
   checkpoint: {
     since: null,
     householdId: null,
-    // Milliseconds: the server's clock at the last response, and its lead over the phone's.
-    serverTime: 0,
-    clockOffset: 0,
     hasPastEntries: false,
     hasRemovalNotice: false,
   },
@@ -28,22 +27,21 @@ export const INITIAL_STORED_STATE = {
 export function reduceResponse(state, response, roundTrip) {
   const { checkpoint, queue } = state;
   const serverTime = Date.parse(response.serverTime);
-  const clockOffset = getClockOffset(checkpoint.clockOffset, serverTime, roundTrip);
+  const offset = getClockOffset(state.clock.offset, serverTime, roundTrip);
   const hasChangedHousehold =
     checkpoint.householdId !== null && checkpoint.householdId !== response.householdId;
   const pastIngredients = response.ingredients.filter(isPastIngredient);
   return {
     serverRows: mergeResponseRows(state.serverRows, response),
     pastEntries: addPastEntries(hasChangedHousehold ? [] : state.pastEntries, pastIngredients),
+    clock: { serverTime, offset },
     checkpoint: {
       since: response.since,
       householdId: response.householdId,
-      serverTime,
-      clockOffset,
       hasPastEntries: checkpoint.hasPastEntries && !response.isReset,
       hasRemovalNotice: hasChangedHousehold ? response.wasRemoved : checkpoint.hasRemovalNotice,
     },
-    queue: clampQueue(queue.slice(response.results.length), roundTrip.receivedAt + clockOffset),
+    queue: clampQueue(queue.slice(response.results.length), roundTrip.receivedAt + offset),
     rejections: addRejections(state.rejections, queue, response.results),
   };
 }
@@ -55,7 +53,11 @@ function addRejections(rejections, queue, results) {
     if (!error || allRejections.some((rejection) => rejection.id === id)) {
       return allRejections;
     }
-    const rejection = { id, rowName, code: error.code, fieldNames: Object.keys(error.fields) };
+    // "required" means that an edit found no row, not that the user left a field out.
+    const fieldNames = Object.keys(error.fields).filter(
+      (name) => error.fields[name] !== "required",
+    );
+    const rejection = { id, rowName, code: error.code, fieldNames };
     return [...allRejections, rejection].slice(-MAX_REJECTION_COUNT);
   }, rejections);
 }

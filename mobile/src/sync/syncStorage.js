@@ -4,6 +4,7 @@ import { COLLECTION_NAMES, COLLECTIONS } from "./collections";
 import { INITIAL_STORED_STATE } from "./state";
 
 const CHECKPOINT_KEY = "sync.checkpoint";
+const CLOCK_KEY = "sync.clock";
 const PAST_ENTRIES_KEY = "sync.pastEntries";
 const QUEUE_KEY = "sync.queue";
 const QUEUE_CHUNK_SIZE = 100;
@@ -50,6 +51,7 @@ export function createSyncStorage(accountStorage) {
       const rows = await readLists(listShardKeys(name));
       serverRows[name] = new Map(rows.map((row) => [row.id, row]));
     }
+    const clock = await readValue(CLOCK_KEY, INITIAL_STORED_STATE.clock);
     const pastEntries = await readValue(PAST_ENTRIES_KEY, []);
     const { rowCount, ...checkpoint } = await readValue(
       CHECKPOINT_KEY,
@@ -57,11 +59,15 @@ export function createSyncStorage(accountStorage) {
     );
     // An interrupted sign-out can remove rows and leave the cursor, which would never resend them.
     const since = rowCount === countRows(serverRows) ? checkpoint.since : null;
-    return { serverRows, pastEntries, checkpoint: { ...checkpoint, since } };
+    return { clock, serverRows, pastEntries, checkpoint: { ...checkpoint, since } };
   }
 
-  /** The cursor is written last, so after a kill the server sends the same rows again. */
-  async function saveServerState({ serverRows, pastEntries, checkpoint }) {
+  /**
+   * The clock is written first, so no edit is dated before the row that it changes. The cursor is
+   * written last, so after a kill the server sends the same rows again.
+   */
+  async function saveServerState({ clock, serverRows, pastEntries, checkpoint }) {
+    await writeIfChanged(CLOCK_KEY, clock);
     for (const name of COLLECTION_NAMES) {
       const shardKeys = listShardKeys(name);
       const getShardKey = (row) => shardKeys[hashId(row.id) % shardKeys.length];
