@@ -20,6 +20,7 @@ const STOCK = [
   },
   { name: "Mushrooms", foodId: "mushroom", category: "produce", unit: "pack", daysLeft: 1 },
   { name: "Milk", foodId: "milk", category: "dairy", quantity: "500", unit: "ml", daysLeft: 0 },
+  { name: "Milk", foodId: "milk", category: "dairy", unit: "l", daysLeft: 6 },
   ...BASIC_STOCK.slice(1),
 ];
 const LONG_NAME = "Hand-piped Madagascan vanilla meringue nests from the market";

@@ -34,6 +34,7 @@ export function buildRecipe(overrides) {
   return {
     id: "50000000-0000-4000-8000-000000000001",
     ownerId: buildProfile().id,
+    rank: 0,
     title: "Egg fried rice",
     picture: "cooked-rice",
     minutes: 25,

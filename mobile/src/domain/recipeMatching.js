@@ -42,6 +42,14 @@ export function countExpiringLines({ ownedLines }, today, leadDays) {
   return ownedLines.filter((line) => line.packs.some(isExpiring)).length;
 }
 
+/** Food that is sold frozen, such as peas or ice cream, is used as it is. Seafood is not. */
+export function needsThawing({ storage, foodId }) {
+  const food = getFood(foodId);
+  const isUsedFrozen =
+    food?.storage === "freezer" && getFood(food.parentId)?.category !== "seafood";
+  return storage === "freezer" && !isUsedFrozen;
+}
+
 /** Another kind of the food is a fallback, unless the recipe needs it for a line of its own. */
 function findPacks(line, recipe, stock) {
   const exactPacks = stock.filter((ingredient) => isSameFood(line, ingredient));

@@ -3,7 +3,8 @@ import { buildRecipe, buildRecipeLine } from "@tests/builders/recipe";
 import { TODAY } from "@tests/builders/time";
 
 import { buildNewIngredient } from "./newIngredient";
-import { listUsableIngredients, matchRecipe } from "./recipeMatching";
+import { listUsableIngredients, matchRecipe, needsThawing } from "./recipeMatching";
+import { describeAvailability } from "./recipeText";
 
 const CHEESE_IDS = ["cheese", "cheddar", "gouda"];
 const CHEDDAR_LINE = buildRecipeLine({ foodId: "cheddar", acceptedFoodIds: CHEESE_IDS });
@@ -76,4 +77,19 @@ test("food outside the catalog is matched by name, ignoring case, accents and pl
   const stock = [buildIngredient({ name: "Piments d'Éspelette", foodId: null })];
 
   expect(matchLines([line], stock).ownedLines).toHaveLength(1);
+});
+
+test("too little of an ingredient does not count as having everything", () => {
+  const egg = buildIngredient({ foodId: "egg", quantity: "1", unit: "pcs" });
+
+  expect(describeAvailability(matchLines([buildRecipeLine()], [egg]))).toBe("Low on: eggs");
+});
+
+test("meat and seafood from the freezer need thawing, but ice cream and peas do not", () => {
+  const foodIds = ["chicken-breast", "frozen-prawn", "ice-cream", "frozen-pea"];
+
+  expect(foodIds.filter((foodId) => needsThawing({ foodId, storage: "freezer" }))).toEqual([
+    "chicken-breast",
+    "frozen-prawn",
+  ]);
 });

@@ -1,6 +1,6 @@
 import { formatList, translate } from "@/constants/i18n";
 
-import { formatLineAmount } from "./recipeAmounts";
+import { formatLineAmount, hasEnoughStock } from "./recipeAmounts";
 
 export function joinNames(names) {
   return names.join(translate("recipes.nameSeparator"));
@@ -12,13 +12,18 @@ export function capitalizeText(text) {
 
 /** "Spinach, mushrooms, eggs". */
 export function describeOwnedLines({ ownedLines }) {
-  return capitalizeText(joinNames(ownedLines.map((line) => line.name)));
+  return capitalizeText(joinLineNames(ownedLines));
 }
 
-/** "Missing: feta, chives" or "You have everything". */
-export function describeMissingLines({ missingLines }) {
-  const names = joinNames(missingLines.map((line) => line.name));
-  return translate("recipes.missingNames", { count: missingLines.length, names });
+/** "Missing: feta, chives", "Low on: rice" or "You have everything". */
+export function describeAvailability({ ownedLines, missingLines }) {
+  if (missingLines.length > 0) {
+    return translate("recipes.missingNames", { names: joinLineNames(missingLines) });
+  }
+  const lowLines = ownedLines.filter((line) => !line.isOptional && !hasEnoughStock(line, 1));
+  return lowLines.length > 0
+    ? translate("recipes.lowNames", { names: joinLineNames(lowLines) })
+    : translate("recipes.hasEverything");
 }
 
 /** "feta (50 g), garlic (2 cloves)". */
@@ -36,4 +41,8 @@ export function describeLineAmounts(lines, scale) {
 /** "eggs, milk and tree nuts". */
 export function formatAllergens(allergens) {
   return formatList(allergens.map((allergen) => translate(`recipes.allergen.${allergen}`)));
+}
+
+function joinLineNames(lines) {
+  return joinNames(lines.map((line) => line.name));
 }

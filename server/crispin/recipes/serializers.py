@@ -32,6 +32,7 @@ class RecipeLinesField(serializers.JSONField):
 class RecipeSerializer(CamelCaseSerializer):
     id = serializers.UUIDField()
     owner_id = serializers.UUIDField()
+    rank = serializers.IntegerField(help_text="The index in its suggestion, best first.")
     title = serializers.CharField()
     picture = serializers.CharField()
     minutes = serializers.IntegerField()

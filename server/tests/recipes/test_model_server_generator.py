@@ -1,6 +1,7 @@
 import json
 
 import pytest
+from django.db import connection
 
 from dev.factories.inventory import IngredientFactory
 from dev.factories.recipes import create_catalog_ingredient
@@ -136,3 +137,18 @@ def test_outage_fails_and_is_refunded(client, model_server):
 
     assert get_error(post_suggestion(client)) == (424, "recipe_generation_failed")
     assert get_remaining_count(client) == 10
+
+
+@pytest.mark.django_db(transaction=True)
+def test_no_database_connection_is_held_while_the_model_answers(client, monkeypatch):
+    held_connections = []
+
+    def record_connection(**arguments):
+        held_connections.append(connection.connection)
+        return {"recipes": [build_entry("Omelette")]}
+
+    monkeypatch.setattr("crispin.recipes.generators.model_server.request_json", record_connection)
+
+    post_suggestion(client)
+
+    assert held_connections == [None]

@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AllergenEnum } from "@/api/enums";
@@ -10,17 +9,11 @@ import { Notice } from "@/components/themed/Notice";
 import { Text } from "@/components/themed/Text";
 import { Touchable } from "@/components/themed/Touchable";
 import { translate } from "@/constants/i18n";
-import { useProfile } from "@/contexts/ProfileContext";
 import { capitalizeText } from "@/domain/recipeText";
-import { useUpdateProfileMutation } from "@/hooks/queries/profile";
 
-/** Stays open until the server has the change, so that a failed save cannot go unnoticed. */
-export function AllergenSheet({ onClose }) {
-  const [avoidedAllergens, setAvoidedAllergens] = useState(useProfile().avoidedAllergens);
-  const mutation = useUpdateProfileMutation();
-
+export function AllergenSheet({ avoidedAllergens, error, onChange, onClose }) {
   function toggleAllergen(allergen) {
-    setAvoidedAllergens(
+    onChange(
       avoidedAllergens.includes(allergen)
         ? avoidedAllergens.filter((other) => other !== allergen)
         : [...avoidedAllergens, allergen],
@@ -30,6 +23,7 @@ export function AllergenSheet({ onClose }) {
   return (
     <Sheet title={translate("recipes.diet.allergens")} onClose={onClose}>
       <Notice tone="warning" icon="alert-outline" message={translate("recipes.diet.disclaimer")} />
+      <ErrorNotice error={error} />
       <View style={styles.grid}>
         {AllergenEnum.map((allergen) => (
           <AllergenOption
@@ -40,12 +34,7 @@ export function AllergenSheet({ onClose }) {
           />
         ))}
       </View>
-      <ErrorNotice error={mutation.error} />
-      <Button
-        label={translate("common.save")}
-        isLoading={mutation.isPending}
-        onPress={() => mutation.mutate({ avoidedAllergens }, { onSuccess: onClose })}
-      />
+      <Button label={translate("common.done")} onPress={onClose} />
     </Sheet>
   );
 }

@@ -2,18 +2,23 @@ import { useState } from "react";
 
 import { DietEnum } from "@/api/enums";
 import { OptionSheet } from "@/components/overlays/OptionSheet";
+import { ErrorNotice } from "@/components/states/ErrorNotice";
 import { RowCard } from "@/components/themed/Card";
 import { ListRow } from "@/components/themed/ListRow";
 import { translate } from "@/constants/i18n";
 import { useProfile } from "@/contexts/ProfileContext";
 import { capitalizeText, formatAllergens } from "@/domain/recipeText";
+import { useUpdateProfileMutation } from "@/hooks/queries/profile";
 import { useProfileSetting } from "@/hooks/useProfileSetting";
 
 import { AllergenSheet } from "./AllergenSheet";
 
 export function DietSettings() {
   const [diet, setDiet] = useProfileSetting("diet");
-  const { avoidedAllergens } = useProfile();
+  const profile = useProfile();
+  // Not `useProfileSetting`: its snackbar would be hidden by the sheet, and this error must be seen.
+  const allergenMutation = useUpdateProfileMutation();
+  const { avoidedAllergens } = allergenMutation.isPending ? allergenMutation.variables : profile;
   const [openSheetName, setOpenSheetName] = useState(null);
   const closeSheet = () => setOpenSheetName(null);
 
@@ -34,6 +39,7 @@ export function DietSettings() {
           onPress={() => setOpenSheetName("allergens")}
         />
       </RowCard>
+      {openSheetName === null && <ErrorNotice error={allergenMutation.error} />}
       {openSheetName === "diet" && (
         <OptionSheet
           title={translate("recipes.diet.label")}
@@ -43,7 +49,14 @@ export function DietSettings() {
           onClose={closeSheet}
         />
       )}
-      {openSheetName === "allergens" && <AllergenSheet onClose={closeSheet} />}
+      {openSheetName === "allergens" && (
+        <AllergenSheet
+          avoidedAllergens={avoidedAllergens}
+          error={allergenMutation.error}
+          onChange={(allergens) => allergenMutation.mutate({ avoidedAllergens: allergens })}
+          onClose={closeSheet}
+        />
+      )}
     </>
   );
 }

@@ -7,25 +7,23 @@ import { translate } from "@/constants/i18n";
 import { useProfile } from "@/contexts/ProfileContext";
 import { hasDietConflict } from "@/domain/recipeDiet";
 import { matchRecipe } from "@/domain/recipeMatching";
-import { describeMissingLines, describeOwnedLines } from "@/domain/recipeText";
+import { describeAvailability, describeOwnedLines } from "@/domain/recipeText";
 
 import { IconText } from "./IconText";
-import { RecipeArt } from "./RecipeArt";
+import { CardArt, describeRecipeArt } from "./RecipeArt";
 import { RecipeFacts } from "./RecipeFacts";
-
-export const CARD_ART_HEIGHT = 136;
 
 export function RecipeCard({ recipe, usableIngredients, width }) {
   const navigation = useNavigation();
   const match = matchRecipe(recipe, usableIngredients);
   const minutesText = translate("recipes.minutes", { count: recipe.minutes });
   const ownedText = describeOwnedLines(match);
-  const missingText = describeMissingLines(match);
+  const availabilityText = describeAvailability(match);
   const conflictText = hasDietConflict(recipe, useProfile()) && translate("recipes.diet.conflict");
 
   return (
     <Touchable
-      label={[recipe.title, minutesText, ownedText, missingText, conflictText]
+      label={[recipe.title, minutesText, ownedText, availabilityText, conflictText]
         .filter(Boolean)
         .join(". ")}
       background="surface"
@@ -33,9 +31,7 @@ export function RecipeCard({ recipe, usableIngredients, width }) {
       onPress={() => navigation.navigate("RecipeDetail", { recipeId: recipe.id })}
       style={[styles.card, { width }]}
     >
-      <View style={styles.art}>
-        <RecipeArt recipe={recipe} ingredientSize={34} />
-      </View>
+      <CardArt {...describeRecipeArt(recipe)} />
       <View style={styles.content}>
         <Text variant="titleLarge" numberOfLines={2}>
           {recipe.title}
@@ -52,10 +48,10 @@ export function RecipeCard({ recipe, usableIngredients, width }) {
           />
         )}
         <IconText
-          icon={match.missingLines.length > 0 ? "basket-plus-outline" : "basket-check-outline"}
+          icon={match.missingLines.length > 0 ? "basket-plus-outline" : "basket-outline"}
           variant="bodySmall"
           numberOfLines={2}
-          text={missingText}
+          text={availabilityText}
         />
         {conflictText && (
           <IconText icon="alert" color="error" variant="bodySmall" text={conflictText} />
@@ -67,6 +63,5 @@ export function RecipeCard({ recipe, usableIngredients, width }) {
 
 const styles = StyleSheet.create({
   card: { borderRadius: 20, overflow: "hidden" },
-  art: { height: CARD_ART_HEIGHT },
   content: { gap: 6, padding: 14 },
 });

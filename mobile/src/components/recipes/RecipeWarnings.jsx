@@ -4,6 +4,7 @@ import { useProfile } from "@/contexts/ProfileContext";
 import { useToday } from "@/contexts/TodayContext";
 import { getExpiryStatus, isPastDate } from "@/domain/expiry";
 import { hasDietConflict } from "@/domain/recipeDiet";
+import { needsThawing } from "@/domain/recipeMatching";
 
 /** What to know before cooking `recipe` from the first pack of each of `ownedLines`. */
 export function RecipeWarnings({ recipe, ownedLines }) {
@@ -11,7 +12,7 @@ export function RecipeWarnings({ recipe, ownedLines }) {
   const profile = useProfile();
   const listNames = (isAffected) =>
     ownedLines.filter((line) => isAffected(line.packs[0])).map((line) => line.name);
-  const frozenNames = listNames((pack) => pack.storage === "freezer");
+  const frozenNames = listNames(needsThawing);
   const pastDateNames = listNames((pack) => isPastDate(getExpiryStatus(pack, today, 0)));
 
   return (

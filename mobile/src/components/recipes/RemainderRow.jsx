@@ -1,22 +1,28 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { FoodTile } from "@/components/artwork/FoodTile";
 import { FieldError } from "@/components/inputs/FieldError";
 import { QuantityStepper } from "@/components/inputs/QuantityStepper";
 import { Text } from "@/components/themed/Text";
 import { translate } from "@/constants/i18n";
+import { useToday } from "@/contexts/TodayContext";
 import { getFieldErrorMessage } from "@/domain/errorText";
+import { describeDate } from "@/domain/ingredientText";
 import { formatQuantity } from "@/domain/quantity";
+
+const MIN_WIDTH_FOR_TILE = 360;
 
 /** Edits what is left of one pack. `row` is an entry of `useCookingForm().rows`. */
 export function RemainderRow({ row, onChangeText }) {
-  const { pack, text, quantity, errorCode } = row;
+  const { width } = useWindowDimensions();
+  const today = useToday();
+  const { pack, hasOtherPacks, text, quantity, errorCode } = row;
   const amount = formatQuantity(pack.quantity, pack.unit);
 
   return (
     <FieldError message={errorCode && getFieldErrorMessage(errorCode)}>
       <View style={styles.row}>
-        <FoodTile food={pack} />
+        {width >= MIN_WIDTH_FOR_TILE && <FoodTile food={pack} />}
         <View accessible style={styles.texts}>
           <Text variant="titleMedium" numberOfLines={2}>
             {pack.name}
@@ -31,6 +37,11 @@ export function RemainderRow({ row, onChangeText }) {
           ) : (
             <Text variant="bodySmall" color="onSurfaceVariant">
               {translate("recipes.cooked.previousAmount", { amount })}
+            </Text>
+          )}
+          {hasOtherPacks && pack.dateValue !== null && (
+            <Text variant="bodySmall" color="onSurfaceVariant">
+              {describeDate(pack, today)}
             </Text>
           )}
         </View>

@@ -7,6 +7,7 @@ import { joinDetails, translate } from "@/constants/i18n";
 import { useProfile } from "@/contexts/ProfileContext";
 import { hasDietConflict } from "@/domain/recipeDiet";
 import { matchRecipe } from "@/domain/recipeMatching";
+import { describeAvailability } from "@/domain/recipeText";
 import { useRecipeSaving } from "@/hooks/recipes/useRecipeSaving";
 
 import { RecipeTile } from "./RecipeArt";
@@ -14,10 +15,7 @@ import { RecipeTile } from "./RecipeArt";
 export function SavedRecipeRow({ recipe, usableIngredients }) {
   const navigation = useNavigation();
   const { setSaved, isSaving } = useRecipeSaving();
-  const { missingLines } = matchRecipe(recipe, usableIngredients);
-  const statusText = hasDietConflict(recipe, useProfile())
-    ? translate("recipes.diet.conflict")
-    : translate("recipes.missingCount", { count: missingLines.length });
+  const statusText = describeStatus(recipe, usableIngredients, useProfile());
 
   return (
     <View style={styles.row}>
@@ -42,6 +40,15 @@ export function SavedRecipeRow({ recipe, usableIngredients }) {
       />
     </View>
   );
+}
+
+function describeStatus(recipe, usableIngredients, profile) {
+  if (hasDietConflict(recipe, profile)) {
+    return translate("recipes.diet.conflict");
+  }
+  const match = matchRecipe(recipe, usableIngredients);
+  const count = match.missingLines.length;
+  return count > 0 ? translate("recipes.missingCount", { count }) : describeAvailability(match);
 }
 
 const styles = StyleSheet.create({

@@ -8,8 +8,8 @@ import { TextButton } from "@/components/themed/TextButton";
 import { translate } from "@/constants/i18n";
 import { useSavedRecipesQuery } from "@/hooks/queries/recipes";
 
+import { RetryNotice } from "./RetryNotice";
 import { SavedRecipeRow } from "./SavedRecipeRow";
-import { RetryNotice } from "./SuggestionResults";
 
 const PREVIEW_COUNT = 3;
 

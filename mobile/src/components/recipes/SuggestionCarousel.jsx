@@ -8,7 +8,8 @@ import { Text } from "@/components/themed/Text";
 import { translate } from "@/constants/i18n";
 import { useButlerLine } from "@/hooks/useButler";
 
-import { CARD_ART_HEIGHT, RecipeCard } from "./RecipeCard";
+import { CARD_ART_HEIGHT } from "./RecipeArt";
+import { RecipeCard } from "./RecipeCard";
 
 const SCREEN_MARGIN = 16;
 const CARD_GAP = 10;
@@ -29,9 +30,11 @@ export function SuggestionCarousel({ recipes, usableIngredients }) {
       <SectionTitle
         title={useButlerLine("recipes.suggestionsTitle")}
         trailing={
-          <Text variant="bodySmall" color="onSurfaceVariant">
-            {translate("recipes.position", { position: cardIndex + 1, total: recipes.length })}
-          </Text>
+          recipes.length > 1 && (
+            <Text variant="bodySmall" color="onSurfaceVariant">
+              {translate("recipes.position", { position: cardIndex + 1, total: recipes.length })}
+            </Text>
+          )
         }
       />
       <ScrollView

@@ -27,6 +27,7 @@ export function useCookingForm({ recipe, ownedLines, scale }) {
   const texts = { ...calculateRemainders(ownedLines, scale), ...editedTexts };
   const rows = packs.map((pack) => ({
     pack,
+    hasOtherPacks: ownedLines.some((line) => line.packs.length > 1 && line.packs.includes(pack)),
     text: texts[pack.id],
     ...parseRemainder(texts[pack.id], pack),
   }));

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { DetailScreen } from "@/components/layout/DetailScreen";
 import { IconText } from "@/components/recipes/IconText";
 import { MarkCookedSheet } from "@/components/recipes/MarkCookedSheet";
-import { RecipeArt } from "@/components/recipes/RecipeArt";
+import { describeRecipeArt, DishArt } from "@/components/recipes/RecipeArt";
 import { RecipeFacts } from "@/components/recipes/RecipeFacts";
 import { RecipeIngredients } from "@/components/recipes/RecipeIngredients";
 import { RecipeMethod } from "@/components/recipes/RecipeMethod";
@@ -27,7 +27,7 @@ export function RecipeDetailScreen({ route }) {
 
   return (
     <DetailScreen
-      hero={<RecipeArt recipe={recipe} ingredientSize={44} />}
+      hero={<DishArt {...describeRecipeArt(recipe)} />}
       footer={
         <RecipeActions
           recipe={recipe}

@@ -122,3 +122,13 @@ test("used-up food stays off the shopping list when the switch is off", async ()
   expect(listSyncedRows("ingredients")).toMatchObject([{ status: "used" }]);
   expect(listSyncedRows("shoppingItems")).toEqual([]);
 });
+
+test("an allergen that could not be saved is not shown as avoided", async () => {
+  const { user } = await renderApp({ route: ["Settings"], isOnline: false });
+
+  await user.press(screen.getByLabelText(/^Allergens to avoid/));
+  await user.press(await screen.findByLabelText("Peanuts"));
+  await screen.findByText(/Check your connection/);
+
+  expect(screen.getByLabelText("Peanuts")).not.toBeChecked();
+});

@@ -5,11 +5,12 @@ capitalized_words:
    Jack, Jerusalem, Leicester, Manchego, Monterey, Savoy, Tenderstem, Worcestershire]
 
 # Only the ingredient list shows these: "tinned tuna" there is "the tuna" in a step.
-state_words: [cooked, deli, frozen, grated, liquid, tinned, whole]
+state_words: [cooked, deli, flavoured, frozen, grated, liquid, tinned, whole]
 
 # `listed` is for the ingredient list, `plural` for steps and `singular` for titles.
 forms:
   Brussels sprouts: { singular: sprout }
+  Red Leicester: { listed: Red Leicester, plural: Red Leicester }
   beans: { listed: tinned beans }
   beef mince: { singular: beef }
   bell peppers: { plural: peppers }
@@ -24,8 +25,11 @@ forms:
   chickpeas: { listed: tinned chickpeas }
   chillies: { plural: chilli }
   cookies: { singular: cookie }
+  fresh pasta: { plural: pasta }
   fromage frais: { singular: fromage frais }
   frozen yoghurt: { plural: frozen yoghurt }
+  gluten-free bread: { plural: bread }
+  gluten-free pasta: { plural: pasta }
   hot dog buns: { plural: buns }
   kidney beans: { listed: tinned kidney beans }
   kiwi fruit: { singular: kiwi }

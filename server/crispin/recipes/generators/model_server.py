@@ -1,5 +1,7 @@
 from typing import Any
 
+from django.db import connection
+
 from crispin.catalog.foods import load_foods
 from crispin.catalog.names import normalize_name
 from crispin.common.model_server import InvalidModelOutputError, request_json
@@ -30,6 +32,9 @@ class ModelServerGenerator:
     """Asks the operator's model server, and keeps only the recipes that pass every check."""
 
     def generate_recipes(self, request: GenerationRequest) -> GenerationResult:
+        # Return the connection to the pool, which a few slow generations would otherwise exhaust.
+        if not connection.in_atomic_block:
+            connection.close()
         output = request_json(
             prompt=build_prompt(request), schema=OUTPUT_SCHEMA, timeout_seconds=TIMEOUT_SECONDS
         )

@@ -11,7 +11,7 @@ from crispin.recipes.food_names import get_food_name
 from crispin.recipes.library.matching import Selection, TemplateMatch
 from crispin.recipes.library.templates import Option
 
-PLACEHOLDER_PATTERN = re.compile(r"\{(?P<key>\w+)(?::(?P<form>singular|plural|prepared))?\}")
+PLACEHOLDER_PATTERN = re.compile(r"\{(?P<key>\w+)(?::(?P<form>plural|prepared))?\}")
 OPTIONAL_TEXT_PATTERN = re.compile(r"\[(.*?)\]")
 
 

@@ -39,6 +39,10 @@
 - allergens: [eggs, gluten, milk, peanuts, tree_nuts]
   foods: [pesto]
 
+# Often set with gelatine or coloured with carmine
+- allergens: [milk]
+  foods: [flavoured yoghurt]
+
 # Often made with pork, lard or meat
 - allergens: [gluten, mustard]
   foods: [baked beans]

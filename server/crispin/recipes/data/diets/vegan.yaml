@@ -29,10 +29,11 @@
      tinned mushrooms, tinned peas, tinned peaches, tinned pears, tinned pineapple, tinned pumpkin,
      tinned sweetcorn, tinned tomatoes, passata, tomato purée, apple sauce, olives, beans,
      black beans, kidney beans, pinto beans, white beans, chickpeas, dried beans, lentils,
-     red lentils, mung beans, split peas, rice, basmati rice, brown rice, jasmine rice,
-     risotto rice, wild rice, cooked rice, rice noodles, rice paper, amaranth, buckwheat, millet,
-     polenta, grits, quinoa, tapioca, cornflour, gluten-free flour, popcorn kernels, chia seeds,
-     flaxseed, pumpkin seeds, sunflower seeds, coconut milk, coconut cream]
+     red lentils, tinned lentils, mung beans, split peas, rice, basmati rice, brown rice,
+     jasmine rice, risotto rice, wild rice, cooked rice, rice noodles, rice paper, amaranth,
+     buckwheat, millet, polenta, grits, quinoa, tapioca, cornflour, gluten-free flour,
+     popcorn kernels, chia seeds, flaxseed, pumpkin seeds, sunflower seeds, coconut milk,
+     coconut cream]
 
 - allergens: []
   foods:

@@ -96,7 +96,7 @@ chickpea-salad:
   minutes: 15
   servings: 2
   ingredients:
-    beans: 400 g chickpeas | any beans
+    beans: 400 g chickpeas | any beans | tinned lentils
     vegetable: 250 g cucumber | any tomatoes | any bell peppers
     citrus: 0.5 pcs lemons | 1 pcs limes
     oil: 3 tbsp olive oil
@@ -106,7 +106,7 @@ chickpea-salad:
     cheese: 80 g feta
   steps:
     - Whisk the {oil} with the juice of the {citrus}, salt and pepper.[ Add the {onion:prepared} and leave for 5 minutes to mellow.]
-    - Drain and rinse the {beans}. Dice the {vegetable} to the same size and toss both in the dressing.
+    - Drain and rinse the {beans}. Dice the {vegetable} small and toss both in the dressing.
     - "[Fold in the {herbs:prepared}. ][Top with the {cheese:prepared}.]"
 
 tuna-bean-salad:

@@ -46,7 +46,7 @@ sausage-sandwich:
     sauce: 1 tbsp brown sauce | ketchup | barbecue sauce | 1 tsp any mustard
   steps:
     - Fry the {sausages} in the {oil} over a medium heat for 12 minutes, turning often.[ Slice the {onion} and fry alongside.]
-    - Split lengthways and fry cut side down for 2–3 minutes more, until crusty with no pink left.
+    - Split the {sausages} lengthways and fry cut side down for 2–3 minutes more, until crusty with no pink left.
     - Wipe the {bread:prepared} round the pan and fill with the sausages.[ Add the {sauce}.]
 
 tuna-melt:
@@ -204,7 +204,7 @@ hummus-pitta:
     - Pack in the vegetables[ and the {topping:prepared}].
 
 croque-croissant:
-  title: Baked ham and {cheese} croissants
+  title: Baked {ham} and {cheese} croissants
   picture: croissant
   minutes: 15
   servings: 2

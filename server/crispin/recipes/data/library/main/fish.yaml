@@ -87,7 +87,7 @@ crumbed-fish:
     - Bake for 12–15 minutes, until the crust is golden and the fish is opaque and flakes easily.
 
 fishcakes:
-  title: "{fish} fishcakes"
+  title: "{fish} and potato cakes"
   picture: falafel
   minutes: 35
   servings: 2

@@ -185,7 +185,7 @@ garlic-prawn-pasta:
     - Toss in the pasta with a splash of its water[ and the juice of the {lemon}].
 
 smoked-salmon-pasta:
-  title: "{fish} {pasta}[ with {herbs}]"
+  title: "{fish} {pasta}[ with {herbs:plural}]"
   picture: spaghetti
   minutes: 15
   servings: 2

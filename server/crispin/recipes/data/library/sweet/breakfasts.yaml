@@ -94,7 +94,7 @@ bircher-muesli:
   ingredients:
     oats: 50 g oats | muesli
     fruit: 1 pcs any apples | pears
-    yoghurt: 100 g @yoghurt
+    yoghurt: 100 g @yoghurt | flavoured yoghurt
     liquid: 60 ml water | apple juice | @milk
   extras:
     nuts: 15 g any nuts | seeds | chia seeds
@@ -109,7 +109,7 @@ yoghurt-bowl:
   minutes: 5
   servings: 2
   ingredients:
-    yoghurt: 300 g @yoghurt | fromage frais | quark | cottage cheese
+    yoghurt: 300 g @yoghurt | flavoured yoghurt | fromage frais | quark | cottage cheese
     fruit: 220 g @soft-fruit | tinned peaches
   extras:
     sweetener: 1 tbsp @honey | jam

@@ -19,7 +19,7 @@ berry-smoothie:
   servings: 2
   ingredients:
     fruit: 250 g frozen berries | frozen fruit | any berries | peaches
-    yoghurt: 200 g @yoghurt | 200 ml kefir
+    yoghurt: 200 g @yoghurt | flavoured yoghurt | 200 ml kefir
     liquid: 200 ml @milk | orange juice | apple juice | juice
   extras:
     honey: 2 tsp @honey

@@ -159,7 +159,7 @@ cheesecake-pots:
 
 eton-mess:
   title: "{fruit} Eton mess"
-  picture: shaved-ice
+  picture: ice-cream
   minutes: 10
   servings: 2
   ingredients:
