@@ -23,7 +23,7 @@ export function AddIngredientForm({ draft, carriedValues, onAddAnother }) {
   const navigation = useNavigation();
   const applyWithUndo = useApplyWithUndo();
   const context = useEntryContext();
-  const { form, values } = useEntryForm({
+  const { form, values, submitEntry } = useEntryForm({
     name: "",
     nameFormat: "list",
     ...carriedValues,
@@ -35,16 +35,9 @@ export function AddIngredientForm({ draft, carriedValues, onAddAnother }) {
   // The rows of a list replace the fields, unless that would hide an error.
   const showsList = ingredients.length > 1 && !errors.quantity && !errors.brand && !errors.note;
 
-  function submitEntry(onSaved) {
-    if (!isSubmitting) {
-      form.handleSubmit((validValues) => saveEntry(validValues, onSaved))();
-    }
-  }
-
-  async function saveEntry(validValues, onSaved) {
-    const rows = buildEntryIngredients(validValues, context);
-    const changes = rows.map((fields) => ({ collection: "ingredients", fields }));
-    const message = translate("ingredientForm.added", { subject: describeRows(rows) });
+  async function saveIngredients(onSaved) {
+    const changes = ingredients.map((fields) => ({ collection: "ingredients", fields }));
+    const message = translate("ingredientForm.added", { subject: describeRows(ingredients) });
     if (await applyWithUndo(changes, message)) {
       onSaved();
     }
@@ -55,18 +48,22 @@ export function AddIngredientForm({ draft, carriedValues, onAddAnother }) {
     navigation.goBack();
   }
 
+  const startNextEntry = () => onAddAnother({ purchasedOn: values.purchasedOn });
+  const saveAndClose = () => submitEntry(() => saveIngredients(closeForm));
+  const saveAndAddAnother = () => submitEntry(() => saveIngredients(startNextEntry));
+
   const footer = (
     <View style={styles.buttons}>
       <Button
         label={translate("ingredientForm.saveAndAddAnother")}
         variant="tonal"
-        onPress={() => submitEntry(() => onAddAnother({ purchasedOn: values.purchasedOn }))}
+        onPress={saveAndAddAnother}
         style={styles.addAnotherButton}
       />
       <Button
         label={translate("common.save")}
         isLoading={isSubmitting}
-        onPress={() => submitEntry(closeForm)}
+        onPress={saveAndClose}
         style={styles.saveButton}
       />
     </View>
@@ -81,7 +78,7 @@ export function AddIngredientForm({ draft, carriedValues, onAddAnother }) {
       <NameField
         autoFocus={!draft}
         placeholder={translate("ingredientForm.nameExample")}
-        onSubmit={() => submitEntry(closeForm)}
+        onSubmit={saveAndClose}
       />
       {showsList ? (
         <EntryListFields ingredients={ingredients} />

@@ -16,26 +16,26 @@ import { SingleEntryFields } from "./SingleEntryFields";
 export function EditIngredientForm({ storedIngredient, draft }) {
   const navigation = useNavigation();
   const applyWithUndo = useApplyWithUndo();
-  const { form, values } = useEntryForm({ nameFormat: "literal", ...draft });
+  const { form, values, submitEntry } = useEntryForm({ nameFormat: "literal", ...draft });
   const { ingredient, offeredDate } = applyEdits(storedIngredient, values, useToday());
   const fields = getChangedFields(storedIngredient, ingredient);
   const hasChanges = Object.keys(fields).length > 0;
   const guard = useUnsavedChangesGuard(hasChanges);
 
-  const saveEdits = form.handleSubmit(async () => {
+  async function saveEdits() {
     const change = { collection: "ingredients", id: ingredient.id, fields };
     const message = translate("ingredientForm.updated", { subject: ingredient.name });
     if (!hasChanges || (await applyWithUndo([change], message))) {
       guard.allowLeaving();
       navigation.goBack();
     }
-  });
+  }
 
   const footer = (
     <Button
       label={translate("common.save")}
       isLoading={form.formState.isSubmitting}
-      onPress={saveEdits}
+      onPress={() => submitEntry(saveEdits)}
     />
   );
   return (
@@ -45,7 +45,7 @@ export function EditIngredientForm({ storedIngredient, draft }) {
       guard={guard}
       footer={footer}
     >
-      <NameField storedName={storedIngredient.name} onSubmit={saveEdits} />
+      <NameField storedName={storedIngredient.name} onSubmit={() => submitEntry(saveEdits)} />
       <SingleEntryFields ingredient={ingredient} offeredDate={offeredDate} />
     </EntryFormLayout>
   );

@@ -11,7 +11,16 @@ export function useEntryForm(initialValues) {
     context: { today: useToday() },
     resolver: resolveEntry,
   });
-  return { form, values: useWatch({ control: form.control }) };
+  const { isSubmitting } = form.formState;
+
+  /** Ignores a call during a save, because the return key cannot be disabled like a button. */
+  function submitEntry(onValid) {
+    if (!isSubmitting) {
+      form.handleSubmit(onValid)();
+    }
+  }
+
+  return { form, values: useWatch({ control: form.control }), submitEntry };
 }
 
 /** Returns a function that sets several values of the enclosing form. */
