@@ -1,4 +1,6 @@
-import { ScrollView, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
+// On Android, the drag gesture of a sheet would take over React Native's own ScrollView.
+import { ScrollView } from "react-native-gesture-handler";
 
 import { useServices } from "@/contexts/ServicesContext";
 
