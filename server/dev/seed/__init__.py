@@ -4,6 +4,7 @@ from dev.seed.accounts import seed_accounts
 from dev.seed.alerts import seed_alerts
 from dev.seed.inventory import seed_inventory
 from dev.seed.moderation import seed_moderation
+from dev.seed.recipes import seed_recipes
 from dev.seed.sharing import seed_sharing
 
 
@@ -12,5 +13,6 @@ def seed_database() -> None:
     accounts = seed_accounts()
     seed_inventory(accounts)
     seed_alerts(accounts)
+    seed_recipes(accounts)
     seed_sharing(accounts)
     seed_moderation(accounts)
