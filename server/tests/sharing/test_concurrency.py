@@ -1,4 +1,6 @@
+import time
 from functools import partial
+from threading import Event
 from uuid import uuid4
 
 import pytest
@@ -63,18 +65,24 @@ def test_one_of_two_members_lists_the_same_ingredient(user):
     assert sorted(status_codes) == [201, 409]
 
 
-def test_request_racing_a_cancellation_does_not_stay_pending(client):
+def test_cancellation_declines_a_request_that_has_not_committed_yet(client, monkeypatch):
     listing = ListingFactory()
+    post_cancellation = bind_post(listing.sharer, f"/listings/{listing.id}/cancel")
+    request_inserted = Event()
 
-    race_requests(
-        partial(post_request, client, listing),
-        bind_post(listing.sharer, f"/listings/{listing.id}/cancel"),
-    )
+    def delay_commit(*args):
+        request_inserted.set()
+        time.sleep(0.2)
 
-    assert get_stored_states(listing, *listing.requests.all()) in {
-        ("cancelled",),
-        ("cancelled", "declined"),
-    }
+    def cancel_after_insert():
+        request_inserted.wait(timeout=10)
+        return post_cancellation()
+
+    monkeypatch.setattr("crispin.sharing.state_machine.notify_sharer", delay_commit)
+
+    race_requests(partial(post_request, client, listing), cancel_after_insert)
+
+    assert get_stored_states(listing, listing.requests.get()) == ("cancelled", "declined")
 
 
 def test_request_racing_a_block_does_not_stay_pending(client, user):
