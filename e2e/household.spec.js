@@ -15,6 +15,18 @@ async function createAlexAndSam(createAccount) {
   return { alex, sam };
 }
 
+/** Opens the Household screen for the owner, Alex, and the Fridge tab for Sam. */
+async function openSharedHousehold(createAccount, openApp) {
+  const { alex, sam } = await createAlexAndSam(createAccount);
+  await addMember(alex, sam);
+  const [alexPage, samPage] = await Promise.all([
+    openApp(alex, { path: "/household" }),
+    openApp(sam),
+  ]);
+  await expect(getFoodRow(samPage, "Milk")).toBeVisible();
+  return { alexPage, samPage };
+}
+
 async function openHousehold(page) {
   await getButton(page, "Profile").click();
   await getButton(page, /^Household/).click();
@@ -54,13 +66,7 @@ test("a removed member's phone drops the food at once and says why", async ({
   createAccount,
   openApp,
 }) => {
-  const { alex, sam } = await createAlexAndSam(createAccount);
-  await addMember(alex, sam);
-  const [alexPage, samPage] = await Promise.all([
-    openApp(alex, { path: "/household" }),
-    openApp(sam),
-  ]);
-  await expect(getFoodRow(samPage, "Milk")).toBeVisible();
+  const { alexPage, samPage } = await openSharedHousehold(createAccount, openApp);
 
   await getButton(alexPage, "Remove Sam").click();
   await getButton(alexPage.getByRole("dialog"), "Remove Sam").click();
@@ -74,13 +80,7 @@ test("an owner leaves with their own food, and ownership passes on", async ({
   createAccount,
   openApp,
 }) => {
-  const { alex, sam } = await createAlexAndSam(createAccount);
-  await addMember(alex, sam);
-  const [alexPage, samPage] = await Promise.all([
-    openApp(alex, { path: "/household" }),
-    openApp(sam),
-  ]);
-  await expect(getFoodRow(samPage, "Milk")).toBeVisible();
+  const { alexPage, samPage } = await openSharedHousehold(createAccount, openApp);
 
   await getButton(alexPage, "Leave household").click();
   await alexPage.getByRole("switch", { name: "Take the food I added" }).click();

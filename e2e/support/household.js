@@ -1,8 +1,5 @@
-export async function createInviteCode(account) {
-  const response = await account.api.post("/household/invite");
-  return (await response.json()).invite.code;
-}
-
 export async function addMember(owner, member) {
-  await member.api.post("/household/join", { data: { code: await createInviteCode(owner) } });
+  const response = await owner.api.post("/household/invite");
+  const { invite } = await response.json();
+  await member.api.post("/household/join", { data: { code: invite.code } });
 }
