@@ -2,11 +2,11 @@ from uuid import UUID
 
 from drf_spectacular.utils import extend_schema
 from rest_framework.response import Response
-from rest_framework.throttling import BaseThrottle
 from rest_framework.views import APIView
 
 from crispin.accounts.authentication import AuthenticatedRequest
 from crispin.accounts.models import User
+from crispin.common.addresses import get_client_network
 from crispin.common.serializers import validate_input
 from crispin.memberships.selectors import get_household_details
 from crispin.memberships.serializers import (
@@ -55,7 +55,7 @@ class JoinView(APIView):
     def post(self, request: AuthenticatedRequest) -> Response:
         """Join the household of an invite code, with the account's own food."""
         code = validate_input(JoinHouseholdSerializer, request.data)["code"]
-        join_household(user=request.user, code=code, ip_address=BaseThrottle().get_ident(request))
+        join_household(user=request.user, code=code, ip_address=get_client_network(request))
         return build_household_response(request.user)
 
 

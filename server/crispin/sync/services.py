@@ -5,7 +5,7 @@ from django.db import transaction
 
 from crispin.accounts.models import User
 from crispin.households.models import Household, SyncedRow
-from crispin.households.services import HouseholdChangedError, lock_household, save_rows
+from crispin.households.services import lock_household, save_rows
 from crispin.inventory.models import Ingredient, IngredientStatus
 from crispin.realtime.events import Topic, publish_to_household
 from crispin.sharing.services import cancel_listings_for_ingredients
@@ -26,6 +26,8 @@ class SyncResult:
 
 @dataclass
 class Upload:
+    """What a request wrote. `previous_cursor` was the current cursor just before it."""
+
     household: Household
     previous_cursor: Cursor
     results: dict[Change, ChangeResult] = field(default_factory=dict)
@@ -46,10 +48,7 @@ def sync_device(*, user: User, since: str | None, changes: Sequence[Change]) -> 
 
 
 def _build_empty_upload(user: User) -> Upload:
-    try:
-        return Upload(user.household, build_current_cursor(user.household))
-    except Household.DoesNotExist as error:
-        raise HouseholdChangedError from error
+    return Upload(user.household, build_current_cursor(user.household))
 
 
 @transaction.atomic

@@ -29,10 +29,10 @@ def test_1_and_500_status_changes_make_the_same_number_of_queries(client):
     assert count_queries(client, [single_change]) == count_queries(client, changes)
 
 
-def test_sync_without_changes_reads_only_the_session_and_the_household(
+def test_sync_without_changes_makes_only_the_authentication_query(
     client, django_assert_max_num_queries
 ):
     since = post_sync(client, build_creation())["since"]
 
-    with django_assert_max_num_queries(2):
+    with django_assert_max_num_queries(1):
         post_sync(client, since=since)
