@@ -33,7 +33,8 @@ export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   reporter: "list",
   projects: [
-    { name: "flows", testIgnore: "screenshots/**" },
+    { name: "flows", testIgnore: ["screenshots/**", "timing/**"] },
+    { name: "timing", testDir: "e2e/timing", timeout: 300_000, workers: 1 },
     { name: "screenshots", testDir: "e2e/screenshots", timeout: 300_000 },
   ],
   use: {
