@@ -1,17 +1,28 @@
 import logging
 from datetime import timedelta
+from threading import Thread
+from typing import Any
 from uuid import UUID
 
-from celery import shared_task
+from celery import current_app, shared_task
+from celery.signals import worker_ready
 from django.utils import timezone
 from kombu.exceptions import OperationalError
 
 from crispin.scans.models import SCAN_TIMEOUT, ScanErrorCode, ScanJob, ScanState
 from crispin.scans.services import enforce_deadline, fail_scan, run_scan
+from crispin.scans.vision.labeler_file import download_labeler
 
 logger = logging.getLogger(__name__)
 
 SCAN_LIFETIME = timedelta(hours=24)
+
+
+@worker_ready.connect
+def start_labeler_download(**kwargs: Any) -> None:
+    """Download in the background, so that a slow or failing download delays no scan."""
+    if "scans" in current_app.amqp.queues.consume_from:
+        Thread(target=download_labeler, daemon=True).start()
 
 
 def queue_scan(scan_id: UUID) -> None:

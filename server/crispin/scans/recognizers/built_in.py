@@ -2,6 +2,10 @@ from PIL import Image
 
 from crispin.scans.recognizers.interface import PrintedDate, Recognition, ScanContext
 from crispin.scans.text.photo_text import PhotoText
+from crispin.scans.vision.loose_food import find_loose_food, is_part_of_pack
+
+# The OCR reads round fruit as "O" or "00".
+MIN_WORD_LENGTH = 4
 
 
 class BuiltInRecognizer:
@@ -9,7 +13,14 @@ class BuiltInRecognizer:
 
     def recognize_foods(self, image: Image.Image, context: ScanContext) -> Recognition:
         text = PhotoText(image, context)
-        return text.read_receipt() or Recognition(text.read_packs())
+        if receipt := text.read_receipt():
+            return receipt
+        packs = text.read_packs()
+        text_boxes = [line.box for line in text.lines if len(line.text) >= MIN_WORD_LENGTH]
+        loose_items = [
+            item for item in find_loose_food(image) if not is_part_of_pack(item, packs, text_boxes)
+        ]
+        return Recognition(sorted(packs + loose_items, key=lambda item: -item.confidence))
 
     def read_date(self, image: Image.Image, context: ScanContext) -> PrintedDate | None:
         return PhotoText(image, context).read_date()

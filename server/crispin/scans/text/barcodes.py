@@ -1,10 +1,13 @@
 from dataclasses import dataclass
+from typing import Any
 
 import zxingcpp
 from PIL import Image
 
 from crispin.catalog.barcodes import normalize_barcode
 from crispin.scans.text.lines import TextLine
+
+PRODUCT_FORMATS = zxingcpp.BarcodeFormats(zxingcpp.BarcodeFormat.EANUPC)
 
 
 @dataclass(frozen=True)
@@ -13,15 +16,14 @@ class Barcode(TextLine):
 
 
 def read_barcodes(image: Image.Image) -> list[Barcode]:
-    barcodes = {}
-    for result in zxingcpp.read_barcodes(image, formats=zxingcpp.BarcodeFormat.EANUPC):
-        if number := normalize_barcode(result.text):
-            position = result.position
-            points = (
-                position.top_left,
-                position.top_right,
-                position.bottom_right,
-                position.bottom_left,
-            )
-            barcodes[number] = Barcode(number, 1, tuple(complex(p.x, p.y) for p in points))
-    return list(barcodes.values())
+    positions = {
+        number: result.position
+        for result in zxingcpp.read_barcodes(image, formats=PRODUCT_FORMATS)
+        if (number := normalize_barcode(result.text))
+    }
+    return [Barcode(number, 1, _get_corners(position)) for number, position in positions.items()]
+
+
+def _get_corners(position: Any) -> tuple[complex, ...]:
+    points = position.top_left, position.top_right, position.bottom_right, position.bottom_left
+    return tuple(complex(point.x, point.y) for point in points)

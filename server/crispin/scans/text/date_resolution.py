@@ -56,7 +56,7 @@ def _build_date(fields: dict[str, str], today: date) -> date | None:
         return None
     has_year = "Y" in fields
     years = [2000 + int(fields["Y"]) % 100] if has_year else range(today.year - 1, today.year + 2)
-    possible_days = POSSIBLE_DAYS[len(fields.get("Y", ""))]
+    possible_days = POSSIBLE_DAYS.get(len(fields.get("Y", "")), range(0))
     for year in years:
         last_day = calendar.monthrange(year, month)[1]
         day = int(fields.get("D", last_day))

@@ -41,8 +41,8 @@ class NamedFood:
 
     @property
     def can_be_flavour(self) -> bool:
-        food_ids = {self.food.id, *get_ancestor_ids(self.food.id)}
-        return self.food.category == Category.PRODUCE or bool(food_ids & FLAVOUR_IDS)
+        is_produce = self.food.category == Category.PRODUCE
+        return is_produce or bool(_get_lineage(self.food.id) & FLAVOUR_IDS)
 
 
 def find_title_food(text: str) -> NamedFood | None:
@@ -56,7 +56,11 @@ def combine_foods(foods: list[NamedFood]) -> NamedFood:
     """Return the product among the `foods` of one title, named with its flavour."""
     foods = [named for named in foods if not named.is_generic] or foods[-1:]
     product = ([named for named in foods if not named.can_be_flavour] or foods)[-1]
-    flavours = [named for named in foods if not are_related(named.food, product.food)]
+    flavours = [
+        named
+        for named in foods
+        if named.food.is_food and not are_related(named.food.id, product.food.id)
+    ]
     if len({named.food.id for named in flavours}) != 1:
         return product
     return NamedFood(f"{_get_singular_name(flavours[0])} {product.name.lower()}", product.food)
@@ -65,16 +69,15 @@ def combine_foods(foods: list[NamedFood]) -> NamedFood:
 def is_non_food(text: str) -> bool:
     key = normalize_name(text)
     foods = list(_find_foods(key.split()))
-    food_words = {word for named in foods for word in normalize_name(named.name).split()}
-    has_non_food_word = bool(NON_FOOD_WORDS & (set(key.split()) - food_words))
+    # The "dog" of "hot dog" is part of a food's name.
+    food_names = normalize_name(" ".join(named.name for named in foods if named.food.is_food))
+    has_non_food_word = bool(NON_FOOD_WORDS & (set(key.split()) - set(food_names.split())))
     return has_non_food_word or any(not named.food.is_food for named in foods[-1:])
 
 
-def are_related(food: Food, other: Food) -> bool:
+def are_related(food_id: str, other_id: str) -> bool:
     """Return whether the foods are equal, or one is a kind of the other."""
-    return food.id in (other.id, *get_ancestor_ids(other.id)) or other.id in get_ancestor_ids(
-        food.id
-    )
+    return food_id in _get_lineage(other_id) or other_id in _get_lineage(food_id)
 
 
 def correct_spelling(text: str) -> str:
@@ -88,12 +91,15 @@ def list_food_words() -> tuple[str, ...]:
     return tuple(sorted({word for name in names for word in normalize_name(name).split()}))
 
 
+def _get_lineage(food_id: str) -> set[str]:
+    return {food_id, *get_ancestor_ids(food_id)}
+
+
 def _correct_word(word: str) -> str:
     if len(word) < MIN_CORRECTED_LENGTH:
         return word
-    match = process.extractOne(
-        word, list_food_words(), scorer=fuzz.ratio, score_cutoff=MIN_CORRECTION_SCORE
-    )
+    words = [other for other in list_food_words() if other.startswith(word[:2])]
+    match = process.extractOne(word, words, scorer=fuzz.ratio, score_cutoff=MIN_CORRECTION_SCORE)
     return match[0] if match and len(match[0]) >= MIN_CORRECTED_LENGTH else word
 
 

@@ -21,10 +21,13 @@ MAX_LINE_COUNT = 400
 def read_lines(image: Image.Image, side_pixels: int = FINE_SIDE_PIXELS) -> list[TextLine]:
     if min(image.size) * min(1, side_pixels / max(image.size)) < MIN_SIDE_PIXELS:
         return []
-    output = _load_engine(side_pixels)(ImageOps.autocontrast(image, preserve_tone=True))
+    scale = 2 if 2 * max(image.size) <= side_pixels else 1
+    prepared = ImageOps.scale(ImageOps.autocontrast(image, preserve_tone=True), scale)
+    output = _load_engine(side_pixels)(prepared)
     if not getattr(output, "txts", None):
         return []
-    return list(map(_build_line, output.txts, output.scores, output.boxes, output.word_results))
+    boxes = output.boxes / scale
+    return list(map(_build_line, output.txts, output.scores, boxes, output.word_results))
 
 
 @cache

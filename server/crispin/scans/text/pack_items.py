@@ -4,7 +4,7 @@ import re
 from dataclasses import replace
 from decimal import Decimal
 
-from crispin.catalog.choices import Unit
+from crispin.catalog.choices import Category, Unit
 from crispin.catalog.models import Product
 from crispin.scans.recognizers.interface import RecognizedItem
 from crispin.scans.recognizers.items import build_item
@@ -22,6 +22,8 @@ TITLE_CONFIDENCE = 0.7
 UNCERTAIN_TITLE_CONFIDENCE = 0.45
 UNNAMED_CONFIDENCE = 0.3
 CROP_MARGIN = 0.12
+# "Banana" on a pack that keeps for longer than this is a flavour.
+MAX_PRODUCE_DAYS = 45
 NUTRIENT_PATTERN = re.compile(
     r"protein|\bfat\b|fibre|fiber|sugars|\bsalt\b|\bper\b|/ ?\d*k?g", re.I
 )
@@ -38,7 +40,10 @@ def build_pack_item(pack: Pack, conventions: DateConventions) -> RecognizedItem 
     if barcode and (product := Product.objects.filter(barcode=barcode).first()):
         item = _build_product_item(product, pack.title, amount)
     elif pack.title:
-        item = _build_title_item(pack.title, amount, bool(amount or printed_date or barcode))
+        days_left = (printed_date.value - conventions.today).days if printed_date else 0
+        confidence = _rate_title(pack.title, bool(amount or printed_date or barcode), days_left)
+        named = pack.title.named
+        item = build_item(name=named.name, food=named.food, amount=amount, confidence=confidence)
     elif printed_date or barcode:
         item = build_item(name="", food=None, amount=amount, confidence=UNNAMED_CONFIDENCE)
     else:
@@ -60,16 +65,13 @@ def _build_product_item(
     return replace(item, brand=product.brand or None)
 
 
-def _build_title_item(title: Title, amount: Amount | None, is_confirmed: bool) -> RecognizedItem:
-    is_weak_name = title.is_corrected or title.named.is_generic or title.named.can_be_flavour
-    if is_non_food(title.line.text) or (is_weak_name and not is_confirmed):
-        confidence = UNCERTAIN_TITLE_CONFIDENCE
-    elif is_confirmed and not is_weak_name:
-        confidence = CONFIRMED_TITLE_CONFIDENCE
-    else:
-        confidence = TITLE_CONFIDENCE
-    named = title.named
-    return build_item(name=named.name, food=named.food, amount=amount, confidence=confidence)
+def _rate_title(title: Title, is_confirmed: bool, days_left: int) -> float:
+    is_flavour = title.named.food.category == Category.PRODUCE and days_left > MAX_PRODUCE_DAYS
+    if is_flavour or is_non_food(title.line.text):
+        return UNCERTAIN_TITLE_CONFIDENCE
+    if title.is_corrected or title.named.is_generic or title.named.can_be_flavour:
+        return TITLE_CONFIDENCE if is_confirmed else UNCERTAIN_TITLE_CONFIDENCE
+    return CONFIRMED_TITLE_CONFIDENCE if is_confirmed else TITLE_CONFIDENCE
 
 
 def _find_net_amount(pack: Pack) -> Amount | None:

@@ -13,15 +13,14 @@ from crispin.scans.recognizers.interface import (
 )
 from crispin.scans.text.barcodes import read_barcodes
 from crispin.scans.text.date_resolution import get_date_conventions
+from crispin.scans.text.date_retries import add_missed_dates
 from crispin.scans.text.lines import TextLine, join_rows
-from crispin.scans.text.ocr import COARSE_SIDE_PIXELS, read_lines
+from crispin.scans.text.ocr import read_lines
 from crispin.scans.text.pack_items import build_pack_item
 from crispin.scans.text.packs import group_packs
-from crispin.scans.text.printed_dates import find_date_candidates, find_printed_date
+from crispin.scans.text.printed_dates import find_printed_date
 from crispin.scans.text.receipt_rows import is_receipt
 from crispin.scans.text.receipts import parse_receipt
-
-MIN_REPLACED_OVERLAP = 0.6
 
 
 class PhotoText:
@@ -44,14 +43,4 @@ class PhotoText:
 
     @cached_property
     def _lines_with_dates(self) -> list[TextLine]:
-        """If `lines` hold no date, add the dates that a second pass at a lower resolution finds."""
-        if any(find_date_candidates(self.lines, self._conventions)):
-            return self.lines
-        coarse_lines = read_lines(self._image, COARSE_SIDE_PIXELS)
-        date_lines = {found.line for found in find_date_candidates(coarse_lines, self._conventions)}
-        kept_lines = [
-            line
-            for line in self.lines
-            if all(line.box.measure_overlap(new.box) < MIN_REPLACED_OVERLAP for new in date_lines)
-        ]
-        return [*kept_lines, *date_lines]
+        return add_missed_dates(self._image, self.lines, self._conventions)

@@ -13,7 +13,7 @@ class Amount(NamedTuple):
     unit: Unit
 
     def scale(self, factor: Decimal | int) -> "Amount":
-        precision = Decimal(1 if self.unit in (Unit.GRAMS, Unit.MILLILITRES) else "0.001")
+        precision = Decimal(1 if self.unit in SMALL_UNITS else "0.001")
         return Amount((self.quantity * factor).quantize(precision), self.unit)
 
     @property
@@ -21,6 +21,7 @@ class Amount(NamedTuple):
         return 0 < self.quantity <= MAX_QUANTITIES[self.unit]
 
 
+SMALL_UNITS = (Unit.GRAMS, Unit.MILLILITRES)
 MAX_QUANTITIES = {
     Unit.GRAMS: 25_000,
     Unit.KILOGRAMS: 25,
@@ -71,5 +72,5 @@ def remove_amounts(text: str) -> str:
 
 def _parse_number(text: str, unit_amount: Amount) -> Decimal:
     number = Decimal(text.replace(",", "."))
-    is_smallest_unit = unit_amount in ((1, Unit.GRAMS), (1, Unit.MILLILITRES))
+    is_smallest_unit = unit_amount.quantity == 1 and unit_amount.unit in SMALL_UNITS
     return number * 1000 if is_smallest_unit and THOUSANDS_PATTERN.fullmatch(text) else number

@@ -5,12 +5,14 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from decimal import Decimal
 
+from crispin.scans.text.date_labels import DateLabel, find_date_labels
 from crispin.scans.text.folding import fold_text
 from crispin.scans.text.quantities import Amount, parse_amount, remove_amounts
 
 PRICE = r"\d{0,4}[.,]\d\d"
 # A price ends its row, except for a tax flag. A gram sign instead means a nutrition table.
 ROW_PRICE_PATTERN = re.compile(rf"(?<![\d.,])({PRICE})(?! ?M?G\b)-?(?: ?[A-Z0*€]{{1,2}})?$")
+ANY_PRICE_PATTERN = re.compile(rf"(?<![\d.,]){PRICE}(?![.,/-]?\d| ?[AP]M)")
 TOTAL_PATTERN = re.compile(
     r"^\W*(?:\d+ )?(?:SUB ?-?T[O0]TAL|(?:GRAND |ORDER )?T[O0]TA+LE?|BALANCE|AMOUNT DUE|TO PAY"
     r"|(?:SALES )?TAX|SUMME|ZU ZAHLEN)\b(?! (?:[A-Z]+ ){2}| INVOICE| \d+%)"
@@ -28,6 +30,7 @@ UNIT_PRICE_PATTERN = re.compile(
 LEADING_COUNT_PATTERN = re.compile(r"^([1-9]\d?)(?: ?X)? (?=[A-Z]{2})")
 WORD_PATTERN = re.compile(r"\b(?!TARE|ITEM|EACH|EUR)[A-Z]{3}")
 MIN_PRICE_COUNT_WITHOUT_TOTAL = 5
+PACK_LABELS = {DateLabel.USE_BY, DateLabel.BEST_BEFORE, DateLabel.SELL_BY, DateLabel.PRODUCTION}
 PRICE_TOLERANCE = Decimal("0.02")
 
 
@@ -44,8 +47,10 @@ def is_receipt(rows: Sequence[str]) -> bool:
     price_count = sum(
         bool(ROW_PRICE_PATTERN.search(row) and WORD_PATTERN.search(row)) for row in rows
     )
-    has_total = any(map(TOTAL_PATTERN.search, rows))
-    return price_count >= (2 if has_total else MIN_PRICE_COUNT_WITHOUT_TOTAL)
+    if price_count >= MIN_PRICE_COUNT_WITHOUT_TOTAL:
+        return True
+    is_price_label = any(PACK_LABELS.intersection(find_date_labels(row)) for row in rows)
+    return price_count >= 2 and any(map(TOTAL_PATTERN.search, rows)) and not is_price_label
 
 
 def parse_purchases(rows: Sequence[str]) -> list[Purchase]:
@@ -63,9 +68,7 @@ def parse_purchases(rows: Sequence[str]) -> list[Purchase]:
 
 def _select_body(rows: list[str]) -> list[str]:
     """Drop the shop's address ("12 Orange Street") and everything from the total on."""
-    first = next(
-        (index for index, row in enumerate(rows) if re.search(rf"\d{PRICE}\b(?![.,/-]\d)", row)), 0
-    )
+    first = next((index for index, row in enumerate(rows) if ANY_PRICE_PATTERN.search(row)), 0)
     end = next(
         (index for index, row in enumerate(rows) if index > first and TOTAL_PATTERN.search(row)),
         len(rows),

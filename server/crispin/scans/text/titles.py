@@ -105,7 +105,7 @@ def _is_same_pack(title: Title, subtitle: Title) -> bool:
         title.letter_height > MAX_TITLE_SIZE_RATIO * subtitle.letter_height
         or title.named.can_be_flavour != subtitle.named.can_be_flavour
         or subtitle.named.is_generic
-        or are_related(title.named.food, subtitle.named.food)
+        or are_related(title.named.food.id, subtitle.named.food.id)
     )
 
 

@@ -7,6 +7,7 @@ from typing import Any
 from django.core.management.base import BaseCommand
 
 from crispin.common.errors import ApiError
+from crispin.scans.vision.labeler_file import download_labeler
 from dev.recognition import recognize_file
 
 
@@ -17,6 +18,7 @@ class Command(BaseCommand):
     )
 
     def handle(self, *args: Any, **options: Any) -> None:
+        download_labeler()
         for line in filter(str.strip, sys.stdin):
             try:
                 output = _recognize_request(json.loads(line))

@@ -1,0 +1,107 @@
+from datetime import date
+
+import pytest
+from hypothesis import given
+from hypothesis import strategies as st
+
+from crispin.scans.text.receipt_rows import is_receipt
+from crispin.scans.text.receipts import find_purchase_date, parse_receipt
+from tests.scans.builders import BRITISH, describe_items
+
+FRAGMENTS = ["MILK", "EGGS", "TOTAL", "0", "2", "99", "0.00", ".5", "1,25", *" @x-/", "kg", " 1b"]
+ARBITRARY_ROWS = st.text(max_size=20) | st.lists(st.sampled_from(FRAGMENTS)).map("".join)
+
+
+def read_receipt(*rows):
+    return describe_items(parse_receipt([*rows, "TOTAL 9.99"], BRITISH).items)
+
+
+@pytest.mark.parametrize(
+    ("description", "food_id"),
+    [
+        ("CHKN BRST", "chicken-breast"),
+        ("GRND BF", "beef-mince"),
+        ("STRWBRY", "strawberry"),
+        ("ENGLISH CUCUMB", "cucumber"),
+        ("PEANUT BUTTR 005150025499 F", "peanut-butter"),
+    ],
+)
+def test_abbreviation_is_expanded(description, food_id):
+    assert parse_receipt([f"{description} 2.00"], BRITISH).items[0].food_id == food_id
+
+
+@pytest.mark.parametrize(
+    ("rows", "expected"),
+    [
+        (["2 x MILK 2L 3.30"], "Milk 4 l"),
+        (["LEMONS 0.90", "3 @ 0.30"], "Lemons 3 pcs"),
+        (["LEMONS 3 x £0.30 0.90 A"], "Lemons 3 pcs"),
+        (["2 EGGS 3.00"], "Eggs 12 pcs"),
+        (["EGGS 1 DOZ 3.79"], "Eggs 12 pcs"),
+        (["BANANAS", "0,596 kg x 1,99 EUR/kg 1,19"], "Bananas 0.596 kg"),
+        (["BANANAS 000000004011KF", "0.41 1b @ 1 1b /0.49 0.20 N"], "Bananas 186 g"),
+    ],
+)
+def test_count_or_weight_gives_the_quantity(rows, expected):
+    assert read_receipt(*rows) == [expected]
+
+
+def test_weight_above_a_product_belongs_to_the_product_whose_price_it_explains():
+    rows = read_receipt("MILK 1L 1.20", "0.500 kg @ 3.00/kg", "PLUMS 1.50")
+
+    assert rows == ["Milk 1 l", "Plums 0.5 kg"]
+
+
+def test_product_rung_up_twice_is_one_row():
+    assert read_receipt("MILK 2L 1.65", "MILK 2L 1.65") == ["Milk 4 l"]
+
+
+@pytest.mark.parametrize(
+    "row",
+    [
+        "CHEESE OFFER 0.50",
+        "CHEESE -0.50",
+        "CHEESE 0.50-",
+        "TOILET ROLL 3.00",
+        "CAT FOOD CHICKEN 0.80",
+        "HONEY SHOWER GEL 2.00",
+    ],
+)
+def test_discount_or_non_food_is_left_out(row):
+    assert read_receipt("MILK 1L 1.20", row) == ["Milk 1 l"]
+
+
+def test_foods_in_the_address_and_after_the_total_are_left_out():
+    rows = read_receipt("12 Orange Street", "MILK 1L 1.20", "TOTAL 1.20", "Try our coffee 2.00")
+
+    assert rows == ["Milk 1 l"]
+
+
+def test_date_with_a_time_is_the_purchase_date():
+    rows = ["Prices valid from 01/01/27", "07/01/27 17:42"]
+
+    assert find_purchase_date(rows, BRITISH) == date(2027, 1, 7)
+
+
+def test_future_date_is_not_a_purchase_date():
+    assert find_purchase_date(["Return by 07/02/27"], BRITISH) is None
+
+
+def test_priced_rows_with_a_total_are_a_receipt():
+    assert is_receipt(["MILK 1.20", "TOTAL 1.20"])
+
+
+@pytest.mark.parametrize(
+    "rows",
+    [
+        ["Total fat 3.25 g", "Salt 0.10g", "Protein 3.40 g"],
+        ["BEEF MINCE", "USE BY 12.01.27", "PRICE/KG 8.00", "TOTAL PRICE 4.00"],
+    ],
+)
+def test_nutrition_table_or_price_label_is_not_a_receipt(rows):
+    assert not is_receipt(rows)
+
+
+@given(st.lists(ARBITRARY_ROWS, max_size=6))
+def test_arbitrary_rows_give_only_positive_quantities(rows):
+    assert all(item.quantity > 0 for item in parse_receipt(["MILK 1.20", *rows], BRITISH).items)
