@@ -92,14 +92,11 @@ SIMPLE_JWT = {
 
 # PostgreSQL
 
-DATABASES = {"default": env.db_url("DATABASE_URL")}
-DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
+DATABASES = {"default": env.db_url("DATABASE_URL") | {"ENGINE": "crispin.common.postgresql"}}
 DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     "min_size": 2,
     "max_size": env.int("DATABASE_POOL_SIZE", 10),
     "timeout": 10,
-    # After a restart of PostgreSQL, a request waits while the pool discards each idle connection.
-    "max_idle": 60,
     # The delay between attempts doubles. Giving up early lets the next request try again at once.
     "reconnect_timeout": 5,
 }
@@ -126,12 +123,11 @@ CELERY_BROKER_URL = REDIS_URL
 CELERY_BROKER_TRANSPORT_OPTIONS = {
     "global_keyprefix": f"{REDIS_NAMESPACE}:celery:",
     # These bound how long a request that queues a task waits for an unavailable Redis.
-    "max_retries": 0,
     "socket_connect_timeout": 1,
     "socket_timeout": 2,
 }
 # One retry replaces a connection from before a restart of Redis.
-CELERY_TASK_PUBLISH_RETRY_POLICY = {"max_retries": 1}
+CELERY_TASK_PUBLISH_RETRY_POLICY = {"interval_start": 0, "max_retries": 1}
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_TASK_DEFAULT_QUEUE = "default"

@@ -34,19 +34,24 @@ def wait_until(condition: Callable[[], object], timeout_seconds: float = 60) -> 
 def run_process(
     command: Sequence[str], environment: Mapping[str, str] | None = None
 ) -> Iterator[subprocess.Popen[bytes]]:
-    with subprocess.Popen(command, cwd=settings.SERVER_DIRECTORY, env=environment) as process:
+    with subprocess.Popen(
+        command, cwd=settings.SERVER_DIRECTORY, env=environment, stdout=subprocess.DEVNULL
+    ) as process:
         try:
             yield process
         finally:
             process.terminate()
 
 
+def build_daphne_command(port: int) -> list[str]:
+    arguments = ["--bind", LOOPBACK_ADDRESS, "--port", str(port), "--verbosity", "0"]
+    return [sys.executable, "-m", "daphne", *arguments, "config.asgi:application"]
+
+
 @contextmanager
 def run_api_server(environment: Mapping[str, str] | None = None) -> Iterator[str]:
     """Run Daphne on a free loopback port and yield its URL."""
     port = find_free_port()
-    arguments = ["--bind", LOOPBACK_ADDRESS, "--port", str(port), "--verbosity", "0"]
-    command = [sys.executable, "-m", "daphne", *arguments, "config.asgi:application"]
-    with run_process(command, environment):
+    with run_process(build_daphne_command(port), environment):
         wait_until(lambda: is_port_open(port))
         yield f"http://{LOOPBACK_ADDRESS}:{port}"

@@ -1,0 +1,70 @@
+"""One private installation for all fault tests: PostgreSQL, Redis, an API process and a worker."""
+
+import os
+import subprocess
+import sys
+import tempfile
+from pathlib import Path
+
+import pytest
+from django.conf import settings
+
+from tests.faults.accounts import Account
+from tests.faults.services import Api, Postgres, Redis, Worker
+
+
+@pytest.fixture(scope="package")
+def directory():
+    # Only their owner can enter pytest's directories, and PostgreSQL may run as another user.
+    with tempfile.TemporaryDirectory(prefix="crispin-") as path:
+        yield Path(path)
+
+
+@pytest.fixture(scope="package")
+def postgres(directory):
+    with Postgres(directory) as service:
+        yield service
+
+
+@pytest.fixture(scope="package")
+def redis(directory):
+    with Redis(directory) as service:
+        yield service
+
+
+@pytest.fixture(scope="package")
+def environment(directory, postgres, redis):
+    """Photos go to a shared directory, or to a bucket if TEST_MEDIA_BUCKET is set."""
+    variables = os.environ | {
+        "AWS_EC2_METADATA_DISABLED": "true",
+        "DATA_DIRECTORY": str(directory),
+        "DATABASE_URL": postgres.url,
+        "DJANGO_SETTINGS_MODULE": "tests.faults.settings",
+        "INSTANCE_NAME": "dev",
+        "LOG_LEVEL": "DEBUG",
+        "PYTHONUNBUFFERED": "1",
+        "REDIS_URL": redis.url,
+    }
+    if "TEST_MEDIA_BUCKET" in variables:
+        variables["MEDIA_BUCKET"] = variables["TEST_MEDIA_BUCKET"]
+        variables["MEDIA_ENDPOINT_URL"] = variables["TEST_MEDIA_ENDPOINT_URL"]
+    command = [sys.executable, "manage.py", "migrate", "--skip-checks", "--verbosity=0"]
+    subprocess.run(command, cwd=settings.SERVER_DIRECTORY, env=variables, check=True)
+    return variables
+
+
+@pytest.fixture(scope="package")
+def api(directory, environment):
+    with Api(directory, env=environment) as service:
+        yield service
+
+
+@pytest.fixture(scope="package")
+def worker(directory, environment):
+    with Worker(directory, env=environment) as service:
+        yield service
+
+
+@pytest.fixture
+def account(api):
+    return Account(api)
