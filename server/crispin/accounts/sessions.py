@@ -8,13 +8,17 @@ from rest_framework_simplejwt.tokens import AccessToken, RefreshToken, Token
 
 from crispin.accounts.models import DeviceSession, User
 from crispin.accounts.permissions import require_not_suspended
+from crispin.common.compiled_queries import CompiledQuery, Parameter, build_instances
 from crispin.common.errors import UnauthorizedError
+from crispin.households.models import Household
 
 SESSION_ID_CLAIM = "sid"
 
 # A sign-in that races with the deletion of its account can leave a session behind.
-_valid_sessions = DeviceSession.objects.select_related("user__household").filter(
-    user__deleted_at=None
+SESSION_QUERY = CompiledQuery(
+    DeviceSession.objects.select_related("user__household").filter(
+        id=Parameter("session_id"), user__deleted_at=None
+    )
 )
 
 
@@ -55,8 +59,18 @@ def issue_credentials(session: DeviceSession) -> Credentials:
 def _load_session(token_class: type[Token], encoded_token: str) -> DeviceSession:
     try:
         token = token_class(encoded_token)  # type: ignore[arg-type]
-        return _valid_sessions.get(id=token[SESSION_ID_CLAIM])
+        return _get_session(token[SESSION_ID_CLAIM])
     except (TokenError, DeviceSession.DoesNotExist) as error:
         raise UnauthorizedError(
             "invalid_token", f"The {token_class.token_type} token is invalid, expired or revoked."
         ) from error
+
+
+def _get_session(session_id: str) -> DeviceSession:
+    rows = SESSION_QUERY.fetch_rows(session_id=session_id)
+    if not rows:
+        raise DeviceSession.DoesNotExist
+    session: DeviceSession
+    session, user, household = build_instances(rows[0], DeviceSession, User, Household)
+    session.user, user.household = user, household
+    return session
