@@ -57,6 +57,7 @@ INSTALLED_APPS = [
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
     "django.middleware.common.CommonMiddleware",
+    "crispin.common.middleware.disable_caching",
 ]
 # The API has no HTML and no cookies, so it needs no clickjacking or CSRF middleware.
 SILENCED_SYSTEM_CHECKS = ["security.W002", "security.W003"]
