@@ -4,8 +4,15 @@ from uuid import UUID
 
 from django.utils import timezone
 
+from crispin.common.compiled_queries import CompiledQuery, Parameter, build_instances
 from crispin.common.errors import ConflictError
 from crispin.households.models import Household, SyncedRow
+
+LOCK_QUERY = CompiledQuery(
+    Household.objects.select_for_update(no_key=True).filter(id=Parameter("household_id"))
+)
+# The join also locks the member's row, so PostgreSQL checks the membership again after a wait.
+MEMBER_LOCK_QUERY = CompiledQuery(LOCK_QUERY.queryset.filter(members=Parameter("member_id")))
 
 
 class HouseholdChangedError(ConflictError):
@@ -18,12 +25,13 @@ def lock_household(*, household_id: UUID, member_id: UUID | None = None) -> Hous
 
     Raise HouseholdChangedError if the household is gone or `member_id` has left it.
     """
-    # The join also locks the member's row, so PostgreSQL checks the membership again after a wait.
-    membership = {"members": member_id} if member_id else {}
-    try:
-        return Household.objects.select_for_update(no_key=True).get(id=household_id, **membership)
-    except Household.DoesNotExist as error:
-        raise HouseholdChangedError from error
+    query = MEMBER_LOCK_QUERY if member_id else LOCK_QUERY
+    rows = query.fetch_rows(household_id=household_id, member_id=member_id)
+    if not rows:
+        raise HouseholdChangedError
+    household: Household
+    [household] = build_instances(rows[0], Household)
+    return household
 
 
 def advance_changed_at(household: Household) -> datetime:

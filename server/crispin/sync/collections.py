@@ -37,10 +37,6 @@ class Collection:
             json_name: str(field.source)
             for json_name, field in output_serializer_class().fields.items()
         }
-        # Built once, because resolving this many columns takes as long as running the query.
-        self.records = model._default_manager.order_by("changed_at").values_list(
-            "changed_at", *self.output_columns.values()
-        )
 
     def get_values(self, row: SyncedRow) -> tuple[Any, ...]:
         return tuple(getattr(row, column) for column in self.output_columns.values())

@@ -1,6 +1,7 @@
 from collections.abc import Set
 from dataclasses import dataclass
 from datetime import datetime
+from functools import cache
 from operator import attrgetter
 from typing import Any, NamedTuple
 from uuid import UUID
@@ -8,6 +9,7 @@ from uuid import UUID
 from django.db.models import Q
 
 from crispin.accounts.models import User
+from crispin.common.compiled_queries import CompiledQuery, Parameter
 from crispin.households.models import Household
 from crispin.media.models import Photo
 from crispin.sync.collections import COLLECTIONS, Collection
@@ -61,13 +63,31 @@ def list_attachable_photo_keys(user: User, keys: Set[UUID]) -> set[UUID]:
 def _list_changed_rows(
     collection: Collection, household: Household, cursor: Cursor
 ) -> list[ChangedRow]:
-    # Omitting an empty range lets a first sync use the index of the active rows alone.
-    condition = Q()
-    if cursor.inactive_since < household.changed_at:
-        condition |= Q(changed_at__gt=cursor.inactive_since)
-    if cursor.active_since < cursor.inactive_since:
-        condition |= Q(collection.active_condition, changed_at__gt=cursor.active_since)
-    records = collection.records.filter(
-        condition, household=household.id, changed_at__lte=household.changed_at
+    # Omitting the inactive rows lets a first sync use the index of the active rows.
+    query = _get_page_query(
+        collection, has_inactive_rows=cursor.inactive_since < household.changed_at
     )
-    return [ChangedRow(collection, record[0], record[1:]) for record in records[: PAGE_SIZE + 1]]
+    records = query.fetch_rows(
+        household_id=household.id,
+        active_since=cursor.active_since,
+        inactive_since=cursor.inactive_since,
+        until=household.changed_at,
+    )
+    return [ChangedRow(collection, record[0], record[1:]) for record in records]
+
+
+@cache
+def _get_page_query(collection: Collection, *, has_inactive_rows: bool) -> CompiledQuery:
+    condition = collection.active_condition
+    if has_inactive_rows:
+        condition |= Q(changed_at__gt=Parameter("inactive_since"))
+    rows = collection.model._default_manager.filter(
+        condition,
+        household=Parameter("household_id"),
+        changed_at__gt=Parameter("active_since"),
+        changed_at__lte=Parameter("until"),
+    )
+    records = rows.order_by("changed_at").values_list(
+        "changed_at", *collection.output_columns.values()
+    )
+    return CompiledQuery(records[: PAGE_SIZE + 1])

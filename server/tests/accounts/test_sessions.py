@@ -4,7 +4,7 @@ import pytest
 from django.utils import timezone
 
 from crispin.accounts.models import DeviceSession
-from crispin.accounts.sessions import start_session
+from crispin.accounts.sessions import authenticate_access_token, start_session
 from crispin.accounts.tasks import purge_expired_credentials
 from tests.clients import create_client, get_error
 
@@ -74,3 +74,14 @@ def test_session_is_purged_after_its_refresh_token_expires(
     purge_expired_credentials()
 
     assert DeviceSession.objects.count() == expected_count
+
+
+def test_authentication_loads_the_same_values_as_the_orm(user, django_assert_num_queries):
+    access_token = start_session(user).access_token
+
+    with django_assert_num_queries(1):
+        session = authenticate_access_token(access_token)
+        instances = [session, session.user, session.user.household]
+
+    for instance in instances:
+        assert type(instance).objects.values().get().items() <= vars(instance).items()
