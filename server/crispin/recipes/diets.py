@@ -5,7 +5,8 @@ from dataclasses import dataclass
 from functools import cache
 
 from crispin.accounts.models import Allergen, Diet
-from crispin.recipes.data_files import index_by_food_id, read_data_file
+from crispin.catalog.names import normalize_name
+from crispin.recipes.data_files import index_by_food_id, read_data_file, resolve_food
 
 DIET_STRICTNESS = {Diet.ANY: 0, Diet.PESCATARIAN: 1, Diet.VEGETARIAN: 2, Diet.VEGAN: 3}
 
@@ -52,6 +53,17 @@ def combine_diet_facts(parts: Iterable[DietFacts]) -> DietFacts:
     )
 
 
+def list_implied_food_ids(name: str) -> list[str]:
+    """Return the foods that `name` implies without naming them, as "satay" implies peanuts."""
+    padded_name = f" {normalize_name(name)} "
+    return [
+        food_id
+        for term, food_ids in _load_implied_food_ids().items()
+        if f" {term} " in padded_name
+        for food_id in food_ids
+    ]
+
+
 @cache
 def load_diet_facts() -> dict[str, DietFacts]:
     entries = [
@@ -64,4 +76,12 @@ def load_diet_facts() -> dict[str, DietFacts]:
             has_unknown_food=entry.get("contents_vary", False),
         )
         for food_id, entry in index_by_food_id(entries).items()
+    }
+
+
+@cache
+def _load_implied_food_ids() -> dict[str, list[str]]:
+    return {
+        normalize_name(term): [resolve_food(name).id for name in names]
+        for term, names in read_data_file("diets/implied_foods.yaml").items()
     }

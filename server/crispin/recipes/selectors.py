@@ -44,7 +44,7 @@ def list_saved_recipes(user: User) -> QuerySet[Recipe]:
 
 
 def list_previous_dish_keys(suggestion: Suggestion) -> list[str]:
-    """Return the dishes that the same question has already had on that day, oldest first."""
+    """Return the dishes suggested for the same `local_date` and `ingredient_id`, oldest first."""
     recipes = Recipe.objects.filter(
         owner_id=suggestion.owner_id,
         suggestion__local_date=suggestion.local_date,

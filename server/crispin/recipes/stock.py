@@ -9,7 +9,12 @@ from crispin.catalog.choices import Category
 from crispin.catalog.foods import Food, get_ancestor_ids, load_foods
 from crispin.catalog.names import find_food
 from crispin.recipes.data_files import resolve_food
-from crispin.recipes.diets import DietFacts, combine_diet_facts, get_diet_facts
+from crispin.recipes.diets import (
+    DietFacts,
+    combine_diet_facts,
+    get_diet_facts,
+    list_implied_food_ids,
+)
 from crispin.recipes.food_names import find_named_foods
 
 STAPLE_NAMES = ("salt", "black pepper", "oil", "olive oil", "vegetable oil", "water")
@@ -19,12 +24,12 @@ STAPLE_NAMES = ("salt", "black pepper", "oil", "olive oil", "vegetable oil", "wa
 class StockItem:
     id: UUID
     name: str
-    # Null if the catalog does not know the ingredient.
+    # None if the catalog does not know the ingredient.
     food: Food | None
     quantity: Decimal
     unit: str
     is_in_freezer: bool
-    # Null without a date; negative past a best-before date.
+    # None without a date; negative past a best-before date.
     days_left: int | None
 
     @property
@@ -39,7 +44,8 @@ class StockItem:
     def diet_facts(self) -> DietFacts:
         """Includes every food in the name, because "Walnut bread" is matched to plain bread."""
         named_ids = [food.id for _, food in find_named_foods(self.name) if food.is_food]
-        return combine_diet_facts(map(get_diet_facts, [self.food_id, *named_ids]))
+        food_ids = [self.food_id, *named_ids, *list_implied_food_ids(self.name)]
+        return combine_diet_facts(map(get_diet_facts, food_ids))
 
 
 def identify_food(*, name: str, food_id: str | None, category: str) -> Food | None:

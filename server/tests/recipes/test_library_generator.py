@@ -98,6 +98,13 @@ def test_dishes_with_nothing_missing_come_first():
     assert [draft.missing_names for draft in generate_drafts(*BASICS)] == [[], [], []]
 
 
+@pytest.mark.parametrize(
+    "stock", [["eggs"], ["potatoes"], ["pasta", "pasta sauce"], ["crumpets", "cheddar"]]
+)
+def test_nearly_empty_stock_has_a_dish_with_nothing_missing(stock):
+    assert generate_drafts(*stock)[0].missing_names == []
+
+
 def test_dish_ranks_lower_with_too_little_of_an_ingredient():
     last_rice = build_item("rice", quantity=Decimal(10), unit="g")
 
@@ -133,6 +140,22 @@ def test_allergen_in_the_name_rules_out_an_otherwise_safe_food():
     drafts = generate_drafts(walnut_bread, "cheddar", restrictions=no_nuts)
 
     assert {item.name for item in list_used_items(drafts)} == {"cheddar"}
+
+
+@pytest.mark.parametrize(
+    ("name", "food_name", "allergen"),
+    [
+        ("Satay chicken", "chicken", Allergen.PEANUTS),
+        ("Buttered new potatoes", "new potatoes", Allergen.MILK),
+        ("Caesar dressing", "ranch dressing", Allergen.FISH),
+        ("Cauliflower cheese", "roasted vegetables", Allergen.MILK),
+        ("Celery seeds", "caraway seeds", Allergen.CELERY),
+        ("Schnitzel", "veal", Allergen.GLUTEN),
+        ("Malt vinegar", "vinegar", Allergen.GLUTEN),
+    ],
+)
+def test_name_implies_an_allergen_that_it_does_not_spell_out(name, food_name, allergen):
+    assert allergen in build_item(name, food=find_food(food_name)).diet_facts.allergens
 
 
 def test_no_meat_or_seafood_in_the_catalog_is_vegetarian():

@@ -75,6 +75,7 @@ preparations:
      provolone, Red Leicester, parmesan, pecorino, vegan cheese, ginger]
   "halved {}": [cherry tomatoes, Brussels sprouts, baby corn, grapes, olives]
   "peeled {}": [prawns, frozen prawns]
+  "segmented {}": [oranges, mandarins]
   "shredded {}":
     [cabbage, red cabbage, Savoy cabbage, Chinese leaf, kale, chard, spring greens, cooked chicken,
      string cheese]

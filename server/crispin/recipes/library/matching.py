@@ -25,14 +25,14 @@ class FoodStock:
     needs_thawing: bool
 
     def get_coverage(self, option: Option) -> float:
-        """Return the share of the option's amount that is in stock, from 0 to 1."""
+        """Return the fraction of the option's amount that is in stock, from 0 to 1."""
         return min(1, self.grams / option.grams)
 
 
 class Selection(NamedTuple):
     slot: Slot
     option: Option
-    # Null for a staple and for a food that is not in stock.
+    # None for a staple and for a food that is not in stock.
     stock: FoodStock | None = None
 
     @property
@@ -69,7 +69,7 @@ class StockMatcher:
             elif not slot.is_optional:
                 return None
         match = TemplateMatch(template, list(selections.values()))
-        return match if self._is_worth_suggesting(match) else None
+        return match if self._is_eligible(match) else None
 
     def _select_option(self, slot: Slot, selections: dict[str, Selection]) -> Selection | None:
         """Select a food in stock, or else the first one allowed. No food fills two slots."""
@@ -86,7 +86,7 @@ class StockMatcher:
         coverage = stock.get_coverage(option)
         return stock.is_required, stock.urgency, coverage, not stock.needs_thawing, -option.index
 
-    def _is_worth_suggesting(self, match: TemplateMatch) -> bool:
+    def _is_eligible(self, match: TemplateMatch) -> bool:
         stocks = (selection.stock for selection in match.selections if selection.stock)
         if self._has_required_item and not any(stock.is_required for stock in stocks):
             return False

@@ -58,13 +58,13 @@ def _score_match(match: TemplateMatch) -> float:
 
 def _score_selection(selection: Selection, total_grams: float) -> float:
     slot, option, stock = selection
-    weight_share = option.grams / total_grams
+    weight_fraction = option.grams / total_grams
     if stock is None:
-        return -MISSING_PENALTY - MISSING_WEIGHT_PENALTY * weight_share
+        return -MISSING_PENALTY - MISSING_WEIGHT_PENALTY * weight_fraction
     bonus = (
         OWNED_BONUS
         + EXPIRING_BONUS * stock.urgency
-        + REQUIRED_WEIGHT_BONUS * weight_share * stock.is_required
+        + REQUIRED_WEIGHT_BONUS * weight_fraction * stock.is_required
     )
     if slot.is_optional:
         return bonus * OPTIONAL_FACTOR

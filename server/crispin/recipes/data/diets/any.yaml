@@ -7,7 +7,7 @@
      goose, lamb, lamb chops, lamb mince, leg of lamb, liver, pheasant, pork, pork belly,
      pork chops, pork loin, pork mince, pork ribs, pork shoulder, poussin, quail, rabbit, turkey,
      turkey breast, turkey mince, veal, venison, bacon, Canadian bacon, pancetta, gammon,
-     prosciutto, duck fat, lard, gelatine, marshmallows]
+     prosciutto, duck fat, lard, gelatine]
 
 - allergens: [celery, gluten, milk, mustard, soya, sulphites]
   foods:
@@ -31,7 +31,7 @@
 
 # Made with animal rennet
 - allergens: [milk]
-  foods: [pecorino, Gruyère, Emmental, provolone, camembert, blue cheese]
+  foods: [pecorino, Gruyère, Emmental, provolone, camembert, blue cheese, burrata]
 
 - allergens: [eggs, milk]
   foods: [parmesan, Manchego]
@@ -40,6 +40,9 @@
   foods: [pesto]
 
 # Often set with gelatine or coloured with carmine
+- allergens: [eggs]
+  foods: [marshmallows]
+
 - allergens: [milk]
   foods: [flavoured yoghurt]
 

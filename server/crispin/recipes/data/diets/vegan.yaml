@@ -17,7 +17,7 @@
      parsley, parsnips, passion fruit, peas, peaches, pears, persimmons, pineapple, plantains,
      plums, pomegranates, pomegranate seeds, portobello mushrooms, potatoes, prickly pears, pumpkin,
      quinces, radicchio, radishes, raspberries, redcurrants, rhubarb, rocket, romaine lettuce,
-     rosemary, sage, salad leaves, samphire, shallots, shiitake mushrooms, spaghetti squash,
+     rosemary, sage, samphire, shallots, shiitake mushrooms, spaghetti squash,
      spinach, spring greens, spring onions, squash, star fruit, strawberries, swede, sweet potatoes,
      sweetcorn, taro, tarragon, thyme, tomatillos, tomatoes, turnips, watercress, watermelon,
      wild mushrooms]
@@ -27,13 +27,12 @@
     [frozen berries, frozen broccoli, frozen fruit, frozen green beans, frozen peas, frozen spinach,
      frozen sweetcorn, ice, tinned carrots, tinned fruit, tinned green beans, tinned mandarins,
      tinned mushrooms, tinned peas, tinned peaches, tinned pears, tinned pineapple, tinned pumpkin,
-     tinned sweetcorn, tinned tomatoes, passata, tomato purée, apple sauce, olives, beans,
+     tinned sweetcorn, tinned tomatoes, passata, tomato purée, olives, beans,
      black beans, kidney beans, pinto beans, white beans, chickpeas, dried beans, lentils,
      red lentils, tinned lentils, mung beans, split peas, rice, basmati rice, brown rice,
      jasmine rice, risotto rice, wild rice, cooked rice, rice noodles, rice paper, amaranth,
-     buckwheat, millet, polenta, grits, quinoa, tapioca, cornflour, gluten-free flour,
-     popcorn kernels, chia seeds, flaxseed, pumpkin seeds, sunflower seeds, coconut milk,
-     coconut cream]
+     buckwheat, millet, polenta, grits, quinoa, tapioca, gluten-free flour,
+     popcorn kernels, chia seeds, flaxseed, pumpkin seeds, sunflower seeds]
 
 - allergens: []
   foods:
@@ -53,15 +52,20 @@
      tomato juice, ketchup]
 
 - allergens: [mustard]
-  foods: [cress, mustard seeds, garam masala]
+  foods: [cress, salad leaves, mustard seeds, garam masala]
 
 - allergens: [sulphites]
   foods:
-    [vinegar, balsamic vinegar, cider vinegar, rice vinegar, wine vinegar, dried fruit,
+    [apple sauce, coconut milk, coconut cream, cornflour,
+     balsamic vinegar, cider vinegar, rice vinegar, wine vinegar, dried fruit,
      dried apricots, dried cranberries, dried figs, dried mango, prunes, raisins,
      desiccated coconut, sun-dried tomatoes, artichoke hearts, capers, roasted peppers, sauerkraut,
      salsa, fresh salsa, hot sauce, sweet chilli sauce, jam, marmalade, cranberry sauce, treacle,
      garlic paste, harissa]
+
+# Plain vinegar is often malt vinegar.
+- allergens: [gluten, sulphites]
+  foods: [vinegar]
 
 - allergens: [gluten, mustard, sulphites]
   foods:

@@ -9,15 +9,15 @@
      goat’s milk, chocolate milk, evaporated milk, condensed milk, milk powder, buttermilk, kefir,
      butter, garlic butter, ghee, cream, single cream, double cream, clotted cream, whipped cream,
      half-and-half, sour cream, crème fraîche, yoghurt, Greek yoghurt, fromage frais, quark, cheese,
-     cheddar, cheese slices, grated cheese, string cheese, Edam, Gouda, Monterey Jack,
-     Red Leicester, mozzarella, burrata, brie, cottage cheese, cream cheese, feta, goat’s cheese,
+     cheddar, grated cheese, string cheese, Edam, Gouda, Monterey Jack,
+     Red Leicester, mozzarella, brie, cottage cheese, cream cheese, feta, goat’s cheese,
      halloumi, mascarpone, paneer, ricotta, tzatziki]
 
 - allergens: [milk, sulphites]
   foods: [guacamole, mashed potato, instant mash]
 
 - allergens: [milk, soya]
-  foods: [margarine]
+  foods: [margarine, cheese slices]
 
 - allergens: [eggs]
   foods: [eggs, duck eggs, quail eggs, boiled eggs, egg whites, egg yolks, liquid egg, meringues]

@@ -107,7 +107,7 @@ griddled-deli-sandwich:
   minutes: 10
   servings: 1
   ingredients:
-    meat: 80 g pastrami | ham | bologna | salami | lunch meat | deli turkey | roast beef
+    meat: 80 g ham | pastrami | bologna | salami | lunch meat | deli turkey | roast beef
     bread: 2 slices @bread | 1 pcs @buns
     fat: 2 tsp oil | 10 g @butter
   extras:
@@ -150,7 +150,7 @@ chicken-salad-sandwich:
     spice: 1 tsp curry powder | any mustard
   steps:
     - Season the {mayonnaise} with[ the {spice},] salt and pepper.
-    - Fold in the cold {chicken:prepared}[ and the {crunch:prepared}].
+    - Fold in the {chicken:prepared}[ and the {crunch:prepared}].
     - Fill the {bread} and serve straight away, or keep chilled.
 
 smoked-salmon-bagel:

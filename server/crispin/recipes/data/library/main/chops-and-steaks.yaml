@@ -31,7 +31,7 @@ milk-braised-pork:
     lemon: 0.5 pcs lemons
   steps:
     - Cut the {pork} into large chunks, season well and brown in the {oil} in a snug saucepan for 8 minutes.
-    - Pour in the {milk}.[ Add the {garlic:prepared}.][ Drop in the {herbs}.][ Pare in the zest of the {lemon}.]
+    - Pour in the {milk}.[ Add the {garlic:prepared}.][ Drop in the {herbs}.][ Add strips of zest from the {lemon}.]
     - Simmer very gently, half covered, for 1 hour, until the meat is tender with no pink inside. The milk is meant to curdle.
     - Uncover and boil until the curds turn nut brown, then spoon them over the meat.
 
@@ -245,7 +245,7 @@ duck-with-orange:
   steps:
     - Score the skin of the {duck} breasts, salt well and lay skin down in a cold pan. Cook over a medium heat for 12 minutes, until the skin is crisp.
     - Turn and cook for 6–8 minutes more, until no pink remains inside. Rest on a board.
-    - Pour off the fat. Peel or stone the {fruit} as needed and simmer in the pan with the {sweetener}[ and {vinegar}] for 3 minutes. Spoon over the sliced meat.
+    - Pour off the fat. Simmer the {fruit:prepared} in the pan with the {sweetener}[ and {vinegar}] for 3–5 minutes, until soft. Spoon over the sliced meat.
 
 liver-and-onions:
   title: Liver[, {bacon}] and onions

@@ -8,7 +8,7 @@ smash-burgers:
     buns: 2 pcs @buns
     oil: 1 tsp oil
   extras:
-    cheese: 2 slices any cheese
+    cheese: 40 g any cheese
     sauce: 2 tbsp ketchup | mayonnaise | barbecue sauce | relish
     topping: 40 g gherkins | tomatoes | any lettuce
   steps:

@@ -74,7 +74,7 @@ mushroom-risotto:
     - Stir in the {vegetable} and {cheese:prepared}, cover and rest for 2 minutes.
 
 onion-pilaf:
-  title: Golden {onion} pilaf[ with {nuts:plural}]
+  title: Caramelised {onion} pilaf[ with {nuts:plural}]
   picture: cooked-rice
   minutes: 30
   servings: 2

@@ -179,7 +179,7 @@ calzone:
     - Bake for 15–18 minutes, until well browned underneath.[ Warm the {sauce} for dipping.]
 
 falafel-wraps:
-  title: Falafel {bread:plural} with {sauce}
+  title: Falafel and {sauce} in warm {bread:plural}
   picture: stuffed-flatbread
   minutes: 15
   servings: 2

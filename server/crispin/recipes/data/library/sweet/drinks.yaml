@@ -56,7 +56,7 @@ mango-lassi:
     cardamom: 0.25 tsp cardamom
   steps:
     - Peel the {mango} and cut the flesh from the stone.
-    - Blend with the {yoghurt}[, {sugar}] and ice-cold {water} until silky.[ Sprinkle with the ground {cardamom}.]
+    - Blend with the {yoghurt}[, {sugar}] and {water} until silky, and serve cold.[ Sprinkle with the ground {cardamom}.]
 
 milkshake:
   title: "{flavour} milkshake"
