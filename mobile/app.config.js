@@ -2,6 +2,11 @@ const { env } = process;
 
 const APPLICATION_ID = env.APPLICATION_ID ?? "app.crispin";
 const CAMERA_REASON = "Crispin uses the camera to photograph your food and read barcodes.";
+// The iOS client ID reversed. Google's config plugin throws without one.
+const GOOGLE_URL_SCHEME = (env.GOOGLE_IOS_CLIENT_ID || "unset.apps.googleusercontent.com")
+  .split(".")
+  .reverse()
+  .join(".");
 
 module.exports = {
   name: "Crispin",
@@ -26,6 +31,8 @@ module.exports = {
     googleServicesFile: env.GOOGLE_SERVICES_FILE,
     blockedPermissions: [
       "android.permission.ACCESS_FINE_LOCATION",
+      "android.permission.ACCESS_WIFI_STATE",
+      "android.permission.READ_EXTERNAL_STORAGE",
       "android.permission.RECORD_AUDIO",
       "android.permission.SYSTEM_ALERT_WINDOW",
     ],
@@ -73,10 +80,7 @@ module.exports = {
       },
     ],
     ["react-native-maps", { androidGoogleMapsApiKey: env.ANDROID_MAPS_API_KEY }],
-    // This plugin throws without a URL scheme, which is the iOS client ID reversed.
-    env.GOOGLE_IOS_CLIENT_ID && [
-      "react-native-nitro-google-signin",
-      { iosUrlScheme: env.GOOGLE_IOS_CLIENT_ID.split(".").reverse().join(".") },
-    ],
-  ].filter(Boolean),
+    // Needed without Google sign-in too: it enables the modular headers that Google's pods require.
+    ["react-native-nitro-google-signin", { iosUrlScheme: GOOGLE_URL_SCHEME }],
+  ],
 };
