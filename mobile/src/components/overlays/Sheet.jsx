@@ -1,9 +1,11 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import { useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Box } from "@/components/themed/Box";
 import { Text } from "@/components/themed/Text";
+import { useSheetKeyboard } from "@/hooks/useSheetKeyboard";
 
 import { Overlay } from "./Overlay";
 
@@ -12,8 +14,14 @@ const SPRING = { damping: 24, stiffness: 260, mass: 1, overshootClamping: true }
 /** A bottom sheet that fits its content, scrolls if it must, and is open while mounted. */
 export function Sheet({ title, subtitle, leading, trailing, onOpen, onClose, children }) {
   const insets = useSafeAreaInsets();
+  const scrollViewRef = useRef(null);
+  const contentRef = useRef(null);
+  const { keyboardHeight, handleViewportLayout } = useSheetKeyboard({ scrollViewRef, contentRef });
+  const paddingBottom = Math.max(insets.bottom, keyboardHeight) + 16;
+
   return (
-    <Overlay label={title} onClose={onClose}>
+    // BottomSheet does not move up when its container becomes shorter than its content.
+    <Overlay label={title} avoidsKeyboard={false} onClose={onClose}>
       <BottomSheet
         accessible={false}
         accessibilityRole={null}
@@ -26,8 +34,12 @@ export function Sheet({ title, subtitle, leading, trailing, onOpen, onClose, chi
         onChange={(index) => index === 0 && onOpen?.()}
         onClose={onClose}
       >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View style={[styles.content, { paddingBottom: insets.bottom + 16 }]}>
+        <BottomSheetScrollView
+          ref={scrollViewRef}
+          keyboardShouldPersistTaps="handled"
+          onLayout={handleViewportLayout}
+        >
+          <View ref={contentRef} style={[styles.content, { paddingBottom }]}>
             <View style={styles.header}>
               {leading}
               <View style={styles.titles}>
