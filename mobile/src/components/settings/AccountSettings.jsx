@@ -5,7 +5,8 @@ import { RowCard } from "@/components/themed/Card";
 import { ListRow } from "@/components/themed/ListRow";
 import { translate } from "@/constants/i18n";
 import { useProfile } from "@/contexts/ProfileContext";
-import { useSignOutMutation } from "@/hooks/queries/account";
+import { useSnackbar } from "@/contexts/SnackbarContext";
+import { useExportMutation, useSignOutMutation } from "@/hooks/queries/account";
 import { useSyncStatus } from "@/hooks/sync/useSyncStatus";
 
 import { DisplayNameSheet } from "./DisplayNameSheet";
@@ -14,9 +15,17 @@ import { ExportSheet } from "./ExportSheet";
 export function AccountSettings() {
   const { displayName } = useProfile();
   const { pendingCount } = useSyncStatus();
+  const { showError } = useSnackbar();
+  const exportData = useExportMutation();
   const signOut = useSignOutMutation();
   const [openOverlay, setOpenOverlay] = useState(null);
   const closeOverlay = () => setOpenOverlay(null);
+
+  /** The sheet closes first, because iOS cannot dismiss a modal that is presenting a share sheet. */
+  function startExport(format) {
+    closeOverlay();
+    exportData.mutate(format, { onError: showError });
+  }
 
   function requestSignOut() {
     if (pendingCount > 0) {
@@ -38,6 +47,7 @@ export function AccountSettings() {
         <ListRow
           icon="export-variant"
           title={translate("dataExport.action")}
+          isLoading={exportData.isPending}
           onPress={() => setOpenOverlay("export")}
         />
         <ListRow
@@ -51,7 +61,7 @@ export function AccountSettings() {
       {openOverlay === "displayName" && (
         <DisplayNameSheet onSaved={closeOverlay} onClose={closeOverlay} />
       )}
-      {openOverlay === "export" && <ExportSheet onClose={closeOverlay} />}
+      {openOverlay === "export" && <ExportSheet onSelect={startExport} onClose={closeOverlay} />}
       {openOverlay === "signOut" && (
         <ConfirmDialog
           icon="cloud-alert-outline"

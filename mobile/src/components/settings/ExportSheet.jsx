@@ -1,15 +1,12 @@
 import { EXPORT_FORMATS } from "@/api/account";
 import { Sheet } from "@/components/overlays/Sheet";
-import { ErrorNotice } from "@/components/states/ErrorNotice";
 import { RowCard } from "@/components/themed/Card";
 import { ListRow } from "@/components/themed/ListRow";
 import { translate } from "@/constants/i18n";
-import { useExportMutation } from "@/hooks/queries/account";
 
 const FORMAT_ICONS = { json: "database-outline", csv: "table" };
 
-export function ExportSheet({ onClose }) {
-  const exportData = useExportMutation();
+export function ExportSheet({ onSelect, onClose }) {
   return (
     <Sheet
       title={translate("dataExport.action")}
@@ -23,12 +20,11 @@ export function ExportSheet({ onClose }) {
             icon={FORMAT_ICONS[format]}
             title={translate(`dataExport.${format}.title`)}
             subtitle={translate(`dataExport.${format}.subtitle`)}
-            isLoading={exportData.isPending && exportData.variables === format}
-            onPress={() => exportData.mutate(format, { onSuccess: onClose })}
+
+            onPress={() => onSelect(format)}
           />
         ))}
       </RowCard>
-      <ErrorNotice error={exportData.error} />
     </Sheet>
   );
 }
