@@ -31,6 +31,8 @@ export function subscribeToEvents({ accessToken, onOpen, onTopic, onClose }) {
   return () => {
     clearTimeout(reconnectTimeoutId);
     socket.onclose = null;
+    // Android ignores `close` while the socket is connecting.
+    socket.onopen = () => socket.close();
     socket.close();
   };
 }
