@@ -10,6 +10,9 @@ import { useTheme } from "react-native-paper";
 
 const Stack = createNativeStackNavigator();
 
+// Since iOS 26 the back swipe starts anywhere on the screen, also on a form or a map.
+const MODAL_OPTIONS = { animation: "slide_from_bottom", gestureEnabled: false };
+
 export const navigationRef = createNavigationContainerRef();
 
 /**
@@ -48,7 +51,7 @@ export function RootStack({ routes, linking }) {
             name={name}
             component={component}
             getId={getId}
-            options={{ animation: isModal ? "slide_from_bottom" : "default" }}
+            options={isModal ? MODAL_OPTIONS : undefined}
           />
         ))}
       </Stack.Navigator>

@@ -1,6 +1,7 @@
 import { BottomTabBarHeightCallbackContext } from "@react-navigation/bottom-tabs";
 import { useContext } from "react";
 import { StyleSheet, View } from "react-native";
+import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 
 import { Box } from "@/components/themed/Box";
 import { CountBadge } from "@/components/themed/CountBadge";
@@ -18,6 +19,8 @@ const TABS = {
   Shopping: { icon: "basket", hasAdBanner: false },
   Share: { icon: "hand-heart", hasAdBanner: true },
 };
+
+const SELECTION_TIMING = { duration: 160 };
 
 export function TabBar({ state, navigation, insets }) {
   const { AdBanner, haptics } = useServices();
@@ -61,6 +64,10 @@ function Tab({ name, unreadCount, isSelected, onPress }) {
   const { icon } = TABS[name];
   const label = translate(`tabs.${name}`);
   const color = isSelected ? "primary" : "onSurfaceVariant";
+  const pillStyle = useAnimatedStyle(() => ({
+    opacity: withTiming(isSelected ? 1 : 0, SELECTION_TIMING),
+    transform: [{ scaleX: withTiming(isSelected ? 1 : 0.5, SELECTION_TIMING) }],
+  }));
 
   return (
     <Touchable
@@ -70,10 +77,13 @@ function Tab({ name, unreadCount, isSelected, onPress }) {
       onPress={onPress}
       style={styles.tab}
     >
-      <Box background={isSelected ? "primaryContainer" : "surface"} style={styles.indicator}>
+      <View style={styles.indicator}>
+        <Animated.View style={[StyleSheet.absoluteFill, pillStyle]}>
+          <Box background="primaryContainer" style={styles.pill} />
+        </Animated.View>
         <Icon name={isSelected ? icon : `${icon}-outline`} size={23} color={color} />
         <CountBadge count={unreadCount} style={styles.badge} />
-      </Box>
+      </View>
       <Text
         variant="labelMedium"
         weight={isSelected ? "bold" : "medium"}
@@ -89,12 +99,7 @@ function Tab({ name, unreadCount, isSelected, onPress }) {
 const styles = StyleSheet.create({
   tabs: { flexDirection: "row", paddingHorizontal: 8 },
   tab: { flex: 1, alignItems: "center", gap: 3, paddingVertical: 7 },
-  indicator: {
-    width: 54,
-    height: 30,
-    borderRadius: 15,
-    alignItems: "center",
-    justifyContent: "center",
-  },
+  pill: { flex: 1, borderRadius: 15 },
+  indicator: { width: 54, height: 30, alignItems: "center", justifyContent: "center" },
   badge: { position: "absolute", top: -4, right: 0 },
 });

@@ -1,4 +1,5 @@
 import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { clamp } from "react-native-reanimated";
 
 import { Box } from "@/components/themed/Box";
 import { Icon } from "@/components/themed/Icon";
@@ -7,7 +8,8 @@ import { Butler } from "./Butler";
 
 /** The butler on a disc, for full-screen states. `children` are further positioned Stickers. */
 export function ButlerScene({ butlerId, pose, icon, children }) {
-  const size = Math.min(220, useWindowDimensions().height * 0.26);
+  // On a short screen the scene gives way to the text and the buttons below it.
+  const size = clamp((useWindowDimensions().height - 360) * 0.46, 96, 220);
   return (
     <View style={{ width: size, height: size * 1.05 }}>
       <Box background="primaryContainer" style={[styles.disc, { width: size, height: size }]} />

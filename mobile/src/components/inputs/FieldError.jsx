@@ -1,5 +1,5 @@
 import { useEffect } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -9,25 +9,23 @@ import Animated, {
 
 import { Icon } from "@/components/themed/Icon";
 import { Text } from "@/components/themed/Text";
-import { useServices } from "@/contexts/ServicesContext";
+import { useErrorFeedback } from "@/hooks/useErrorFeedback";
 
 const SHAKE_OFFSETS = [-6, 6, -3, 0];
 
 /** Wraps an input: shakes it when `message` appears, and shows the message below it. */
 export function FieldError({ message, style, children }) {
-  const { haptics } = useServices();
+  useErrorFeedback(message);
   const offset = useSharedValue(0);
   const shakeStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
   useEffect(() => {
     if (message) {
-      haptics.signalError();
-      AccessibilityInfo.announceForAccessibility(message);
       offset.set(
         withSequence(...SHAKE_OFFSETS.map((value) => withTiming(value, { duration: 60 }))),
       );
     }
-  }, [message, haptics, offset]);
+  }, [message, offset]);
 
   return (
     <View style={style}>

@@ -27,6 +27,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0;
   const bottomInset = tabBarHeight > 0 ? 0 : insets.bottom;
+  const keyboardOffset = { opened: bottomInset + tabBarHeight };
   const [footerHeight, setFooterHeight] = useState(0);
 
   return (
@@ -38,7 +39,7 @@ export function Screen({
       <View style={[styles.fill, !footer && { marginBottom: bottomInset }]}>
         <FooterHeightContext value={footerHeight}>{children}</FooterHeightContext>
         <KeyboardStickyView
-          offset={{ opened: bottomInset + tabBarHeight }}
+          offset={keyboardOffset}
           pointerEvents="box-none"
           style={styles.floatingLayer}
         >
@@ -47,7 +48,7 @@ export function Screen({
         </KeyboardStickyView>
       </View>
       {footer && (
-        <KeyboardStickyView offset={{ opened: bottomInset }}>
+        <KeyboardStickyView offset={keyboardOffset}>
           <Box background="surface" style={{ paddingBottom: bottomInset }}>
             {hasFooterDivider && <Divider />}
             <View

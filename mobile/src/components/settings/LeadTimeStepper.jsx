@@ -28,5 +28,5 @@ export function LeadTimeStepper({ leadDays, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  value: { width: 62 },
+  value: { minWidth: 62 },
 });

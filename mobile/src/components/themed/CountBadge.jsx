@@ -9,12 +9,12 @@ export function CountBadge({ count, style }) {
     return null;
   }
   return (
-    <Badge aria-hidden size={20} style={[styles.badge, style]}>
+    <Badge aria-hidden size={20} allowFontScaling={false} style={[styles.badge, style]}>
       {count}
     </Badge>
   );
 }
 
 const styles = StyleSheet.create({
-  badge: { alignSelf: "center", fontFamily: FONT_FAMILIES.bold, fontSize: 12 },
+  badge: { alignSelf: "center", fontFamily: FONT_FAMILIES.bold, fontSize: 12, lineHeight: 20 },
 });

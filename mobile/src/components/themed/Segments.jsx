@@ -1,5 +1,6 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
+import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 
 import { useServices } from "@/contexts/ServicesContext";
 
@@ -8,9 +9,12 @@ import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
+const TRACK_PADDING = 3;
+
 /** Two or three exclusive `options`: `{ value, label, icon?, trailing?, accessibilityLabel? }`. */
 export function Segments({ label, options, value, onChange, style }) {
   const { haptics } = useServices();
+  const selectedIndex = options.findIndex((option) => option.value === value);
 
   function selectOption(option) {
     if (option.value !== value) {
@@ -26,6 +30,7 @@ export function Segments({ label, options, value, onChange, style }) {
       background="surfaceVariant"
       style={[styles.track, style]}
     >
+      {selectedIndex >= 0 && <SelectionIndicator index={selectedIndex} count={options.length} />}
       {options.map((option) => (
         <Segment
           key={option.value}
@@ -38,10 +43,25 @@ export function Segments({ label, options, value, onChange, style }) {
   );
 }
 
-function Segment({ option, isSelected, onPress }) {
-  const selectedColors = useTheme().dark
+function SelectionIndicator({ index, count }) {
+  const colors = useTheme().dark
     ? { background: "primaryContainer", border: "primary" }
     : { background: "surface", border: "surface" };
+  const widthPercent = 100 / count;
+  const slideStyle = useAnimatedStyle(() => ({
+    left: withTiming(`${index * widthPercent}%`, { duration: 160 }),
+  }));
+
+  return (
+    <View style={styles.indicatorLayer}>
+      <Animated.View style={[styles.indicatorFrame, { width: `${widthPercent}%` }, slideStyle]}>
+        <Box {...colors} style={styles.indicator} />
+      </Animated.View>
+    </View>
+  );
+}
+
+function Segment({ option, isSelected, onPress }) {
   const textColor = isSelected ? "primary" : "onSurfaceVariant";
 
   return (
@@ -51,8 +71,7 @@ function Segment({ option, isSelected, onPress }) {
       label={option.accessibilityLabel ?? option.label}
       hitSlop={{ top: 5, bottom: 5 }}
       onPress={onPress}
-      style={[styles.segment, isSelected && styles.selectedSegment]}
-      {...(isSelected ? selectedColors : { border: "surfaceVariant" })}
+      style={styles.segment}
     >
       {option.icon && <Icon name={option.icon} size={18} color={textColor} />}
       <Text
@@ -70,7 +89,7 @@ function Segment({ option, isSelected, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: "row", padding: 3, borderRadius: 14 },
+  track: { flexDirection: "row", padding: TRACK_PADDING, borderRadius: 14 },
   segment: {
     flex: 1,
     minHeight: 38,
@@ -78,9 +97,10 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: 6,
-    paddingHorizontal: 2,
-    borderRadius: 11,
+    paddingHorizontal: 3,
   },
-  selectedSegment: { boxShadow: "0 1px 3px rgba(9, 22, 30, 0.16)" },
+  indicatorLayer: { position: "absolute", inset: TRACK_PADDING },
+  indicatorFrame: { position: "absolute", height: "100%" },
+  indicator: { flex: 1, borderRadius: 11, boxShadow: "0 1px 3px rgba(9, 22, 30, 0.16)" },
   label: { flexShrink: 1 },
 });

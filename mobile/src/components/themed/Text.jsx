@@ -17,6 +17,8 @@ export function Text({
     <PaperText
       variant={variant}
       maxFontSizeMultiplier={2}
+      // React Native maps `aria-live` only on a View.
+      accessibilityLiveRegion={props["aria-live"]}
       style={[
         { color: colors[color] },
         weight && { fontFamily: FONT_FAMILIES[weight] },
