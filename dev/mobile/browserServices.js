@@ -1,4 +1,5 @@
 import * as haptics from "@/device/haptics";
+import * as links from "@/device/links";
 import * as localization from "@/device/localization";
 import * as network from "@/device/network";
 
@@ -19,6 +20,7 @@ export const platformServices = {
   DateTimePicker,
   fileSharing,
   haptics,
+  links,
   localization,
   location,
   maps,

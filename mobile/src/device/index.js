@@ -2,6 +2,7 @@ import * as barcodeScanner from "./barcodeScanner";
 import { DateTimePicker } from "./DateTimePicker";
 import * as fileSharing from "./fileSharing";
 import * as haptics from "./haptics";
+import * as links from "./links";
 import * as localization from "./localization";
 import * as location from "./location";
 import * as maps from "./maps";
@@ -17,6 +18,7 @@ export const deviceServices = {
   DateTimePicker,
   fileSharing,
   haptics,
+  links,
   localization,
   location,
   maps,

@@ -1,4 +1,7 @@
+import { useMemo } from "react";
+
 import { useProfile } from "@/contexts/ProfileContext";
+import { useServices } from "@/contexts/ServicesContext";
 import { useProfileRefresh } from "@/hooks/queries/profile";
 import { useLiveEvents } from "@/hooks/useLiveEvents";
 import { AllowNotificationsScreen } from "@/screens/onboarding/AllowNotificationsScreen";
@@ -20,18 +23,32 @@ const FEATURE_PATHS = Object.fromEntries(
     .map(([name, route]) => [name, route.path]),
 );
 
-const LINKING = {
-  prefixes: ["crispin://"],
-  config: { initialRouteName: "Tabs", screens: { Tabs: { screens: TAB_PATHS }, ...FEATURE_PATHS } },
+const LINK_CONFIG = {
+  initialRouteName: "Tabs",
+  screens: { Tabs: { screens: TAB_PATHS }, ...FEATURE_PATHS },
 };
 
 export function AccountNavigator() {
   const { onboarded } = useProfile();
+  const linking = useLinking();
   useProfileRefresh();
   useLiveEvents();
 
   if (!onboarded) {
     return <RootStack key="onboarding" routes={ONBOARDING_ROUTES} />;
   }
-  return <RootStack key="main" routes={MAIN_ROUTES} linking={LINKING} />;
+  return <RootStack key="main" routes={MAIN_ROUTES} linking={linking} />;
+}
+
+function useLinking() {
+  const { links } = useServices();
+  return useMemo(
+    () => ({
+      prefixes: [links.getLinkPrefix()],
+      config: LINK_CONFIG,
+      getInitialURL: links.takePendingLink,
+      subscribe: links.subscribeToLinks,
+    }),
+    [links],
+  );
 }
