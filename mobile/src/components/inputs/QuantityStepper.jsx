@@ -83,7 +83,7 @@ export function QuantityStepper({
 const styles = StyleSheet.create({
   largeControl: { justifyContent: "center", gap: 12 },
   field: {
-    minHeight: 40,
+    minHeight: 48,
     flexShrink: 1,
     flexDirection: "row",
     alignItems: "center",
