@@ -11,7 +11,7 @@ MAX_THREAD_COUNT = 500
 
 # Every view is synchronous. Django's ASGI handler would start a thread for each request and
 # switch threads around each middleware, which costs about a quarter of a short request.
-http_application = WSGIMiddleware(get_wsgi_application(), workers=MAX_THREAD_COUNT)
+http_application = WSGIMiddleware(get_wsgi_application(), workers=MAX_THREAD_COUNT)  # type: ignore[arg-type]
 
 # Consumers import models, so the app registry must be ready first.
 from crispin.realtime.routing import websocket_urlpatterns  # noqa: E402

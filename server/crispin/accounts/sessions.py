@@ -1,6 +1,7 @@
 """Issues, verifies and refreshes the JWTs of a DeviceSession."""
 
 from dataclasses import dataclass
+from typing import cast
 
 from django.utils import timezone
 from rest_framework_simplejwt.exceptions import TokenError
@@ -70,7 +71,6 @@ def _get_session(session_id: str) -> DeviceSession:
     rows = SESSION_QUERY.fetch_rows(session_id=session_id)
     if not rows:
         raise DeviceSession.DoesNotExist
-    session: DeviceSession
     session, user, household = build_instances(rows[0], DeviceSession, User, Household)
     session.user, user.household = user, household
-    return session
+    return cast(DeviceSession, session)

@@ -29,8 +29,7 @@ def lock_household(*, household_id: UUID, member_id: UUID | None = None) -> Hous
     rows = query.fetch_rows(household_id=household_id, member_id=member_id)
     if not rows:
         raise HouseholdChangedError
-    household: Household
-    [household] = build_instances(rows[0], Household)
+    household: Household = build_instances(rows[0], Household)[0]
     return household
 
 

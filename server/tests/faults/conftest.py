@@ -40,8 +40,10 @@ def environment(directory, postgres, redis):
         "DATA_DIRECTORY": str(directory),
         "DATABASE_URL": postgres.url,
         "DJANGO_SETTINGS_MODULE": "tests.faults.settings",
+        "FAKE_MODELS": "1",
         "INSTANCE_NAME": "dev",
         "LOG_LEVEL": "DEBUG",
+        "OBJECT_LABELER_URL": "",
         "PYTHONUNBUFFERED": "1",
         "REDIS_URL": redis.url,
     }
