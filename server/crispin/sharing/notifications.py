@@ -21,14 +21,14 @@ class Notification:
 REQUESTED = Notification("New request for {title}", "{name} would like to collect it.")
 WITHDRAWN = Notification("Request withdrawn", "{name} is no longer collecting {title}.")
 ACCEPTED = Notification(
-    "{title} is reserved for you", "Arrange the pickup with {name}.", opens_chat=True
+    "Reserved for you: {title}", "Arrange the pickup with {name}.", opens_chat=True
 )
 DECLINED = Notification("Not this time", "Your request for {title} was declined.")
 RESERVATION_CANCELLED = Notification(
-    "Reservation cancelled", "{title} is no longer reserved for you."
+    "Reservation cancelled", "{name} cancelled your reservation for {title}."
 )
-UNAVAILABLE = Notification("No longer available", "{title} is no longer on offer.")
-GIVEN = Notification("{title} is yours", "Add it to your fridge in one tap.")
+UNAVAILABLE = Notification("No longer available", "The offer of {title} has ended.")
+GIVEN = Notification("Collected: {title}", "One tap adds this to your fridge.")
 
 
 def notify_sharer(request: ShareRequest, notification: Notification) -> None:

@@ -1,6 +1,6 @@
 """Validates what the sharer entered, the `offer`, and copies it onto a listing."""
 
-from datetime import date, timedelta
+from datetime import date, datetime, time, timedelta
 from decimal import Decimal
 from typing import Any
 from uuid import UUID
@@ -11,6 +11,7 @@ from django.utils import timezone
 
 from crispin.catalog.choices import DateKind
 from crispin.common.errors import ConflictError, FieldError
+from crispin.inventory.models import Ingredient
 from crispin.inventory.selectors import list_active_ingredients
 from crispin.media.models import Photo
 from crispin.sharing.eligibility import get_listing_restriction, get_sharing_date
@@ -20,7 +21,7 @@ MAX_PICKUP_ADVANCE = timedelta(days=7)
 # A window that starts "now" is in the past by the time that the form is submitted.
 PICKUP_START_TOLERANCE = timedelta(hours=1)
 ENTERED_FIELDS = ("title", "quantity_text", "description", "area_cell")
-INGREDIENT_FIELDS = ("food_id", "category", "date_kind", "storage", "unit")
+INGREDIENT_FIELDS = ("food_id", "category", "date_kind", "storage")
 
 
 def apply_offer(listing: ShareListing, offer: dict[str, Any]) -> None:
@@ -37,6 +38,20 @@ def apply_offer(listing: ShareListing, offer: dict[str, Any]) -> None:
     _set_photo(listing, offer["photo_key"])
 
 
+def apply_ingredient_edit(listing: ShareListing, ingredient: Ingredient) -> bool:
+    """Copy the food again and end the pickup window by its last shareable day, without saving.
+
+    Return False if the food is not shareable today, or at any time of the window.
+    """
+    _copy_food_fields(listing, ingredient)
+    if _get_restriction(listing, listing.sharer.get_local_date()):
+        return False
+    zone = ZoneInfo(listing.sharer.time_zone)
+    while _get_restriction(listing, last_day := timezone.localdate(listing.pickup_to, zone)):
+        listing.pickup_to = datetime.combine(last_day - timedelta(days=1), time(23, 59), zone)
+    return listing.pickup_from < listing.pickup_to
+
+
 def _copy_ingredient(listing: ShareListing, ingredient_id: UUID, quantity: Decimal | None) -> None:
     ingredients = list_active_ingredients(listing.sharer.household_id)
     ingredient = ingredients.filter(id=ingredient_id).first()
@@ -48,7 +63,12 @@ def _copy_ingredient(listing: ShareListing, ingredient_id: UUID, quantity: Decim
         raise FieldError("quantity", "more_than_owned", f"Expected at most {ingredient.quantity}.")
     listing.ingredient = ingredient
     listing.quantity = quantity or ingredient.quantity
+    listing.unit = ingredient.unit
     listing.is_partial = listing.quantity < ingredient.quantity
+    _copy_food_fields(listing, ingredient)
+
+
+def _copy_food_fields(listing: ShareListing, ingredient: Ingredient) -> None:
     for field_name in INGREDIENT_FIELDS:
         setattr(listing, field_name, getattr(ingredient, field_name))
     listing.date_value = get_sharing_date(

@@ -1,15 +1,16 @@
 """The transactions of sharing. Each takes its locks, then calls the state machine."""
 
 from collections.abc import Iterable
-from typing import Any
+from typing import Any, cast
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import Q
+from django.db.models import Q, QuerySet
 from django.shortcuts import get_object_or_404
 
 from crispin.accounts.models import User
 from crispin.common.errors import BadRequestError, ConflictError
+from crispin.inventory.models import Ingredient, IngredientStatus
 from crispin.realtime.events import Topic, publish_to_users
 from crispin.sharing import state_machine
 from crispin.sharing.locks import (
@@ -29,7 +30,7 @@ from crispin.sharing.models import (
     ShareRequest,
 )
 from crispin.sharing.notifications import publish_listing_change
-from crispin.sharing.offers import apply_offer
+from crispin.sharing.offers import apply_ingredient_edit, apply_offer
 from crispin.sharing.selectors import (
     list_live_listings,
     list_live_requests,
@@ -155,12 +156,22 @@ def expire_listing(*, listing_id: UUID) -> None:
 
 @transaction.atomic
 def cancel_listings_for_ingredients(*, ingredient_ids: Iterable[UUID]) -> None:
-    """Call with the household locked, when food is used, discarded or deleted."""
-    listings = ShareListing.objects.filter(
-        ingredient_id__in=ingredient_ids, state__in=LIVE_LISTING_STATES
-    )
-    for listing in lock_listings(listings):
+    """Call with the household locked."""
+    for listing in lock_listings(_list_unclosed_listings(ingredient_ids)):
         state_machine.close_listing(listing)
+
+
+def refresh_listings_for_ingredients(*, ingredients: Iterable[Ingredient]) -> None:
+    """Update or cancel the listings of edited `ingredients`. Call with the household locked."""
+    ingredients_by_id = {ingredient.id: ingredient for ingredient in ingredients}
+    for listing in lock_listings(_list_unclosed_listings(ingredients_by_id.keys())):
+        ingredient = ingredients_by_id[cast(UUID, listing.ingredient_id)]
+        is_in_stock = ingredient.status == IngredientStatus.ACTIVE and not ingredient.deleted
+        if is_in_stock and apply_ingredient_edit(listing, ingredient):
+            listing.save()
+            publish_listing_change(listing)
+        else:
+            state_machine.close_listing(listing)
 
 
 @transaction.atomic
@@ -185,6 +196,12 @@ def set_listing_hidden(*, listing_id: UUID, is_hidden: bool) -> None:
     state_machine.set_hidden(listing, is_hidden=is_hidden)
 
 
+def _list_unclosed_listings(ingredient_ids: Iterable[UUID]) -> QuerySet[ShareListing]:
+    return ShareListing.objects.filter(
+        ingredient_id__in=ingredient_ids, state__in=LIVE_LISTING_STATES
+    )
+
+
 def _require_retry(is_retry: bool) -> None:
     if not is_retry:
         raise ConflictError("id_conflict", "id belongs to another row.")
@@ -199,9 +216,7 @@ def _require_capacity(listing: ShareListing) -> None:
         )
     if listing.ingredient_id is None:
         return
-    duplicates = ShareListing.objects.filter(
-        ingredient_id=listing.ingredient_id, state__in=LIVE_LISTING_STATES
-    )
+    duplicates = _list_unclosed_listings([listing.ingredient_id])
     for duplicate in lock_listings(duplicates.exclude(id=listing.id)):
         if duplicate.is_live:
             raise ConflictError("ingredient_already_listed", "The ingredient has a live listing.")

@@ -4,11 +4,11 @@ from dataclasses import dataclass, field
 from django.db import transaction
 
 from crispin.accounts.models import User
-from crispin.households.models import Household, SyncedRow
+from crispin.households.models import Household
 from crispin.households.services import lock_household, save_rows
-from crispin.inventory.models import Ingredient, IngredientStatus
+from crispin.inventory.models import Ingredient
 from crispin.realtime.events import Topic, publish_to_household
-from crispin.sharing.services import cancel_listings_for_ingredients
+from crispin.sharing.services import refresh_listings_for_ingredients
 from crispin.sync.changes import Change, ChangeResult, Outcome
 from crispin.sync.collections import COLLECTIONS, Collection
 from crispin.sync.cursors import Cursor, build_current_cursor, resolve_cursor
@@ -69,12 +69,15 @@ def _add_to_upload(
 ) -> None:
     # Not filtered by household: the upsert would overwrite another household's row of that ID.
     rows = collection.model._default_manager.in_bulk({change.row_id for change in changes})
+    stored_ingredients = [row for row in rows.values() if isinstance(row, Ingredient)]
     results = merge_changes(user, changes, rows)
-    changed_ids = [change.row_id for change in changes if results[change] == Outcome.APPLIED]
-    changed_rows = [rows[row_id] for row_id in dict.fromkeys(changed_ids)]
+    changed_ids = dict.fromkeys(
+        change.row_id for change in changes if results[change] == Outcome.APPLIED
+    )
+    changed_rows = [rows[row_id] for row_id in changed_ids]
     save_rows(household=upload.household, rows=changed_rows)
-    if inactive_ids := [row.id for row in changed_rows if _is_inactive_ingredient(row)]:
-        cancel_listings_for_ingredients(ingredient_ids=inactive_ids)
+    if edited_ingredients := [row for row in stored_ingredients if row.id in changed_ids]:
+        refresh_listings_for_ingredients(ingredients=edited_ingredients)
     upload.results |= results
     upload.saved_rows += [
         ChangedRow(collection, row.changed_at, collection.get_values(row)) for row in changed_rows
@@ -90,7 +93,3 @@ def _drop_inaccessible_crops(user: User, changes: Sequence[Change]) -> None:
     for change in crop_changes:
         if change.values["crop_id"] not in keys:
             del change.values["crop_id"]
-
-
-def _is_inactive_ingredient(row: SyncedRow) -> bool:
-    return isinstance(row, Ingredient) and (row.deleted or row.status != IngredientStatus.ACTIVE)

@@ -52,7 +52,7 @@ def test_acceptance_opens_the_receivers_chat(capture_pushes):
     pushes = capture_pushes(request.receiver, lambda: post_request_action(request, "accept"))
 
     chat_link = {"route": "Chat", "params": {"requestId": str(request.id)}}
-    assert pushes == [("Rye is reserved for you", chat_link)]
+    assert pushes == [("Reserved for you: Rye", chat_link)]
 
 
 @pytest.mark.parametrize(
