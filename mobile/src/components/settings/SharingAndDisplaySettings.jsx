@@ -51,6 +51,11 @@ export function SharingAndDisplaySettings() {
           }
         />
         <ListRow
+          icon="home-map-marker"
+          title={translate("sharing.area.yours")}
+          onPress={() => navigation.navigate("SetArea")}
+        />
+        <ListRow
           icon="account-cancel-outline"
           title={translate("settings.blockedUsers")}
           onPress={() => navigation.navigate("BlockedUsers")}
