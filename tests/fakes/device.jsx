@@ -1,4 +1,4 @@
-import { Button, View } from "react-native";
+import { Pressable, View } from "react-native";
 
 export function createServices({ isOnline = true }) {
   const photo = { uri: "file:///photo.jpg", width: 1536, height: 2048 };
@@ -11,7 +11,9 @@ export function createServices({ isOnline = true }) {
     socialSignIn: {
       isProviderAvailable: () => true,
       requestIdentityToken: jest.fn(async () => ({ idToken: "id-token" })),
-      ProviderButton: ({ label, onPress }) => <Button title={label} onPress={onPress} />,
+      ProviderButton: ({ label, onPress }) => (
+        <Pressable role="button" aria-label={label} onPress={onPress} />
+      ),
     },
     haptics: {
       signalSelection: jest.fn(),
