@@ -17,6 +17,7 @@ SPECTACULAR_SETTINGS = {
         "ScanErrorEnum": "crispin.scans.models.ScanErrorCode",
         "ScanPurposeEnum": "crispin.scans.models.ScanPurpose",
         "ScanStateEnum": "crispin.scans.models.ScanState",
+        "StorageEnum": "crispin.catalog.choices.Storage",
         "UnitEnum": "crispin.catalog.choices.Unit",
     },
 }

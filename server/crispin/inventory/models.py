@@ -44,6 +44,8 @@ class Ingredient(SyncedRow):
     quantity = models.DecimalField(max_digits=9, decimal_places=3)
     unit = models.CharField(choices=Unit)
     storage = models.CharField(choices=Storage)
+    # Where the food was put when it was added, before any freezing or thawing.
+    initial_storage = models.CharField(choices=Storage, null=True)
     purchased_on = models.DateField()
     opened_on = models.DateField(null=True)
     date_kind = models.CharField(choices=DateKind)

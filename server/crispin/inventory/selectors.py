@@ -18,6 +18,7 @@ PAST_ENTRY_FIELDS = (
     "quantity",
     "unit",
     "storage",
+    "initial_storage",
     "date_kind",
     "status",
     "status_changed_at",

@@ -37,6 +37,7 @@ class IngredientFieldsSerializer(CamelCaseModelSerializer):
             "quantity",
             "unit",
             "storage",
+            "initial_storage",
             "purchased_on",
             "opened_on",
             "date_kind",

@@ -71,6 +71,17 @@ class Migration(migrations.Migration):
                         choices=[("fridge", "Fridge"), ("freezer", "Freezer"), ("pantry", "Pantry")]
                     ),
                 ),
+                (
+                    "initial_storage",
+                    models.CharField(
+                        choices=[
+                            ("fridge", "Fridge"),
+                            ("freezer", "Freezer"),
+                            ("pantry", "Pantry"),
+                        ],
+                        null=True,
+                    ),
+                ),
                 ("purchased_on", models.DateField()),
                 ("opened_on", models.DateField(null=True)),
                 (
