@@ -6,15 +6,15 @@ const DECIMAL_PLACES = 3;
 const SCALE = 10 ** DECIMAL_PLACES;
 
 /** The largest value of the server's column. */
-export const MAX_QUANTITY = "999999.999";
+const MAX_QUANTITY = "999999.999";
 
 const UNITS = {
-  pcs: { baseUnit: "pcs", size: 1, step: "1" },
-  pack: { baseUnit: "pack", size: 1, step: "1" },
-  g: { baseUnit: "g", size: 1, step: "50" },
-  kg: { baseUnit: "g", size: 1000, step: "0.1" },
-  ml: { baseUnit: "ml", size: 1, step: "50" },
-  l: { baseUnit: "ml", size: 1000, step: "0.25" },
+  pcs: { baseUnit: "pcs", size: 1 },
+  pack: { baseUnit: "pack", size: 1 },
+  g: { baseUnit: "g", size: 1 },
+  kg: { baseUnit: "g", size: 1000 },
+  ml: { baseUnit: "ml", size: 1 },
+  l: { baseUnit: "ml", size: 1000 },
 };
 
 const DECIMAL_PATTERN = /^-?(?:\d+[.,]?\d*|[.,]\d+)$/;
@@ -59,7 +59,12 @@ export function formatAmount(quantity) {
 
 /** "0.3 kg", "6 pcs" or "2 packs". */
 export function formatQuantity(quantity, unit) {
-  return translate(`quantity.${unit}`, { count: Number(quantity) });
+  return `${formatAmount(quantity)} ${formatUnit(quantity, unit)}`;
+}
+
+/** Returns the singular or plural of `unit` that follows `quantity`. */
+export function formatUnit(quantity, unit) {
+  return translate(`quantityUnit.${unit}`, { count: Number(quantity) });
 }
 
 export function addQuantities(left, right) {
@@ -91,8 +96,13 @@ export function convertQuantity(quantity, fromUnit, toUnit) {
   return scaleQuantity(quantity, source.size / target.size);
 }
 
-export function getQuantityStep(unit) {
-  return UNITS[unit].step;
+/** Returns "g" for "kg" and "ml" for "l". Every other unit is its own base. */
+export function getBaseUnit(unit) {
+  return UNITS[unit].baseUnit;
+}
+
+export function capQuantity(quantity, max = MAX_QUANTITY) {
+  return compareQuantities(quantity, max) > 0 ? formatAmount(max) : quantity;
 }
 
 /** NFKC turns "½" into "1⁄2" and full-width digits into ASCII; the space keeps "1½" from "11⁄2". */

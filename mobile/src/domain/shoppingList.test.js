@@ -13,7 +13,7 @@ const MILK = { name: "Milk", foodId: "milk" };
 test("the stock at home totals every pack of the food", () => {
   const ingredients = [buildIngredient(MILK), buildIngredient({ ...MILK, quantity: "0.500" })];
 
-  expect(describeHomeStock(MILK, buildHomeStock(ingredients, TODAY))).toBe("1.5 l at home");
+  expect(describeHomeStock(MILK, buildHomeStock(ingredients, TODAY))).toBe("1.5 litres at home");
 });
 
 test("food past its use-by date does not count as at home", () => {

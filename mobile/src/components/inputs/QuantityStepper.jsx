@@ -2,8 +2,7 @@ import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { Box } from "@/components/themed/Box";
 import { Text } from "@/components/themed/Text";
-import { translate } from "@/constants/i18n";
-import { parseQuantity } from "@/domain/quantity";
+import { formatUnit, parseQuantity } from "@/domain/quantity";
 import { stepQuantity } from "@/domain/quantityStep";
 
 import { BareInput } from "./BareInput";
@@ -14,14 +13,14 @@ const LONG_VALUE_LENGTH = 5;
 const SIZES = {
   compact: {
     buttonSize: 36,
-    width: 76,
+    width: 88,
     valueVariant: "titleMedium",
     longValueVariant: "labelMedium",
     unitVariant: "bodySmall",
   },
   large: {
     buttonSize: 56,
-    width: 150,
+    width: 164,
     valueVariant: "displaySmall",
     longValueVariant: "headlineSmall",
     unitVariant: "titleLarge",
@@ -72,7 +71,7 @@ export function QuantityStepper({
             style={[styles.input, { flex: value.length + 1 }]}
           />
           <Text variant={unitVariant} color="onSurfaceVariant" style={styles.unit}>
-            {translate(`unit.${unit}`)}
+            {formatUnit(quantity, unit)}
           </Text>
         </Box>
       </StepControl>

@@ -26,7 +26,7 @@ const getButton = (name) => screen.getByRole("button", { name });
 const getRow = ({ name }) => screen.getByLabelText(new RegExp(`^${name}, `));
 const listRowNames = () =>
   screen
-    .queryAllByLabelText(/, 1 l · /)
+    .queryAllByLabelText(/, 1 litre · /)
     .map((row) => row.props.accessibilityLabel.split(",")[0])
     .sort();
 
