@@ -1,51 +1,22 @@
-import { parseQuantity, scaleQuantity } from "./quantity";
-
-// `size` is the measure's amount in `unit`. Imperial measures are rounded to whole g or ml.
-const MEASURES = [
-  { pattern: "g|gr|grams?|grammes?", unit: "g", size: 1 },
-  { pattern: "kgs?|kilos?|kilograms?", unit: "kg", size: 1 },
-  { pattern: "ml|millilit(?:re|er)s?", unit: "ml", size: 1 },
-  { pattern: "cl", unit: "ml", size: 10 },
-  { pattern: "l|ltrs?|lit(?:re|er)s?", unit: "l", size: 1 },
-  { pattern: "pcs?|pieces?|x|×", unit: "pcs", size: 1 },
-  { pattern: "dozen|doz", unit: "pcs", size: 12 },
-  { pattern: "packs?|packets?|pks?", unit: "pack", size: 1 },
-  { pattern: "lbs?|pounds?", unit: "g", size: 453.592, isImperial: true },
-  { pattern: "oz|ounces?", unit: "g", size: 28.35, isImperial: true },
-  { pattern: "fl\\.? ?oz", unit: "ml", size: 29.574, isImperial: true },
-  { pattern: "pints?|pts?", unit: "ml", size: 568.261, isImperial: true },
-  { pattern: "quarts?|qts?", unit: "ml", size: 946.353, isImperial: true },
-  { pattern: "gallons?|gal", unit: "ml", size: 3785.41, isImperial: true },
-].map((measure) => ({ ...measure, regex: new RegExp(`^(?:${measure.pattern})$`, "i") }));
-
-const NUMBER_WORDS = {
-  "half an": "0.5",
-  "half a": "0.5",
-  an: "1",
-  a: "1",
-  one: "1",
-  two: "2",
-  three: "3",
-  four: "4",
-  five: "5",
-  six: "6",
-  seven: "7",
-  eight: "8",
-  nine: "9",
-  ten: "10",
-  twelve: "12",
-};
+import { MEASURES, NUMBER_WORDS } from "./amountWords";
+import { findFood } from "./foodIndex";
+import { matchFood } from "./foodMatching";
+import { getBaseUnit, parseQuantity, scaleQuantity } from "./quantity";
 
 const NUMERAL = "\\d+ \\d+/\\d+|(?:\\d+ ?)?[¼-¾⅐-⅞]|[.,]?\\d(?:[\\d.,/]*\\d)?";
 const NUMBER = `${NUMERAL}|(?:${Object.keys(NUMBER_WORDS).join("|")})(?= )`;
 const MEASURE = MEASURES.map(({ pattern }) => pattern).join("|");
 const MULTIPLIER = "(?:(?<multiplier>[1-9]\\d?) ?[x×] ?)?";
 
-// In order of precedence: "2 x 400 g of beans", "milk (2 l)", "6 eggs", "eggs x6", "eggs 6".
+// In order of precedence: "2 x 400 g of beans", "milk (2 l)", "pint of milk", "dozen eggs",
+// "6 eggs", "6eggs", "eggs x6", "eggs 6".
 const ENTRY_PATTERNS = [
   `^${MULTIPLIER}(?<number>${NUMBER}) ?(?<measure>${MEASURE})\\.? (?:of )?(?<name>.+)$`,
   `^(?<name>.+?) \\(?${MULTIPLIER}(?<number>${NUMERAL}) ?(?<measure>${MEASURE})\\)?$`,
+  `^(?<measure>${MEASURE}) of (?<name>.+)$`,
+  `^(?<measure>dozen) (?<name>.+)$`,
   `^(?<number>${NUMBER}) (?<name>.+)$`,
+  `^(?<number>[1-9]\\d?)(?<name>[a-z]{3}.*)$`,
   `^(?<name>.+?) [x×] ?(?<number>${NUMERAL})$`,
   `^(?<name>.+?) \\(?(?<number>[1-9]\\d?)\\)?$`,
 ].map((source) => new RegExp(source, "i"));
@@ -62,6 +33,12 @@ const AMOUNT_COMMA_PATTERN = new RegExp(
   "gi",
 );
 
+// What a pasted or dictated list puts around an entry: "- milk", "and bread."
+const LIST_DECORATION_PATTERN = /^(?:[-–•*&+]|and) +|[.!]{1,3}$/gi;
+const CONJUNCTION_PATTERN = / (?:and|&|\+) /i;
+
+// From this number on, "500 mince" is a weight or a volume and not a count.
+const MIN_IMPLICIT_MEASURE = 100;
 // Twice the longest valid name; bounds the patterns' backtracking on pasted text.
 const MAX_ENTRY_LENGTH = 120;
 
@@ -80,21 +57,34 @@ export function parseQuickEntry(text) {
   return { name: amount.errorCode ? entry : parts.name, ...amount };
 }
 
-/** Parses each entry of a list separated by commas, semicolons or line breaks. */
+/** Parses each entry of a list separated by commas, semicolons, line breaks or "and". */
 export function parseQuickEntryList(text) {
   const entries = text.replace(AMOUNT_COMMA_PATTERN, " ").match(LIST_ENTRY_PATTERN) ?? [];
-  return entries.map(parseQuickEntry).filter(({ name }) => name !== "");
+  return entries
+    .map((entry) => entry.trim().replace(LIST_DECORATION_PATTERN, ""))
+    .flatMap(parseConjoinedEntries)
+    .filter(({ name }) => name !== "");
+}
+
+/** "Milk and 6 eggs" is two entries. "Mac and cheese" and "lentil and tomato soup" are one each. */
+function parseConjoinedEntries(text) {
+  const wholeEntry = parseQuickEntry(text);
+  const entries = text.split(CONJUNCTION_PATTERN).map(parseQuickEntry);
+  const foods = entries.map(({ name }) => findFood(name));
+  const isList =
+    foods.every(Boolean) && foods.at(-1).category !== "cooked" && !findFood(wholeEntry.name);
+  return isList ? entries : [wholeEntry];
 }
 
 function matchEntry(entry) {
   const parts = ENTRY_PATTERNS.find((pattern) => pattern.test(entry))?.exec(entry).groups;
-  if (!parts || MEASURE_ONLY_PATTERN.test(parts.name)) {
+  if (!parts || MEASURE_ONLY_PATTERN.test(parts.name) || findFood(entry)) {
     return null;
   }
   return !parts.measure && NUMBERED_NAME_PATTERN.test(entry) ? null : parts;
 }
 
-function parseAmount({ number, measure = "pcs", multiplier = "1" }) {
+function parseAmount({ name, number = "1", measure = inferUnit(name, number), multiplier = "1" }) {
   const parsed = parseQuantity(NUMBER_WORDS[number.toLowerCase()] ?? number);
   if (parsed.errorCode) {
     return parsed;
@@ -104,4 +94,9 @@ function parseAmount({ number, measure = "pcs", multiplier = "1" }) {
   // Parsing the total applies the range limits to it.
   const result = parseQuantity(isImperial ? Number(total).toFixed(0) : total);
   return result.errorCode ? result : { ...result, unit };
+}
+
+function inferUnit(name, number) {
+  const usualUnit = Number(number) >= MIN_IMPLICIT_MEASURE && matchFood(name).food?.unit;
+  return ["g", "kg", "ml", "l"].includes(usualUnit) ? getBaseUnit(usualUnit) : "pcs";
 }

@@ -3,6 +3,8 @@ import * as fc from "fast-check";
 import { listFoods } from "./catalog";
 import { parseQuickEntry, parseQuickEntryList } from "./quickEntry";
 
+const CATALOG_NAMES = listFoods().flatMap((food) => [food.name, ...food.synonyms]);
+
 test.each([
   ["6 eggs", "eggs", "6", "pcs"],
   ["2 large eggs", "large eggs", "2", "pcs"],
@@ -27,6 +29,16 @@ test.each([
   ["1 kg 00 flour", "00 flour", "1", "kg"],
   ["7up 2 l", "7up", "2", "l"],
   ["2 7up", "7up", "2", "pcs"],
+  ["6eggs", "eggs", "6", "pcs"],
+  ["dozen eggs", "eggs", "12", "pcs"],
+  ["a couple of lemons", "lemons", "2", "pcs"],
+  ["pint of milk", "milk", "568", "ml"],
+  ["2 bags of salad", "salad", "2", "pack"],
+  ["a bottle of wine", "wine", "1", "pcs"],
+  ["2 tins of tomatoes", "tins of tomatoes", "2", "pcs"],
+  ["500 mince", "mince", "500", "g"],
+  ["500 milk", "milk", "500", "ml"],
+  ["120 eggs", "eggs", "120", "pcs"],
 ])("'%s' is %s, %s %s", (text, name, quantity, unit) => {
   expect(parseQuickEntry(text)).toEqual({ name, quantity, unit });
 });
@@ -47,9 +59,11 @@ test.each([
 });
 
 test("no catalog name is mistaken for an amount", () => {
-  const names = listFoods().flatMap((food) => [food.name, ...food.synonyms]);
+  expect(CATALOG_NAMES.filter((name) => parseQuickEntry(name).name !== name)).toEqual([]);
+});
 
-  expect(names.filter((name) => parseQuickEntry(name).name !== name)).toEqual([]);
+test("no catalog name is mistaken for a list", () => {
+  expect(CATALOG_NAMES.filter((name) => parseQuickEntryList(name).length > 1)).toEqual([]);
 });
 
 test.each([
@@ -89,4 +103,15 @@ test("an amount after a comma belongs to the name before it", () => {
     { name: "milk", quantity: "2", unit: "l" },
     { name: "eggs", quantity: "6", unit: "pcs" },
   ]);
+});
+
+test.each([
+  ["milk and 6 eggs", ["milk", "eggs"]],
+  ["milk, eggs & bread", ["milk", "eggs", "bread"]],
+  ["Milk, eggs, and bread.", ["Milk", "eggs", "bread"]],
+  ["- milk\n• 6 eggs", ["milk", "eggs"]],
+  ["salt and vinegar crisps", ["salt and vinegar crisps"]],
+  ["fish and chips", ["fish and chips"]],
+])("the list %j has the names %j", (text, expectedNames) => {
+  expect(parseQuickEntryList(text).map(({ name }) => name)).toEqual(expectedNames);
 });
