@@ -20,6 +20,11 @@ export function parseBarcode(text) {
   return barcode ? { barcode } : { errorCode: "barcode_check_digit" };
 }
 
+/** Removes the padding of a 14-digit `barcode`, which leaves the 8, 12 or 13 digits on the pack. */
+export function formatBarcode(barcode) {
+  return barcode.replace(/^(?:0{6}|0{1,2})/, "");
+}
+
 /** Returns the UPC-A form. The seventh digit tells where zeros were removed. */
 function expandUpcE(digits) {
   const mode = Number(digits[6]);

@@ -1,7 +1,7 @@
 import cases from "@tests/cases/barcodes.json";
 import * as fc from "fast-check";
 
-import { parseBarcode } from "./barcode";
+import { formatBarcode, parseBarcode } from "./barcode";
 import { findBundledProduct } from "./bundledProducts";
 
 test.each(cases)("'$text' is normalized to $expected", ({ text, expected }) => {
@@ -31,4 +31,8 @@ test("a bundled product is found by the number on its pack", () => {
 
 test("an unknown barcode has no bundled product", () => {
   expect(findBundledProduct("00036000291452")).toBeNull();
+});
+
+test.each(["96385074", "036000291452", "5000157024671"])("%s is shown as printed", (digits) => {
+  expect(formatBarcode(parseBarcode(digits).barcode)).toBe(digits);
 });

@@ -1,8 +1,12 @@
 import { countDaysBetween } from "./dates";
 
+export function hasDate({ dateKind, dateValue }) {
+  return dateKind !== "none" && Boolean(dateValue);
+}
+
 /** @returns {number | null} Null for an ingredient without a date. */
-export function getDaysLeft({ dateKind, dateValue }, today) {
-  return dateKind === "none" || !dateValue ? null : countDaysBetween(today, dateValue);
+export function getDaysLeft(ingredient, today) {
+  return hasDate(ingredient) ? countDaysBetween(today, ingredient.dateValue) : null;
 }
 
 /**

@@ -2,7 +2,9 @@ import cases from "@tests/cases/food-names.json";
 import * as fc from "fast-check";
 
 import { listFoods } from "./catalog";
-import { findFood, matchFood, normalizeName, normalizeText, suggestFoods } from "./foodMatching";
+import { findFood } from "./foodIndex";
+import { matchFood, suggestFoods } from "./foodMatching";
+import { normalizeName, normalizeText } from "./foodNames";
 
 function matchFoodId(text) {
   return matchFood(text).food?.id ?? null;

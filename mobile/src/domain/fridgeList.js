@@ -1,4 +1,6 @@
-import { getExpiryStatus, isExpiringSoon, isPastDate } from "./expiry";
+import sortBy from "lodash/sortBy";
+
+import { getExpiryStatus, hasDate, isExpiringSoon, isPastDate } from "./expiry";
 
 const STORAGE_ORDER = ["fridge", "freezer", "pantry"];
 const NO_DATE_SORT_KEY = "9999-12-31";
@@ -20,26 +22,17 @@ export function groupIngredients(ingredients, today, leadDays) {
     const { expiring, expired } = filterIngredients(rows, today, leadDays);
     return {
       storage,
-      rows: rows.sort(compareIngredients),
+      rows: sortSoonestFirst(rows),
       attentionCount: expiring.length + expired.length,
     };
   }).filter((group) => group.rows.length > 0);
 }
 
-// The ID breaks ties, so that rows keep their order across syncs and devices.
-function compareIngredients(left, right) {
-  return (
-    compareStrings(getDateSortKey(left), getDateSortKey(right)) ||
-    compareStrings(left.name, right.name) ||
-    compareStrings(left.id, right.id)
-  );
+/** The ID breaks ties, so that rows keep their order across syncs and devices. */
+export function sortSoonestFirst(ingredients) {
+  return sortBy(ingredients, [getDateSortKey, "name", "id"]);
 }
 
-function getDateSortKey({ dateKind, dateValue }) {
-  return (dateKind !== "none" && dateValue) || NO_DATE_SORT_KEY;
-}
-
-// `localeCompare` calls the platform's collator on Hermes, which is too slow for a long list.
-function compareStrings(left, right) {
-  return Number(left > right) - Number(left < right);
+function getDateSortKey(ingredient) {
+  return hasDate(ingredient) ? ingredient.dateValue : NO_DATE_SORT_KEY;
 }

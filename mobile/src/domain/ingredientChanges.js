@@ -1,5 +1,10 @@
 import { compareQuantities } from "./quantity";
 
+/** A given `id` makes the creation idempotent. Without one, the queue generates it. */
+export function buildIngredientCreation(fields, id) {
+  return { collection: "ingredients", id, fields };
+}
+
 export function buildIngredientChange({ id }, fields) {
   return { collection: "ingredients", id, fields };
 }

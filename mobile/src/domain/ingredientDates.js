@@ -1,6 +1,9 @@
+import max from "lodash/max";
+import min from "lodash/min";
+
 import { getCatalogRule } from "./catalog";
 import { addCalendarDays } from "./dates";
-import { isPastUseBy } from "./expiry";
+import { hasDate, isPastUseBy } from "./expiry";
 import { getEstimatedDateKind, getOpenedDays, getShelfLifeDays, getThawedDays } from "./shelfLife";
 
 /**
@@ -52,7 +55,7 @@ export function getThawStorage(ingredient) {
 function estimateAfterMove(ingredient, storage, today) {
   const { dateValue } = ingredient;
   if (storage === "freezer") {
-    return getLaterDate(dateValue, estimateFromPurchase(ingredient, storage));
+    return max([dateValue, estimateFromPurchase(ingredient, storage)]);
   }
   if (ingredient.storage === "freezer") {
     return addCalendarDays(today, getThawedDays(ingredient, storage));
@@ -64,7 +67,7 @@ function estimateAfterMove(ingredient, storage, today) {
     return estimateFromPurchase(ingredient, storage);
   }
   // The estimate counts from thawing, so the purchase date no longer applies.
-  return getEarlierDate(dateValue, addCalendarDays(today, getShelfLifeDays(ingredient, storage)));
+  return min([dateValue, addCalendarDays(today, getShelfLifeDays(ingredient, storage))]);
 }
 
 function estimateFromPurchase(ingredient, storage) {
@@ -77,7 +80,7 @@ function limitByOpening(ingredient, storage, dateValue) {
   if (!ingredient.openedOn || openedDays === null) {
     return dateValue;
   }
-  return getEarlierDate(dateValue, addCalendarDays(ingredient.openedOn, openedDays));
+  return min([dateValue, addCalendarDays(ingredient.openedOn, openedDays)]);
 }
 
 function buildDateChange(ingredient, fields, dateValue) {
@@ -96,16 +99,4 @@ function buildDateChange(ingredient, fields, dateValue) {
     printedDate: ingredient.dateValue,
   };
   return { fields, offeredFields };
-}
-
-function hasDate({ dateKind, dateValue }) {
-  return dateKind !== "none" && Boolean(dateValue);
-}
-
-function getEarlierDate(left, right) {
-  return left < right ? left : right;
-}
-
-function getLaterDate(left, right) {
-  return left > right ? left : right;
 }

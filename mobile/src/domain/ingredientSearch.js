@@ -1,5 +1,5 @@
 import { getFood, isKindOf } from "./catalog";
-import { findFood } from "./foodMatching";
+import { findFood } from "./foodIndex";
 import { normalizeText, stemWord } from "./foodNames";
 
 // An unchanged row keeps its identity, so each is normalized once and not on every keystroke.
@@ -12,7 +12,7 @@ const searchTextCache = new WeakMap();
 export function searchIngredients(ingredients, query) {
   const normalizedQuery = normalizeText(query);
   if (normalizedQuery === "") {
-    // A query of only symbols, such as an emoji, is compared as typed.
+    // A query of only punctuation is compared as typed.
     return ingredients.filter(({ name }) => name.includes(query.trim()));
   }
   const terms = normalizedQuery.split(" ").map((word) => ({ word, stem: stemWord(word) }));

@@ -1,7 +1,10 @@
+import isNil from "lodash/isNil";
+import omitBy from "lodash/omitBy";
+
 import { getCatalogRule, getFood } from "./catalog";
 import { matchFood } from "./foodMatching";
 import { estimateDate } from "./ingredientDates";
-import { formatAmount } from "./quantity";
+import { compareQuantities, convertQuantity, formatAmount } from "./quantity";
 
 const INITIAL_FIELDS = {
   brand: null,
@@ -22,10 +25,15 @@ const INITIAL_FIELDS = {
  * @returns {{ name, foodId, category, quantity, unit, storage }}
  */
 export function resolveEntry({ name, previousEntry, ...overrides }) {
-  const chosen = { ...omitNullish(previousEntry ?? {}), ...omitNullish(overrides) };
+  const lastChoice = previousEntry && {
+    ...previousEntry,
+    storage: getChosenStorage(previousEntry),
+  };
+  const chosen = { ...omitBy(lastChoice, isNil), ...omitBy(overrides, isNil) };
   const { food, category } = resolveFood(name, chosen);
   const foodId = chosen.foodId ?? food?.id ?? null;
-  const { quantity, unit } = chooseAmount(overrides.unit, [previousEntry, food]);
+  const previousAmount = previousEntry?.quantity && getPurchaseAmount(previousEntry);
+  const { quantity, unit } = chooseAmount(overrides.unit, [previousAmount, food]);
   return {
     name: name.trim(),
     foodId,
@@ -41,10 +49,27 @@ export function buildNewIngredient({ today, previousEntry, ...overrides }) {
   const fields = {
     ...INITIAL_FIELDS,
     purchasedOn: today,
-    ...omitNullish(overrides),
+    ...omitBy(overrides, isNil),
     ...resolveEntry({ previousEntry, ...overrides }),
   };
-  return { ...fields, ...chooseDateFields(fields, previousEntry?.dateKind) };
+  return {
+    ...fields,
+    initialStorage: fields.storage,
+    ...chooseDateFields(fields, previousEntry?.dateKind),
+  };
+}
+
+/** An ingredient's quantity may be a remainder, so it is raised to the food's usual pack size. */
+export function getPurchaseAmount({ foodId, quantity, unit }) {
+  const food = getFood(foodId);
+  const packSize = food && convertQuantity(food.quantity, food.unit, unit);
+  const isBelowPackSize = packSize && compareQuantities(quantity, packSize) < 0;
+  return { quantity: isBelowPackSize ? packSize : quantity, unit };
+}
+
+/** Freezing or thawing one pack does not say where the next one will be put. */
+function getChosenStorage({ storage, initialStorage }) {
+  return initialStorage && [storage, initialStorage].includes("freezer") ? initialStorage : storage;
 }
 
 function resolveFood(name, { foodId, category }) {
@@ -73,10 +98,4 @@ function chooseDateFields(fields, previousDateKind) {
     return { dateKind, dateEstimated: fields.dateEstimated ?? false };
   }
   return { ...estimate, dateKind };
-}
-
-function omitNullish(values) {
-  return Object.fromEntries(
-    Object.entries(values).filter(([, value]) => value !== null && value !== undefined),
-  );
 }

@@ -53,6 +53,22 @@ test("the household's last choice wins over the catalog", () => {
   expect(bread).toMatchObject({ storage: "freezer", quantity: "2", unit: "pack" });
 });
 
+test("what was left of the last pack is not the next pack's quantity", () => {
+  const previousEntry = { foodId: "milk", quantity: "0.100", unit: "l" };
+
+  expect(buildNewIngredient({ name: "Milk", previousEntry, today }).quantity).toBe("1");
+});
+
+test.each([
+  ["Chicken", "freezer", "fridge"],
+  ["Frozen peas", "fridge", "freezer"],
+  ["Bread", "fridge", "fridge"],
+])("after %s was moved to the %s, the next pack goes in the %s", (name, storage, expected) => {
+  const previousEntry = { ...buildNewIngredient({ name, today }), storage };
+
+  expect(buildNewIngredient({ name, previousEntry, today }).storage).toBe(expected);
+});
+
 test("an override wins over the last choice", () => {
   const previousEntry = { storage: "freezer" };
 

@@ -1,8 +1,16 @@
 import { getFood } from "./catalog";
-import { findFood, normalizeName } from "./foodMatching";
-import { buildNewIngredient, resolveEntry } from "./newIngredient";
-import { addQuantities, compareQuantities, convertQuantity, parseQuantity } from "./quantity";
-import { capQuantity } from "./quantityStep";
+import { findFood } from "./foodIndex";
+import { normalizeName } from "./foodNames";
+import { buildIngredientCreation } from "./ingredientChanges";
+import { buildNewIngredient, getPurchaseAmount, resolveEntry } from "./newIngredient";
+import {
+  addQuantities,
+  capQuantity,
+  compareQuantities,
+  convertQuantity,
+  parseQuantity,
+} from "./quantity";
+import { capitalizeText } from "./text";
 
 export function buildShoppingChange({ id }, fields) {
   return { collection: "shoppingItems", id, fields };
@@ -34,12 +42,10 @@ export function buildShoppingAdditions(entries, shoppingItems) {
     .map(({ item, fields }) => buildShoppingChange(item, fields));
 }
 
-/** The entry for "Buy again". A partly used quantity is raised to the food's usual pack size. */
-export function buildRepeatEntry({ name, foodId, category, quantity, unit }) {
-  const food = getFood(foodId);
-  const packSize = food && convertQuantity(food.quantity, food.unit, unit);
-  const isBelowPackSize = packSize && compareQuantities(quantity, packSize) < 0;
-  return { name, foodId, category, unit, quantity: isBelowPackSize ? packSize : quantity };
+/** Returns the entry for "Buy again". */
+export function buildRepeatEntry(ingredient) {
+  const { name, foodId, category } = ingredient;
+  return { name, foodId, category, ...getPurchaseAmount(ingredient) };
 }
 
 /** Returns the fields of `item` that the edit sheet's valid `values` change. */
@@ -64,26 +70,16 @@ export function buildEditedFields(item, values) {
 export function buildPutAwayChanges(items, today, findEntryByName) {
   const creations = items
     .filter(({ foodId }) => getFood(foodId)?.isFood ?? true)
-    .map(({ id, name, foodId, quantity, unit }) => ({
-      collection: "ingredients",
-      id,
-      fields: buildNewIngredient({
-        name,
-        foodId,
-        quantity,
-        unit,
-        today,
-        previousEntry: findEntryByName(name),
-      }),
-    }));
+    .map(({ id, name, foodId, quantity, unit }) => {
+      const entry = { name, foodId, quantity, unit, previousEntry: findEntryByName(name) };
+      return buildIngredientCreation(buildNewIngredient({ ...entry, today }), id);
+    });
   return [...creations, ...buildShoppingRemovals(items)];
 }
 
 function buildNewItem({ note = null, ...entry }) {
   const { name, foodId, category, quantity, unit } = resolveEntry(entry);
-  // A phone's keyboard capitalizes only the first name of "Milk, 6 eggs".
-  const capitalizedName = name.charAt(0).toUpperCase() + name.slice(1);
-  return { name: capitalizedName, foodId, category, quantity, unit, note, checked: false };
+  return { name: capitalizeText(name), foodId, category, quantity, unit, note, checked: false };
 }
 
 /** Amounts that cannot be added, such as 2 pcs and 500 g, stay separate items. */

@@ -1,18 +1,17 @@
+import sortBy from "lodash/sortBy";
+import uniqBy from "lodash/uniqBy";
+
 import { formatList, translate } from "@/constants/i18n";
 
 import { isPastUseBy } from "./expiry";
-import { normalizeName } from "./foodMatching";
+import { normalizeName } from "./foodNames";
 import { addQuantities, formatQuantity } from "./quantity";
 
 const MAX_REPEAT_SUGGESTION_COUNT = 10;
 
 /** Newest first, so that an added item appears above the keyboard. */
 export function sortShoppingItems(items) {
-  return [...items].sort(
-    (left, right) =>
-      Date.parse(right.createdAt) - Date.parse(left.createdAt) ||
-      left.name.localeCompare(right.name),
-  );
+  return sortBy(items, [(item) => -Date.parse(item.createdAt), "name"]);
 }
 
 /** Totals the ingredients per food and unit, for `describeHomeStock`. Food past use-by is left out. */
@@ -40,15 +39,9 @@ export function describeHomeStock(item, homeStock) {
 /** Returns the most recent of `finishedIngredients` whose food is not among `ownedOrListedRows`. */
 export function suggestRepeatPurchases(finishedIngredients, ownedOrListedRows) {
   const excludedKeys = new Set(ownedOrListedRows.map(getStockKey));
-  const suggestions = [];
-  for (const ingredient of finishedIngredients) {
-    const stockKey = getStockKey(ingredient);
-    if (!excludedKeys.has(stockKey)) {
-      excludedKeys.add(stockKey);
-      suggestions.push(ingredient);
-    }
-  }
-  return suggestions.slice(0, MAX_REPEAT_SUGGESTION_COUNT);
+  return uniqBy(finishedIngredients, getStockKey)
+    .filter((ingredient) => !excludedKeys.has(getStockKey(ingredient)))
+    .slice(0, MAX_REPEAT_SUGGESTION_COUNT);
 }
 
 function getStockKey({ foodId, name }) {

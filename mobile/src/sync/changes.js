@@ -1,3 +1,5 @@
+import omitBy from "lodash/omitBy";
+import pick from "lodash/pick";
 import { v4 as generateUuid } from "uuid";
 
 import { COLLECTIONS } from "./collections";
@@ -15,9 +17,7 @@ export function buildQueuedChange(change, { rows, ownerId, timestamp, sequence }
   const { collection, id = generateUuid() } = change;
   const updatedAt = new Date(timestamp).toISOString();
   const row = findRow(change, rows);
-  const fields = Object.fromEntries(
-    Object.entries(change.fields).filter(([, value]) => value !== undefined),
-  );
+  const fields = omitBy(change.fields, (value) => value === undefined);
   if (fields.status) {
     fields.statusChangedAt ??= fields.status === "active" ? null : updatedAt;
   }
@@ -47,14 +47,8 @@ export function buildUndoChanges(changes, queuedChanges, rows) {
     if (isCreation(changes[index], row)) {
       return { collection, id, fields: { deleted: true } };
     }
-    return row
-      ? { collection, id, fields: pickFields(row, Object.keys(fields)), baseRow: row }
-      : [];
+    return row ? { collection, id, fields: pick(row, Object.keys(fields)), baseRow: row } : [];
   });
-}
-
-export function pickFields(row, fieldNames) {
-  return Object.fromEntries(fieldNames.map((name) => [name, row[name]]));
 }
 
 function findRow({ collection, id, baseRow }, rows) {
@@ -71,5 +65,5 @@ function completeFieldGroups(collection, fields, row) {
   const editedGroups = COLLECTIONS[collection].fieldGroups.filter((group) =>
     group.some((name) => name in fields),
   );
-  return { ...pickFields(row, editedGroups.flat()), ...fields };
+  return { ...pick(row, editedGroups.flat()), ...fields };
 }

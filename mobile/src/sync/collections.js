@@ -15,6 +15,7 @@ export const COLLECTIONS = {
       foodId: null,
       brand: null,
       barcode: null,
+      initialStorage: null,
       openedOn: null,
       dateValue: null,
       dateEstimated: false,

@@ -1,9 +1,11 @@
-import { normalizeName } from "@/domain/foodMatching";
+import uniqBy from "lodash/uniqBy";
+
+import { normalizeName } from "@/domain/foodNames";
 
 import { sortNewestFirst } from "./pastEntries";
 
 // Rows keep their identity, so an edit normalizes only the name of the row that it changes.
-const normalizedNames = new WeakMap();
+const nameKeyCache = new WeakMap();
 
 /**
  * Indexes what the household entered last time. `entries` has the newest entry of each name, newest
@@ -17,28 +19,23 @@ export function buildEntryHistory(ingredients, pastEntries) {
     ...ingredients.filter((row) => !row.deleted),
     ...pastEntries,
   ]);
-  const entriesByName = new Map();
-  for (const entry of allEntries) {
-    const name = getNormalizedName(entry);
-    if (!entriesByName.has(name)) {
-      entriesByName.set(name, entry);
-    }
-  }
+  const entries = uniqBy(allEntries, getEntryNameKey);
+  const entriesByName = new Map(entries.map((entry) => [getEntryNameKey(entry), entry]));
   return {
-    entries: [...entriesByName.values()],
+    entries,
     findEntryByName: (name) => entriesByName.get(getNameKey(name)),
     findEntryByBarcode: (barcode) => allEntries.find((entry) => entry.barcode === barcode),
   };
 }
 
-function getNormalizedName(entry) {
-  if (!normalizedNames.has(entry)) {
-    normalizedNames.set(entry, getNameKey(entry.name));
+function getEntryNameKey(entry) {
+  if (!nameKeyCache.has(entry)) {
+    nameKeyCache.set(entry, getNameKey(entry.name));
   }
-  return normalizedNames.get(entry);
+  return nameKeyCache.get(entry);
 }
 
-/** A name without letters, such as an emoji, normalizes to the empty string. */
+/** A name of only punctuation normalizes to the empty string. */
 function getNameKey(name) {
   return normalizeName(name) || name;
 }

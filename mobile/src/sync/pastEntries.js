@@ -1,4 +1,6 @@
-import { pickFields } from "./changes";
+import pick from "lodash/pick";
+import sortBy from "lodash/sortBy";
+import uniqBy from "lodash/uniqBy";
 
 export const MAX_PAST_ENTRY_COUNT = 1000;
 
@@ -11,6 +13,7 @@ const ENTRY_FIELDS = [
   "quantity",
   "unit",
   "storage",
+  "initialStorage",
   "dateKind",
   "status",
   "statusChangedAt",
@@ -23,10 +26,7 @@ export function isPastIngredient(ingredient) {
 }
 
 export function sortNewestFirst(entries, timestampField = "createdAt") {
-  return entries
-    .map((entry) => ({ entry, time: Date.parse(entry[timestampField]) }))
-    .sort((first, second) => second.time - first.time)
-    .map(({ entry }) => entry);
+  return sortBy(entries, (entry) => -Date.parse(entry[timestampField]));
 }
 
 /** Adds `ingredients` to `pastEntries`, keeping the newest entry of each name and barcode. */
@@ -34,13 +34,8 @@ export function addPastEntries(pastEntries, ingredients) {
   if (ingredients.length === 0) {
     return pastEntries;
   }
-  const newEntries = ingredients.map((ingredient) => pickFields(ingredient, ENTRY_FIELDS));
-  const entriesByKey = new Map();
-  for (const entry of sortNewestFirst([...newEntries, ...pastEntries])) {
-    const key = `${entry.barcode}:${entry.name.toLowerCase()}`;
-    if (!entriesByKey.has(key)) {
-      entriesByKey.set(key, entry);
-    }
-  }
-  return [...entriesByKey.values()].slice(0, MAX_PAST_ENTRY_COUNT);
+  const newEntries = ingredients.map((ingredient) => pick(ingredient, ENTRY_FIELDS));
+  const entries = sortNewestFirst([...newEntries, ...pastEntries]);
+  const getEntryKey = ({ barcode, name }) => `${barcode}:${name.toLowerCase()}`;
+  return uniqBy(entries, getEntryKey).slice(0, MAX_PAST_ENTRY_COUNT);
 }

@@ -1,3 +1,4 @@
+import groupBy from "lodash/groupBy";
 import { shallow } from "zustand/vanilla/shallow";
 
 import { COLLECTION_NAMES, COLLECTIONS } from "./collections";
@@ -71,9 +72,9 @@ export function createSyncStorage(accountStorage) {
     for (const name of COLLECTION_NAMES) {
       const shardKeys = listShardKeys(name);
       const getShardKey = (row) => shardKeys[hashId(row.id) % shardKeys.length];
-      const shards = groupItems(serverRows[name].values(), getShardKey);
+      const shards = groupBy([...serverRows[name].values()], getShardKey);
       for (const key of shardKeys) {
-        await writeIfChanged(key, shards.get(key) ?? []);
+        await writeIfChanged(key, shards[key] ?? []);
       }
     }
     await writeIfChanged(PAST_ENTRIES_KEY, pastEntries);
@@ -94,13 +95,13 @@ export function createSyncStorage(accountStorage) {
     const startSequence = queue[0]?.sequence ?? 0;
     const header = { startSequence, endSequence: startSequence + queue.length, rejections };
     const previousKeys = listChunkKeys(storedValues.get(QUEUE_KEY));
-    const chunks = groupItems(queue, (change) => getChunkKey(change.sequence));
-    for (const [key, chunk] of chunks) {
+    const chunks = groupBy(queue, (change) => getChunkKey(change.sequence));
+    for (const [key, chunk] of Object.entries(chunks)) {
       await writeIfChanged(key, chunk);
     }
     await writeIfChanged(QUEUE_KEY, header);
     // After the commit, a failure must not make the engine keep its previous queue.
-    const unusedKeys = previousKeys.filter((key) => !chunks.has(key));
+    const unusedKeys = previousKeys.filter((key) => !(key in chunks));
     await Promise.allSettled(unusedKeys.map((key) => writeIfChanged(key, [])));
   }
 
@@ -130,16 +131,4 @@ function listChunkKeys({ startSequence, endSequence }) {
 
 function countRows(rows) {
   return COLLECTION_NAMES.reduce((count, name) => count + rows[name].size, 0);
-}
-
-function groupItems(items, getKey) {
-  const groups = new Map();
-  for (const item of items) {
-    const key = getKey(item);
-    if (!groups.has(key)) {
-      groups.set(key, []);
-    }
-    groups.get(key).push(item);
-  }
-  return groups;
 }

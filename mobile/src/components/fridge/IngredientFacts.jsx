@@ -6,6 +6,7 @@ import { TextButton } from "@/components/themed/TextButton";
 import { translate } from "@/constants/i18n";
 import { STORAGE_ICONS } from "@/constants/icons";
 import { useToday } from "@/contexts/TodayContext";
+import { formatBarcode } from "@/domain/barcode";
 import { toCalendarDate } from "@/domain/dates";
 import { formatDay, formatInlineDay } from "@/domain/dateText";
 import { useMemberName } from "@/hooks/queries/household";
@@ -29,7 +30,7 @@ export function IngredientFacts({ ingredient, onMarkOpened }) {
     },
     { name: "openedOn", icon: "package-variant", value: openedOn && formatDay(openedOn, today) },
     { name: "brand", icon: "tag-outline", value: brand },
-    { name: "barcode", icon: "barcode", value: barcode },
+    { name: "barcode", icon: "barcode", value: barcode && formatBarcode(barcode) },
     {
       name: "source",
       icon: SOURCE_ICONS[source],

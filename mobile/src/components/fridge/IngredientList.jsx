@@ -18,7 +18,7 @@ import { NoResults } from "./NoResults";
 export function IngredientList({ view, selection, actions }) {
   const navigation = useNavigation();
   const groups = useMemo(() => view.groups.map(buildListGroup), [view.groups]);
-  const openIngredient = useCallback(
+  const openDetail = useCallback(
     (ingredientId) => navigation.navigate("IngredientDetail", { ingredientId }),
     [navigation],
   );
@@ -35,7 +35,7 @@ export function IngredientList({ view, selection, actions }) {
           actions={actions}
           isSelecting={selection.isSelecting}
           isSelected={selection.selectedIds.has(ingredient.id)}
-          onOpen={openIngredient}
+          onOpen={openDetail}
           onToggle={selection.toggleRow}
         />
       )}

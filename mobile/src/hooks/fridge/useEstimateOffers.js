@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { useState } from "react";
 
 import { useIngredients } from "@/hooks/sync/rows";
 
@@ -9,10 +9,9 @@ import { useIngredients } from "@/hooks/sync/rows";
 export function useEstimateOffers() {
   const ingredients = useIngredients();
   const [offers, setOffers] = useState([]);
-  const rowsById = useMemo(() => new Map(ingredients.map((row) => [row.id, row])), [ingredients]);
 
   function isOfferCurrent({ ingredient, fields }) {
-    const currentRow = rowsById.get(ingredient.id);
+    const currentRow = ingredients.find(({ id }) => id === ingredient.id);
     const expectedFields = { dateValue: ingredient.dateValue, ...fields };
     return Object.entries(expectedFields).every(([name, value]) => currentRow?.[name] === value);
   }

@@ -5,18 +5,18 @@ import { useSnackbar } from "@/contexts/SnackbarContext";
 import { useSyncActions } from "./useSyncActions";
 
 /**
- * Returns `applyWithUndo(changes, message)`, which shows `message` with Undo and resolves to true,
- * or shows the storage error and resolves to false.
+ * Returns `applyWithUndo(changes, message, onUndone?)`, which shows `message` with Undo and
+ * resolves to true, or shows the storage error and resolves to false.
  */
 export function useApplyWithUndo() {
   const { applyChanges } = useSyncActions();
   const { showSuccess, showError } = useSnackbar();
 
   return useCallback(
-    async (changes, message) => {
+    async (changes, message, onUndone) => {
       try {
         const undoChanges = await applyChanges(changes);
-        showSuccess(message, { onUndo: () => undoChanges().catch(showError) });
+        showSuccess(message, { onUndo: () => undoChanges().then(onUndone).catch(showError) });
         return true;
       } catch (error) {
         showError(error);
