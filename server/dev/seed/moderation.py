@@ -1,7 +1,7 @@
 from crispin.catalog.choices import Category
 from crispin.moderation.models import ReportReason, TargetType
 from crispin.moderation.reports import create_report
-from dev.factories.sharing import ListingFactory, MessageFactory
+from dev.factories.sharing import ListingFactory, MessageFactory, get_offset_cell
 from dev.seed.accounts import SeedAccounts, create_account
 
 
@@ -11,6 +11,7 @@ def seed_moderation(accounts: SeedAccounts) -> None:
         title="Slimming shakes",
         quantity_text="12 bottles",
         category=Category.DRINK,
+        area_cell=get_offset_cell(north_km=4),
         description="First one free, message me for a price list.",
     )
     create_report(
