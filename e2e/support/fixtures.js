@@ -1,6 +1,8 @@
 import { test as baseTest, expect } from "@playwright/test";
+import { millisecondsInDay } from "date-fns/constants";
 import { execFile } from "node:child_process";
 import { randomUUID } from "node:crypto";
+import { setTimeout } from "node:timers/promises";
 import { promisify } from "node:util";
 
 import { API_SERVERS, buildLoopbackUrl, buildServerEnvironment } from "./servers";
@@ -14,6 +16,18 @@ export function generateEmail() {
 export const test = baseTest.extend({
   /** `test.use({ models: "builtIn" })` selects the server with the real recognizer and recipes. */
   models: ["fake", { option: true }],
+
+  /** Delays a test that could run past midnight, which would change every "days left". */
+  midnightDelay: [
+    async ({}, provide, testInfo) => {
+      const remainingMs = millisecondsInDay - (Date.now() % millisecondsInDay);
+      if (remainingMs < testInfo.timeout) {
+        await setTimeout(remainingMs);
+      }
+      await provide();
+    },
+    { auto: true, timeout: 0 },
+  ],
 
   async apiUrl({ models }, provide) {
     await provide(buildLoopbackUrl(API_SERVERS[models].port));
