@@ -7,7 +7,13 @@ from crispin.scans.geometry import Box
 from crispin.scans.vision.classifier import load_classifier
 from crispin.scans.vision.detection import classify_tiles
 from crispin.scans.vision.labeler import LabelerOutput
-from crispin.scans.vision.loose_food import find_loose_food, is_part_of_pack
+from crispin.scans.vision.loose_food import (
+    CLOSE_UP_SENSITIVITY,
+    SHELF_SENSITIVITY,
+    choose_sensitivity,
+    find_loose_food,
+    is_part_of_pack,
+)
 from crispin.scans.vision.tiles import merge_tiles
 from crispin.scans.vision.white_balance import correct_white_balance
 from tests.scans.builders import build_row
@@ -15,14 +21,11 @@ from tests.scans.builders import build_row
 APPLE, TOMATO = [0.9, 0.05], [0.05, 0.8]
 
 
-class BlankLabeler:
+class NoFoodLabeler:
     labels = ("Food", "Fruit", "Vegetable", "Apple")
 
-    def __init__(self, logit):
-        self._output = LabelerOutput(np.zeros(1280, np.uint8), np.full(4, logit, np.float32))
-
     def label_pixels(self, pixels):
-        return self._output
+        return LabelerOutput(np.zeros(1280, np.uint8), np.full(4, -20, np.float32))
 
 
 def merge_tiles_at(probabilities_by_left):
@@ -54,7 +57,15 @@ def test_agreeing_tiles_score_higher_than_a_single_one():
 
 @pytest.mark.parametrize("size", [(1, 1), (2048, 60), (2048, 400), (600, 800)])
 def test_photo_in_which_the_labeler_sees_no_food_gives_no_detection(size):
-    assert merge_tiles(*classify_tiles(BlankLabeler(logit=-20), Image.new("RGB", size))) == []
+    tiles = classify_tiles(NoFoodLabeler(), Image.new("RGB", size), SHELF_SENSITIVITY)
+
+    assert merge_tiles(*tiles) == []
+
+
+def test_legible_barcode_marks_a_close_up_of_a_pack():
+    packs = [build_row("", barcode="02012345000018")]
+
+    assert choose_sensitivity(Image.new("RGB", (64, 64)), packs, []) == CLOSE_UP_SENSITIVITY
 
 
 def test_every_class_is_a_catalog_food():
@@ -87,6 +98,6 @@ def test_fruit_beside_a_pack_is_loose():
 
 def test_missing_labeler_is_logged_once(caplog):
     for _ in range(2):
-        find_loose_food(Image.new("RGB", (64, 64)))
+        find_loose_food(Image.new("RGB", (64, 64)), [], [])
 
     assert caplog.text.count("only text and barcodes") == 1

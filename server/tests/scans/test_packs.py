@@ -25,8 +25,8 @@ def read_names(lines):
 @pytest.mark.parametrize(
     ("title", "food_id"),
     [
-        (["Strawberry", "Yoghurt"], "yoghurt"),
-        (["Yoghurt", "Strawberry"], "yoghurt"),
+        (["Strawberry", "Yoghurt"], "flavoured-yoghurt"),
+        (["Yoghurt", "Strawberry"], "flavoured-yoghurt"),
         (["Milk chocolate"], "chocolate"),
         (["Cheese & Onion", "Crisps"], "crisps"),
         (["Tuna", "in olive oil"], "tinned-tuna"),
@@ -44,6 +44,13 @@ def test_flavour_in_smaller_letters_joins_the_name():
     lines = [build_line("Yoghurt", height=60), build_line("Raspberry", y=120)]
 
     assert read_names(lines) == ["Raspberry yoghurt"]
+
+
+@pytest.mark.parametrize(
+    ("wording", "storage"), [("Frozen", "freezer"), ("Never frozen", "fridge")]
+)
+def test_frozen_food_goes_to_the_freezer(wording, storage):
+    assert read_packs(stack_lines(wording, "Salmon"))[0].storage == storage
 
 
 def test_ingredients_list_names_no_food():

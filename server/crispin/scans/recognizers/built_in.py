@@ -2,7 +2,7 @@ from PIL import Image
 
 from crispin.scans.recognizers.interface import PrintedDate, Recognition, ScanContext
 from crispin.scans.text.photo_text import PhotoText
-from crispin.scans.vision.loose_food import find_loose_food, is_part_of_pack
+from crispin.scans.vision.loose_food import find_loose_food
 
 # The OCR reads round fruit as "O" or "00".
 MIN_WORD_LENGTH = 4
@@ -17,9 +17,7 @@ class BuiltInRecognizer:
             return receipt
         packs = text.read_packs()
         text_boxes = [line.box for line in text.lines if len(line.text) >= MIN_WORD_LENGTH]
-        loose_items = [
-            item for item in find_loose_food(image) if not is_part_of_pack(item, packs, text_boxes)
-        ]
+        loose_items = find_loose_food(image, packs, text_boxes)
         return Recognition(sorted(packs + loose_items, key=lambda item: -item.confidence))
 
     def read_date(self, image: Image.Image, context: ScanContext) -> PrintedDate | None:

@@ -19,7 +19,9 @@ def build_item(
     """Return an item with the catalog's defaults for everything that was not recognized."""
     if amount is None or not amount.is_plausible:
         amount = Amount(food.quantity, food.unit) if food else Amount(Decimal(1), Unit.PIECES)
-    defaults = food or {rule.category: rule for rule in load_category_rules()}[default_category]
+    rules = {rule.category: rule for rule in load_category_rules()}
+    is_frozen = name.startswith("Frozen ")
+    defaults = rules[Category.FROZEN] if is_frozen else food or rules[default_category]
     return RecognizedItem(
         name=name[:MAX_TEXT_LENGTH],
         food_id=food.id if food else None,

@@ -9,7 +9,7 @@ from rapidfuzz import fuzz, process
 
 from crispin.catalog.choices import Category
 from crispin.catalog.foods import Food, get_ancestor_ids, load_foods
-from crispin.catalog.names import normalize_name
+from crispin.catalog.names import find_food, normalize_name
 from crispin.scans.text.vocabulary import (
     GENERIC_NAMES,
     IGNORED_NAMES,
@@ -23,7 +23,8 @@ MIN_CORRECTED_LENGTH = 7
 MIN_CORRECTION_SCORE = 87
 FLAVOUR_IDS = {"chocolate", "cinnamon", "coffee", "honey", "nut", "vanilla-extract"}
 NEGATION_PATTERN = re.compile(
-    r"\b(?:no|zero|low|less|reduced|without)(?: added| in)? \w+|\b\w+ free\b(?! range)"
+    r"\b(?:no|zero|without)(?: added)? \w+|\b\w+ free\b(?! range)"
+    r"|\b(?:never|not|previously) frozen"
 )
 # "Tuna in olive oil" is tuna.
 ACCOMPANIMENT_PATTERN = re.compile(r"\b(?:with|w|in|for|mit|avec|met)\b")
@@ -49,7 +50,12 @@ def find_title_food(text: str) -> NamedFood | None:
     """Return the product that `text` names, which in English is its last food."""
     key = NEGATION_PATTERN.sub(" ", normalize_name(text))
     foods = list(_find_foods(ACCOMPANIMENT_PATTERN.split(key)[0].split()))
-    return combine_foods(foods) if foods else None
+    if not foods:
+        return None
+    named = combine_foods(foods)
+    if "frozen" in key.split() and named.food.category != Category.FROZEN:
+        return NamedFood(f"Frozen {named.name.lower()}", named.food)
+    return named
 
 
 def combine_foods(foods: list[NamedFood]) -> NamedFood:
@@ -63,7 +69,8 @@ def combine_foods(foods: list[NamedFood]) -> NamedFood:
     ]
     if len({named.food.id for named in flavours}) != 1:
         return product
-    return NamedFood(f"{_get_singular_name(flavours[0])} {product.name.lower()}", product.food)
+    name = f"{_get_singular_name(flavours[0])} {product.name.lower()}"
+    return NamedFood(name, find_food(name) or product.food)
 
 
 def is_non_food(text: str) -> bool:

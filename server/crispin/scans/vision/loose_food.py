@@ -15,7 +15,7 @@ from crispin.scans.geometry import Box
 from crispin.scans.recognizers.interface import RecognizedItem
 from crispin.scans.recognizers.items import build_item, is_same_food
 from crispin.scans.vision.classifier import load_classifier
-from crispin.scans.vision.detection import classify_tiles
+from crispin.scans.vision.detection import Sensitivity, classify_tiles
 from crispin.scans.vision.labeler import load_labeler
 from crispin.scans.vision.labeler_file import get_labeler_path
 from crispin.scans.vision.tiles import Detection, merge_tiles
@@ -29,15 +29,33 @@ CONFIDENCES = {0.14: 0.15, 0.55: 0.6, 1.0: 0.98}
 # Fractions of a detection's box. Above either, it is a picture on a pack.
 MAX_TEXT_COVERAGE = 0.08
 MAX_PACK_COVERAGE = 0.7
+SHELF_SENSITIVITY = Sensitivity(food_logit=-4, scale_count=8)
+# In a close-up of a pack, fingers resemble carrots and a yellow lid resembles a lemon.
+CLOSE_UP_SENSITIVITY = Sensitivity(food_logit=0, scale_count=4)
+MIN_CLOSE_UP_TEXT_SHARE = 0.04
 
 
-def find_loose_food(image: Image.Image) -> list[RecognizedItem]:
+def find_loose_food(
+    image: Image.Image, packs: Sequence[RecognizedItem], text_boxes: Sequence[Box]
+) -> list[RecognizedItem]:
     path = get_labeler_path()
     if not path.exists():
         _log_missing_labeler_once(path)
         return []
-    detections = merge_tiles(*classify_tiles(load_labeler(path), correct_white_balance(image)))
-    return [_build_loose_item(found) for found in detections if found.score >= min(CONFIDENCES)]
+    sensitivity = choose_sensitivity(image, packs, text_boxes)
+    tiles = classify_tiles(load_labeler(path), correct_white_balance(image), sensitivity)
+    detections = (found for found in merge_tiles(*tiles) if found.score >= min(CONFIDENCES))
+    items = map(_build_loose_item, detections)
+    return [item for item in items if not is_part_of_pack(item, packs, text_boxes)]
+
+
+def choose_sensitivity(
+    image: Image.Image, packs: Sequence[RecognizedItem], text_boxes: Sequence[Box]
+) -> Sensitivity:
+    text_share = sum(box.area for box in text_boxes) / (image.width * image.height)
+    has_small_print = any(pack.printed_date or pack.barcode for pack in packs)
+    is_close_up = has_small_print or text_share >= MIN_CLOSE_UP_TEXT_SHARE
+    return CLOSE_UP_SENSITIVITY if is_close_up else SHELF_SENSITIVITY
 
 
 def is_part_of_pack(
