@@ -1,4 +1,3 @@
-import { getFood } from "./catalog";
 import { getExpiryStatus, isExpiringSoon } from "./expiry";
 
 const STATUSES_BY_URGENCY = ["expired", "today", "soon", "check_before_use"];
@@ -23,13 +22,6 @@ export function summarizeDueFoods(dueFoods) {
     return { variant: "expiring", foods: expiringFoods };
   }
   return { variant: dueFoods.length > 0 ? "pastDate" : "fresh", foods: dueFoods };
-}
-
-/** Returns the most urgent of `dueFoods` that a recipe may use, if any. */
-export function findRecipeIngredient(dueFoods) {
-  return dueFoods.find(
-    (food) => food.expiryStatus !== "expired" && getFood(food.foodId)?.isFood !== false,
-  );
 }
 
 function compareUrgency(first, second) {

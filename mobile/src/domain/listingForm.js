@@ -11,6 +11,7 @@ import {
   formatQuantity,
   parseQuantity,
 } from "./quantity";
+import { getEstimatedDateKind } from "./shelfLife";
 import { countCodePoints } from "./text";
 
 export const MAX_LENGTHS = { title: 60, quantity: 40, description: 300 };
@@ -33,9 +34,9 @@ export function buildDefaultValues({ ingredient, listing }, now) {
     description: listing?.description ?? "",
     // `{ key }` of a stored photo, or `{ uri, width, height }` of one on the phone.
     photo: photoKey ? { key: photoKey } : null,
-    // Null follows the title.
+    // While null, these two follow the title.
     category: listing?.category ?? null,
-    dateKind: listing?.dateKind ?? "best_before",
+    dateKind: listing?.dateKind ?? null,
     dateValue: listing?.dateValue ?? null,
     pickupFrom,
     pickupTo,
@@ -43,17 +44,14 @@ export function buildDefaultValues({ ingredient, listing }, now) {
 }
 
 /** Returns the `foodId`, `category` and date fields of what the form offers. */
-export function getOfferedFood({ title, category, dateKind, dateValue }, { ingredient }) {
+export function getOfferedFood(values, { ingredient }) {
   if (ingredient) {
     return ingredient;
   }
-  const match = matchFood(title.slice(0, MAX_LENGTHS.title));
-  return {
-    foodId: match.food?.id ?? null,
-    category: category ?? match.category,
-    dateKind,
-    dateValue: dateKind === "none" ? null : dateValue,
-  };
+  const match = matchFood(values.title.slice(0, MAX_LENGTHS.title));
+  const food = { foodId: match.food?.id ?? null, category: values.category ?? match.category };
+  const dateKind = values.dateKind ?? getEstimatedDateKind(food);
+  return { ...food, dateKind, dateValue: dateKind === "none" ? null : values.dateValue };
 }
 
 /** Returns a key of `fieldErrors` for each invalid field. */

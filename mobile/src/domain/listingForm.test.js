@@ -68,3 +68,9 @@ test("the title chooses the category of food without an ingredient", () => {
 
   expect(offer).toMatchObject({ foodId: "lemon", category: "produce" });
 });
+
+test("raw meat without an ingredient has a use-by date unless the user chooses another kind", () => {
+  const values = { title: "Chicken thighs", quantity: "4", dateValue: "2027-03-08" };
+
+  expect(getErrors({}, values)).toEqual({ dateValue: "too_old_to_share" });
+});

@@ -1,18 +1,11 @@
-import { translate } from "@/constants/i18n";
-
-import { toCalendarDate } from "./dates";
 import { getDaysLeft } from "./expiry";
 import { getListingRestriction } from "./listingEligibility";
-import { buildNewIngredient } from "./newIngredient";
-import { parseQuickEntry } from "./quickEntry";
 
 export const MAX_LIVE_LISTINGS = 10;
 export const MAX_REQUEST_MESSAGE_LENGTH = 140;
 
 const MAX_SUGGESTIONS = 20;
 const REQUEST_STATE_ORDER = ["accepted", "pending", "withdrawn", "declined"];
-// The "350 g" of "About 350 g, unopened".
-const AMOUNT_PATTERN = /\d(?:[^,]|,\d)*/;
 
 export function findAcceptedRequest(listing) {
   return listing.requests.find((request) => request.state === "accepted");
@@ -80,39 +73,4 @@ export function suggestIngredientsToShare(ingredients, listings, today) {
     .filter((row) => !getListingRestriction(row, today) && !findLiveListing(listings, row))
     .sort((a, b) => getSortKey(a) - getSortKey(b))
     .slice(0, MAX_SUGGESTIONS);
-}
-
-/** Returns the fields of the ingredient that a receiver adds after collecting `listing`. */
-export function buildCollectedIngredient(listing, today) {
-  const { quantity, unit } = listing.quantity ? listing : parseQuantityText(listing);
-  return buildNewIngredient({
-    name: listing.title,
-    today,
-    quantity,
-    unit,
-    foodId: listing.foodId,
-    category: listing.category,
-    storage: listing.storage,
-    dateKind: listing.dateKind,
-    dateValue: listing.dateValue,
-    dateEstimated: listing.dateEstimated,
-    note: buildCollectedNote(listing),
-  });
-}
-
-export function isCollectedFrom(ingredient, listing) {
-  return (
-    ingredient.name === listing.title &&
-    ingredient.note === buildCollectedNote(listing) &&
-    ingredient.purchasedOn >= toCalendarDate(listing.postedAt)
-  );
-}
-
-function buildCollectedNote(listing) {
-  return translate("sharing.collectedNote", { name: listing.sharer.displayName });
-}
-
-function parseQuantityText({ quantityText, title }) {
-  const [amountText = ""] = AMOUNT_PATTERN.exec(quantityText) ?? [];
-  return parseQuickEntry(`${amountText} ${title}`);
 }

@@ -5,7 +5,7 @@ import { formatAmount, formatQuantity, subtractQuantities } from "./quantity";
 
 const QUARTER_SYMBOLS = ["", "¼", "½", "¾"];
 // Conversions between units are estimates, so a stock this close to the amount counts as enough.
-const ENOUGH_SHARE = 0.9;
+const MIN_STOCK_RATIO = 0.9;
 
 /** "150 g", "1½ tbsp" or "2 cloves". */
 export function formatLineAmount({ quantity, unit }, scale) {
@@ -19,8 +19,8 @@ export function formatLineAmount({ quantity, unit }, scale) {
 }
 
 export function hasEnoughStock({ packs, stockQuantities }, scale) {
-  const shares = packs.map((pack) => Number(pack.quantity) / stockQuantities[pack.unit]);
-  return shares.reduce((sum, share) => sum + share, 0) >= scale * ENOUGH_SHARE;
+  const ratios = packs.map((pack) => Number(pack.quantity) / stockQuantities[pack.unit]);
+  return ratios.reduce((sum, ratio) => sum + ratio, 0) >= scale * MIN_STOCK_RATIO;
 }
 
 /**

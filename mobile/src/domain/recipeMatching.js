@@ -3,8 +3,11 @@ import { getFood } from "./catalog";
 import { getDaysLeft, getExpiryStatus, isExpiringSoon, isPastUseBy } from "./expiry";
 import { normalizeName } from "./foodMatching";
 
-export function isUsableInRecipes(ingredient, today) {
-  return !isPastUseBy(ingredient, today) && (getFood(ingredient.foodId)?.isFood ?? true);
+/** False for food that a link to recipes would find no dish for, such as a finished meal. */
+export function canLinkToRecipes(ingredient, today) {
+  const isMeal =
+    ingredient.category === "cooked" && [null, "leftovers"].includes(getRecipeFoodId(ingredient));
+  return !isMeal && isUsableInRecipes(ingredient, today);
 }
 
 /** Returns the ingredients that a recipe may use, earliest date first. */
@@ -48,6 +51,10 @@ export function needsThawing({ storage, foodId }) {
   const isUsedFrozen =
     food?.storage === "freezer" && getFood(food.parentId)?.category !== "seafood";
   return storage === "freezer" && !isUsedFrozen;
+}
+
+function isUsableInRecipes(ingredient, today) {
+  return !isPastUseBy(ingredient, today) && (getFood(ingredient.foodId)?.isFood ?? true);
 }
 
 /** Another kind of the food is a fallback, unless the recipe needs it for a line of its own. */

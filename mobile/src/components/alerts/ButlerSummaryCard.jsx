@@ -9,7 +9,8 @@ import { translate } from "@/constants/i18n";
 import { useProfile } from "@/contexts/ProfileContext";
 import { useToday } from "@/contexts/TodayContext";
 import { formatInlineName } from "@/domain/digestText";
-import { findRecipeIngredient, listDueFoods, summarizeDueFoods } from "@/domain/dueFoods";
+import { listDueFoods, summarizeDueFoods } from "@/domain/dueFoods";
+import { canLinkToRecipes } from "@/domain/recipeMatching";
 import { useIngredients } from "@/hooks/sync/rows";
 import { useButlerLine } from "@/hooks/useButler";
 
@@ -40,7 +41,8 @@ export function ButlerSummaryCard() {
     if (variant === "pastDate") {
       navigation.navigate("Digest", { ingredientIds: foods.map((food) => food.id) });
     } else {
-      navigation.navigate("Recipes", { ingredientId: findRecipeIngredient(foods)?.id });
+      const ingredient = foods.find((food) => canLinkToRecipes(food, today));
+      navigation.navigate("Recipes", { ingredientId: ingredient?.id });
     }
   }
 

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
+import { IconText } from "@/components/themed/IconText";
 import { Text } from "@/components/themed/Text";
 import { Touchable } from "@/components/themed/Touchable";
 import { translate } from "@/constants/i18n";
@@ -9,7 +10,6 @@ import { hasDietConflict } from "@/domain/recipeDiet";
 import { matchRecipe } from "@/domain/recipeMatching";
 import { describeAvailability, describeOwnedLines } from "@/domain/recipeText";
 
-import { IconText } from "./IconText";
 import { CardArt, describeRecipeArt } from "./RecipeArt";
 import { RecipeFacts } from "./RecipeFacts";
 
@@ -42,20 +42,18 @@ export function RecipeCard({ recipe, usableIngredients, width }) {
             icon="check-circle"
             iconColor="success"
             color="onSurface"
-            variant="bodySmall"
+
             numberOfLines={2}
             text={ownedText}
           />
         )}
         <IconText
           icon={match.missingLines.length > 0 ? "basket-plus-outline" : "basket-outline"}
-          variant="bodySmall"
+
           numberOfLines={2}
           text={availabilityText}
         />
-        {conflictText && (
-          <IconText icon="alert" color="error" variant="bodySmall" text={conflictText} />
-        )}
+        {conflictText && <IconText icon="alert" color="error" text={conflictText} />}
       </View>
     </Touchable>
   );

@@ -2,12 +2,11 @@ import { StyleSheet, View } from "react-native";
 
 import { EXPIRY_APPEARANCES } from "@/components/ingredients/ExpiryBadge";
 import { Badge } from "@/components/themed/Badge";
+import { IconText } from "@/components/themed/IconText";
 import { translate } from "@/constants/i18n";
 import { useProfile } from "@/contexts/ProfileContext";
 import { useToday } from "@/contexts/TodayContext";
 import { countExpiringLines } from "@/domain/recipeMatching";
-
-import { IconText } from "./IconText";
 
 /** Time, servings and the number of expiring foods. `match` is a result of `matchRecipe`. */
 export function RecipeFacts({ recipe, match, servingsText }) {

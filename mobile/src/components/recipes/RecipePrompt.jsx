@@ -6,7 +6,7 @@ import { Text } from "@/components/themed/Text";
 import { TextButton } from "@/components/themed/TextButton";
 import { translate } from "@/constants/i18n";
 import { useToday } from "@/contexts/TodayContext";
-import { isUsableInRecipes } from "@/domain/recipeMatching";
+import { canLinkToRecipes } from "@/domain/recipeMatching";
 import { useButlerLine } from "@/hooks/useButler";
 
 /** Links to recipes that use `ingredient`. Renders nothing if no recipe may use it. */
@@ -15,7 +15,7 @@ export function RecipePrompt({ ingredient }) {
   const today = useToday();
   const butlerLine = useButlerLine("recipes.prompt");
 
-  if (!isUsableInRecipes(ingredient, today)) {
+  if (!canLinkToRecipes(ingredient, today)) {
     return null;
   }
   return (

@@ -4,7 +4,7 @@ import { useMutation } from "@tanstack/react-query";
 import { Button } from "@/components/themed/Button";
 import { translate } from "@/constants/i18n";
 import { useToday } from "@/contexts/TodayContext";
-import { buildCollectedIngredient, isCollectedFrom } from "@/domain/listings";
+import { buildCollectedIngredient, isCollectedFrom } from "@/domain/collectedIngredient";
 import { useIngredients } from "@/hooks/sync/rows";
 import { useApplyWithUndo } from "@/hooks/sync/useApplyWithUndo";
 

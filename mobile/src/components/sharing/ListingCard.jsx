@@ -3,13 +3,13 @@ import { StyleSheet, View } from "react-native";
 
 import { FoodTile } from "@/components/artwork/FoodTile";
 import { CountBadge } from "@/components/themed/CountBadge";
+import { IconText } from "@/components/themed/IconText";
 import { Text } from "@/components/themed/Text";
 import { Touchable } from "@/components/themed/Touchable";
 import { useToday } from "@/contexts/TodayContext";
 import { describeEntry } from "@/domain/listingEntries";
 import { formatPickupWindow } from "@/domain/listingText";
 
-import { IconText } from "./IconText";
 import { ListingBadge } from "./ListingBadge";
 
 /** `entry` comes from domain/listingEntries.js. */
@@ -41,7 +41,7 @@ export function ListingCard({ entry, style }) {
           {subtitle}
         </Text>
         <View style={styles.facts}>
-          {distance && <IconText icon="map-marker" text={distance} isAccented />}
+          {distance && <IconText icon="map-marker" text={distance} color="primary" weight="bold" />}
           <IconText icon="clock-outline" text={pickupWindow} />
         </View>
       </View>

@@ -9,6 +9,7 @@ import { translate } from "@/constants/i18n";
 import { useIsOnline } from "@/hooks/useIsOnline";
 
 import { ListingBadge } from "./ListingBadge";
+import { PastDateNotice } from "./PastDateNotice";
 
 /** What both sides of Listing detail share. `summary` sits between title and description. */
 export function ListingLayout({ query, summary, children, ...props }) {
@@ -31,6 +32,7 @@ export function ListingLayout({ query, summary, children, ...props }) {
         {listing.description !== "" && <Text variant="bodyLarge">{listing.description}</Text>}
       </View>
       {!isOnline && <OfflineNotice message={translate("sharing.offlineNotice")} />}
+      <PastDateNotice listing={listing} />
       {children}
     </DetailScreen>
   );

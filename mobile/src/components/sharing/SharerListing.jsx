@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/themed/Button";
 import { IconButton } from "@/components/themed/IconButton";
+import { IconText } from "@/components/themed/IconText";
 import { Notice } from "@/components/themed/Notice";
 import { SectionTitle } from "@/components/themed/SectionTitle";
 import { Text } from "@/components/themed/Text";
@@ -15,7 +16,6 @@ import { useButlerLine } from "@/hooks/useButler";
 import { ActionButton } from "./ActionButton";
 import { ButlerNote } from "./ButlerNote";
 import { ButtonRow } from "./ButtonRow";
-import { IconText } from "./IconText";
 import { STATUS_APPEARANCES } from "./ListingBadge";
 import { ListingLayout } from "./ListingLayout";
 import { RequestCard } from "./RequestCard";

@@ -6,15 +6,11 @@ import { QueryFallback } from "@/components/states/QueryFallback";
 import { StateView } from "@/components/states/StateView";
 import { Button } from "@/components/themed/Button";
 import { translate } from "@/constants/i18n";
+import { isNotFound } from "@/hooks/sharing/useAccessibleData";
 import { useIsSuspended } from "@/hooks/sharing/useIsSuspended";
 import { useButlerLine } from "@/hooks/useButler";
 
 import { SuspendedState } from "./SuspendedState";
-
-/** Returns the query's data, unless the user has lost access to it since it was cached. */
-export function useAccessibleData(query) {
-  return useIsSuspended() || isNotFound(query) ? undefined : query.data;
-}
 
 /** The screen for a listing's or a chat's `query` while `useAccessibleData` returns nothing. */
 export function UnavailableScreen({ query, notFoundTitle }) {
@@ -48,8 +44,4 @@ function UnavailableState({ query, notFoundTitle = translate("sharing.notFound.t
       />
     </StateView>
   );
-}
-
-function isNotFound(query) {
-  return query.error?.status === 404;
 }

@@ -6,7 +6,7 @@ import { PERSISTED_QUERY_OPTIONS } from "@/contexts/QueryProviders";
 import { useServices } from "@/contexts/ServicesContext";
 
 /**
- * Keeps the server's copy of the push token current. The last answer is persisted, because the
+ * Keeps the server's copy of the push token current. The last response is persisted, because the
  * server keeps pushing while the phone is offline or cannot read its token.
  */
 export function usePushRegistration() {

@@ -5,7 +5,7 @@ import { mergeMessages } from "@/domain/chatMessages";
 import { loadChatOutbox } from "@/hooks/store/chatOutbox";
 import { useAccountStorage } from "@/hooks/useAccountStorage";
 
-import { CHAT_QUERY_KEY, SHARING_QUERY_KEY } from "./sharing";
+import { CHAT_QUERY_KEY, useMarkReadMutation } from "./sharing";
 
 const POLL_INTERVAL_MS = 3000;
 
@@ -48,11 +48,7 @@ export function useLoadOlderMessagesMutation(requestId) {
 }
 
 export function useMarkChatReadMutation() {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: markChatRead,
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: SHARING_QUERY_KEY }),
-  });
+  return useMarkReadMutation(markChatRead);
 }
 
 /** Returns undefined while loading. The cache keeps one outbox per chat, so it outlives a screen. */

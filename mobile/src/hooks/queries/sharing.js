@@ -103,9 +103,14 @@ export function useSharingAction(actionName, { onSuccess } = {}) {
 }
 
 export function useMarkListingReadMutation() {
+  return useMarkReadMutation(markListingRead);
+}
+
+/** Refetches the unread counts after `mutationFn`. A failure is not shown. */
+export function useMarkReadMutation(mutationFn) {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: markListingRead,
+    mutationFn,
     onSuccess: () => queryClient.invalidateQueries({ queryKey: SHARING_QUERY_KEY }),
   });
 }

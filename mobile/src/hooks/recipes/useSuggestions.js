@@ -24,23 +24,23 @@ export function useSuggestions(usableIngredients) {
     mutation.mutate({ prioritiseExpiring, ingredientId });
   }
 
-  const answerLink = useEffectEvent(() => {
+  const suggestForLinkedIngredient = useEffectEvent(() => {
     const { suggestion, recipes } = overview ?? {};
-    const isAnswered =
+    const hasCurrentSuggestion =
       suggestion?.ingredientId === ingredientId &&
       suggestion.localDate === today &&
       recipes.length > 0;
-    if (canSuggest && !isAnswered) {
+    if (canSuggest && !hasCurrentSuggestion) {
       requestSuggestion();
     }
   });
   const isLinkReady = ingredientId !== null && !latestQuery.isLoading;
-  const answeredParamsRef = useRef(null);
+  const handledParamsRef = useRef(null);
   useEffect(() => {
     // Each navigation makes a new `params` object, and may use the quota once.
-    if (isLinkReady && answeredParamsRef.current !== params) {
-      answeredParamsRef.current = params;
-      answerLink();
+    if (isLinkReady && handledParamsRef.current !== params) {
+      handledParamsRef.current = params;
+      suggestForLinkedIngredient();
     }
   }, [isLinkReady, params]);
 

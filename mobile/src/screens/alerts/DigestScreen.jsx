@@ -13,7 +13,8 @@ import { translate } from "@/constants/i18n";
 import { useProfile } from "@/contexts/ProfileContext";
 import { useToday } from "@/contexts/TodayContext";
 import { buildDigestText } from "@/domain/digestText";
-import { findRecipeIngredient, listDueFoods } from "@/domain/dueFoods";
+import { listDueFoods } from "@/domain/dueFoods";
+import { canLinkToRecipes } from "@/domain/recipeMatching";
 import { useDigestFoods } from "@/hooks/notifications/useDigestFoods";
 import { useSyncStatus } from "@/hooks/sync/useSyncStatus";
 import { useButlerLine } from "@/hooks/useButler";
@@ -25,7 +26,7 @@ export function DigestScreen({ navigation, route }) {
   const { isSyncing } = useSyncStatus();
   const { foods, activeFoods, query } = useDigestFoods(route.params);
   const dueFoods = listDueFoods(activeFoods, today, leadDays);
-  const ingredientId = findRecipeIngredient(dueFoods)?.id;
+  const ingredientId = dueFoods.find((food) => canLinkToRecipes(food, today))?.id;
   const header = <StackHeader title={translate("alerts.foods.title")} />;
 
   if (dueFoods.length === 0) {
@@ -34,7 +35,7 @@ export function DigestScreen({ navigation, route }) {
     return (
       <Screen header={header}>
         {isComplete ? (
-          <SettledState onClose={() => navigation.popTo("Tabs", { screen: "Fridge" })} />
+          <NothingDueState onClose={() => navigation.popTo("Tabs", { screen: "Fridge" })} />
         ) : (
           <QueryFallback query={query} offlineMessage={translate("alerts.offline")} />
         )}
@@ -70,10 +71,10 @@ export function DigestScreen({ navigation, route }) {
   );
 }
 
-function SettledState({ onClose }) {
-  const message = useButlerLine("alerts.foods.settledMessage");
+function NothingDueState({ onClose }) {
+  const message = useButlerLine("alerts.foods.nothingDueMessage");
   return (
-    <StateView pose="happy" title={translate("alerts.foods.settledHeadline")} message={message}>
+    <StateView pose="happy" title={translate("alerts.foods.nothingDueTitle")} message={message}>
       <Button label={translate("alerts.foods.openFridge")} onPress={onClose} />
     </StateView>
   );

@@ -29,6 +29,15 @@ describe("summary card", () => {
     });
   });
 
+  test("it asks for no recipe that uses a finished meal", async () => {
+    const leftovers = buildIngredient({ foodId: "leftovers", category: "cooked", daysLeft: 0 });
+    const { user } = await renderApp({ ingredients: [leftovers, spinach] });
+
+    await user.press(screen.getByRole("link", { name: /^2 items expiring soon/ }));
+
+    expect(navigationRef.getCurrentRoute().params).toEqual({ ingredientId: spinach.id });
+  });
+
   test("it offers a review, not a recipe, if the only due food is past its date", async () => {
     await renderApp({ ingredients: [chicken] });
 
@@ -138,10 +147,15 @@ describe("notifications", () => {
     expect(screen.getByText("1 item needs attention")).toBeVisible();
   });
 
-  test("a tap that names an unknown screen opens the fridge", async () => {
-    await renderApp({ tappedNotification: { route: "Unknown" } });
+  test.each([
+    [{ route: "ListingDetail", params: { listingId: "listing" } }, "ListingDetail"],
+    [{ route: "Chat", params: { requestId: "request" } }, "Chat"],
+    [{ route: "Tabs", params: { screen: "Share" } }, "Share"],
+    [{ route: "Unknown" }, "Fridge"],
+  ])("a tap on %j launches the app on %s", async (tappedNotification, expectedRouteName) => {
+    await renderApp({ tappedNotification });
 
-    expect(navigationRef.getCurrentRoute().name).toBe("Fridge");
+    expect(navigationRef.getCurrentRoute().name).toBe(expectedRouteName);
   });
 
   test("only a notification for the open screen is hidden in the foreground", async () => {

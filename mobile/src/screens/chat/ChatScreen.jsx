@@ -5,11 +5,12 @@ import { ChatComposer } from "@/components/chat/ChatComposer";
 import { ChatHeader } from "@/components/chat/ChatHeader";
 import { MessageList } from "@/components/chat/MessageList";
 import { Screen } from "@/components/layout/Screen";
-import { UnavailableScreen, useAccessibleData } from "@/components/sharing/UnavailableScreen";
+import { UnavailableScreen } from "@/components/sharing/UnavailableScreen";
 import { Notice } from "@/components/themed/Notice";
 import { translate } from "@/constants/i18n";
 import { useOutgoingMessages } from "@/hooks/chat/useOutgoingMessages";
 import { useChatOutbox, useChatQuery, useMarkChatReadMutation } from "@/hooks/queries/chat";
+import { useAccessibleData } from "@/hooks/sharing/useAccessibleData";
 
 export function ChatScreen({ route }) {
   const { requestId } = route.params;

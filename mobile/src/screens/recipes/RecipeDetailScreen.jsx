@@ -2,7 +2,6 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { DetailScreen } from "@/components/layout/DetailScreen";
-import { IconText } from "@/components/recipes/IconText";
 import { MarkCookedSheet } from "@/components/recipes/MarkCookedSheet";
 import { describeRecipeArt, DishArt } from "@/components/recipes/RecipeArt";
 import { RecipeFacts } from "@/components/recipes/RecipeFacts";
@@ -11,6 +10,7 @@ import { RecipeMethod } from "@/components/recipes/RecipeMethod";
 import { RecipeWarnings } from "@/components/recipes/RecipeWarnings";
 import { Button } from "@/components/themed/Button";
 import { Card } from "@/components/themed/Card";
+import { IconText } from "@/components/themed/IconText";
 import { Text } from "@/components/themed/Text";
 import { translate } from "@/constants/i18n";
 import { matchRecipe } from "@/domain/recipeMatching";
@@ -74,7 +74,7 @@ function AllergenNote({ allergens }) {
   });
   return (
     <Card>
-      <IconText icon="information-outline" variant="bodySmall" text={text} />
+      <IconText icon="information-outline" text={text} />
     </Card>
   );
 }

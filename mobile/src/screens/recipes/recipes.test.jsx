@@ -123,6 +123,21 @@ test("used-up food stays off the shopping list when the switch is off", async ()
   expect(listSyncedRows("shoppingItems")).toEqual([]);
 });
 
+test("one Undo reverses the amounts and the leftovers of Mark cooked", async () => {
+  const { user } = await renderRecipeDetail();
+  await user.press(screen.getByLabelText("Mark cooked"));
+  await user.press(await screen.findByLabelText("Increase Leftover portions"));
+  await user.press(screen.getByLabelText("Update my fridge"));
+  await advanceTime(100);
+  expect(listSyncedRows("ingredients")).toHaveLength(2);
+
+  await user.press(screen.getByLabelText("Undo"));
+  await advanceTime(2000);
+
+  const rows = listSyncedRows("ingredients").filter((row) => !row.deleted);
+  expect(rows).toMatchObject([{ name: "Eggs", quantity: "6" }]);
+});
+
 test("an allergen that could not be saved is not shown as avoided", async () => {
   const { user } = await renderApp({ route: ["Settings"], isOnline: false });
 

@@ -3,9 +3,10 @@ import { useEffect } from "react";
 
 import { ReceiverListing } from "@/components/sharing/ReceiverListing";
 import { SharerListing } from "@/components/sharing/SharerListing";
-import { UnavailableScreen, useAccessibleData } from "@/components/sharing/UnavailableScreen";
+import { UnavailableScreen } from "@/components/sharing/UnavailableScreen";
 import { useProfile } from "@/contexts/ProfileContext";
 import { useListingQuery, useMarkListingReadMutation } from "@/hooks/queries/sharing";
+import { useAccessibleData } from "@/hooks/sharing/useAccessibleData";
 
 export function ListingDetailScreen({ route }) {
   const { listingId } = route.params;

@@ -6,8 +6,9 @@ import { FloatingButton } from "@/components/layout/FloatingButton";
 import { Screen } from "@/components/layout/Screen";
 import { TabHeader } from "@/components/layout/TabHeader";
 import { AreaPrompt } from "@/components/sharing/AreaPrompt";
-import { NearbyListings, NearbyToolbar } from "@/components/sharing/NearbyListings";
+import { NearbyListings } from "@/components/sharing/NearbyListings";
 import { NearbyMap } from "@/components/sharing/NearbyMap";
+import { NearbyToolbar } from "@/components/sharing/NearbyToolbar";
 import { OwnListings } from "@/components/sharing/OwnListings";
 import { SentRequests } from "@/components/sharing/SentRequests";
 import { ShareSegments } from "@/components/sharing/ShareSegments";
@@ -80,7 +81,7 @@ export function ShareScreen({ navigation, route }) {
   );
 }
 
-/** No event announces a neighbour's new listing, so each visit looks again. */
+/** No event announces a neighbour's new listing, so each focus refetches. */
 function useRefetchOnFocus() {
   const queryClient = useQueryClient();
   useFocusEffect(

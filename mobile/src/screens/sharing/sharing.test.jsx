@@ -146,3 +146,22 @@ test("an expired listing is relisted with a new window", async () => {
     { title: listing.title, pickupTo: new Date(2027, 2, 10, 20).toISOString() },
   ]);
 });
+
+test.each([
+  ["use_by", /shouldn’t be eaten/],
+  ["best_before", /check it before use/],
+])("a live listing past its %s date carries a warning", async (dateKind, expectedText) => {
+  const listing = buildListing({ state: "reserved", dateKind, dateValue: "2027-03-08" });
+
+  await renderApp({ route: LISTING_DETAIL, listings: [listing] });
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test("a listing that is gone leads back to the nearby ones", async () => {
+  await renderApp({ route: LISTING_DETAIL, profile: { homeCell: HOME_CELL } });
+
+  await pressButton("See what’s nearby");
+
+  expect(screen.getByText("Nothing within 3 km")).toBeOnTheScreen();
+});

@@ -6,14 +6,13 @@ import { CategoryField } from "@/components/ingredientForm/EntryFields";
 import { FieldRow } from "@/components/ingredientForm/FieldRow";
 import { DateField } from "@/components/inputs/DateField";
 import { FieldError } from "@/components/inputs/FieldError";
+import { FormField } from "@/components/inputs/FormField";
 import { QuantityStepper } from "@/components/inputs/QuantityStepper";
 import { FormTextField } from "@/components/inputs/TextField";
 import { Segments } from "@/components/themed/Segments";
 import { Text } from "@/components/themed/Text";
 import { translate } from "@/constants/i18n";
 import { formatQuantity } from "@/domain/quantity";
-
-import { FormField } from "./FormField";
 
 /** How much of `ingredient` to share. */
 export function SharedAmountField({ ingredient }) {
@@ -53,6 +52,7 @@ export function EnteredFoodFields({ food }) {
       <FormField
         name="dateKind"
         component={Segments}
+        value={food.dateKind}
         label={translate("sharing.form.dateKind")}
         options={DateKindEnum.map((value) => ({ value, label: translate(`dateKind.${value}`) }))}
       />

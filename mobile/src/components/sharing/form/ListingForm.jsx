@@ -103,7 +103,7 @@ function Fields({ source, areaCell, hasShortcuts }) {
         multiline
         characterLimit={MAX_LENGTHS.description}
       />
-      <PickupWindowFields />
+      <PickupWindowFields food={food} />
       <PickupAreaField areaCell={areaCell} />
     </ScreenScrollView>
   );

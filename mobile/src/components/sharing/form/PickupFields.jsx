@@ -1,4 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
+import { min, startOfDay } from "date-fns";
+import { useController, useFormContext } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
 import { DateTimeField } from "@/components/inputs/DateField";
@@ -8,11 +10,17 @@ import { SectionTitle } from "@/components/themed/SectionTitle";
 import { Text } from "@/components/themed/Text";
 import { TextButton } from "@/components/themed/TextButton";
 import { translate } from "@/constants/i18n";
+import { adjustPickupEnd, getAdvanceLimit } from "@/domain/pickupWindow";
 
 import { AreaPreview } from "../AreaPreview";
-import { FormField } from "./FormField";
 
-export function PickupWindowFields() {
+export function PickupWindowFields({ food }) {
+  const { getValues, setValue } = useFormContext();
+
+  function adjustEnd() {
+    setValue("pickupTo", adjustPickupEnd(getValues(), food, new Date()), { shouldDirty: true });
+  }
+
   const hint = (
     <Text variant="bodySmall" color="onSurfaceVariant">
       {translate("sharing.form.windowHint")}
@@ -22,26 +30,31 @@ export function PickupWindowFields() {
     <>
       <SectionTitle title={translate("sharing.form.window")} trailing={hint} />
       <View style={styles.window}>
-        {["pickupFrom", "pickupTo"].map((name) => (
-          <FormField
-            key={name}
-            name={name}
-            component={TimestampField}
-            label={translate(`sharing.form.${name}`)}
-            style={styles.time}
-          />
-        ))}
+        <TimestampField name="pickupFrom" onChanged={adjustEnd} />
+        <TimestampField name="pickupTo" />
       </View>
     </>
   );
 }
 
-function TimestampField({ value, onChange, ...props }) {
+function TimestampField({ name, onChanged }) {
+  const { field, fieldState } = useController({ name });
+  const now = new Date();
+
+  function handleChange(date) {
+    field.onChange(date.toISOString());
+    onChanged?.();
+  }
+
   return (
     <DateTimeField
-      value={new Date(value)}
-      onChange={(date) => onChange(date.toISOString())}
-      {...props}
+      label={translate(`sharing.form.${name}`)}
+      value={new Date(field.value)}
+      minimumDate={min([startOfDay(now), field.value])}
+      maximumDate={getAdvanceLimit(now)}
+      error={fieldState.error?.message}
+      onChange={handleChange}
+      style={styles.time}
     />
   );
 }

@@ -3,11 +3,14 @@ import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/themed/Icon";
 import { Text } from "@/components/themed/Text";
 
+/** A line of text after an icon. Other props go to Text. */
 export function IconText({ icon, text, color = "onSurfaceVariant", iconColor = color, ...props }) {
   return (
     <View style={styles.row}>
-      <Icon name={icon} size={18} color={iconColor} />
-      <Text color={color} style={styles.text} {...props}>
+      <View style={styles.icon}>
+        <Icon name={icon} size={16} color={iconColor} />
+      </View>
+      <Text variant="bodySmall" color={color} style={styles.text} {...props}>
         {text}
       </Text>
     </View>
@@ -15,6 +18,8 @@ export function IconText({ icon, text, color = "onSurfaceVariant", iconColor = c
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "flex-start", gap: 6 },
+  row: { flexDirection: "row", alignItems: "flex-start", gap: 5, maxWidth: "100%" },
+  // Centres the icon on the first line of text.
+  icon: { paddingTop: 1 },
   text: { flexShrink: 1 },
 });

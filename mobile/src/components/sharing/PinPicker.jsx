@@ -1,20 +1,13 @@
-// Both pickers start at `areaCell`, which may be null, and report the chosen cell, or null while
-// there is no usable choice, through `onChange`.
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { TextField } from "@/components/inputs/TextField";
-import { ScreenScrollView } from "@/components/layout/Screen";
 import { Badge } from "@/components/themed/Badge";
-import { Button } from "@/components/themed/Button";
 import { Icon } from "@/components/themed/Icon";
 import { IconButton } from "@/components/themed/IconButton";
-import { Text } from "@/components/themed/Text";
 import { FLOATING_SHADOW } from "@/constants/colors";
 import { translate } from "@/constants/i18n";
 import { useServices } from "@/contexts/ServicesContext";
 import { getAreaCell, getCellCenter } from "@/domain/areaCell";
-import { parseCoordinate } from "@/domain/coordinates";
 
 import { AreaDisc } from "./MapPins";
 
@@ -22,6 +15,7 @@ const UNKNOWN_AREA_VIEW = { center: { latitude: 51.51, longitude: -0.12 }, spanK
 const AREA_SPAN_KM = 1.5;
 const MAX_USABLE_SPAN_KM = 40;
 
+/** Starts at `areaCell`, which may be null. `onChange` gets the chosen cell, or null if none. */
 export function PinPicker({ areaCell, locateArea, onChange }) {
   const { MapCanvas } = useServices().maps;
   const [isZoomedIn, setIsZoomedIn] = useState(areaCell !== null);
@@ -64,48 +58,6 @@ export function PinPicker({ areaCell, locateArea, onChange }) {
   );
 }
 
-/** For a phone without maps. */
-export function CoordinatePicker({ areaCell, locateArea, onChange }) {
-  const [text, setText] = useState(areaCell ? formatCellCenter(areaCell) : "");
-  const [isChecked, setIsChecked] = useState(false);
-  const isInvalid = isChecked && !parseCoordinate(text);
-
-  function handleChangeText(newText) {
-    const coordinate = parseCoordinate(newText);
-    setText(newText);
-    onChange(coordinate && getAreaCell(coordinate));
-  }
-
-  return (
-    <ScreenScrollView contentContainerStyle={styles.form}>
-      <Button
-        label={translate("sharing.area.useLocation")}
-        icon="crosshairs-gps"
-        variant="tonal"
-        isLoading={locateArea.isPending}
-        onPress={() => locateArea.mutate()}
-      />
-      <Text variant="bodyLarge" color="onSurfaceVariant">
-        {translate("sharing.area.coordinatesHint")}
-      </Text>
-      <TextField
-        label={translate("sharing.area.coordinates")}
-        icon="map-marker-outline"
-        value={text}
-        error={isInvalid ? translate("sharing.area.coordinatesInvalid") : undefined}
-        autoCorrect={false}
-        onChangeText={handleChangeText}
-        onBlur={() => setIsChecked(true)}
-      />
-    </ScreenScrollView>
-  );
-}
-
-function formatCellCenter(areaCell) {
-  const { latitude, longitude } = getCellCenter(areaCell);
-  return `${latitude.toFixed(3)}, ${longitude.toFixed(3)}`;
-}
-
 const styles = StyleSheet.create({
   map: { flex: 1 },
   pinLayer: { flex: 1, alignItems: "center", justifyContent: "center", pointerEvents: "none" },
@@ -113,5 +65,4 @@ const styles = StyleSheet.create({
   pin: { marginBottom: 44 },
   hint: { position: "absolute", top: 14, paddingHorizontal: 14, paddingVertical: 9 },
   locateButton: { position: "absolute", right: 16, bottom: 28, boxShadow: FLOATING_SHADOW },
-  form: { gap: 16 },
 });
