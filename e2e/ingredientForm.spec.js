@@ -15,7 +15,7 @@ const test = baseTest.extend({
   },
 });
 
-test("acceptance 3: spinach without a date gets today + 5, marked estimated", async ({
+test("acceptance check 3: spinach without a date gets today + 5, marked estimated", async ({
   openForm,
 }) => {
   const { account, page } = await openForm();
@@ -39,7 +39,7 @@ test("a typed list and the return key add three rows", async ({ openForm }) => {
   await getNameField(page).fill("milk, 6 eggs, 500 g mince");
   await getNameField(page).press("Enter");
 
-  await expect(getButton(page, /^Milk, 1 l.*estimated/)).toBeVisible();
+  await expect(getButton(page, /^Milk, 1 litre.*estimated/)).toBeVisible();
   await expect(getButton(page, /^Eggs, 6 pcs.*estimated/)).toBeVisible();
   await expect(getButton(page, /^Mince, 500 g.*estimated/)).toBeVisible();
 });

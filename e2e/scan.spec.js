@@ -2,17 +2,18 @@ import { getButton, getVisibleText } from "./support/actions";
 import { getNameField, pickDate, submitPhoto } from "./support/entry";
 import { test as baseTest, expect } from "./support/fixtures";
 import { getDateInDays, listIngredients } from "./support/ingredients";
+import { renderReceipt } from "./support/receipt";
 
 const SHELF_PHOTO = "dev/samples/shelf.jpg";
 
 const test = baseTest.extend({
-  /** Scans `photoPath` on a new account and resolves once the review is open. */
+  /** Scans `photo` on a new account and resolves once the review is open. */
   async scanPhoto({ createAccount, openApp }, provide) {
-    await provide(async (photoPath) => {
+    await provide(async (photo) => {
       const account = await createAccount();
       const page = await openApp(account);
       await getButton(page, "Scan my fridge").click();
-      await submitPhoto(page, photoPath, "Take a photo");
+      await submitPhoto(page, photo, "Take a photo");
       await expect(page.getByText("Review scan")).toBeVisible({ timeout: 60_000 });
       return { account, page };
     });
@@ -23,7 +24,7 @@ function getCheckbox(page, name) {
   return page.getByRole("checkbox", { name });
 }
 
-test("acceptance 2: a scan lists milk and eggs, and only checked rows are saved", async ({
+test("acceptance check 2: a scan lists milk and eggs, and only checked rows are saved", async ({
   scanPhoto,
 }) => {
   const { account, page } = await scanPhoto(SHELF_PHOTO);
@@ -33,7 +34,7 @@ test("acceptance 2: a scan lists milk and eggs, and only checked rows are saved"
   await getCheckbox(page, "Eggs").click();
   await getButton(page, "Save 1 item").click();
 
-  await expect(getButton(page, /^Milk, 1 l/)).toBeVisible();
+  await expect(getButton(page, /^Milk, 1 litre/)).toBeVisible();
   await expect(getButton(page, /^Eggs/)).toBeHidden();
   await expect
     .poll(() => listIngredients(account))
@@ -94,14 +95,15 @@ test.describe("the built-in recognizer", () => {
       .toMatchObject([{ dateKind: "use_by", dateValue: "2027-01-28", dateEstimated: false }]);
   });
 
-  test("a receipt gives a row per food, bought on its date", async ({ scanPhoto }) => {
-    const { account, page } = await scanPhoto("dev/samples/receipt.jpg");
+  test("a receipt gives a row per food, bought on its date", async ({ browser, scanPhoto }) => {
+    const purchasedOn = getDateInDays(-2);
+    const { account, page } = await scanPhoto(await renderReceipt(browser, purchasedOn));
     await expect(getButton(page, /^Edit Chicken breasts, 650 g/)).toBeVisible();
 
     await getButton(page, "Save 6 items").click();
 
     await expect
       .poll(() => listIngredients(account))
-      .toMatchObject(Array(6).fill({ purchasedOn: "2027-01-07", dateEstimated: true }));
+      .toMatchObject(Array(6).fill({ purchasedOn, dateEstimated: true }));
   });
 });

@@ -75,7 +75,7 @@ test("editing", async ({ createAccount, openApp }) => {
   await captureScreen(page, "entry/edit-offer");
 
   await page.goto("/add?ingredientId=removed");
-  await expect(page.getByText("That’s no longer on your list")).toBeVisible();
+  await expect(page.getByText("This is no longer on your list")).toBeVisible();
   await captureScreen(page, "entry/edit-gone");
 });
 

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { getButton } from "../support/actions";
 import { captureScreen } from "../support/captureScreen";
+import { submitPhoto } from "../support/entry";
 import { expect, test } from "../support/fixtures";
 import { longPressElement, swipeElement } from "../support/gestures";
 import { addIngredients, getDateInDays } from "../support/ingredients";
@@ -109,4 +110,15 @@ test("Ingredient detail", async ({ createAccount, openApp }) => {
   await captureScreen(page, "ingredient/estimate-offer");
   await getButton(page, "Use estimate").click();
   await captureScreen(page, "ingredient/both-dates");
+});
+
+test("Ingredient detail of scanned food", async ({ createAccount, openApp }) => {
+  const page = await openApp(await createAccount(), { path: "/scan" });
+  await submitPhoto(page, "dev/samples/shelf.jpg");
+  await getButton(page, "Save 2 items").click();
+  await getButton(page, /^Milk, /).click();
+  await expect(getButton(page, "Undo")).toBeHidden();
+  await captureScreen(page, "ingredient/photo-crop");
+  await getButton(page, "Used some").click();
+  await captureScreen(page, "ingredient/used-some-litres");
 });
