@@ -12,7 +12,7 @@ export const MEASURES = [
   { pattern: "packs?|packets?|pks?", unit: "pack", size: 1 },
   // Tins, cans and jars stay in the name, because they change how long a food keeps.
   { pattern: "bags?|box(?:es)?|bunch(?:es)?|cartons?|punnets?|tubs?", unit: "pack", size: 1 },
-  { pattern: "bottles?|loaf|loaves", unit: "pcs", size: 1 },
+  { pattern: "bottles?", unit: "pcs", size: 1 },
   { pattern: "lbs?|pounds?", unit: "g", size: 453.592, isImperial: true },
   { pattern: "oz|ounces?", unit: "g", size: 28.35, isImperial: true },
   { pattern: "fl\\.? ?oz", unit: "ml", size: 29.574, isImperial: true },

@@ -1,5 +1,6 @@
 import { getChosenFields, parseEntryName } from "./entryValues";
 import { buildNewIngredient } from "./newIngredient";
+import { capitalizeText } from "./text";
 
 /**
  * Returns the new ingredients that the form's `values` describe, one for each food in the name.
@@ -15,7 +16,8 @@ export function buildEntryIngredients(values, { today, findEntryByName }) {
     const amount = entry.quantity ? entry : detected;
     const isRecognizedFood = entry.name === detected?.name && Boolean(detected.category);
     return buildNewIngredient({
-      name: capitalizeName(entry.name),
+      // A keyboard capitalizes only the start of "Milk, 6 eggs".
+      name: capitalizeText(entry.name),
       today,
       previousEntry: findEntryByName(entry.name) ?? (isRecognizedFood ? detected : undefined),
       quantity: amount?.quantity,
@@ -26,11 +28,4 @@ export function buildEntryIngredients(values, { today, findEntryByName }) {
       ...getChosenFields(values),
     });
   });
-}
-
-/** A keyboard capitalizes only the start of "Milk, 6 eggs". */
-function capitalizeName(name) {
-  const initial = name.charAt(0).toUpperCase();
-  // "ß" becomes two letters, which could exceed the length limit.
-  return initial.length === 1 ? initial + name.slice(1) : name;
 }

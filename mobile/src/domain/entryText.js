@@ -3,13 +3,13 @@ import { formatDistanceStrict, parseISO } from "date-fns";
 import { joinDetails, translate } from "@/constants/i18n";
 
 import { countDaysBetween } from "./dates";
-import { describeDate } from "./ingredientText";
+import { describeDate, markIfEstimated } from "./ingredientText";
 import { formatQuantity } from "./quantity";
 import { getShelfLifeDays } from "./shelfLife";
 
 const MAX_DAYS_SHOWN_AS_DAYS = 59;
 
-/** "1 l · Dairy · Fridge". */
+/** "1 litre · Dairy · Fridge". */
 export function describeEntryAmount({ quantity, unit, category, storage }) {
   return joinDetails(
     formatQuantity(quantity, unit),
@@ -23,8 +23,7 @@ export function describeEntryDate(ingredient, today) {
   if (ingredient.dateKind === "none") {
     return translate("dateKind.none");
   }
-  const date = describeDate(ingredient, today);
-  return ingredient.dateEstimated ? translate("ingredientForm.estimatedDate", { date }) : date;
+  return markIfEstimated(describeDate(ingredient, today), ingredient);
 }
 
 /** Explains an estimated date: "Keeps about 5 days in the fridge." */

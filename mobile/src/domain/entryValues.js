@@ -1,5 +1,8 @@
 // The values of an entry form hold only what the user chose. A null field follows the name, or the
 // stored ingredient when editing, so filling in the rest can never overwrite a choice.
+import pick from "lodash/pick";
+import pickBy from "lodash/pickBy";
+
 import { parseQuantity } from "./quantity";
 import { parseQuickEntry, parseQuickEntryList } from "./quickEntry";
 import { countCodePoints } from "./text";
@@ -43,16 +46,21 @@ export function parseEntryName({ name, nameFormat, detected, barcode }) {
   return entries.length > 0 ? entries : [{ name: "" }];
 }
 
+export function isListKeptAsOne(values) {
+  return (
+    values.nameFormat === "single" && parseEntryName({ ...values, nameFormat: "list" }).length > 1
+  );
+}
+
 /** Returns the ingredient fields that the user set, other than the name and the date. */
 export function getChosenFields(values) {
-  const { category, unit, storage, purchasedOn, barcode } = values;
+  const { category, unit, storage, purchasedOn, barcode, brand, note } = values;
   const { quantity } = parseQuantity(values.quantity ?? "");
-  const choices = Object.entries({ category, quantity, unit, storage, purchasedOn, barcode });
-  const texts = ["brand", "note"].filter((field) => values[field] !== null);
-  return Object.fromEntries([
-    ...choices.filter(([, value]) => value),
-    ...texts.map((field) => [field, values[field].trim() || null]),
-  ]);
+  return {
+    ...pickBy({ category, quantity, unit, storage, purchasedOn, barcode }),
+    ...(brand !== null && { brand: brand.trim() || null }),
+    ...(note !== null && { note: note.trim() || null }),
+  };
 }
 
 /** @returns {Record<string, string>} A key of `fieldErrors` for each invalid field. */
@@ -65,7 +73,12 @@ export function validateEntry(values, today) {
     brand: isTooLong(values.brand, TEXT_LIMITS.brand) && "brand_too_long",
     note: isTooLong(values.note, TEXT_LIMITS.note) && "note_too_long",
   };
-  return Object.fromEntries(Object.entries(errorCodes).filter(([, errorCode]) => errorCode));
+  return pickBy(errorCodes);
+}
+
+/** A sheet can be dismissed with an invalid field, which then keeps its previous value. */
+export function restoreInvalidValues(values, previousValues) {
+  return { ...values, ...pick(previousValues, Object.keys(validateEntry(values))) };
 }
 
 /** Returns the changes to `values` for a looked-up barcode. `product` is null if it is unknown. */

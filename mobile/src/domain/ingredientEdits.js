@@ -4,6 +4,7 @@ import { estimateDate, moveIngredient } from "./ingredientDates";
 import { compareQuantities } from "./quantity";
 
 const NO_DATE = { dateKind: "none", dateValue: null, dateEstimated: false, printedDate: null };
+const ESTIMATE_INPUTS = ["foodId", "category", "purchasedOn"];
 
 /**
  * Applies the form's `values` to the `stored` ingredient.
@@ -62,11 +63,10 @@ function getDateFields(stored, described, values) {
   return { dateKind };
 }
 
-/** Renaming thawed food keeps its estimate, which counts from a day that is not stored. */
+/** Thawed food keeps its estimate, which counts from a day that is not stored. */
 function isEstimateStale(stored, described) {
-  const isOtherFood = described.foodId !== stored.foodId || described.category !== stored.category;
   const countsFromPurchase = stored.dateValue === estimateDate(stored).dateValue;
-  return described.purchasedOn !== stored.purchasedOn || (isOtherFood && countsFromPurchase);
+  return countsFromPurchase && ESTIMATE_INPUTS.some((field) => described[field] !== stored[field]);
 }
 
 function getEstimatedFields(ingredient, chosenDateKind) {

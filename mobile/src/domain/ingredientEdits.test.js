@@ -52,10 +52,13 @@ test("renaming to another food changes the category and the estimate", () => {
   expect(fields).toEqual({ ...SPINACH, dateKind: "best_before", dateValue: "2027-03-14" });
 });
 
-test("renaming thawed food keeps its estimate", () => {
+test.each([
+  ["name", { name: "Pork mince" }],
+  ["purchase date", { purchasedOn: "2027-01-02" }],
+])("editing the %s of thawed food keeps its estimate", (_, values) => {
   const thawed = buildIngredient({ ...MINCE, purchasedOn: "2027-01-01", dateEstimated: true });
 
-  expect(editIngredient(thawed, { name: "Pork mince" }).fields).not.toHaveProperty("dateValue");
+  expect(editIngredient(thawed, values).fields).not.toHaveProperty("dateValue");
 });
 
 test("thawing counts from the day of the move", () => {

@@ -20,11 +20,14 @@ export function describeRows(rows) {
   return rows.length === 1 ? rows[0].name : translate("common.itemCount", { count: rows.length });
 }
 
+export function markIfEstimated(text, { dateEstimated }) {
+  return dateEstimated ? `${text}, ${translate("expiry.estimated")}` : text;
+}
+
 function describeDaysLeft(ingredient, today) {
   const daysLeft = getDaysLeft(ingredient, today);
   if (daysLeft === null) {
     return translate("dateKind.none");
   }
-  const text = formatDaysLeft(daysLeft);
-  return ingredient.dateEstimated ? `${text}, ${translate("expiry.estimated")}` : text;
+  return markIfEstimated(formatDaysLeft(daysLeft), ingredient);
 }

@@ -29,3 +29,9 @@ test("any text gives at most eight suggestions", () => {
     property(string({ unit: "binary-ascii" }), (text) => suggestNames(text, [LASAGNE]).length <= 8),
   );
 });
+
+test("text without a name gets the same suggestions as no text", () => {
+  const listNames = (text) => suggestNames(text, []).map(({ name }) => name);
+
+  expect(listNames("...")).toEqual(listNames(""));
+});

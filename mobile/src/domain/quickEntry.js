@@ -78,7 +78,7 @@ function parseConjoinedEntries(text) {
 
 function matchEntry(entry) {
   const parts = ENTRY_PATTERNS.find((pattern) => pattern.test(entry))?.exec(entry).groups;
-  if (!parts || MEASURE_ONLY_PATTERN.test(parts.name) || findFood(entry)) {
+  if (!parts || MEASURE_ONLY_PATTERN.test(parts.name)) {
     return null;
   }
   return !parts.measure && NUMBERED_NAME_PATTERN.test(entry) ? null : parts;

@@ -3,8 +3,14 @@
 import { v5 as deriveUuid } from "uuid";
 
 import { buildEntryIngredients } from "./entryIngredients";
-import { EMPTY_ENTRY_VALUES, getBarcodeValues, parseEntryName, validateEntry } from "./entryValues";
-import { normalizeName } from "./foodMatching";
+import {
+  EMPTY_ENTRY_VALUES,
+  getBarcodeValues,
+  parseEntryName,
+  restoreInvalidValues,
+} from "./entryValues";
+import { normalizeName } from "./foodNames";
+import { buildIngredientCreation } from "./ingredientChanges";
 
 const MIN_CHECKED_CONFIDENCE = 0.6;
 
@@ -22,12 +28,14 @@ export function createScanDraft(scan, { today, stock, findKnownProduct }) {
     purchasedOn: scan.purchasedOn ?? today,
     rows: [],
   };
+  const stockKeys = new Set(stock.flatMap(listIdentityKeys));
   const rows = scan.items.map((item) => {
     const product = item.barcode && findKnownProduct(item.barcode);
     const values = buildItemValues(item, product);
     const isSure = Boolean(product) || item.confidence >= MIN_CHECKED_CONFIDENCE;
     const confidenceMark = isSure ? "sure" : "unsure";
-    const mark = isInStock({ ...item, name: values.name }, stock) ? "inStock" : confidenceMark;
+    const itemKeys = listIdentityKeys({ ...item, name: values.name });
+    const mark = itemKeys.some((key) => stockKeys.has(key)) ? "inStock" : confidenceMark;
     return { mark, isChecked: mark === "sure", cropKey: item.cropKey, values };
   });
   return appendRows(emptyDraft, rows);
@@ -62,11 +70,7 @@ export function buildRowIngredient(draft, row, context) {
 export function buildDraftChanges(draft, context) {
   return draft.rows
     .filter((row) => row.isChecked)
-    .map((row) => ({
-      collection: "ingredients",
-      id: row.id,
-      fields: buildRowIngredient(draft, row, context),
-    }));
+    .map((row) => buildIngredientCreation(buildRowIngredient(draft, row, context), row.id));
 }
 
 function buildItemValues(item, product) {
@@ -83,14 +87,11 @@ function buildItemValues(item, product) {
   return product ? { ...values, ...getBarcodeValues(values, barcode, product) } : values;
 }
 
-function isInStock({ name, barcode, foodId }, stock) {
-  const normalizedName = normalizeName(name);
-  return stock.some(
-    (ingredient) =>
-      (barcode && ingredient.barcode === barcode) ||
-      (foodId && ingredient.foodId === foodId) ||
-      (normalizedName && normalizeName(ingredient.name) === normalizedName),
-  );
+/** Two rows are the same food if they share any key. */
+function listIdentityKeys({ barcode, foodId, name }) {
+  return Object.entries({ barcode, foodId, name: normalizeName(name) })
+    .filter(([, value]) => value)
+    .map(([field, value]) => `${field}:${value}`);
 }
 
 function buildAddedRow({ name, quantity = null, unit = null }) {
@@ -110,11 +111,4 @@ function appendRows(draft, newRows) {
 function updateRow(draft, rowId, getChanges) {
   const rows = draft.rows.map((row) => (row.id === rowId ? { ...row, ...getChanges(row) } : row));
   return { ...draft, rows };
-}
-
-/** The sheet can be dismissed with an invalid field, which then keeps its previous value. */
-function restoreInvalidValues(values, previousValues) {
-  const invalidFields = Object.keys(validateEntry(values));
-  const restoredEntries = invalidFields.map((field) => [field, previousValues[field]]);
-  return { ...values, ...Object.fromEntries(restoredEntries) };
 }

@@ -1,14 +1,12 @@
+import { StorageHint } from "@/components/ingredients/StorageHint";
 import { OfflineNotice } from "@/components/states/OfflineState";
 import { Notice } from "@/components/themed/Notice";
 import { translate } from "@/constants/i18n";
-import { STORAGE_ICONS } from "@/constants/icons";
-import { getRecommendedStorage } from "@/domain/shelfLife";
 import { useIsOnline } from "@/hooks/useIsOnline";
 
 /** Gives food-safety advice, and the reason why Share is disabled. */
 export function IngredientNotices({ ingredient, status, restriction }) {
   const isOnline = useIsOnline();
-  const recommendedStorage = getRecommendedStorage(ingredient);
   const isExpired = status === "expired";
 
   return (
@@ -26,13 +24,7 @@ export function IngredientNotices({ ingredient, status, restriction }) {
       {status === "check_before_use" && (
         <Notice tone="warning" icon="eye" message={translate("fridge.detail.checkBeforeUse")} />
       )}
-      {recommendedStorage && !isExpired && (
-        <Notice
-          tone="warning"
-          icon={STORAGE_ICONS[recommendedStorage]}
-          message={translate(`fridge.detail.wrongStorage.${recommendedStorage}`)}
-        />
-      )}
+      {!isExpired && <StorageHint ingredient={ingredient} />}
     </>
   );
 }

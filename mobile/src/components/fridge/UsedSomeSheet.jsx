@@ -20,8 +20,9 @@ export function UsedSomeSheet({ ingredient, onConfirm, onClose }) {
   const [error, setError] = useState(null);
   const { quantity: usedQuantity, errorCode } = parseQuantity(text);
   const remainder = subtractQuantities(ingredient.quantity, usedQuantity ?? "0");
-  const stock = translate(`fridge.usedSome.stock.${ingredient.storage}`, {
+  const stock = translate("fridge.usedSome.stock", {
     quantity: formatQuantity(ingredient.quantity, ingredient.unit),
+    storage: translate(`ingredientForm.inStorage.${ingredient.storage}`),
   });
 
   function handleChange(nextText) {

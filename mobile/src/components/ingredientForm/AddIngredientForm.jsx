@@ -2,8 +2,11 @@ import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/themed/Button";
+import { TextButton } from "@/components/themed/TextButton";
 import { translate } from "@/constants/i18n";
 import { buildEntryIngredients } from "@/domain/entryIngredients";
+import { isListKeptAsOne } from "@/domain/entryValues";
+import { buildIngredientCreation } from "@/domain/ingredientChanges";
 import { describeRows } from "@/domain/ingredientText";
 import { useEntryContext } from "@/hooks/ingredientForm/useEntryContext";
 import { useEntryForm } from "@/hooks/ingredientForm/useEntryForm";
@@ -36,7 +39,7 @@ export function AddIngredientForm({ draft, carriedValues, onAddAnother }) {
   const showsList = ingredients.length > 1 && !errors.quantity && !errors.brand && !errors.note;
 
   async function saveIngredients(onSaved) {
-    const changes = ingredients.map((fields) => ({ collection: "ingredients", fields }));
+    const changes = ingredients.map((fields) => buildIngredientCreation(fields));
     const message = translate("ingredientForm.added", { subject: describeRows(ingredients) });
     if (await applyWithUndo(changes, message)) {
       onSaved();
@@ -80,6 +83,14 @@ export function AddIngredientForm({ draft, carriedValues, onAddAnother }) {
         placeholder={translate("ingredientForm.nameExample")}
         onSubmit={saveAndClose}
       />
+      {isListKeptAsOne(values) && (
+        <TextButton
+          label={translate("ingredientForm.splitIntoItems")}
+          icon="format-list-bulleted"
+          onPress={() => form.setValue("nameFormat", "list")}
+          style={styles.splitButton}
+        />
+      )}
       {showsList ? (
         <EntryListFields ingredients={ingredients} />
       ) : (
@@ -90,6 +101,7 @@ export function AddIngredientForm({ draft, carriedValues, onAddAnother }) {
 }
 
 const styles = StyleSheet.create({
+  splitButton: { alignSelf: "flex-start", paddingHorizontal: 4 },
   buttons: { flexDirection: "row", gap: 10 },
   addAnotherButton: { flexShrink: 1 },
   saveButton: { flexGrow: 1 },

@@ -3,6 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import { Button } from "@/components/themed/Button";
 import { translate } from "@/constants/i18n";
 import { useToday } from "@/contexts/TodayContext";
+import { buildIngredientChange } from "@/domain/ingredientChanges";
 import { applyEdits, getChangedFields } from "@/domain/ingredientEdits";
 import { useEntryForm } from "@/hooks/ingredientForm/useEntryForm";
 import { useApplyWithUndo } from "@/hooks/sync/useApplyWithUndo";
@@ -23,7 +24,7 @@ export function EditIngredientForm({ storedIngredient, draft }) {
   const guard = useUnsavedChangesGuard(hasChanges);
 
   async function saveEdits() {
-    const change = { collection: "ingredients", id: ingredient.id, fields };
+    const change = buildIngredientChange(ingredient, fields);
     const message = translate("ingredientForm.updated", { subject: ingredient.name });
     if (!hasChanges || (await applyWithUndo([change], message))) {
       guard.allowLeaving();

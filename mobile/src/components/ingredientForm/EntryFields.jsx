@@ -23,7 +23,10 @@ const CATEGORY_OPTIONS = CategoryEnum.map((category) => ({
   label: translate(`category.${category}`),
   leading: <FoodPicture name={getPictureName({ category })} size={24} />,
 }));
-const UNIT_OPTIONS = UnitEnum.map((unit) => ({ value: unit, label: translate(`unit.${unit}`) }));
+export const UNIT_OPTIONS = UnitEnum.map((unit) => ({
+  value: unit,
+  label: translate(`unit.${unit}`),
+}));
 const STORAGE_OPTIONS = StorageEnum.map((storage) => ({
   value: storage,
   label: translate(`storage.${storage}`),

@@ -5,25 +5,11 @@ import { Notice } from "@/components/themed/Notice";
 import { Text } from "@/components/themed/Text";
 import { TextButton } from "@/components/themed/TextButton";
 import { translate } from "@/constants/i18n";
-import { STORAGE_ICONS } from "@/constants/icons";
 import { useToday } from "@/contexts/TodayContext";
 import { formatDay } from "@/domain/dateText";
 import { describeEstimate } from "@/domain/entryText";
 import { getDaysLeft } from "@/domain/expiry";
-import { getRecommendedStorage } from "@/domain/shelfLife";
 import { useSetEntryValues } from "@/hooks/ingredientForm/useEntryForm";
-
-export function StorageHint({ ingredient }) {
-  const recommendedStorage = getRecommendedStorage(ingredient);
-  if (!recommendedStorage) {
-    return null;
-  }
-  const message = translate("ingredientForm.wrongStorage", {
-    current: translate(`ingredientForm.inStorage.${ingredient.storage}`),
-    recommended: translate(`ingredientForm.inStorage.${recommendedStorage}`),
-  });
-  return <Notice tone="warning" icon={STORAGE_ICONS[recommendedStorage]} message={message} />;
-}
 
 export function EstimateHint({ ingredient }) {
   return (

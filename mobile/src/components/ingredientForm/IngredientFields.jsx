@@ -1,6 +1,7 @@
+import { StorageHint } from "@/components/ingredients/StorageHint";
+
 import { DateFields } from "./DateFields";
 import { AmountFields, CategoryField, StorageField } from "./EntryFields";
-import { StorageHint } from "./EntryHints";
 
 /** The fields below the name that the ingredient form and Scan review share. */
 export function IngredientFields({ ingredient, purchaseDateField, margin }) {

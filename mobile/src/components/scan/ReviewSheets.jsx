@@ -40,11 +40,12 @@ export function EditRowSheet({ review, row, onClose }) {
   );
 }
 
-export function AddRowSheet({ review, onClose }) {
-  const { form } = useEntryForm({ name: "", nameFormat: "list" });
+/** `onClose` receives the text that was not added, to pass as `initialText` next time. */
+export function AddRowSheet({ review, initialText, onClose }) {
+  const { form } = useEntryForm({ name: initialText, nameFormat: "list" });
   const addRows = form.handleSubmit((values) => {
     review.addRows(values);
-    onClose();
+    onClose("");
   });
 
   return (
@@ -52,7 +53,7 @@ export function AddRowSheet({ review, onClose }) {
       title={translate("scanReview.addTitle")}
       subtitle={translate("scanReview.addHint")}
       onOpen={() => form.setFocus("name")}
-      onClose={onClose}
+      onClose={() => onClose(form.getValues("name"))}
     >
       <FormProvider {...form}>
         <NameField

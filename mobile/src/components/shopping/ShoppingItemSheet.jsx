@@ -2,14 +2,15 @@ import { useState } from "react";
 import { useController } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
-import { UnitEnum } from "@/api/enums";
 import { FoodTile } from "@/components/artwork/FoodTile";
+import { UNIT_OPTIONS } from "@/components/ingredientForm/EntryFields";
 import { QuantityStepper } from "@/components/inputs/QuantityStepper";
 import { FormTextField } from "@/components/inputs/TextField";
 import { Sheet } from "@/components/overlays/Sheet";
 import { Button } from "@/components/themed/Button";
 import { Segments } from "@/components/themed/Segments";
 import { translate } from "@/constants/i18n";
+import { restoreInvalidValues } from "@/domain/entryValues";
 import { formatAmount } from "@/domain/quantity";
 import { buildEditedFields } from "@/domain/shoppingChanges";
 import { useEntryForm } from "@/hooks/ingredientForm/useEntryForm";
@@ -18,14 +19,14 @@ import { useEntryForm } from "@/hooks/ingredientForm/useEntryForm";
 export function ShoppingItemSheet({ item, actions, onClose }) {
   // Edits are compared with this, so that they do not revert what another device changes meanwhile.
   const [initialItem] = useState(item);
-  const { form } = useEntryForm({
-    name: item.name,
+  const initialValues = {
+    name: initialItem.name,
     nameFormat: "literal",
-    quantity: formatAmount(item.quantity),
-    unit: item.unit,
-    note: item.note ?? "",
-  });
-  const { control, handleSubmit } = form;
+    quantity: formatAmount(initialItem.quantity),
+    unit: initialItem.unit,
+    note: initialItem.note ?? "",
+  };
+  const { control, getValues, handleSubmit } = useEntryForm(initialValues).form;
 
   function saveValues(values) {
     const fields = buildEditedFields(initialItem, values);
@@ -44,10 +45,10 @@ export function ShoppingItemSheet({ item, actions, onClose }) {
     <Sheet
       title={translate("shopping.editTitle")}
       leading={<FoodTile food={item} size={52} />}
-      onClose={handleSubmit(saveValues, onClose)}
+      onClose={() => saveValues(restoreInvalidValues(getValues(), initialValues))}
     >
       <FormTextField control={control} name="name" label={translate("ingredientForm.name")} />
-      <AmountFields control={control} />
+      <AmountStepper control={control} />
       <FormTextField control={control} name="note" label={translate("ingredientForm.note")} />
       <View style={styles.buttons}>
         <Button
@@ -66,7 +67,7 @@ export function ShoppingItemSheet({ item, actions, onClose }) {
   );
 }
 
-function AmountFields({ control }) {
+function AmountStepper({ control }) {
   const quantity = useController({ control, name: "quantity" });
   const unit = useController({ control, name: "unit" });
   return (
@@ -81,7 +82,7 @@ function AmountFields({ control }) {
       />
       <Segments
         label={translate("ingredientForm.unit")}
-        options={UnitEnum.map((value) => ({ value, label: translate(`unit.${value}`) }))}
+        options={UNIT_OPTIONS}
         value={unit.field.value}
         onChange={unit.field.onChange}
       />

@@ -9,7 +9,7 @@ export function useEntryForm(initialValues) {
   const form = useForm({
     defaultValues: { ...EMPTY_ENTRY_VALUES, ...initialValues },
     context: { today: useToday() },
-    resolver: resolveEntry,
+    resolver: validateFormValues,
   });
   const { isSubmitting } = form.formState;
 
@@ -34,7 +34,7 @@ export function useSetEntryValues() {
   };
 }
 
-function resolveEntry(values, { today }) {
+function validateFormValues(values, { today }) {
   const errors = Object.entries(validateEntry(values, today)).map(([field, errorCode]) => [
     field,
     { type: errorCode, message: getFieldErrorMessage(errorCode) },

@@ -22,7 +22,8 @@ export function useScanReview({ onSaved }) {
   async function saveCheckedRows() {
     const changes = buildDraftChanges(draft, context);
     const subject = describeRows(changes.map((change) => change.fields));
-    if (await applyWithUndo(changes, translate("ingredientForm.added", { subject }))) {
+    const message = translate("ingredientForm.added", { subject });
+    if (await applyWithUndo(changes, message, () => setDraft(draft))) {
       onSaved();
       await setDraft(null);
     }

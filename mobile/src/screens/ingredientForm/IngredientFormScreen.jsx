@@ -2,15 +2,14 @@ import { useState } from "react";
 
 import { AddIngredientForm } from "@/components/ingredientForm/AddIngredientForm";
 import { EditIngredientForm } from "@/components/ingredientForm/EditIngredientForm";
+import { IngredientGoneState } from "@/components/ingredients/IngredientGoneState";
 import { Screen } from "@/components/layout/Screen";
 import { StackHeader } from "@/components/layout/StackHeader";
-import { StateView } from "@/components/states/StateView";
-import { Button } from "@/components/themed/Button";
 import { translate } from "@/constants/i18n";
 import { useIngredient } from "@/hooks/sync/rows";
 
 /** Edits `params.ingredientId`, or else adds food. `usePhotoPicker` supplies `params.draft`. */
-export function IngredientFormScreen({ navigation, route }) {
+export function IngredientFormScreen({ route }) {
   const { ingredientId, draft } = route.params ?? {};
   const storedIngredient = useIngredient(ingredientId);
   const [entry, setEntry] = useState({ index: 0, draft });
@@ -34,16 +33,7 @@ export function IngredientFormScreen({ navigation, route }) {
       background="surface"
       header={<StackHeader isModal title={translate("ingredientForm.editTitle")} />}
     >
-      <StateView
-        pose="searching"
-        title={translate("ingredientForm.gone.title")}
-        message={translate("ingredientForm.gone.message")}
-      >
-        <Button
-          label={translate("ingredientForm.gone.action")}
-          onPress={() => navigation.popTo("Tabs", { screen: "Fridge" })}
-        />
-      </StateView>
+      <IngredientGoneState />
     </Screen>
   );
 }

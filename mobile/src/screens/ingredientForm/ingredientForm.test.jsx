@@ -50,6 +50,16 @@ test("Save and add another leaves an empty form", async () => {
   expect(screen.getByLabelText("Name")).toHaveDisplayValue("");
 });
 
+test("a list that was kept as one item can be split again", async () => {
+  const { pressButton } = await openForm();
+  fillField("Name", "chicken and rice");
+  await pressButton("It’s all one item");
+
+  await pressButton("These are separate items");
+
+  expect(screen.getByText("2 items")).toBeOnTheScreen();
+});
+
 test("food in the wrong storage gets a hint", async () => {
   const { user } = await openForm();
   fillField("Name", "Chicken");

@@ -16,12 +16,18 @@ export function ScanReviewScreen({ navigation }) {
   const review = useScanReview({ onSaved: () => navigation.popTo("Tabs", { screen: "Fridge" }) });
   // Null, or `{ type: "edit" | "add" | "retake" | "discard", row? }`.
   const [overlay, setOverlay] = useState(null);
+  const [unaddedText, setUnaddedText] = useState("");
   const { draft } = review;
   if (!draft) {
     return null;
   }
 
   const closeOverlay = () => setOverlay(null);
+
+  function closeAddSheet(text) {
+    setUnaddedText(text);
+    closeOverlay();
+  }
 
   function discardReview() {
     review.discardDraft();
@@ -74,7 +80,9 @@ export function ScanReviewScreen({ navigation }) {
       {overlay?.type === "edit" && (
         <EditRowSheet review={review} row={overlay.row} onClose={closeOverlay} />
       )}
-      {overlay?.type === "add" && <AddRowSheet review={review} onClose={closeOverlay} />}
+      {overlay?.type === "add" && (
+        <AddRowSheet review={review} initialText={unaddedText} onClose={closeAddSheet} />
+      )}
       {(overlay?.type === "retake" || overlay?.type === "discard") && (
         <ConfirmDialog
           icon="playlist-remove"

@@ -111,3 +111,23 @@ test("a new scan first offers the unfinished review", async () => {
 
   expect(await screen.findByText("Your last scan is waiting")).toBeOnTheScreen();
 });
+
+test("Undo after saving brings the review back", async () => {
+  const { pressButton } = await takePhoto([{}]);
+  await pressButton("Save 2 items");
+
+  await pressButton("Undo");
+
+  expect(await screen.findByText("2 items aren’t saved yet")).toBeOnTheScreen();
+});
+
+test("a missed food's name stays when its sheet is dismissed and reopened", async () => {
+  const { pressButton } = await takePhoto([{}]);
+  await pressButton("Add something I missed");
+  fireEvent.changeText(screen.getByLabelText("Name"), "spinach, 4 eg");
+
+  await pressButton("Close");
+  await pressButton("Add something I missed");
+
+  expect(screen.getByLabelText("Name")).toHaveDisplayValue("spinach, 4 eg");
+});

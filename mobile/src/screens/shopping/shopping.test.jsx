@@ -93,6 +93,17 @@ test("editing the quantity sends only the amount", async () => {
   expect(listSyncedChanges().map(({ fields }) => fields)).toEqual([{ quantity: "2", unit: "pcs" }]);
 });
 
+test("dismissing the sheet with an invalid field keeps the other edits", async () => {
+  const { user } = await openShoppingTab({ shoppingItems: [buildShoppingItem()] });
+  await user.press(getButton("Edit Lemons, 1 pc"));
+  fireEvent.changeText(screen.getByLabelText("Name"), "");
+  fireEvent.changeText(screen.getByLabelText("Note (optional)"), "Unwaxed");
+
+  await user.press(getButton("Close"));
+
+  expect(listSyncedRows("shoppingItems")).toMatchObject([{ name: "Lemons", note: "Unwaxed" }]);
+});
+
 test("the basket can be cleared without creating ingredients", async () => {
   const { user } = await openShoppingTab({ shoppingItems: [buildShoppingItem({ checked: true })] });
 
