@@ -1,3 +1,5 @@
+import "./browser/coveredScreens.css";
+
 import * as haptics from "@/device/haptics";
 import * as links from "@/device/links";
 import * as localization from "@/device/localization";
