@@ -53,7 +53,7 @@ test("tapped notification", async ({ createAccount, openApp }) => {
 
   const settledPage = await openDigest([]);
   await expect(settledPage.getByText("All dealt with")).toBeVisible();
-  await captureScreen(settledPage, "alerts/digest-settled");
+  await captureScreen(settledPage, "alerts/digest-nothing-due");
 });
 
 test("inbox without alerts", async ({ createAccount, openApp }) => {

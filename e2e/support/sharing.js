@@ -27,7 +27,7 @@ export function createNeighbourhood(createAccount) {
   };
 }
 
-export function getTimeInHours(hours) {
+function getTimeInHours(hours) {
   return new Date(Date.now() + hours * HOUR_MS).toISOString();
 }
 

@@ -1,3 +1,6 @@
+import groupBy from "lodash/groupBy";
+import sumBy from "lodash/sumBy";
+
 import { joinDetails, translate } from "@/constants/i18n";
 
 import { toCalendarDate } from "./dates";
@@ -7,15 +10,8 @@ import { formatQuantity } from "./quantity";
 
 /** Groups `items`, which are newest first, by local date: `{ key, rows }`. */
 export function groupByDay(items) {
-  const groups = [];
-  for (const item of items) {
-    const key = toCalendarDate(item.statusChangedAt);
-    if (groups.at(-1)?.key !== key) {
-      groups.push({ key, rows: [] });
-    }
-    groups.at(-1).rows.push(item);
-  }
-  return groups;
+  const itemsByDate = groupBy(items, (item) => toCalendarDate(item.statusChangedAt));
+  return Object.entries(itemsByDate).map(([key, rows]) => ({ key, rows }));
 }
 
 /** "150 g · 3 days over" or "500 ml · 2 days to spare", counted on the day the food left. */
@@ -45,5 +41,5 @@ export function getWasteTrend({ savedPercent, counts, weeks }) {
 }
 
 function sumDiscarded(weeks) {
-  return weeks.reduce((sum, week) => sum + week.discardedCount, 0);
+  return sumBy(weeks, "discardedCount");
 }

@@ -15,10 +15,10 @@ test("a day ends at local midnight", () => {
 });
 
 test.each([
-  [{ daysLeft: -3 }, "1 l · 3 days over"],
-  [{ daysLeft: 0 }, "1 l · on its last day"],
-  [{ daysLeft: 1 }, "1 l · 1 day to spare"],
-  [{ dateKind: "none", dateValue: null }, "1 l"],
+  [{ daysLeft: -3 }, "1 litre · 3 days over"],
+  [{ daysLeft: 0 }, "1 litre · on its last day"],
+  [{ daysLeft: 1 }, "1 litre · 1 day to spare"],
+  [{ dateKind: "none", dateValue: null }, "1 litre"],
 ])("an item with %j is described as %s", (fields, expectedText) => {
   const item = buildIngredient({ ...fields, statusChangedAt: NOW.toISOString() });
 

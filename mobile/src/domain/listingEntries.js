@@ -1,13 +1,10 @@
 // An entry is what a list shows for one listing:
 // `{ id, listing, subtitle, route, distance?, status?, unreadCount?, isLive?, createdAt? }`.
+import sumBy from "lodash/sumBy";
+
 import { joinDetails, translate } from "@/constants/i18n";
 
-import {
-  countUnread,
-  findAcceptedRequest,
-  getRequestStatus,
-  listPendingRequests,
-} from "./listings";
+import { findAcceptedRequest, getRequestStatus, listPendingRequests } from "./listings";
 import { formatDistance } from "./listingText";
 
 export function buildNearbyEntry(listing) {
@@ -26,7 +23,7 @@ export function buildOwnEntry(listing) {
     listing,
     subtitle: joinDetails(listing.quantityText, describeRequests(listing)),
     status: listing.state,
-    unreadCount: countUnread(listing),
+    unreadCount: sumBy(listing.requests, "unreadCount"),
     isLive: listing.isLive,
     createdAt: listing.postedAt,
     route: buildDetailRoute(listing),

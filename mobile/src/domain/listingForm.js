@@ -1,5 +1,7 @@
 // `source` is `{ ingredient?, listing? }`: the food being offered, and the listing being edited.
 // Form values are JSON, so that they can be stored while the camera is open.
+import pickBy from "lodash/pickBy";
+
 import { toCalendarDate } from "./dates";
 import { matchFood } from "./foodMatching";
 import { getListingRestriction } from "./listingEligibility";
@@ -69,7 +71,7 @@ export function getListingFormErrors(values, source, now) {
     pickupFrom: isStartChanged && getPickupStartError(values.pickupFrom, now),
     pickupTo: !restriction && getPickupEndError(values, food, now),
   };
-  return Object.fromEntries(Object.entries(errors).filter(([, code]) => code));
+  return pickBy(errors);
 }
 
 /** Converts valid form values to the API's offer, except for its `photoKey` and `areaCell`. */

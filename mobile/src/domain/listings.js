@@ -1,4 +1,6 @@
-import { getDaysLeft } from "./expiry";
+import sortBy from "lodash/sortBy";
+
+import { sortSoonestFirst } from "./fridgeList";
 import { getListingRestriction } from "./listingEligibility";
 
 export const MAX_LIVE_LISTINGS = 10;
@@ -6,6 +8,11 @@ export const MAX_REQUEST_MESSAGE_LENGTH = 140;
 
 const MAX_SUGGESTIONS = 20;
 const REQUEST_STATE_ORDER = ["accepted", "pending", "withdrawn", "declined"];
+
+/** Saving an expired listing relists it. */
+export function isEditable(listing) {
+  return listing.state === "open" || listing.state === "expired";
+}
 
 export function findAcceptedRequest(listing) {
   return listing.requests.find((request) => request.state === "accepted");
@@ -17,12 +24,7 @@ export function listPendingRequests(listing) {
 
 /** The accepted request, then pending ones, then ended ones. */
 export function sortRequests(requests) {
-  const getRank = (request) => REQUEST_STATE_ORDER.indexOf(request.state);
-  return [...requests].sort((a, b) => getRank(a) - getRank(b));
-}
-
-export function countUnread(listing) {
-  return listing.requests.reduce((total, request) => total + request.unreadCount, 0);
+  return sortBy(requests, (request) => REQUEST_STATE_ORDER.indexOf(request.state));
 }
 
 /**
@@ -53,24 +55,14 @@ export function findCurrentRequest(listing) {
   return request && new Date(request.createdAt) >= new Date(listing.postedAt) ? request : null;
 }
 
-/** @returns {Map<string, object[]>} The listings of each area cell, in their given order. */
-export function groupListingsByCell(listings) {
-  const groups = new Map();
-  for (const listing of listings) {
-    groups.set(listing.areaCell, [...(groups.get(listing.areaCell) ?? []), listing]);
-  }
-  return groups;
-}
-
 export function findLiveListing(listings, ingredient) {
   return listings.find((listing) => listing.isLive && listing.ingredientId === ingredient.id);
 }
 
 /** Returns shareable `ingredients` that have none of the live `listings`, soonest date first. */
 export function suggestIngredientsToShare(ingredients, listings, today) {
-  const getSortKey = (ingredient) => getDaysLeft(ingredient, today) ?? Number.MAX_SAFE_INTEGER;
-  return ingredients
-    .filter((row) => !getListingRestriction(row, today) && !findLiveListing(listings, row))
-    .sort((a, b) => getSortKey(a) - getSortKey(b))
-    .slice(0, MAX_SUGGESTIONS);
+  const candidates = ingredients.filter(
+    (row) => !getListingRestriction(row, today) && !findLiveListing(listings, row),
+  );
+  return sortSoonestFirst(candidates).slice(0, MAX_SUGGESTIONS);
 }

@@ -1,4 +1,6 @@
 // `scale` is the chosen number of servings divided by the recipe's own.
+import sumBy from "lodash/sumBy";
+
 import { translate } from "@/constants/i18n";
 
 import { formatAmount, formatQuantity, subtractQuantities } from "./quantity";
@@ -19,8 +21,8 @@ export function formatLineAmount({ quantity, unit }, scale) {
 }
 
 export function hasEnoughStock({ packs, stockQuantities }, scale) {
-  const ratios = packs.map((pack) => Number(pack.quantity) / stockQuantities[pack.unit]);
-  return ratios.reduce((sum, ratio) => sum + ratio, 0) >= scale * MIN_STOCK_RATIO;
+  const stockRatio = sumBy(packs, (pack) => Number(pack.quantity) / stockQuantities[pack.unit]);
+  return stockRatio >= scale * MIN_STOCK_RATIO;
 }
 
 /**

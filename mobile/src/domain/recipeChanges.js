@@ -1,7 +1,7 @@
 import { translate } from "@/constants/i18n";
 
 import { getFood } from "./catalog";
-import { buildRemainderChange } from "./ingredientChanges";
+import { buildIngredientCreation, buildRemainderChange } from "./ingredientChanges";
 import { buildNewIngredient } from "./newIngredient";
 import { compareQuantities, parseQuantity } from "./quantity";
 
@@ -43,7 +43,7 @@ export function buildLeftoversChange(recipe, portionCount, today) {
     quantity: String(portionCount),
     unit: "pcs",
   });
-  return { collection: "ingredients", fields };
+  return buildIngredientCreation(fields);
 }
 
 /** Asks for the food as it is sold, and gives an amount only if one usual purchase is too little. */

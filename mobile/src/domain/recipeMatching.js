@@ -1,7 +1,8 @@
 // Matches a recipe against the stock on the phone, so that it stays current, also offline.
 import { getFood } from "./catalog";
-import { getDaysLeft, getExpiryStatus, isExpiringSoon, isPastUseBy } from "./expiry";
-import { normalizeName } from "./foodMatching";
+import { getExpiryStatus, isExpiringSoon, isPastUseBy } from "./expiry";
+import { normalizeName } from "./foodNames";
+import { sortSoonestFirst } from "./fridgeList";
 
 /** False for food that a link to recipes would find no dish for, such as a finished meal. */
 export function canLinkToRecipes(ingredient, today) {
@@ -12,14 +13,7 @@ export function canLinkToRecipes(ingredient, today) {
 
 /** Returns the ingredients that a recipe may use, earliest date first. */
 export function listUsableIngredients(ingredients, today) {
-  return ingredients
-    .filter((ingredient) => isUsableInRecipes(ingredient, today))
-    .map((ingredient) => ({
-      ingredient,
-      daysLeft: getDaysLeft(ingredient, today) ?? Number.MAX_SAFE_INTEGER,
-    }))
-    .sort((left, right) => left.daysLeft - right.daysLeft)
-    .map(({ ingredient }) => ingredient);
+  return sortSoonestFirst(ingredients.filter((ingredient) => isUsableInRecipes(ingredient, today)));
 }
 
 /**

@@ -1,13 +1,10 @@
 import { formatList, translate } from "@/constants/i18n";
 
 import { formatLineAmount, hasEnoughStock } from "./recipeAmounts";
+import { capitalizeText } from "./text";
 
 export function joinNames(names) {
   return names.join(translate("recipes.nameSeparator"));
-}
-
-export function capitalizeText(text) {
-  return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 /** "Spinach, mushrooms, eggs". */

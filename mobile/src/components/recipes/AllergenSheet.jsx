@@ -1,3 +1,4 @@
+import xor from "lodash/xor";
 import { StyleSheet, View } from "react-native";
 
 import { AllergenEnum } from "@/api/enums";
@@ -9,17 +10,9 @@ import { Notice } from "@/components/themed/Notice";
 import { Text } from "@/components/themed/Text";
 import { Touchable } from "@/components/themed/Touchable";
 import { translate } from "@/constants/i18n";
-import { capitalizeText } from "@/domain/recipeText";
+import { capitalizeText } from "@/domain/text";
 
 export function AllergenSheet({ avoidedAllergens, error, onChange, onClose }) {
-  function toggleAllergen(allergen) {
-    onChange(
-      avoidedAllergens.includes(allergen)
-        ? avoidedAllergens.filter((other) => other !== allergen)
-        : [...avoidedAllergens, allergen],
-    );
-  }
-
   return (
     <Sheet title={translate("recipes.diet.allergens")} onClose={onClose}>
       <Notice tone="warning" icon="alert-outline" message={translate("recipes.diet.disclaimer")} />
@@ -30,7 +23,7 @@ export function AllergenSheet({ avoidedAllergens, error, onChange, onClose }) {
             key={allergen}
             label={capitalizeText(translate(`recipes.allergen.${allergen}`))}
             isChecked={avoidedAllergens.includes(allergen)}
-            onPress={() => toggleAllergen(allergen)}
+            onPress={() => onChange(xor(avoidedAllergens, [allergen]))}
           />
         ))}
       </View>

@@ -7,7 +7,8 @@ import { RowCard } from "@/components/themed/Card";
 import { ListRow } from "@/components/themed/ListRow";
 import { translate } from "@/constants/i18n";
 import { useProfile } from "@/contexts/ProfileContext";
-import { capitalizeText, formatAllergens } from "@/domain/recipeText";
+import { formatAllergens } from "@/domain/recipeText";
+import { capitalizeText } from "@/domain/text";
 import { useUpdateProfileMutation } from "@/hooks/queries/profile";
 import { useProfileSetting } from "@/hooks/useProfileSetting";
 

@@ -4,7 +4,7 @@ import { FoodTile } from "@/components/artwork/FoodTile";
 import { Text } from "@/components/themed/Text";
 import { translate } from "@/constants/i18n";
 import { formatLineAmount, hasEnoughStock } from "@/domain/recipeAmounts";
-import { capitalizeText } from "@/domain/recipeText";
+import { capitalizeText } from "@/domain/text";
 
 // The screen width that one column needs for a word such as "Mushrooms".
 const MIN_COLUMN_WIDTH = 96;

@@ -1,3 +1,4 @@
+import clamp from "lodash/clamp";
 import { useState } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 
@@ -22,7 +23,7 @@ export function SuggestionCarousel({ recipes, usableIngredients }) {
 
   function handleScroll({ nativeEvent }) {
     const nearestIndex = Math.round(nativeEvent.contentOffset.x / (cardWidth + CARD_GAP));
-    setCardIndex(Math.min(Math.max(nearestIndex, 0), recipes.length - 1));
+    setCardIndex(clamp(nearestIndex, 0, recipes.length - 1));
   }
 
   return (

@@ -5,6 +5,7 @@ import { Button } from "@/components/themed/Button";
 import { translate } from "@/constants/i18n";
 import { useToday } from "@/contexts/TodayContext";
 import { buildCollectedIngredient, isCollectedFrom } from "@/domain/collectedIngredient";
+import { buildIngredientCreation } from "@/domain/ingredientChanges";
 import { useIngredients } from "@/hooks/sync/rows";
 import { useApplyWithUndo } from "@/hooks/sync/useApplyWithUndo";
 
@@ -16,7 +17,7 @@ export function AddToFridgeButton({ listing }) {
   const addIngredient = useMutation({
     mutationFn: () =>
       applyWithUndo(
-        [{ collection: "ingredients", fields: buildCollectedIngredient(listing, today) }],
+        [buildIngredientCreation(buildCollectedIngredient(listing, today))],
         translate("sharing.detail.addedToFridge", { title: listing.title }),
       ),
   });

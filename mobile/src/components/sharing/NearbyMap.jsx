@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import groupBy from "lodash/groupBy";
 import { useEffect, useState } from "react";
 import { FlatList, StyleSheet, useWindowDimensions, View } from "react-native";
 
@@ -11,7 +12,6 @@ import { useProfile } from "@/contexts/ProfileContext";
 import { useServices } from "@/contexts/ServicesContext";
 import { getCellCenter, KM_PER_LATITUDE_DEGREE } from "@/domain/areaCell";
 import { buildNearbyEntry } from "@/domain/listingEntries";
-import { groupListingsByCell } from "@/domain/listings";
 import { useColors } from "@/hooks/useColors";
 
 import { ListingCard } from "./ListingCard";
@@ -30,9 +30,9 @@ export function NearbyMap({ query, radiusKm }) {
     ...center,
     latitude: center.latitude - radiusKm / 3 / KM_PER_LATITUDE_DEGREE,
   };
-  const groups = groupListingsByCell(query.data ?? []);
+  const listingsByCell = groupBy(query.data, "areaCell");
   const [pressedCell, setPressedCell] = useState(null);
-  const selectedCell = groups.has(pressedCell) ? pressedCell : query.data?.[0]?.areaCell;
+  const selectedCell = pressedCell in listingsByCell ? pressedCell : query.data?.[0]?.areaCell;
   useRemainingPages(query);
 
   return (
@@ -47,7 +47,7 @@ export function NearbyMap({ query, radiusKm }) {
         <MapMarker coordinate={center} label={translate("sharing.area.yours")} zIndex={0}>
           <HomePin />
         </MapMarker>
-        {[...groups].map(([cell, listings]) => (
+        {Object.entries(listingsByCell).map(([cell, listings]) => (
           <MapMarker
             key={cell}
             coordinate={getCellCenter(cell)}
@@ -68,7 +68,9 @@ export function NearbyMap({ query, radiusKm }) {
         style={styles.areaButton}
       />
       <View style={styles.overlay}>
-        {selectedCell && <CellCarousel key={selectedCell} listings={groups.get(selectedCell)} />}
+        {selectedCell && (
+          <CellCarousel key={selectedCell} listings={listingsByCell[selectedCell]} />
+        )}
         {query.data?.length === 0 && (
           <Notice
             message={translate("sharing.nearby.emptyTitle", { radiusKm })}

@@ -1,3 +1,5 @@
+import mapValues from "lodash/mapValues";
+import pickBy from "lodash/pickBy";
 import { useEffect, useState } from "react";
 import { useForm } from "react-hook-form";
 
@@ -35,8 +37,5 @@ function resolveValues(values, source) {
 }
 
 function toFormErrors(codes) {
-  const entries = Object.entries(codes).filter(([, code]) => code);
-  return Object.fromEntries(
-    entries.map(([name, code]) => [name, { type: code, message: getFieldErrorMessage(code) }]),
-  );
+  return mapValues(pickBy(codes), (code) => ({ type: code, message: getFieldErrorMessage(code) }));
 }

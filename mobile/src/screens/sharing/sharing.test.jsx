@@ -85,7 +85,7 @@ test("after a failed upload, the same form posts on the next try", async () => {
   await pressButton("Post listing");
 
   expect(listRequestBodies(api, "post", "/listings")).toMatchObject([
-    { title: "Milk", quantityText: "1 l", description: "Unopened", photoKey: "photo" },
+    { title: "Milk", quantityText: "1 litre", description: "Unopened", photoKey: "photo" },
   ]);
 });
 
@@ -164,4 +164,12 @@ test("a listing that is gone leads back to the nearby ones", async () => {
   await pressButton("See what’s nearby");
 
   expect(screen.getByText("Nothing within 3 km")).toBeOnTheScreen();
+});
+
+test("the form of a listing that was reserved meanwhile says why it cannot be saved", async () => {
+  const listings = [{ ...OWN_LISTING, state: "reserved" }];
+
+  await renderApp({ route: ["ListingForm", { listingId: "listing" }], listings });
+
+  expect(screen.getByText("Only an open listing can be edited.")).toBeOnTheScreen();
 });

@@ -6,7 +6,7 @@ import { Chip, ChipRow } from "@/components/themed/Chip";
 import { GroupLabel } from "@/components/themed/SectionTitle";
 import { translate } from "@/constants/i18n";
 import { useToday } from "@/contexts/TodayContext";
-import { normalizeText } from "@/domain/foodMatching";
+import { normalizeText } from "@/domain/foodNames";
 import { suggestIngredientsToShare } from "@/domain/listings";
 import { getPictureName } from "@/domain/pictures";
 import { useIngredients } from "@/hooks/sync/rows";

@@ -4,7 +4,7 @@ import { OfflineNotice } from "@/components/states/OfflineState";
 import { Notice } from "@/components/themed/Notice";
 import { TextButton } from "@/components/themed/TextButton";
 import { translate } from "@/constants/i18n";
-import { findLiveListing, MAX_LIVE_LISTINGS } from "@/domain/listings";
+import { findLiveListing, isEditable, MAX_LIVE_LISTINGS } from "@/domain/listings";
 import { useIsOnline } from "@/hooks/useIsOnline";
 
 /** Says why posting would fail, before the user fills in the form. */
@@ -15,6 +15,15 @@ export function PostingNotice({ source: { ingredient, listing }, ownListings }) 
 
   if (!useIsOnline()) {
     return <OfflineNotice message={translate("sharing.offlineNotice")} />;
+  }
+  if (listing && !isEditable(listing)) {
+    return (
+      <Notice
+        tone="warning"
+        title={translate(`sharing.status.${listing.state}`)}
+        message={translate("sharing.form.notEditable")}
+      />
+    );
   }
   if (duplicate) {
     return (
