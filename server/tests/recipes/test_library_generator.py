@@ -105,6 +105,10 @@ def test_nearly_empty_stock_has_a_dish_with_nothing_missing(stock):
     assert generate_drafts(*stock)[0].missing_names == []
 
 
+def test_variety_does_not_displace_the_dish_that_uses_the_whole_stock():
+    assert "egg-fried-rice" in [draft.dish_key for draft in generate_drafts("eggs", "rice")]
+
+
 def test_dish_ranks_lower_with_too_little_of_an_ingredient():
     last_rice = build_item("rice", quantity=Decimal(10), unit="g")
 

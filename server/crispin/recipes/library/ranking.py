@@ -20,7 +20,7 @@ EXTRA_MINUTE_PENALTY = 0.05
 
 # These apply against each dish that is already selected.
 SAME_DISH_TYPE_PENALTY = 5
-SHARED_FOOD_PENALTY = 4
+SHARED_FOOD_PENALTY = 3
 SECOND_SWEET_PENALTY = 12
 
 
