@@ -3,14 +3,13 @@ import { Sheet } from "@/components/overlays/Sheet";
 import { Button } from "@/components/themed/Button";
 import { SwitchRow } from "@/components/themed/SwitchRow";
 import { formatList, translate } from "@/constants/i18n";
-import { useCookingForm } from "@/hooks/recipes/useCookingForm";
 import { useButlerLine } from "@/hooks/useButler";
 
 import { PortionStepper } from "./PortionStepper";
 import { RemainderRow } from "./RemainderRow";
 
-export function MarkCookedSheet({ recipe, ownedLines, scale, onClose }) {
-  const form = useCookingForm({ recipe, ownedLines, scale });
+/** `form` is the result of `useCookingForm`. The screen holds it, so closing loses no edit. */
+export function MarkCookedSheet({ form, onClose }) {
   const usedUpNames = formatList(form.usedUpLines.map((line) => line.name));
 
   function handleSubmit() {

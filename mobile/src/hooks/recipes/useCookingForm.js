@@ -34,7 +34,7 @@ export function useCookingForm({ recipe, ownedLines, scale }) {
   const remainders = Object.fromEntries(rows.map(({ pack, quantity }) => [pack.id, quantity]));
   const usedUpLines = listUsedUpLines(ownedLines, remainders);
 
-  function submitForm() {
+  function buildChanges() {
     const changes = buildCookingChanges(packs, remainders);
     if (shouldRestock) {
       const entries = usedUpLines.map(({ packs: [{ name, foodId, category }] }) => ({
@@ -47,7 +47,14 @@ export function useCookingForm({ recipe, ownedLines, scale }) {
     if (leftoverPortionCount > 0) {
       changes.push(buildLeftoversChange(recipe, leftoverPortionCount, today));
     }
-    return applyWithUndo(changes, translate("recipes.cooked.done"));
+    return changes;
+  }
+
+  async function submitForm() {
+    if (await applyWithUndo(buildChanges(), translate("recipes.cooked.done"))) {
+      setEditedTexts({});
+      setLeftoverPortionCount(0);
+    }
   }
 
   return {

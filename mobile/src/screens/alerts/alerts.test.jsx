@@ -52,6 +52,18 @@ describe("summary card", () => {
 });
 
 describe("inbox", () => {
+  test("an alert links to its ingredient", async () => {
+    const digests = [buildDigest({ ingredients: [milk] })];
+    const { user } = await renderApp({ ingredients: [milk], digests, route: ["Alerts"] });
+
+    await user.press(screen.getByLabelText("Milk, Today"));
+
+    expect(navigationRef.getCurrentRoute()).toMatchObject({
+      name: "IngredientDetail",
+      params: { ingredientId: milk.id },
+    });
+  });
+
   test("a food that is gone shows what became of it", async () => {
     const digests = [buildDigest({ ingredients: [{ ...milk, status: "used" }] })];
 

@@ -15,6 +15,7 @@ import { Text } from "@/components/themed/Text";
 import { translate } from "@/constants/i18n";
 import { matchRecipe } from "@/domain/recipeMatching";
 import { formatAllergens } from "@/domain/recipeText";
+import { useCookingForm } from "@/hooks/recipes/useCookingForm";
 import { useRecipe } from "@/hooks/recipes/useRecipe";
 import { useRecipeSaving } from "@/hooks/recipes/useRecipeSaving";
 import { useUsableIngredients } from "@/hooks/recipes/useUsableIngredients";
@@ -24,6 +25,8 @@ export function RecipeDetailScreen({ route }) {
   const match = matchRecipe(recipe, useUsableIngredients());
   const [servings, setServings] = useState(recipe.servings);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const scale = servings / recipe.servings;
+  const cookingForm = useCookingForm({ recipe, ownedLines: match.ownedLines, scale });
 
   return (
     <DetailScreen
@@ -55,14 +58,7 @@ export function RecipeDetailScreen({ route }) {
       />
       <RecipeMethod steps={recipe.steps} />
       <AllergenNote allergens={recipe.allergens} />
-      {isSheetOpen && (
-        <MarkCookedSheet
-          recipe={recipe}
-          ownedLines={match.ownedLines}
-          scale={servings / recipe.servings}
-          onClose={() => setIsSheetOpen(false)}
-        />
-      )}
+      {isSheetOpen && <MarkCookedSheet form={cookingForm} onClose={() => setIsSheetOpen(false)} />}
     </DetailScreen>
   );
 }

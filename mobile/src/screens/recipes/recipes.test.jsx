@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { buildIngredient } from "@tests/builders/ingredient";
 import { buildOverview, buildRecipe } from "@tests/builders/recipe";
 import { listSyncedRows } from "@tests/fakes/sync";
@@ -109,6 +109,20 @@ test("Mark cooked refuses more than there was", async () => {
 
   expect(screen.getByText("That’s more than you had.")).toBeOnTheScreen();
   expect(screen.getByLabelText("Update my fridge")).toBeDisabled();
+});
+
+test("Mark cooked keeps a typed amount when its sheet is closed", async () => {
+  const { user } = await renderRecipeDetail();
+  await user.press(screen.getByLabelText("Mark cooked"));
+  const input = await screen.findByLabelText("Eggs left");
+  await user.paste(input, "2");
+
+  fireEvent(input, "requestClose");
+  await advanceTime(1000);
+  expect(screen.queryByLabelText("Eggs left")).not.toBeOnTheScreen();
+  await user.press(screen.getByLabelText("Mark cooked"));
+
+  expect(await screen.findByLabelText("Eggs left")).toHaveDisplayValue("2");
 });
 
 test("used-up food stays off the shopping list when the switch is off", async () => {
