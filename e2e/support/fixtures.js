@@ -19,6 +19,7 @@ export const test = baseTest.extend({
 
   /** Delays a test that could run past midnight, which would change every "days left". */
   midnightDelay: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured parameter.
     async ({}, provide, testInfo) => {
       const remainingMs = millisecondsInDay - (Date.now() % millisecondsInDay);
       if (remainingMs < testInfo.timeout) {
