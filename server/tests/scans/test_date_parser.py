@@ -45,6 +45,7 @@ def read_dates(text, region_code="GB", today=TODAY):
         "2027 MR 14",
         "EXP 140327",
         "2027.03.1410:08",
+        "14-03-202704:33PM",
     ],
 )
 def test_printed_form_is_read(text):

@@ -2,7 +2,7 @@
 
 import re
 
-from crispin.catalog.names import normalize_name
+from crispin.catalog.names import find_food, normalize_name
 from crispin.scans.text.food_names import list_food_words
 from crispin.scans.text.vocabulary import ABBREVIATIONS
 
@@ -23,7 +23,8 @@ def _expand_word(word: str) -> str:
     if stem in list_food_words():
         return word
     expansions = _find_contracted_words(stem) or _find_truncated_words(word)
-    return expansions[0] if len(expansions) == 1 else word
+    meanings = {find_food(expansion) or expansion for expansion in expansions}
+    return expansions[0] if len(meanings) == 1 else word
 
 
 def _find_contracted_words(stem: str) -> list[str]:

@@ -17,8 +17,12 @@ MAX_OTHER_CHARACTER_COUNT = 5
 # How many characters before a date are searched for its label.
 LABEL_DISTANCE = 26
 EAST_ASIAN_PATTERN = re.compile("[\u3040-\u30ff\u4e00-\u9fff\uac00-\ud7af]")
+# A time of day, also where the OCR has run it into the date before it.
+TIME_PATTERN = re.compile(
+    r"(?:(?<![\d./-])|(?<=[./-]\d\d)|(?<=[./-]20\d\d)|(?<=\d\d[/-]))[0-2]?\d(?::[0-5]\d)+(?!\d)"
+)
 OCR_REPAIRS = (
-    (re.compile(r"(?:(?<![\d./-])|(?<=[./-]\d\d)|(?<=\d\d[/-]))[0-2]?\d(?::[0-5]\d)+(?!\d)"), ";"),
+    (TIME_PATTERN, ";"),
     (re.compile(r"0(?=[CK]T)|(?<=N)0(?=V)"), "O"),
     (re.compile(r"(?<![A-Z])O(?=\d)|(?<=\d)O(?![A-Z])"), "0"),
     (re.compile(r"(?<![A-Z])I(?=\d)|(?<=\d)I(?![A-Z])"), "1"),

@@ -27,7 +27,7 @@ NEGATION_PATTERN = re.compile(
     r"|\b(?:never|not|previously) frozen"
 )
 # "Tuna in olive oil" is tuna.
-ACCOMPANIMENT_PATTERN = re.compile(r"\b(?:with|w|in|for|mit|avec|met)\b")
+ACCOMPANIMENT_PATTERN = re.compile(r"\b(?:with|w|in|for)\b| (?:avec|met|mit) ")
 
 
 @dataclass(frozen=True)

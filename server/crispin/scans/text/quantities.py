@@ -41,7 +41,7 @@ PRINTED_UNITS = {
     "GAL|GALLONS?": Amount(Decimal("3.785"), Unit.LITRES),
     r"FL\.? ?[O0]Z": Amount(Decimal("29.57"), Unit.MILLILITRES),
     "[O0]Z": Amount(Decimal("28.35"), Unit.GRAMS),
-    "[LI]BS?|(?<= )1BS?": Amount(Decimal("453.6"), Unit.GRAMS),
+    "[LI|]BS?|(?<= )1BS?": Amount(Decimal("453.6"), Unit.GRAMS),
     "DOZ|DOZEN": Amount(Decimal(12), Unit.PIECES),
     "PK|PACK|CT|COUNT|PCS|PIECES": Amount(Decimal(1), Unit.PIECES),
 }

@@ -17,15 +17,16 @@ TOTAL_PATTERN = re.compile(
     r"^\W*(?:\d+ )?(?:SUB ?-?T[O0]TAL|(?:GRAND |ORDER )?T[O0]TA+LE?|BALANCE|AMOUNT DUE|TO PAY"
     r"|(?:SALES )?TAX|SUMME|ZU ZAHLEN)\b(?! (?:[A-Z]+ ){2}| INVOICE| \d+%)"
 )
-DISCOUNT_PATTERN = re.compile(
+ADJUSTMENT_PATTERN = re.compile(
     r"\b(?:DISCOUNT|COUPON|VOUCHER|SAVINGS?|SAVED?|OFF|OFFER|PROMO\w*|MULTI-?BUY|CLUBCARD|REFUND"
-    rf"|VOID\w*|DEPOSIT|PFAND|RABATT)\b|(?:^| )-[$£€]?{PRICE}|\d[.,]\d\d ?-"
+    r"|VOID\w*|REGULAR PRICE|TARE WEI\w+|DEPOSIT|PFAND|RABATT)\b"
+    rf"|(?:^| )-[$£€]?{PRICE}|\d[.,]\d\d ?-"
 )
 # "2 @ 0.49", "3EA @ 0.29/EA" and "0.596 kg @ 15.99 /kg".
 UNIT_PRICE_PATTERN = re.compile(
-    r"(?<![\d.,])(?:(?P<count>[1-9]\d?) ?(?:EA ?)?(?:@|X|AT)"
-    r"|(?P<weight>\d+[.,]\d+ ?(?:KG|[L1I]BS?))(?: NET)? ?(?:@|X|AT)?)"
-    rf" ?(?:1 \w+ /?)?[$£€]? ?(?P<price>{PRICE})(?!\d| ?(?:L|KG|OZ)\b)"
+    r"(?<![\d.,])(?:(?P<count>[1-9]\d?) ?(?:(?:EA|QTY) ?)?(?:@|X|AT)"
+    r"|(?P<weight>\d+[.,]\d+ ?(?:KG|[L1I|]BS?))(?: NET)? ?(?:@\.?|X|AT|0(?=[ $]))?)"
+    rf" *(?:1 \w+\)? /?)?[$£€]? ?(?P<price>{PRICE})(?!\d| ?(?:L|KG|OZ)\b)"
 )
 LEADING_COUNT_PATTERN = re.compile(r"^([1-9]\d?)(?: ?X)? (?=[A-Z]{2})")
 WORD_PATTERN = re.compile(r"\b(?!TARE|ITEM|EACH|EUR)[A-Z]{3}")
@@ -55,7 +56,7 @@ def is_receipt(rows: Sequence[str]) -> bool:
 
 def parse_purchases(rows: Sequence[str]) -> list[Purchase]:
     body = _select_body(list(map(fold_text, rows)))
-    body = [row for row in body if len(row) > 3 and not DISCOUNT_PATTERN.search(row)]
+    body = [row for row in body if len(row) > 3 and not ADJUSTMENT_PATTERN.search(row)]
     purchases = {
         index: purchase for index, row in enumerate(body) if (purchase := _parse_purchase(row))
     }

@@ -1,6 +1,5 @@
 """Turns the rows of a grocery receipt into foods and a purchase date."""
 
-import re
 from collections.abc import Sequence
 from dataclasses import replace
 from datetime import date
@@ -11,7 +10,7 @@ from crispin.catalog.foods import Food
 from crispin.scans.recognizers.interface import Recognition, RecognizedItem
 from crispin.scans.recognizers.items import build_item
 from crispin.scans.text.abbreviations import expand_abbreviations
-from crispin.scans.text.date_parser import parse_dates
+from crispin.scans.text.date_parser import TIME_PATTERN, parse_dates
 from crispin.scans.text.date_resolution import DateConventions
 from crispin.scans.text.food_names import correct_spelling, find_title_food, is_non_food
 from crispin.scans.text.quantities import Amount, parse_amount, remove_amounts
@@ -19,7 +18,8 @@ from crispin.scans.text.receipt_rows import Purchase, parse_purchases
 
 EXACT_NAME_CONFIDENCE = 0.9
 EXPANDED_NAME_CONFIDENCE = 0.7
-TIME_PATTERN = re.compile(r"\d:\d\d")
+# "MEAT" can be a department's heading, and "VEGGIE BAGS" are not food.
+GENERIC_NAME_CONFIDENCE = 0.4
 
 
 def parse_receipt(rows: Sequence[str], conventions: DateConventions) -> Recognition:
@@ -49,11 +49,12 @@ def _build_receipt_item(purchase: Purchase) -> RecognizedItem | None:
     if named is None or is_non_food(expanded_words):
         return None
     is_exact = find_title_food(words) == named
+    confidence = EXACT_NAME_CONFIDENCE if is_exact else EXPANDED_NAME_CONFIDENCE
     return build_item(
         name=named.name,
         food=named.food,
         amount=_get_amount(purchase, named.food),
-        confidence=EXACT_NAME_CONFIDENCE if is_exact else EXPANDED_NAME_CONFIDENCE,
+        confidence=GENERIC_NAME_CONFIDENCE if named.is_generic else confidence,
     )
 
 

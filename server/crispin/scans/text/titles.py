@@ -73,7 +73,9 @@ def _continues(line: TextLine, previous: TextLine) -> bool:
 def _group_paragraphs(lines: Sequence[TextLine]) -> list[list[TextLine]]:
     paragraphs: list[list[TextLine]] = []
     for line in lines:
-        adjacent = [group for group in paragraphs if any(_is_adjacent(line, x) for x in group)]
+        adjacent = [
+            group for group in paragraphs if any(_is_adjacent(line, other) for other in group)
+        ]
         paragraphs = [group for group in paragraphs if group not in adjacent]
         paragraphs.append([line, *(member for group in adjacent for member in group)])
     return list(map(sort_top_to_bottom, paragraphs))
@@ -99,9 +101,10 @@ def _read_title(paragraph: list[TextLine]) -> Title | None:
 
 def _is_same_pack(title: Title, subtitle: Title) -> bool:
     """Two unrelated foods in similar lettering are two packs, one on top of the other."""
-    return title.line.is_stacked_with(
-        subtitle.line, MAX_SUBTITLE_GAP * title.letter_height / title.line.height
-    ) and (
+    gap_along, gap_across = title.line.measure_gaps(subtitle.line)
+    if gap_along > 0 or gap_across > MAX_SUBTITLE_GAP * title.letter_height:
+        return False
+    return (
         title.letter_height > MAX_TITLE_SIZE_RATIO * subtitle.letter_height
         or title.named.can_be_flavour != subtitle.named.can_be_flavour
         or subtitle.named.is_generic

@@ -8,7 +8,7 @@ ignored_names: >-
 
 # Names that count only if the text names no other food.
 generic_names: >-
-  dessert, drink, fruit, greens, herbs, loaf, meat, salt, seed, snack, spice, sugar, veg,
+  dessert, drink, fruit, greens, herbs, loaf, meat, salt, seed, snack, spice, veg,
   vegetable, veggies, water
 
 # Staples in French, German, Spanish, Italian, Dutch, Portuguese and Swedish, by catalog ID.
