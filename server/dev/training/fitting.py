@@ -7,7 +7,7 @@ from typing import Any
 import numpy as np
 from numpy.typing import NDArray
 
-from crispin.scans.vision.classifier import Floats, FoodClassifier, apply_layer, compute_softmax
+from crispin.scans.vision.classifier import Floats, FoodClassifier, compute_softmax
 from dev.training.photos import BACKGROUND_CLASS, FOOD_IDS
 
 CLASS_COUNT = BACKGROUND_CLASS + 1
@@ -91,8 +91,8 @@ def _compute_gradients(
     """Backpropagate the cross-entropy loss."""
     activations = [inputs]
     for layer in layers[:-1]:
-        activations.append(np.maximum(apply_layer(layer, activations[-1]), 0))
-    errors = compute_softmax(apply_layer(layers[-1], activations[-1]))
+        activations.append(np.maximum(activations[-1] @ layer[:-1] + layer[-1], 0))
+    errors = compute_softmax(activations[-1] @ layers[-1][:-1] + layers[-1][-1])
     errors[np.arange(len(classes)), classes] -= 1 - LABEL_SMOOTHING
     errors = (errors - LABEL_SMOOTHING / CLASS_COUNT) / len(classes)
     gradients: list[Floats] = []

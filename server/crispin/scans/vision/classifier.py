@@ -19,6 +19,7 @@ class FoodClassifier:
     food_ids: NDArray[np.str_]
     feature_means: Floats
     feature_scales: Floats
+    # The last row of a layer is its bias.
     hidden_layer: Floats
     output_layer: Floats
     linear_layer: Floats
@@ -26,8 +27,8 @@ class FoodClassifier:
     def predict_probabilities(self, features: NDArray[np.uint8]) -> Floats:
         """Return a row per tile and a column per food. The rest of each row is "no loose food"."""
         inputs = (np.sqrt(features, dtype=np.float32) - self.feature_means) / self.feature_scales
-        hidden = np.maximum(apply_layer(self.hidden_layer, inputs), 0)
-        logits = apply_layer(self.output_layer, hidden) + apply_layer(self.linear_layer, inputs)
+        hidden = np.maximum(_apply_layer(self.hidden_layer, inputs), 0)
+        logits = _apply_layer(self.output_layer, hidden) + _apply_layer(self.linear_layer, inputs)
         return compute_softmax(logits / 2)[:, :-1]
 
 
@@ -37,9 +38,9 @@ def load_classifier() -> FoodClassifier:
         return FoodClassifier(**arrays)
 
 
-def apply_layer(layer: Floats, inputs: Floats) -> Floats:
-    """The last row of `layer` is its bias."""
-    return np.asarray(inputs @ layer[:-1] + layer[-1])
+def _apply_layer(layer: Floats, inputs: Floats) -> Floats:
+    """Unlike `@`, `einsum` starts no BLAS threads, which would keep spinning after the call."""
+    return np.asarray(np.einsum("ti,io->to", inputs, layer[:-1].astype(np.float32)) + layer[-1])
 
 
 def compute_softmax(logits: Floats) -> Floats:

@@ -10,7 +10,8 @@ from ai_edge_litert.interpreter import Interpreter
 from ai_edge_litert.tools import flatbuffer_utils
 from numpy.typing import NDArray
 
-THREAD_COUNT = 2
+# A tile takes 2 ms, so on a busy host a second thread would mostly be waited for.
+THREAD_COUNT = 1
 # A third of the pixels of the model's own 224, which allows three times the tiles.
 INPUT_SIDE_PIXELS = 128
 PIXELS_PER_CELL = 32
