@@ -1,8 +1,8 @@
 import pytest
-from dev.factories.sharing import ListingFactory
 
 from crispin.accounts.models import Role
 from dev.factories.accounts import UserFactory
+from dev.factories.sharing import ListingFactory
 from tests.clients import create_client
 
 

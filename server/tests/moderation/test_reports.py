@@ -1,9 +1,9 @@
 from functools import partial
 
 import pytest
-from dev.factories.sharing import BlockFactory, ListingFactory, MessageFactory, RequestFactory
 
 from dev.factories.accounts import UserFactory
+from dev.factories.sharing import BlockFactory, ListingFactory, MessageFactory, RequestFactory
 from tests.clients import create_client, get_error
 from tests.concurrency import run_concurrently
 from tests.images import upload_photo
