@@ -49,11 +49,13 @@ def merge_pack_details(
 def _find_pack(
     item: RecognizedItem, packs: list[RecognizedItem], items: list[RecognizedItem]
 ) -> RecognizedItem | None:
+    is_single_pack = len(items) == len(packs) == 1
+    if is_single_pack and (packs[0].food_id is None or packs[0].category == item.category):
+        return packs[0]
     possible = [pack for pack in packs if pack.food_id is None or is_same_food(pack, item)]
     matches = [
         *(pack for pack in possible if _has_same_date(pack, item)),
         *(pack for pack in possible if pack.food_id),
-        *(possible if len(items) == len(packs) == 1 else []),
     ]
     return next(iter(matches), None)
 

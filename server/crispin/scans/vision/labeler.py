@@ -31,9 +31,7 @@ class ObjectLabeler:
     def __init__(self, path: Path) -> None:
         with zipfile.ZipFile(path) as archive:
             self.labels = archive.read("probability-labels-en.txt").decode().splitlines()
-        self._interpreter: Any = Interpreter(
-            model_content=_adapt_model(path), num_threads=THREAD_COUNT
-        )
+        self._interpreter = Interpreter(model_content=_adapt_model(path), num_threads=THREAD_COUNT)
         self._input_index = self._interpreter.get_input_details()[0]["index"]
         _, logit_details = self._interpreter.get_output_details()
         self._logit_scale, self._logit_zero = logit_details["quantization"]
