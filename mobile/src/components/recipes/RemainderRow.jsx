@@ -17,7 +17,8 @@ export function RemainderRow({ row, onChangeText }) {
   const { width } = useWindowDimensions();
   const today = useToday();
   const { pack, hasOtherPacks, text, quantity, errorCode } = row;
-  const amount = formatQuantity(pack.quantity, pack.unit);
+  // A no-break space keeps the unit with its number on a narrow screen.
+  const amount = formatQuantity(pack.quantity, pack.unit).replace(" ", "\u00a0");
 
   return (
     <FieldError message={errorCode && getFieldErrorMessage(errorCode)}>
