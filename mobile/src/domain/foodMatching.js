@@ -1,10 +1,8 @@
 import { getCatalogRule } from "./catalog";
-import { correctStem, findFood, findFoodByStems, listSearchTerms } from "./foodIndex";
+import { correctStem, findFoodByStems, listSearchTerms } from "./foodIndex";
 import { applyModifiers } from "./foodModifiers";
 import { normalizeName, normalizeText } from "./foodNames";
 import { findHeadFood } from "./foodPhrases";
-
-export { findFood, normalizeName, normalizeText };
 
 // Twice the longest valid name; bounds the work for pasted text.
 const MAX_TEXT_LENGTH = 120;
