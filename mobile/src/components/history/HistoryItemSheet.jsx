@@ -14,7 +14,6 @@ import { useApplyWithUndo } from "@/hooks/sync/useApplyWithUndo";
 
 import { OUTCOME_APPEARANCES } from "./OutcomeBadge";
 
-
 export function HistoryItemSheet({ item, onClose }) {
   const today = useToday();
   const applyWithUndo = useApplyWithUndo();

@@ -15,7 +15,6 @@ import { FoodRow } from "./FoodRow";
 import { HistoryItemSheet } from "./HistoryItemSheet";
 import { OutcomeBadge } from "./OutcomeBadge";
 
-
 export function HistoryList({ query, status, header, emptyState }) {
   const today = useToday();
   const entries = useHistoryEntries(query.data, status);

@@ -9,7 +9,6 @@ import { useQuickEntry } from "@/hooks/shopping/useQuickEntry";
 
 import { BuyAgainChips } from "./BuyAgainChips";
 
-
 /** Submitting keeps the keyboard open, for the next item. */
 export function QuickEntryBar() {
   const { text, error, changeText, submitText } = useQuickEntry();

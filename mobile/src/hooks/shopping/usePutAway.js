@@ -6,7 +6,6 @@ import { buildPutAwayChanges } from "@/domain/shoppingChanges";
 import { useEntryContext } from "@/hooks/ingredientForm/useEntryContext";
 import { useApplyWithUndo } from "@/hooks/sync/useApplyWithUndo";
 
-
 /** Disable the button while `isSaving`: a second call would replace the first one's Undo. */
 export function usePutAway() {
   const { today, findEntryByName } = useEntryContext();

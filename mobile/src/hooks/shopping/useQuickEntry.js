@@ -7,7 +7,6 @@ import { useEntryContext } from "@/hooks/ingredientForm/useEntryContext";
 
 import { useAddToShoppingList } from "./useAddToShoppingList";
 
-
 /** The text of the shopping list's input. Text that is invalid, or that fails to save, is kept. */
 export function useQuickEntry() {
   const [{ text, error }, setInput] = useState({ text: "" });
