@@ -6,6 +6,7 @@ from typing import Any
 
 from django.db import connection
 from django.db.models import Expression, Model, QuerySet
+from psycopg.types.datetime import TimestamptzLoader
 
 
 class Parameter(Expression):
@@ -31,6 +32,8 @@ class CompiledQuery:
             arguments[value.name] if isinstance(value, Parameter) else value for value in parameters
         ]
         with connection.cursor() as cursor:
+            # Django replaces psycopg's C loader with a Python one, which dominates a page of rows.
+            cursor.adapters.register_loader("timestamptz", TimestamptzLoader)
             cursor.execute(sql, values)
             return list(cursor.fetchall())
 
