@@ -85,5 +85,5 @@ const styles = StyleSheet.create({
   },
   factRow: { minHeight: 46 },
   texts: { flex: 1 },
-  value: { maxWidth: "40%" },
+  value: { maxWidth: "40%", marginRight: -8 },
 });
