@@ -81,6 +81,7 @@ test("receiver", async ({ createAccount, openApp }) => {
   await captureState(page, "nearby", APPLES.title);
   await getButton(page, "Map").click();
   await captureState(page, "map", "Your area");
+  await getButton(page, "List").click();
   await getButton(page, /^Braeburn apples,/).click();
   await page.getByLabel("Message (optional)").fill("Could I collect at about six?");
   await captureScreen(page, "sharing/receiver-open");
