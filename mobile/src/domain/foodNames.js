@@ -26,6 +26,11 @@ export function normalizeName(text) {
   return normalizeText(text).split(" ").map(stemWord).join(" ");
 }
 
+/** Returns what two spellings of one name share. A name of only punctuation is its own key. */
+export function getNameKey(name) {
+  return normalizeName(name) || name;
+}
+
 export function stemWord(word) {
   const rule = STEM_RULES.find(([pattern]) => pattern.test(word));
   return rule ? word.replace(...rule) : word;

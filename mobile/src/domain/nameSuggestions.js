@@ -2,7 +2,7 @@ import uniqBy from "lodash/uniqBy";
 
 import { getFood } from "./catalog";
 import { suggestFoods } from "./foodMatching";
-import { normalizeName, normalizeText } from "./foodNames";
+import { getNameKey, normalizeText } from "./foodNames";
 import { parseQuickEntryList } from "./quickEntry";
 
 const MAX_SUGGESTION_COUNT = 8;
@@ -24,7 +24,7 @@ export function suggestNames(text, recentEntries) {
   const foods = listCatalogFoods(query).map((food) => ({ ...food, foodId: food.id }));
 
   const candidates = [...entries.slice(0, MAX_SUGGESTION_COUNT), ...foods];
-  return uniqBy(candidates, ({ name }) => normalizeName(name))
+  return uniqBy(candidates, ({ name }) => getNameKey(name))
     .slice(0, MAX_SUGGESTION_COUNT)
     .map(({ name, foodId, category }) => ({
       name,

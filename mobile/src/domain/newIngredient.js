@@ -4,20 +4,8 @@ import omitBy from "lodash/omitBy";
 import { getCatalogRule, getFood } from "./catalog";
 import { matchFood } from "./foodMatching";
 import { estimateDate } from "./ingredientDates";
+import { INGREDIENT_DEFAULTS } from "./ingredientDefaults";
 import { compareQuantities, convertQuantity, formatAmount } from "./quantity";
-
-const INITIAL_FIELDS = {
-  brand: null,
-  barcode: null,
-  openedOn: null,
-  printedDate: null,
-  status: "active",
-  statusChangedAt: null,
-  source: "manual",
-  scanId: null,
-  cropKey: null,
-  note: null,
-};
 
 /**
  * Fills in what a name implies. Each value comes from `overrides`, then from `previousEntry` (what
@@ -47,7 +35,7 @@ export function resolveEntry({ name, previousEntry, ...overrides }) {
 /** Returns every synced field of a new ingredient. A `dateValue` override is a printed date. */
 export function buildNewIngredient({ today, previousEntry, ...overrides }) {
   const fields = {
-    ...INITIAL_FIELDS,
+    ...INGREDIENT_DEFAULTS,
     purchasedOn: today,
     ...omitBy(overrides, isNil),
     ...resolveEntry({ previousEntry, ...overrides }),
@@ -94,8 +82,5 @@ function chooseDateFields(fields, previousDateKind) {
   if (dateKind === "none") {
     return { dateKind, dateValue: null, dateEstimated: false };
   }
-  if (fields.dateValue) {
-    return { dateKind, dateEstimated: fields.dateEstimated ?? false };
-  }
-  return { ...estimate, dateKind };
+  return fields.dateValue ? { dateKind } : { ...estimate, dateKind };
 }

@@ -1,3 +1,5 @@
+import { INGREDIENT_DEFAULTS } from "@/domain/ingredientDefaults";
+
 const QUANTITY_FIELDS = ["quantity", "unit"];
 const DATE_FIELDS = ["dateKind", "dateValue", "dateEstimated", "printedDate"];
 
@@ -11,23 +13,7 @@ export const COLLECTIONS = {
     requiredFields: ["name", "category", ...QUANTITY_FIELDS, "storage", "purchasedOn", "dateKind"],
     fieldGroups: [QUANTITY_FIELDS, DATE_FIELDS],
     isActive: (row) => !row.deleted && row.status === "active",
-    defaults: {
-      foodId: null,
-      brand: null,
-      barcode: null,
-      initialStorage: null,
-      openedOn: null,
-      dateValue: null,
-      dateEstimated: false,
-      printedDate: null,
-      status: "active",
-      statusChangedAt: null,
-      source: "manual",
-      scanId: null,
-      cropKey: null,
-      note: null,
-      deleted: false,
-    },
+    defaults: INGREDIENT_DEFAULTS,
   },
   shoppingItems: {
     shardCount: 8,

@@ -1,6 +1,6 @@
 import uniqBy from "lodash/uniqBy";
 
-import { normalizeName } from "@/domain/foodNames";
+import { getNameKey } from "@/domain/foodNames";
 
 import { sortNewestFirst } from "./pastEntries";
 
@@ -33,9 +33,4 @@ function getEntryNameKey(entry) {
     nameKeyCache.set(entry, getNameKey(entry.name));
   }
   return nameKeyCache.get(entry);
-}
-
-/** A name of only punctuation normalizes to the empty string. */
-function getNameKey(name) {
-  return normalizeName(name) || name;
 }
