@@ -1,6 +1,8 @@
 """Every route reads through these querysets, so what they exclude is a 404 everywhere."""
 
+from collections.abc import Collection
 from datetime import UTC, datetime
+from uuid import UUID
 
 from django.contrib.postgres.fields import ArrayField
 from django.db.models import (
@@ -32,6 +34,7 @@ from crispin.sharing.models import (
     LIVE_REQUEST_STATES,
     Block,
     ListingState,
+    RequestState,
     ShareListing,
     ShareRequest,
     UnreadMarker,
@@ -124,6 +127,25 @@ def list_sent_requests(user: User) -> QuerySet[ShareRequest]:
     return (
         list_requests_with_unread_counts(user).filter(receiver=user).annotate(sort_time=sort_time)
     )
+
+
+def get_receiver_names(sharer: User, ingredient_ids: Collection[UUID]) -> dict[UUID, str]:
+    """Map each of `ingredient_ids` that `sharer` gave away to its last receiver's display name.
+
+    An ingredient is omitted if that receiver is deleted or has a block with `sharer`.
+    """
+    collected_requests = ShareRequest.objects.filter(
+        state=RequestState.ACCEPTED,
+        listing__state=ListingState.GIVEN,
+        listing__sharer=sharer,
+        listing__ingredient__in=ingredient_ids,
+    )
+    newest_first = collected_requests.order_by("listing__ingredient", "-accepted_at")
+    last_requests = ShareRequest.objects.filter(
+        _build_contact_filter(sharer, "receiver"),
+        id__in=newest_first.distinct("listing__ingredient"),
+    )
+    return dict(last_requests.values_list("listing__ingredient", "receiver__display_name"))
 
 
 def count_unread_markers(user: User) -> dict[str, int]:
