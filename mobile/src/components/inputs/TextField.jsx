@@ -5,7 +5,8 @@ import { StyleSheet } from "react-native";
 import { Icon } from "@/components/themed/Icon";
 import { Text } from "@/components/themed/Text";
 import { translate } from "@/constants/i18n";
-import { countCodePoints } from "@/domain/text";
+import { getFieldErrorMessage } from "@/domain/errorText";
+import { getLengthError, getTrimmedLength } from "@/domain/text";
 
 import { BareInput } from "./BareInput";
 import { FieldError } from "./FieldError";
@@ -47,7 +48,7 @@ export function TextField({
         />
         {trailing}
       </FieldOutline>
-      {characterLimit && <CharacterCount length={countCodePoints(value)} limit={characterLimit} />}
+      {characterLimit && <CharacterCount length={getTrimmedLength(value)} limit={characterLimit} />}
     </FieldError>
   );
 }
@@ -68,6 +69,16 @@ export function FormTextField({ control, name, rules, ...props }) {
       {...props}
     />
   );
+}
+
+/** Returns the `rules` of a FormTextField for the `limits` of `getLengthError`. */
+export function buildLengthRules(limits) {
+  return {
+    validate(text) {
+      const errorCode = getLengthError(text, limits);
+      return errorCode ? getFieldErrorMessage(errorCode) : true;
+    },
+  };
 }
 
 function CharacterCount({ length, limit }) {
