@@ -20,6 +20,8 @@ const TABS = {
   Share: { icon: "hand-heart", hasAdBanner: true },
 };
 
+export const TAB_ROLE = "tab";
+
 const SELECTION_TIMING = { duration: 160 };
 
 export function TabBar({ state, navigation, insets }) {
@@ -71,7 +73,7 @@ function Tab({ name, unreadCount, isSelected, onPress }) {
 
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       label={translate("common.withUnreadCount", { label, count: unreadCount })}
       aria-selected={isSelected}
       onPress={onPress}
