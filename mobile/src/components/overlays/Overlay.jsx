@@ -1,21 +1,19 @@
 import { useEffect } from "react";
-import { Keyboard, Modal, Pressable, StyleSheet, View } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { Keyboard, Pressable, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView, KeyboardController } from "react-native-keyboard-controller";
 
 import { BACKDROP_COLOR } from "@/constants/colors";
 import { translate } from "@/constants/i18n";
 
-/**
- * The modal layer of sheets and dialogs; it is open while mounted. iOS presents one sibling modal
- * at a time, so an overlay that opens above another must be rendered as its child.
- */
+import { StackedModal } from "./StackedModal";
+
+/** The modal layer and backdrop of sheets and dialogs; it is open while mounted. */
 export function Overlay({ label, avoidsKeyboard = true, onClose, style, children }) {
   useEffect(() => {
     Keyboard.dismiss();
   }, []);
 
-  /** A press that is meant to hide the keyboard must not discard the typed text. */
+  /** A press that is meant to hide the keyboard must not close the overlay. */
   function handleBackdropPress() {
     if (KeyboardController.isVisible()) {
       Keyboard.dismiss();
@@ -25,14 +23,8 @@ export function Overlay({ label, avoidsKeyboard = true, onClose, style, children
   }
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      onRequestClose={onClose}
-    >
-      <GestureHandlerRootView style={styles.root}>
+    <StackedModal label={label} onClose={onClose}>
+      <View style={styles.backdrop}>
         <Pressable
           role="button"
           aria-label={translate("common.close")}
@@ -55,12 +47,12 @@ export function Overlay({ label, avoidsKeyboard = true, onClose, style, children
             {children}
           </View>
         </KeyboardAvoidingView>
-      </GestureHandlerRootView>
-    </Modal>
+      </View>
+    </StackedModal>
   );
 }
 
 const styles = StyleSheet.create({
-  root: { flex: 1, backgroundColor: BACKDROP_COLOR },
+  backdrop: { flex: 1, backgroundColor: BACKDROP_COLOR },
   layer: { flex: 1 },
 });

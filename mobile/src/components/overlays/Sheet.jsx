@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import { useRef } from "react";
+import { useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -8,21 +8,44 @@ import { Text } from "@/components/themed/Text";
 import { useSheetKeyboard } from "@/hooks/useSheetKeyboard";
 
 import { Overlay } from "./Overlay";
+import { DiscardChangesDialog } from "./UnsavedChangesDialog";
 
 const SPRING = { damping: 24, stiffness: 260, mass: 1, overshootClamping: true };
 
-/** A bottom sheet that fits its content, scrolls if it must, and is open while mounted. */
-export function Sheet({ title, subtitle, leading, trailing, onOpen, onClose, children }) {
+/**
+ * A bottom sheet that fits its content, scrolls if it must, and is open while mounted. While
+ * `hasChanges` is true, every way of dismissing it asks before it calls `onClose`.
+ */
+export function Sheet({
+  title,
+  subtitle,
+  leading,
+  trailing,
+  hasChanges,
+  onOpen,
+  onClose,
+  children,
+}) {
   const insets = useSafeAreaInsets();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const sheetRef = useRef(null);
   const scrollViewRef = useRef(null);
   const contentRef = useRef(null);
   const { keyboardHeight, handleViewportLayout } = useSheetKeyboard({ scrollViewRef, contentRef });
   const paddingBottom = Math.max(insets.bottom, keyboardHeight) + 16;
+  const requestClose = () => (hasChanges ? setIsConfirming(true) : onClose());
+
+  function keepEditing() {
+    setIsConfirming(false);
+    // A drag has already moved the sheet off the screen.
+    sheetRef.current.expand();
+  }
 
   return (
     // BottomSheet does not move up when its container becomes shorter than its content.
-    <Overlay label={title} avoidsKeyboard={false} onClose={onClose}>
+    <Overlay label={title} avoidsKeyboard={false} onClose={requestClose}>
       <BottomSheet
+        ref={sheetRef}
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
@@ -32,7 +55,7 @@ export function Sheet({ title, subtitle, leading, trailing, onOpen, onClose, chi
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
         onChange={(index) => index === 0 && onOpen?.()}
-        onClose={onClose}
+        onClose={requestClose}
       >
         <BottomSheetScrollView
           ref={scrollViewRef}
@@ -54,6 +77,7 @@ export function Sheet({ title, subtitle, leading, trailing, onOpen, onClose, chi
           </View>
         </BottomSheetScrollView>
       </BottomSheet>
+      {isConfirming && <DiscardChangesDialog onConfirm={() => onClose()} onCancel={keepEditing} />}
     </Overlay>
   );
 }

@@ -4,9 +4,14 @@ import { ConfirmDialog } from "./ConfirmDialog";
 
 /** `guard` is the result of `useUnsavedChangesGuard`. */
 export function UnsavedChangesDialog({ guard }) {
-  if (!guard.isConfirming) {
-    return null;
-  }
+  return (
+    guard.isConfirming && (
+      <DiscardChangesDialog onConfirm={guard.confirmLeaving} onCancel={guard.cancelLeaving} />
+    )
+  );
+}
+
+export function DiscardChangesDialog({ onConfirm, onCancel }) {
   return (
     <ConfirmDialog
       icon="pencil-off-outline"
@@ -14,8 +19,8 @@ export function UnsavedChangesDialog({ guard }) {
       message={translate("unsavedChanges.message")}
       confirmLabel={translate("unsavedChanges.discard")}
       cancelLabel={translate("unsavedChanges.keep")}
-      onConfirm={guard.confirmLeaving}
-      onCancel={guard.cancelLeaving}
+      onConfirm={onConfirm}
+      onCancel={onCancel}
     />
   );
 }
