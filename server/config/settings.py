@@ -135,6 +135,8 @@ CELERY_TASK_DEFAULT_QUEUE = "default"
 CELERY_TASK_ROUTES = {"crispin.scans.tasks.process_scan": {"queue": "scans"}}
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
 CELERY_WORKER_HIJACK_ROOT_LOGGER = False
+# A scan worker's process loads its models before it reports that it is up.
+CELERY_WORKER_PROC_ALIVE_TIMEOUT = 60
 
 # Photo storage: an S3-compatible bucket if MEDIA_BUCKET is set, otherwise the local disk.
 
