@@ -43,7 +43,6 @@ export function buildRecipe(overrides) {
     steps: ["Boil the rice.", "Fry it with the eggs."],
     extras: [],
     usedIngredientIds: [],
-    excludedIngredientIds: [],
     missing: [],
     diet: "vegetarian",
     allergens: ["eggs"],

@@ -47,14 +47,14 @@ export function buildLeftoversChange(recipe, portionCount, today) {
 }
 
 /** Asks for the food as it is sold, and gives an amount only if one usual purchase is too little. */
-export function buildShoppingEntry(line, recipe, scale) {
+export function buildShoppingEntry(line, recipe) {
   const note = translate("recipes.shoppingNote", { title: recipe.title });
   const food = getFood(line.foodId);
   if (!food) {
     return { name: line.name, note };
   }
   const { id: foodId, name, category, unit } = food;
-  const required = line.stockQuantities[unit] * scale;
+  const required = line.stockQuantities[unit];
   const amount = required > Number(food.quantity) && { quantity: `${Math.ceil(required)}`, unit };
   return { name, foodId, category, note, ...amount };
 }

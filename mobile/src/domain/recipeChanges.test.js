@@ -41,7 +41,8 @@ test("the name of leftovers fits an ingredient for the longest title", () => {
 });
 
 test("a shopping entry has an amount only when one usual pack is too little", () => {
-  const buildEntry = (scale) => buildShoppingEntry(buildRecipeLine(), buildRecipe(), scale);
+  const buildEntry = (pcs) =>
+    buildShoppingEntry(buildRecipeLine({ stockQuantities: { pcs } }), buildRecipe());
 
-  expect([buildEntry(1).quantity, buildEntry(3).quantity]).toEqual([undefined, "9"]);
+  expect([buildEntry(3).quantity, buildEntry(9).quantity]).toEqual([undefined, "9"]);
 });

@@ -1,7 +1,11 @@
 // Matches a recipe against the stock on the phone, so that it stays current, also offline.
+import union from "lodash/union";
+
 import { getFood } from "./catalog";
+import { getIngredientFacts, hasDietConflict } from "./dietFacts";
 import { getExpiryStatus, isExpiringSoon, isPastUseBy } from "./expiry";
-import { normalizeName } from "./foodNames";
+import { findFood } from "./foodIndex";
+import { getNameKey } from "./foodNames";
 import { sortSoonestFirst } from "./fridgeList";
 
 /** False for food that a link to recipes would find no dish for, such as a finished meal. */
@@ -18,13 +22,13 @@ export function listUsableIngredients(ingredients, today) {
 
 /**
  * Groups the lines of `recipe`. An owned line gains `packs`, in the order of `usableIngredients`.
+ * Food that breaks the diet or allergens of `profile` fills no line.
  * @param {import("@/api/schema").Recipe} recipe
  */
-export function matchRecipe(recipe, usableIngredients) {
-  const stock = usableIngredients.filter(({ id }) => !recipe.excludedIngredientIds.includes(id));
+export function matchRecipe(recipe, usableIngredients, profile) {
   const lines = recipe.lines
     .filter((line) => !line.isStaple)
-    .map((line) => ({ ...line, packs: findPacks(line, recipe, stock) }));
+    .map((line) => ({ ...line, packs: findPacks(line, recipe, usableIngredients, profile) }));
   const absentLines = lines.filter((line) => line.packs.length === 0);
   return {
     ownedLines: lines.filter((line) => line.packs.length > 0),
@@ -32,6 +36,12 @@ export function matchRecipe(recipe, usableIngredients) {
     absentOptionalLines: absentLines.filter((line) => line.isOptional),
     stapleLines: recipe.lines.filter((line) => line.isStaple),
   };
+}
+
+/** The recipe's own allergens, and those of the packs that fill its lines now. */
+export function listAllergens(recipe, { ownedLines }) {
+  const packs = ownedLines.flatMap((line) => line.packs);
+  return union(recipe.allergens, ...packs.map((pack) => getPackFacts(pack).allergens)).sort();
 }
 
 export function countExpiringLines({ ownedLines }, today, leadDays) {
@@ -52,15 +62,20 @@ function isUsableInRecipes(ingredient, today) {
 }
 
 /** Another kind of the food is a fallback, unless the recipe needs it for a line of its own. */
-function findPacks(line, recipe, stock) {
-  const exactPacks = stock.filter((ingredient) => isSameFood(line, ingredient));
+function findPacks(line, recipe, stock, profile) {
+  const isAllowed = (pack) => !hasDietConflict(getPackFacts(pack), profile);
+  const exactPacks = stock.filter((pack) => isSameFood(line, pack) && isAllowed(pack));
   if (exactPacks.length > 0) {
     return exactPacks;
   }
   const foodIds = line.acceptedFoodIds.filter((foodId) =>
     recipe.lines.every((otherLine) => otherLine.foodId !== foodId),
   );
-  return stock.filter((ingredient) => foodIds.includes(getRecipeFoodId(ingredient)));
+  return stock.filter((pack) => foodIds.includes(getRecipeFoodId(pack)) && isAllowed(pack));
+}
+
+function getPackFacts({ name, foodId }) {
+  return getIngredientFacts({ name, foodId: foodId ?? findFood(name)?.id });
 }
 
 function isSameFood(line, ingredient) {
@@ -70,7 +85,7 @@ function isSameFood(line, ingredient) {
   }
   return (
     line.ingredientIds.includes(ingredient.id) ||
-    (line.foodId === null && normalizeName(line.name) === normalizeName(ingredient.name))
+    (line.foodId === null && getNameKey(line.name) === getNameKey(ingredient.name))
   );
 }
 

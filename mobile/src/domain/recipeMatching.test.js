@@ -1,17 +1,21 @@
 import { buildIngredient } from "@tests/builders/ingredient";
+import { buildProfile } from "@tests/builders/profile";
 import { buildRecipe, buildRecipeLine } from "@tests/builders/recipe";
 import { TODAY } from "@tests/builders/time";
 
 import { buildNewIngredient } from "./newIngredient";
-import { listUsableIngredients, matchRecipe, needsThawing } from "./recipeMatching";
+import { listAllergens, listUsableIngredients, matchRecipe, needsThawing } from "./recipeMatching";
 import { describeAvailability } from "./recipeText";
 
 const CHEESE_IDS = ["cheese", "cheddar", "gouda"];
 const CHEDDAR_LINE = buildRecipeLine({ foodId: "cheddar", acceptedFoodIds: CHEESE_IDS });
+const BREAD_LINE = buildRecipeLine({ foodId: "bread", acceptedFoodIds: ["bread", "sourdough"] });
+const WALNUT_BREAD = buildIngredient({ name: "Walnut bread", foodId: "bread" });
+const NUT_ALLERGY = { avoidedAllergens: ["tree_nuts"] };
 
-function matchLines(lines, ingredients, recipeFields) {
-  const recipe = buildRecipe({ lines, ...recipeFields });
-  return matchRecipe(recipe, listUsableIngredients(ingredients, TODAY));
+function matchLines(lines, ingredients, profileFields) {
+  const usableIngredients = listUsableIngredients(ingredients, TODAY);
+  return matchRecipe(buildRecipe({ lines }), usableIngredients, buildProfile(profileFields));
 }
 
 function listNames(lines) {
@@ -51,12 +55,28 @@ test.each([
   expect(matchLines([buildRecipeLine()], [eggs]).missingLines).toHaveLength(1);
 });
 
-test("food that the server ruled out for an allergen counts as missing", () => {
-  const cheddar = buildIngredient({ name: "Walnut cheddar", foodId: "cheddar" });
+test("a pack whose name has an avoided allergen fills no line", () => {
+  expect(matchLines([BREAD_LINE], [WALNUT_BREAD], NUT_ALLERGY).ownedLines).toEqual([]);
+});
 
-  const match = matchLines([CHEDDAR_LINE], [cheddar], { excludedIngredientIds: [cheddar.id] });
+test("another kind of the food replaces a pack with an avoided allergen", () => {
+  const sourdough = buildIngredient({ name: "Sourdough", foodId: "sourdough" });
 
-  expect(match.missingLines).toHaveLength(1);
+  const { ownedLines } = matchLines([BREAD_LINE], [WALNUT_BREAD, sourdough], NUT_ALLERGY);
+
+  expect(ownedLines[0].packs).toEqual([sourdough]);
+});
+
+test("another kind of the food must also suit the diet", () => {
+  const gouda = buildIngredient({ name: "Gouda with ham", foodId: "gouda" });
+
+  expect(matchLines([CHEDDAR_LINE], [gouda], { diet: "vegetarian" }).ownedLines).toEqual([]);
+});
+
+test("the allergens of a dish include those of a later purchase", () => {
+  const match = matchLines([BREAD_LINE], [WALNUT_BREAD]);
+
+  expect(listAllergens(buildRecipe(), match)).toContain("tree_nuts");
 });
 
 test("staples and optional extras are never missing", () => {

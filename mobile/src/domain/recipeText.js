@@ -17,19 +17,19 @@ export function describeAvailability({ ownedLines, missingLines }) {
   if (missingLines.length > 0) {
     return translate("recipes.missingNames", { names: joinLineNames(missingLines) });
   }
-  const lowLines = ownedLines.filter((line) => !line.isOptional && !hasEnoughStock(line, 1));
+  const lowLines = ownedLines.filter((line) => !line.isOptional && !hasEnoughStock(line));
   return lowLines.length > 0
     ? translate("recipes.lowNames", { names: joinLineNames(lowLines) })
     : translate("recipes.hasEverything");
 }
 
 /** "feta (50 g), garlic (2 cloves)". */
-export function describeLineAmounts(lines, scale) {
+export function describeLineAmounts(lines) {
   return joinNames(
     lines.map((line) =>
       translate("recipes.nameWithAmount", {
         name: line.name,
-        amount: formatLineAmount(line, scale),
+        amount: formatLineAmount(line),
       }),
     ),
   );

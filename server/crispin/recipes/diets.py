@@ -5,15 +5,15 @@ from dataclasses import dataclass
 from functools import cache
 
 from crispin.accounts.models import Allergen, Diet
-from crispin.catalog.names import normalize_name
-from crispin.recipes.data_files import index_by_food_id, read_data_file, resolve_food
+from crispin.recipes.data_files import index_by_food_id, read_data_file
 
 DIET_STRICTNESS = {Diet.ANY: 0, Diet.PESCATARIAN: 1, Diet.VEGETARIAN: 2, Diet.VEGAN: 3}
 
 
 @dataclass(frozen=True)
 class DietFacts:
-    strictest_diet: Diet
+    # The strictest diet that the food suits.
+    diet: Diet
     allergens: frozenset[Allergen] = frozenset()
     has_unknown_food: bool = False
 
@@ -27,7 +27,7 @@ class Restrictions:
     allergens: frozenset[str] = frozenset()
 
     def allows(self, facts: DietFacts) -> bool:
-        if DIET_STRICTNESS[facts.strictest_diet] < DIET_STRICTNESS[self.diet]:
+        if DIET_STRICTNESS[facts.diet] < DIET_STRICTNESS[self.diet]:
             return False
         if facts.has_unknown_food:
             return not self.allergens
@@ -45,23 +45,10 @@ def get_diet_facts(food_id: str | None) -> DietFacts:
 def combine_diet_facts(parts: Iterable[DietFacts]) -> DietFacts:
     parts = list(parts)
     return DietFacts(
-        strictest_diet=min(
-            (part.strictest_diet for part in parts), key=DIET_STRICTNESS.__getitem__
-        ),
+        diet=min((part.diet for part in parts), key=DIET_STRICTNESS.__getitem__),
         allergens=frozenset(allergen for part in parts for allergen in part.allergens),
         has_unknown_food=any(part.has_unknown_food for part in parts),
     )
-
-
-def list_implied_food_ids(name: str) -> list[str]:
-    """Return the foods that `name` implies without naming them, as "satay" implies peanuts."""
-    padded_name = f" {normalize_name(name)} "
-    return [
-        food_id
-        for term, food_ids in _load_implied_food_ids().items()
-        if f" {term} " in padded_name
-        for food_id in food_ids
-    ]
 
 
 @cache
@@ -71,17 +58,9 @@ def load_diet_facts() -> dict[str, DietFacts]:
     ]
     return {
         food_id: DietFacts(
-            strictest_diet=entry["diet"],
+            diet=entry["diet"],
             allergens=frozenset(map(Allergen, entry["allergens"])),
             has_unknown_food=entry.get("contents_vary", False),
         )
         for food_id, entry in index_by_food_id(entries).items()
-    }
-
-
-@cache
-def _load_implied_food_ids() -> dict[str, list[str]]:
-    return {
-        normalize_name(term): [resolve_food(name).id for name in names]
-        for term, names in read_data_file("diets/implied_foods.yaml").items()
     }

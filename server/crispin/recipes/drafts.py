@@ -25,6 +25,13 @@ class DraftLine:
     def is_missing(self) -> bool:
         return not self.stock_items and not self.is_staple
 
+    @property
+    def diet_facts(self) -> DietFacts:
+        """The stock decides, because "Vegan pesto" suits more diets than pesto does."""
+        if self.stock_items:
+            return combine_diet_facts(item.diet_facts for item in self.stock_items)
+        return get_diet_facts(self.food_id)
+
 
 @dataclass(frozen=True)
 class RecipeDraft:
@@ -49,5 +56,4 @@ class RecipeDraft:
 
     @property
     def diet_facts(self) -> DietFacts:
-        line_facts = [get_diet_facts(line.food_id) for line in self.lines]
-        return combine_diet_facts([*line_facts, *(item.diet_facts for item in self.used_items)])
+        return combine_diet_facts(line.diet_facts for line in self.lines)

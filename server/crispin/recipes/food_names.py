@@ -1,16 +1,12 @@
-"""Food names as they read in a sentence, and the foods that a sentence names."""
+"""Food names as they read in a sentence."""
 
-from collections.abc import Iterator
 from functools import cache
 from typing import NamedTuple
 
 import inflection
 
-from crispin.catalog.foods import Food, load_foods
-from crispin.catalog.names import find_food, normalize_name
+from crispin.catalog.foods import load_foods
 from crispin.recipes.data_files import read_data_file, resolve_food
-
-MAX_NAME_WORD_COUNT = 4
 
 
 class FoodName(NamedTuple):
@@ -46,21 +42,6 @@ def get_food_name(food_id: str) -> FoodName:
         singular=forms.get("singular", inflection.singularize(plural) if is_plural else plural),
         preparation=rules.preparations.get(food_id, "{}"),
     )
-
-
-def find_named_foods(text: str) -> Iterator[tuple[str, Food]]:
-    """Yield each normalized term of `text` that names a food, with that food.
-
-    The longest term wins, so "peanut butter" does not also yield butter.
-    """
-    words = normalize_name(text).split()
-    while words:
-        for word_count in range(min(MAX_NAME_WORD_COUNT, len(words)), 0, -1):
-            term = " ".join(words[:word_count])
-            if food := find_food(term):
-                yield term, food
-                break
-        words = words[word_count:]
 
 
 @cache

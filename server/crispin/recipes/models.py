@@ -45,7 +45,6 @@ class Recipe(models.Model):
     steps = ArrayField(models.TextField())
     extras = ArrayField(models.CharField())
     used_ingredient_ids = ArrayField(models.UUIDField())
-    excluded_ingredient_ids = ArrayField(models.UUIDField())
     missing = ArrayField(models.CharField())
     diet = models.CharField(choices=Diet)
     allergens = ArrayField(models.CharField(choices=Allergen))

@@ -43,10 +43,6 @@ class RecipeSerializer(CamelCaseSerializer):
         child=serializers.CharField(), help_text="Optional additions that the steps leave out."
     )
     used_ingredient_ids = serializers.ListField(child=serializers.UUIDField())
-    excluded_ingredient_ids = serializers.ListField(
-        child=serializers.UUIDField(),
-        help_text="Similar stock that the diet or allergens rule out.",
-    )
     missing = serializers.ListField(child=serializers.CharField())
     diet = serializers.ChoiceField(choices=Diet.choices)
     allergens = serializers.ListField(

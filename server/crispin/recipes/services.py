@@ -124,7 +124,7 @@ def _complete_suggestion(
     suggestion.shortfall_reason = get_shortfall_reason(request, result)
     suggestion.save(update_fields=["is_complete", "shortfall_reason"])
     Recipe.objects.bulk_create(
-        build_recipe(draft=draft, rank=rank, suggestion=suggestion, request=request)
+        build_recipe(draft=draft, rank=rank, suggestion=suggestion)
         for rank, draft in enumerate(result.drafts)
     )
     if not result.drafts:

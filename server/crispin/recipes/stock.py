@@ -9,13 +9,8 @@ from crispin.catalog.choices import Category
 from crispin.catalog.foods import Food, get_ancestor_ids, load_foods
 from crispin.catalog.names import find_food
 from crispin.recipes.data_files import resolve_food
-from crispin.recipes.diets import (
-    DietFacts,
-    combine_diet_facts,
-    get_diet_facts,
-    list_implied_food_ids,
-)
-from crispin.recipes.food_names import find_named_foods
+from crispin.recipes.diets import DietFacts
+from crispin.recipes.name_facts import get_ingredient_facts
 
 STAPLE_NAMES = ("salt", "black pepper", "oil", "olive oil", "vegetable oil", "water")
 
@@ -42,10 +37,7 @@ class StockItem:
 
     @cached_property
     def diet_facts(self) -> DietFacts:
-        """Includes every food in the name, because "Walnut bread" is matched to plain bread."""
-        named_ids = [food.id for _, food in find_named_foods(self.name) if food.is_food]
-        food_ids = [self.food_id, *named_ids, *list_implied_food_ids(self.name)]
-        return combine_diet_facts(map(get_diet_facts, food_ids))
+        return get_ingredient_facts(self.name, self.food_id)
 
 
 def identify_food(*, name: str, food_id: str | None, category: str) -> Food | None:

@@ -25,14 +25,12 @@ def create_catalog_ingredient(owner: User, food_name: str, **overrides: object) 
 
 
 def create_recipes(owner: User, count: int, **overrides: object) -> list[Recipe]:
-    request = GenerationRequest(stock=[])
-    draft = FixedGenerator().generate_recipes(request).drafts[-1]
+    draft = FixedGenerator().generate_recipes(GenerationRequest(stock=[])).drafts[-1]
     suggestion = Suggestion.objects.create(
         owner=owner, request_id=uuid.uuid4(), local_date=owner.get_local_date(), is_complete=True
     )
     recipes = Recipe.objects.bulk_create(
-        build_recipe(draft=draft, rank=0, suggestion=suggestion, request=request)
-        for _ in range(count)
+        build_recipe(draft=draft, rank=0, suggestion=suggestion) for _ in range(count)
     )
     suggestion.recipe_set.update(**overrides)
     return recipes

@@ -124,6 +124,14 @@ def test_recipe_that_may_have_an_avoided_allergen_is_discarded(client, model_ser
     assert list_titles(post_suggestion(client)) == ["Omelette"]
 
 
+def test_missing_ingredient_is_checked_for_what_its_name_implies(client, model_server):
+    client.patch("/me", {"avoidedAllergens": ["fish"]})
+    salad = build_entry("Salad", build_line("Caesar dressing"))
+    model_server.respond_with_json({"recipes": [salad, build_entry("Omelette")]})
+
+    assert list_titles(post_suggestion(client)) == ["Omelette"]
+
+
 @pytest.mark.parametrize("text", ["Here you go!", "{}", '{"recipes": [{"title": "Soup"}]}'])
 def test_output_without_a_valid_recipe_fails_and_is_refunded(client, model_server, text):
     model_server.respond_with_text(text)

@@ -130,16 +130,6 @@ def test_diet_applies_to_a_generator_that_ignores_it(client, stock, settings):
     assert get_shortfall(response) == (2, "restrictions")
 
 
-def test_recipe_names_the_similar_stock_that_an_allergen_rules_out(user, client):
-    client.patch("/me", {"avoidedAllergens": ["tree_nuts"]})
-    create_stock(user, "sardines")
-    bread = create_catalog_ingredient(user, "bread", name="Walnut bread")
-
-    recipe = post_suggestion(client).json()["recipes"][0]
-
-    assert (recipe["missing"], recipe["excludedIngredientIds"]) == (["bread"], [str(bread.id)])
-
-
 def test_eleventh_suggestion_of_the_day_is_refused(client, stock):
     remaining_counts = [post_suggestion(client).json()["remainingCount"] for _ in range(10)]
 

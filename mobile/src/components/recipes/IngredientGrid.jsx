@@ -10,7 +10,7 @@ import { capitalizeText } from "@/domain/text";
 const MIN_COLUMN_WIDTH = 96;
 
 /** The ingredients that the user has, with the amount that the recipe needs. */
-export function IngredientGrid({ ownedLines, scale }) {
+export function IngredientGrid({ ownedLines }) {
   const { width, fontScale } = useWindowDimensions();
   const columnCount = Math.max(2, Math.floor(width / (MIN_COLUMN_WIDTH * fontScale)));
 
@@ -29,9 +29,9 @@ export function IngredientGrid({ ownedLines, scale }) {
             {capitalizeText(line.name)}
           </Text>
           <Text variant="bodySmall" color="onSurfaceVariant" align="center">
-            {formatLineAmount(line, scale)}
+            {formatLineAmount(line)}
           </Text>
-          {!hasEnoughStock(line, scale) && (
+          {!hasEnoughStock(line) && (
             <Text variant="labelMedium" color="warning" align="center">
               {translate("recipes.detail.notEnough")}
             </Text>

@@ -6,7 +6,7 @@ import { Text } from "@/components/themed/Text";
 import { Touchable } from "@/components/themed/Touchable";
 import { translate } from "@/constants/i18n";
 import { useProfile } from "@/contexts/ProfileContext";
-import { hasDietConflict } from "@/domain/recipeDiet";
+import { hasDietConflict } from "@/domain/dietFacts";
 import { matchRecipe } from "@/domain/recipeMatching";
 import { describeAvailability, describeOwnedLines } from "@/domain/recipeText";
 
@@ -15,11 +15,12 @@ import { RecipeFacts } from "./RecipeFacts";
 
 export function RecipeCard({ recipe, usableIngredients, width }) {
   const navigation = useNavigation();
-  const match = matchRecipe(recipe, usableIngredients);
+  const profile = useProfile();
+  const match = matchRecipe(recipe, usableIngredients, profile);
   const minutesText = translate("recipes.minutes", { count: recipe.minutes });
   const ownedText = describeOwnedLines(match);
   const availabilityText = describeAvailability(match);
-  const conflictText = hasDietConflict(recipe, useProfile()) && translate("recipes.diet.conflict");
+  const conflictText = hasDietConflict(recipe, profile) && translate("recipes.diet.conflict");
 
   return (
     <Touchable
@@ -42,14 +43,12 @@ export function RecipeCard({ recipe, usableIngredients, width }) {
             icon="check-circle"
             iconColor="success"
             color="onSurface"
-
             numberOfLines={2}
             text={ownedText}
           />
         )}
         <IconText
           icon={match.missingLines.length > 0 ? "basket-plus-outline" : "basket-outline"}
-
           numberOfLines={2}
           text={availabilityText}
         />

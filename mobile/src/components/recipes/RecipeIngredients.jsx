@@ -12,12 +12,11 @@ import { IngredientGrid } from "./IngredientGrid";
 import { PortionStepper } from "./PortionStepper";
 
 /** `match` is a result of `matchRecipe`. */
-export function RecipeIngredients({ recipe, match, servings, onChangeServings }) {
+export function RecipeIngredients({ recipe, match, onChangeServings }) {
   const { ownedLines, missingLines, absentOptionalLines, stapleLines } = match;
-  const scale = servings / recipe.servings;
   const remarks = Object.entries({
-    staples: describeLineAmounts(stapleLines, scale),
-    optional: describeLineAmounts(absentOptionalLines, scale),
+    staples: describeLineAmounts(stapleLines),
+    optional: describeLineAmounts(absentOptionalLines),
     extras: joinNames(recipe.extras),
   }).filter(([, text]) => text);
 
@@ -26,12 +25,12 @@ export function RecipeIngredients({ recipe, match, servings, onChangeServings })
       <PortionStepper
         label={translate("recipes.detail.servings")}
         icon="silverware-fork-knife"
-        count={servings}
+        count={recipe.servings}
         minCount={1}
         onChange={onChangeServings}
       />
-      {ownedLines.length > 0 && <IngredientGrid ownedLines={ownedLines} scale={scale} />}
-      {missingLines.length > 0 && <MissingRow recipe={recipe} lines={missingLines} scale={scale} />}
+      {ownedLines.length > 0 && <IngredientGrid ownedLines={ownedLines} />}
+      {missingLines.length > 0 && <MissingRow recipe={recipe} lines={missingLines} />}
       {remarks.length > 0 && (
         <View style={styles.remarks}>
           {remarks.map(([kind, text]) => (
@@ -45,14 +44,14 @@ export function RecipeIngredients({ recipe, match, servings, onChangeServings })
   );
 }
 
-function MissingRow({ recipe, lines, scale }) {
+function MissingRow({ recipe, lines }) {
   const addToShoppingList = useAddToShoppingList();
-  const entries = lines.map((line) => buildShoppingEntry(line, recipe, scale));
+  const entries = lines.map((line) => buildShoppingEntry(line, recipe));
   return (
     <View style={styles.missingRow}>
       <Text color="onSurfaceVariant" style={styles.missingText}>
         {translate("recipes.detail.missing")}
-        <Text weight="bold">{describeLineAmounts(lines, scale)}</Text>
+        <Text weight="bold">{describeLineAmounts(lines)}</Text>
       </Text>
       <TextButton
         label={translate("recipes.detail.addToList")}

@@ -2,8 +2,8 @@ import { Notice } from "@/components/themed/Notice";
 import { formatList, translate } from "@/constants/i18n";
 import { useProfile } from "@/contexts/ProfileContext";
 import { useToday } from "@/contexts/TodayContext";
+import { hasDietConflict } from "@/domain/dietFacts";
 import { getExpiryStatus, isPastDate } from "@/domain/expiry";
-import { hasDietConflict } from "@/domain/recipeDiet";
 import { needsThawing } from "@/domain/recipeMatching";
 
 /** What to know before cooking `recipe` from the first pack of each of `ownedLines`. */

@@ -5,7 +5,7 @@ import { IconButton } from "@/components/themed/IconButton";
 import { ListRow } from "@/components/themed/ListRow";
 import { joinDetails, translate } from "@/constants/i18n";
 import { useProfile } from "@/contexts/ProfileContext";
-import { hasDietConflict } from "@/domain/recipeDiet";
+import { hasDietConflict } from "@/domain/dietFacts";
 import { matchRecipe } from "@/domain/recipeMatching";
 import { describeAvailability } from "@/domain/recipeText";
 import { useRecipeSaving } from "@/hooks/recipes/useRecipeSaving";
@@ -46,7 +46,7 @@ function describeStatus(recipe, usableIngredients, profile) {
   if (hasDietConflict(recipe, profile)) {
     return translate("recipes.diet.conflict");
   }
-  const match = matchRecipe(recipe, usableIngredients);
+  const match = matchRecipe(recipe, usableIngredients, profile);
   const count = match.missingLines.length;
   return count > 0 ? translate("recipes.missingCount", { count }) : describeAvailability(match);
 }

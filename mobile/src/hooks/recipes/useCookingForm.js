@@ -15,7 +15,7 @@ import { useShoppingItems } from "@/hooks/sync/rows";
 import { useApplyWithUndo } from "@/hooks/sync/useApplyWithUndo";
 
 /** The state of "Mark cooked". `submitForm` applies all of its changes with a single Undo. */
-export function useCookingForm({ recipe, ownedLines, scale }) {
+export function useCookingForm(recipe, ownedLines) {
   const today = useToday();
   const shoppingItems = useShoppingItems();
   const applyWithUndo = useApplyWithUndo();
@@ -24,7 +24,7 @@ export function useCookingForm({ recipe, ownedLines, scale }) {
   const [leftoverPortionCount, setLeftoverPortionCount] = useState(0);
 
   const packs = listPacks(ownedLines);
-  const texts = { ...calculateRemainders(ownedLines, scale), ...editedTexts };
+  const texts = { ...calculateRemainders(ownedLines), ...editedTexts };
   const rows = packs.map((pack) => ({
     pack,
     hasOtherPacks: ownedLines.some((line) => line.packs.length > 1 && line.packs.includes(pack)),

@@ -13,7 +13,9 @@ import { Card } from "@/components/themed/Card";
 import { IconText } from "@/components/themed/IconText";
 import { Text } from "@/components/themed/Text";
 import { translate } from "@/constants/i18n";
-import { matchRecipe } from "@/domain/recipeMatching";
+import { useProfile } from "@/contexts/ProfileContext";
+import { scaleRecipe } from "@/domain/recipeAmounts";
+import { listAllergens, matchRecipe } from "@/domain/recipeMatching";
 import { formatAllergens } from "@/domain/recipeText";
 import { useCookingForm } from "@/hooks/recipes/useCookingForm";
 import { useRecipe } from "@/hooks/recipes/useRecipe";
@@ -21,12 +23,12 @@ import { useRecipeSaving } from "@/hooks/recipes/useRecipeSaving";
 import { useUsableIngredients } from "@/hooks/recipes/useUsableIngredients";
 
 export function RecipeDetailScreen({ route }) {
-  const { recipe, isSaved } = useRecipe(route.params.recipeId);
-  const match = matchRecipe(recipe, useUsableIngredients());
-  const [servings, setServings] = useState(recipe.servings);
+  const { recipe: baseRecipe, isSaved } = useRecipe(route.params.recipeId);
+  const [servings, setServings] = useState(baseRecipe.servings);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const scale = servings / recipe.servings;
-  const cookingForm = useCookingForm({ recipe, ownedLines: match.ownedLines, scale });
+  const recipe = scaleRecipe(baseRecipe, servings);
+  const match = matchRecipe(recipe, useUsableIngredients(), useProfile());
+  const cookingForm = useCookingForm(recipe, match.ownedLines);
 
   return (
     <DetailScreen
@@ -50,14 +52,9 @@ export function RecipeDetailScreen({ route }) {
         />
       </View>
       <RecipeWarnings recipe={recipe} ownedLines={match.ownedLines} />
-      <RecipeIngredients
-        recipe={recipe}
-        match={match}
-        servings={servings}
-        onChangeServings={setServings}
-      />
+      <RecipeIngredients recipe={recipe} match={match} onChangeServings={setServings} />
       <RecipeMethod steps={recipe.steps} />
-      <AllergenNote allergens={recipe.allergens} />
+      <AllergenNote allergens={listAllergens(recipe, match)} />
       {isSheetOpen && <MarkCookedSheet form={cookingForm} onClose={() => setIsSheetOpen(false)} />}
     </DetailScreen>
   );

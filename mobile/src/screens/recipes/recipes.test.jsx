@@ -98,7 +98,7 @@ test("Mark cooked is prefilled for the chosen servings", async () => {
   await user.press(screen.getByLabelText("Increase Servings"));
   await user.press(screen.getByLabelText("Mark cooked"));
 
-  expect(await screen.findByLabelText("Eggs left")).toHaveDisplayValue("1.5");
+  expect(await screen.findByLabelText("Eggs left")).toHaveDisplayValue("1");
 });
 
 test("Mark cooked refuses more than there was", async () => {

@@ -9,7 +9,6 @@ from crispin.recipes.amounts import Amount
 from crispin.recipes.choices import RecipeUnit
 from crispin.recipes.diets import get_diet_facts
 from crispin.recipes.drafts import DraftLine, RecipeDraft
-from crispin.recipes.food_names import find_named_foods
 from crispin.recipes.generators.base import (
     MAX_MISSING_COUNT,
     RECIPE_COUNT,
@@ -22,6 +21,7 @@ from crispin.recipes.generators.model_prompt import (
     build_prompt,
 )
 from crispin.recipes.generators.named_lines import match_named_line
+from crispin.recipes.name_facts import find_named_foods, get_ingredient_facts
 
 # Below the 60 s after which reverse proxies end a request by default.
 TIMEOUT_SECONDS = 55
@@ -71,12 +71,16 @@ def _is_food(line: DraftLine) -> bool:
 
 def _is_usable(draft: RecipeDraft, request: GenerationRequest) -> bool:
     used_ids = {item.id for item in draft.used_items}
-    unlisted_facts = map(get_diet_facts, _list_unlisted_food_ids(draft))
+    diet_facts = [
+        draft.diet_facts,
+        *(get_ingredient_facts(line.name, line.food_id) for line in draft.lines if line.is_missing),
+        *map(get_diet_facts, _list_unlisted_food_ids(draft)),
+    ]
     return (
         bool(used_ids)
         and request.required_item_id in {None, *used_ids}
         and len(draft.missing_names) <= MAX_MISSING_COUNT
-        and all(map(request.restrictions.allows, [draft.diet_facts, *unlisted_facts]))
+        and all(map(request.restrictions.allows, diet_facts))
     )
 
 

@@ -39,25 +39,16 @@
 - allergens: [eggs, gluten, milk, peanuts, tree_nuts]
   foods: [pesto]
 
-# Often set with gelatine or coloured with carmine
+# Set with gelatine
 - allergens: [eggs]
   foods: [marshmallows]
 
-- allergens: [milk]
-  foods: [flavoured yoghurt]
-
-# Often made with pork, lard or meat
-- allergens: [gluten, mustard]
-  foods: [baked beans]
-
+# Often made with lard
 - allergens: [soya]
   foods: [refried beans]
 
 - allergens: [eggs, gluten, milk, soya]
   foods: [biscuit dough, shortcrust pastry]
-
-- allergens: [celery, gluten, milk, sulphites]
-  foods: [pasta sauce]
 
 # The flavour or filling decides, so these meet no restriction.
 - allergens: [celery, gluten, milk]

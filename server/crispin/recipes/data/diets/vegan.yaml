@@ -67,6 +67,9 @@
 - allergens: [gluten, sulphites]
   foods: [vinegar]
 
+- allergens: [gluten, mustard]
+  foods: [baked beans]
+
 - allergens: [gluten, mustard, sulphites]
   foods:
     [mustard, Dijon mustard, wholegrain mustard, mustard powder, gherkins, pickled vegetables,

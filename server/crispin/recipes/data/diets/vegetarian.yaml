@@ -11,7 +11,7 @@
      half-and-half, sour cream, crème fraîche, yoghurt, Greek yoghurt, fromage frais, quark, cheese,
      cheddar, grated cheese, string cheese, Edam, Gouda, Monterey Jack,
      Red Leicester, mozzarella, brie, cottage cheese, cream cheese, feta, goat’s cheese,
-     halloumi, mascarpone, paneer, ricotta, tzatziki]
+     halloumi, mascarpone, paneer, ricotta, tzatziki, flavoured yoghurt]
 
 - allergens: [milk, sulphites]
   foods: [guacamole, mashed potato, instant mash]
@@ -36,6 +36,9 @@
 
 - allergens: [celery]
   foods: [roasted vegetables]
+
+- allergens: [celery, gluten, milk, sulphites]
+  foods: [pasta sauce]
 
 - allergens: [gluten, milk]
   foods: [tortilla chips, crisps, soda bread, crumpets]

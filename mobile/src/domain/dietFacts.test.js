@@ -1,7 +1,17 @@
 import { buildProfile } from "@tests/builders/profile";
 import { buildRecipe } from "@tests/builders/recipe";
+import cases from "@tests/cases/ingredient-diets.json";
 
-import { hasDietConflict } from "./recipeDiet";
+import { getIngredientFacts, hasDietConflict } from "./dietFacts";
+
+test.each(cases)(
+  "$name with diet $diet and avoided allergen $avoided is allowed: $isAllowed",
+  ({ diet = "any", avoided, isAllowed, ...ingredient }) => {
+    const profile = buildProfile({ diet, avoidedAllergens: avoided ? [avoided] : [] });
+
+    expect(hasDietConflict(getIngredientFacts(ingredient), profile)).toBe(!isAllowed);
+  },
+);
 
 test.each([
   [{ diet: "vegetarian" }, { diet: "pescatarian" }, false],
