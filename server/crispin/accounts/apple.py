@@ -8,6 +8,8 @@ import jwt
 from django.conf import settings
 from django.utils import timezone
 
+from crispin.common.database import release_connection
+
 logger = logging.getLogger(__name__)
 
 CLIENT_SECRET_LIFETIME = timedelta(minutes=5)
@@ -26,6 +28,7 @@ def revoke_refresh_token(refresh_token: str) -> bool:
 
 def _post_form(endpoint: str, fields: dict[str, str]) -> httpx.Response | None:
     data = {"client_id": settings.APPLE_CLIENT_ID, "client_secret": _sign_client_secret(), **fields}
+    release_connection()
     try:
         return httpx.post(f"{settings.APPLE_AUTH_URL}/{endpoint}", data=data).raise_for_status()
     except httpx.HTTPError as error:

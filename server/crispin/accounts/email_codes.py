@@ -55,20 +55,25 @@ def send_email_code(*, email: str, ip_address: str) -> None:
     )
 
 
-def consume_email_code(*, email: str, code: str) -> None:
-    """Delete the stored code if `code` matches it, or raise BadRequestError.
+def verify_email_code(*, email: str, code: str) -> EmailCode:
+    """Return the stored code if `code` matches it, or raise BadRequestError.
 
     Call this outside a transaction, so that a failed attempt stays counted.
     """
     usable_codes = EmailCode.objects.filter(
         email=email, expires_at__gt=timezone.now(), attempt_count__lt=MAX_ATTEMPT_COUNT
     )
-    code_hash = usable_codes.values_list("code_hash", flat=True).first()
-    if code_hash is None or not usable_codes.update(attempt_count=F("attempt_count") + 1):
+    email_code = usable_codes.first()
+    if email_code is None or not usable_codes.update(attempt_count=F("attempt_count") + 1):
         raise BadRequestError("code_expired", "The code is expired, used or out of attempts.")
-    if not check_password(code, code_hash):
+    if not check_password(code, email_code.code_hash):
         raise BadRequestError("code_incorrect", "The code does not match.")
-    deleted_count, _ = EmailCode.objects.filter(email=email, code_hash=code_hash).delete()
+    return email_code
+
+
+def consume_email_code(email_code: EmailCode) -> None:
+    unchanged_codes = EmailCode.objects.filter(id=email_code.id, code_hash=email_code.code_hash)
+    deleted_count, _ = unchanged_codes.delete()
     if not deleted_count:
         raise BadRequestError("code_expired", "A concurrent request used or replaced the code.")
 

@@ -1,7 +1,8 @@
-"""Verifies the ID tokens of Apple and Google."""
+"""Verifies the ID tokens of Apple and Google, and records their use."""
 
 import logging
 from dataclasses import dataclass
+from datetime import UTC, datetime
 from functools import cache
 from typing import Any
 
@@ -9,7 +10,8 @@ import jwt
 from django.conf import settings
 from django.utils.module_loading import import_string
 
-from crispin.accounts.models import Provider
+from crispin.accounts.hashers import compute_keyed_hash
+from crispin.accounts.models import Provider, UsedIdentityToken
 from crispin.common.errors import BadRequestError, FieldError, ServiceUnavailableError
 
 logger = logging.getLogger(__name__)
@@ -28,6 +30,8 @@ class Identity:
     email: str | None
     # True if the provider vouches that the user still controls `email`.
     is_email_trusted: bool
+    token_hash: str
+    token_expires_at: datetime
 
 
 def get_client_ids(provider: str) -> list[str]:
@@ -60,8 +64,24 @@ def verify_identity_token(*, provider: str, id_token: str, nonce: str) -> Identi
     if claims["nonce"] != nonce:
         raise FieldError("nonce", "invalid", "nonce differs from the token's claim.")
 
-    email = claims.get("email", "").lower() or None
-    return Identity(provider, claims["sub"], email, _is_email_trusted(provider, claims))
+    # One signature has several base64 encodings, so only the signed text identifies a token.
+    signed_text, _ = id_token.rsplit(".", 1)
+    return Identity(
+        provider=provider,
+        subject=claims["sub"],
+        email=claims.get("email", "").lower() or None,
+        is_email_trusted=_is_email_trusted(provider, claims),
+        token_hash=compute_keyed_hash("identity_token", signed_text),
+        token_expires_at=datetime.fromtimestamp(claims["exp"] + CLOCK_SKEW_SECONDS, UTC),
+    )
+
+
+def consume_identity_token(identity: Identity) -> None:
+    _, is_first_use = UsedIdentityToken.objects.get_or_create(
+        token_hash=identity.token_hash, defaults={"expires_at": identity.token_expires_at}
+    )
+    if not is_first_use:
+        raise FieldError("idToken", "used", "idToken has already started a session.")
 
 
 def fetch_signing_key(provider: str, id_token: str) -> jwt.PyJWK:

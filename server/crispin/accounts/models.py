@@ -9,7 +9,7 @@ from django.core.validators import MaxValueValidator, MinLengthValidator
 from django.db import models
 from django.utils import timezone
 
-from crispin.accounts.validators import validate_time_zone
+from crispin.accounts.validators import validate_time_zone, validate_visible_text
 from crispin.households.models import Household
 
 
@@ -83,7 +83,9 @@ class User(AbstractBaseUser):
     # Lower case. Null after deletion, and for a social account without a verified address.
     email = models.EmailField(unique=True, null=True)
     display_name = models.CharField(
-        max_length=20, validators=[MinLengthValidator(2)], default=generate_display_name
+        max_length=20,
+        validators=[MinLengthValidator(2), validate_visible_text],
+        default=generate_display_name,
     )
     display_name_confirmed = models.BooleanField(default=False)
     butler_id = models.CharField(choices=Butler, default=Butler.CRISPIN)
@@ -96,6 +98,8 @@ class User(AbstractBaseUser):
     avoided_allergens = ArrayField(models.CharField(choices=Allergen), default=list, blank=True)
     role = models.CharField(choices=Role, default=Role.USER)
     status = models.CharField(choices=AccountStatus, default=AccountStatus.ACTIVE)
+    # True if the suspension was imposed on a deleted account with the same identity.
+    is_suspension_inherited = models.BooleanField(default=False, db_default=False)
     onboarded = models.BooleanField(default=False)
     household = models.ForeignKey(Household, on_delete=models.PROTECT, related_name="members")
     joined_household_at = models.DateTimeField(default=timezone.now)
@@ -126,6 +130,8 @@ class DeviceSession(models.Model):
 
     id = models.UUIDField(primary_key=True, default=uuid.uuid4)
     user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="sessions")
+    # Identifies the sign-in request, so that a retry of it gets this session.
+    request_hash = models.CharField(max_length=64, null=True, db_index=True)
     created_at = models.DateTimeField(default=timezone.now)
     refreshed_at = models.DateTimeField(default=timezone.now)
 
@@ -159,3 +165,23 @@ class SocialAccount(models.Model):
 
     def __str__(self) -> str:
         return str(self.pk)
+
+
+class UsedIdentityToken(models.Model):
+    """An Apple or Google ID token that has started a session."""
+
+    token_hash = models.CharField(primary_key=True, max_length=64)
+    expires_at = models.DateTimeField()
+
+    def __str__(self) -> str:
+        return self.token_hash
+
+
+class SuspendedIdentity(models.Model):
+    """An e-mail address or social identity of an account that was deleted while suspended."""
+
+    identifier_hash = models.CharField(primary_key=True, max_length=64)
+    expires_at = models.DateTimeField()
+
+    def __str__(self) -> str:
+        return self.identifier_hash

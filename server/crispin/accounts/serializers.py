@@ -1,4 +1,5 @@
 from typing import Any
+from uuid import uuid4
 
 from rest_framework import serializers
 
@@ -17,7 +18,14 @@ class EmailCodeSerializer(CamelCaseSerializer):
     email = LowerCaseEmailField(max_length=254)
 
 
-class CodeVerificationSerializer(EmailCodeSerializer):
+class SignInSerializer(CamelCaseSerializer):
+    request_id = serializers.UUIDField(
+        default=uuid4,
+        help_text="A random secret. Only a retry with the same value can reuse a code or token.",
+    )
+
+
+class CodeVerificationSerializer(EmailCodeSerializer, SignInSerializer):
     code = serializers.RegexField(CODE_PATTERN)
 
 

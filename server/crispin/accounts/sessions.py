@@ -1,19 +1,25 @@
 """Issues, verifies and refreshes the JWTs of a DeviceSession."""
 
 from dataclasses import dataclass
+from datetime import timedelta
 from typing import cast
+from uuid import UUID
 
 from django.utils import timezone
 from rest_framework_simplejwt.exceptions import TokenError
 from rest_framework_simplejwt.tokens import AccessToken, RefreshToken, Token
 
+from crispin.accounts.hashers import compute_keyed_hash
 from crispin.accounts.models import DeviceSession, User
 from crispin.accounts.permissions import require_not_suspended
+from crispin.accounts.suspended_identities import inherit_suspension
 from crispin.common.compiled_queries import CompiledQuery, Parameter, build_instances
 from crispin.common.errors import UnauthorizedError
 from crispin.households.models import Household
 
 SESSION_ID_CLAIM = "sid"
+USER_ID_CLAIM = "sub"
+SIGN_IN_RETRY_PERIOD = timedelta(minutes=10)
 
 # A sign-in that races with the deletion of its account can leave a session behind.
 SESSION_QUERY = CompiledQuery(
@@ -30,9 +36,23 @@ class Credentials:
     profile: User
 
 
-def start_session(user: User) -> Credentials:
-    require_not_suspended(user)
-    return issue_credentials(DeviceSession.objects.create(user=user))
+def start_session(user: User, request_hash: str | None = None) -> Credentials:
+    inherit_suspension(user)
+    # Deletion frees the address, so an inherited suspension blocks sharing but not the sign-in.
+    if not user.is_suspension_inherited:
+        require_not_suspended(user)
+    return issue_credentials(DeviceSession.objects.create(user=user, request_hash=request_hash))
+
+
+def hash_sign_in_request(request_id: UUID, credential: str) -> str:
+    return compute_keyed_hash("sign_in_request", f"{request_id}:{credential}")
+
+
+def resume_sign_in(request_hash: str) -> Credentials | None:
+    """Return tokens for the session that the same request has just started, if there is one."""
+    sessions = DeviceSession.objects.filter(created_at__gt=timezone.now() - SIGN_IN_RETRY_PERIOD)
+    session = sessions.filter(request_hash=request_hash).first()
+    return issue_credentials(session) if session else None
 
 
 def refresh_session(refresh_token: str) -> Credentials:
@@ -52,6 +72,7 @@ def authenticate_access_token(access_token: str) -> DeviceSession:
 def issue_credentials(session: DeviceSession) -> Credentials:
     token = RefreshToken()
     token[SESSION_ID_CLAIM] = str(session.id)
+    token[USER_ID_CLAIM] = str(session.user_id)
     return Credentials(
         access_token=str(token.access_token), refresh_token=str(token), profile=session.user
     )
@@ -61,10 +82,14 @@ def _load_session(token_class: type[Token], encoded_token: str) -> DeviceSession
     try:
         token = token_class(encoded_token)  # type: ignore[arg-type]
         return _get_session(token[SESSION_ID_CLAIM])
-    except (TokenError, DeviceSession.DoesNotExist) as error:
-        raise UnauthorizedError(
-            "invalid_token", f"The {token_class.token_type} token is invalid, expired or revoked."
-        ) from error
+    except TokenError as error:
+        message = f"The {token_class.token_type} token is invalid or expired."
+        raise UnauthorizedError("invalid_token", message) from error
+    except DeviceSession.DoesNotExist as error:
+        user_id = token.get(USER_ID_CLAIM)
+        if user_id and not User.objects.filter(id=user_id, deleted_at=None).exists():
+            raise UnauthorizedError("account_deleted", "The account is deleted.") from error
+        raise UnauthorizedError("invalid_token", "The session has ended.") from error
 
 
 def _get_session(session_id: str) -> DeviceSession:

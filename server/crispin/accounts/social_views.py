@@ -5,7 +5,7 @@ from rest_framework.response import Response
 
 from crispin.accounts.identity_tokens import get_client_ids
 from crispin.accounts.models import Provider
-from crispin.accounts.serializers import CODE_PATTERN, CredentialsSerializer
+from crispin.accounts.serializers import CODE_PATTERN, CredentialsSerializer, SignInSerializer
 from crispin.accounts.social import CodeChallenge, sign_in_with_provider
 from crispin.common.serializers import CamelCaseSerializer, validate_input
 from crispin.common.views import PublicView
@@ -15,7 +15,7 @@ class ProviderListSerializer(CamelCaseSerializer):
     providers = serializers.ListField(child=serializers.ChoiceField(Provider.choices))
 
 
-class SocialSignInSerializer(CamelCaseSerializer):
+class SocialSignInSerializer(SignInSerializer):
     provider = serializers.ChoiceField(Provider.choices)
     id_token = serializers.CharField(max_length=8000)
     nonce = serializers.CharField(max_length=200)
@@ -41,7 +41,7 @@ class SocialSignInView(PublicView):
         responses={200: CredentialsSerializer, 202: CodeChallengeSerializer},
     )
     def post(self, request: Request) -> Response:
-        """Exchange an ID token for our tokens.
+        """Exchange an ID token for our tokens, once.
 
         202 means that the provider does not vouch for the address: request a code for it with
         `POST /auth/code`, then repeat this request with `code`.

@@ -2,11 +2,12 @@ from celery import shared_task
 from django.utils import timezone
 from rest_framework_simplejwt.tokens import RefreshToken
 
-from crispin.accounts.models import DeviceSession, EmailCode
+from crispin.accounts.models import DeviceSession, EmailCode, SuspendedIdentity, UsedIdentityToken
 
 
 @shared_task
 def purge_expired_credentials() -> None:
     now = timezone.now()
-    EmailCode.objects.filter(expires_at__lt=now).delete()
+    for model in (EmailCode, SuspendedIdentity, UsedIdentityToken):
+        model.objects.filter(expires_at__lt=now).delete()
     DeviceSession.objects.filter(refreshed_at__lt=now - RefreshToken.lifetime).delete()

@@ -8,6 +8,7 @@ from django.utils import timezone
 from crispin.accounts.apple import revoke_refresh_token
 from crispin.accounts.models import EmailCode, User
 from crispin.accounts.services import update_profile
+from crispin.accounts.suspended_identities import retain_suspension
 from crispin.media.models import Photo
 from crispin.media.services import delete_photos
 from crispin.memberships.services import detach_user
@@ -25,6 +26,8 @@ def delete_account(*, user: User) -> None:
     """End all access and free the user's identities. `purge_account` later removes the data."""
     detach_user(user=user)
     close_user_activity(user=user)
+    if user.is_suspended:
+        retain_suspension(user)
     user.sessions.all().delete()
     user.social_accounts.update(subject=None)
     EmailCode.objects.filter(email=user.email or "").delete()

@@ -1,11 +1,15 @@
 import re
 from datetime import timedelta
+from unittest.mock import patch
+from uuid import uuid4
 
 import pytest
 from django.core import mail
 from django.utils import timezone
 
+from crispin.accounts.hashers import EmailCodeHasher
 from crispin.accounts.models import AccountStatus, EmailCode
+from crispin.privacy.services import delete_account, purge_deleted_accounts
 from dev.factories.accounts import UserFactory
 from tests.clients import create_client, get_error
 from tests.concurrency import run_concurrently
@@ -29,8 +33,8 @@ def request_code(email=EMAIL):
     return re.search(r"\d{6}", mail.outbox[-1].subject).group()
 
 
-def verify_code(code, email=EMAIL):
-    return create_client(None).post("/auth/verify", {"email": email, "code": code})
+def verify_code(code, email=EMAIL, **fields):
+    return create_client(None).post("/auth/verify", {"email": email, "code": code, **fields})
 
 
 def build_incorrect_code(code):
@@ -65,6 +69,48 @@ def test_code_is_stored_hashed():
     code = request_code()
 
     assert code not in EmailCode.objects.get().code_hash
+
+
+def test_hash_cannot_be_tested_without_the_secret_key(settings):
+    hasher = EmailCodeHasher()
+    code_hash = hasher.encode("123456", hasher.salt())
+    settings.SECRET_KEY = "another-key"
+
+    assert not hasher.verify("123456", code_hash)
+
+
+def test_used_code_is_rejected():
+    code = request_code()
+    verify_code(code)
+
+    assert get_error(verify_code(code)) == (400, "code_expired")
+
+
+@pytest.mark.parametrize(("elapsed_minutes", "expected_status"), [(9, 200), (10, 400)])
+def test_request_can_be_retried_for_ten_minutes(time_machine, elapsed_minutes, expected_status):
+    code, request_id = request_code(), uuid4()
+    verify_code(code, requestId=request_id)
+    time_machine.shift(timedelta(minutes=elapsed_minutes))
+
+    assert verify_code(code, requestId=request_id).status_code == expected_status
+
+
+def test_request_id_does_not_replace_the_code():
+    code, request_id = request_code(), uuid4()
+    verify_code(code, requestId=request_id)
+
+    assert verify_code(build_incorrect_code(code), requestId=request_id).status_code == 400
+
+
+def test_server_error_does_not_consume_the_code():
+    code = request_code()
+    with (
+        patch("crispin.accounts.services.start_session", side_effect=SystemExit),
+        pytest.raises(SystemExit),
+    ):
+        verify_code(code)
+
+    assert verify_code(code).status_code == 200
 
 
 def test_incorrect_code_is_rejected():
@@ -116,3 +162,26 @@ def test_suspended_account_cannot_sign_in():
     UserFactory(email=EMAIL, status=AccountStatus.SUSPENDED)
 
     assert get_error(verify_code(request_code())) == (403, "account_suspended")
+
+
+def delete_suspended_account():
+    user = UserFactory(email=EMAIL, status=AccountStatus.SUSPENDED)
+    delete_account(user=user)
+    purge_deleted_accounts()
+
+
+@pytest.mark.parametrize(("elapsed_days", "expected_status"), [(179, "suspended"), (180, "active")])
+def test_new_account_inherits_a_suspension_for_180_days(
+    time_machine, elapsed_days, expected_status
+):
+    delete_suspended_account()
+    time_machine.shift(timedelta(days=elapsed_days))
+
+    assert verify_code(request_code()).json()["profile"]["status"] == expected_status
+
+
+def test_account_with_an_inherited_suspension_can_sign_in_again():
+    delete_suspended_account()
+    verify_code(request_code())
+
+    assert verify_code(request_code()).status_code == 200

@@ -25,12 +25,20 @@ def test_update_stores_the_settings(client):
         ("timeZone", "Mars/Olympus", "unknown_time_zone"),
         ("displayName", " A ", "min_length"),
         ("displayName", "A" * 21, "max_length"),
+        ("displayName", "\N{ZERO WIDTH SPACE}" * 2, "invalid"),
+        ("displayName", "Alex\nStaff", "invalid"),
+        ("displayName", "Alex\N{RIGHT-TO-LEFT OVERRIDE}", "invalid"),
     ],
 )
 def test_invalid_setting_names_its_field(client, field_name, value, expected_code):
     response = client.patch("/me", {field_name: value})
 
     assert (response.status_code, response.json()["fields"]) == (400, {field_name: expected_code})
+
+
+@pytest.mark.parametrize("name", ["José", "美咲", "نور", "👩\N{ZERO WIDTH JOINER}🍳"])
+def test_display_name_can_be_in_any_script(client, name):
+    assert client.patch("/me", {"displayName": name}).json()["displayName"] == name
 
 
 def test_role_is_read_only(client):

@@ -55,8 +55,8 @@ def test_refresh_can_be_repeated_after_a_lost_response(credentials):
 def test_sign_out_revokes_both_tokens(credentials):
     sign_out(credentials.access_token)
 
-    assert get_profile(credentials.access_token).status_code == 401
-    assert refresh_tokens(credentials.refresh_token).status_code == 401
+    assert get_error(get_profile(credentials.access_token)) == (401, "invalid_token")
+    assert get_error(refresh_tokens(credentials.refresh_token)) == (401, "invalid_token")
 
 
 def test_sign_out_leaves_other_devices_signed_in(credentials, client):

@@ -1,17 +1,22 @@
 import json
 import re
 import uuid
-from datetime import UTC, datetime
+from datetime import UTC, datetime, timedelta
+from functools import partial
+from unittest.mock import patch
 
 import jwt
 import pytest
 from django.core import mail
+from django.utils import timezone
 
-from crispin.accounts.models import AccountStatus
+from crispin.accounts.models import AccountStatus, DeviceSession, UsedIdentityToken, User
+from crispin.accounts.tasks import purge_expired_credentials
 from dev.factories.accounts import UserFactory
 from dev.fakes.identity import build_public_jwk, sign_identity_token
 from dev.processes import LOOPBACK_ADDRESS, find_free_port
 from tests.clients import create_client, get_error
+from tests.concurrency import run_concurrently
 
 pytestmark = pytest.mark.django_db
 
@@ -31,6 +36,11 @@ def published_keys(settings, httpserver):
     settings.APPLE_AUTH_URL = httpserver.url_for(base_path)
     settings.GOOGLE_JWKS_URL = httpserver.url_for(f"{base_path}/keys")
     return keys
+
+
+@pytest.fixture
+def id_token():
+    return sign_identity_token("google", CLAIMS)
 
 
 def post_token(provider, id_token, **fields):
@@ -109,6 +119,67 @@ def test_token_with_another_nonce_is_rejected():
     assert sign_in(nonce="another").json()["fields"] == {"nonce": "invalid"}
 
 
+def test_used_token_is_rejected(id_token):
+    post_token("google", id_token)
+
+    assert post_token("google", id_token).json()["fields"] == {"idToken": "used"}
+
+
+def test_used_token_with_a_padded_signature_is_rejected(id_token):
+    post_token("google", id_token)
+
+    assert post_token("google", f"{id_token}==").status_code == 400
+
+
+@pytest.mark.django_db(transaction=True)
+def test_token_signs_in_only_one_of_two_concurrent_requests(id_token):
+    send_request = partial(post_token, "google", id_token)
+
+    responses = run_concurrently(send_request, send_request)
+
+    assert sorted(response.status_code for response in responses) == [200, 400]
+
+
+def test_retry_after_a_lost_response_gets_the_same_session(id_token):
+    request_id = uuid.uuid4()
+    post_token("google", id_token, requestId=request_id)
+
+    response = post_token("google", id_token, requestId=request_id)
+
+    assert (response.status_code, DeviceSession.objects.count()) == (200, 1)
+
+
+def test_retry_does_not_restore_a_session_that_has_ended(id_token):
+    request_id = uuid.uuid4()
+    post_token("google", id_token, requestId=request_id)
+    DeviceSession.objects.all().delete()
+
+    assert post_token("google", id_token, requestId=request_id).status_code == 400
+
+
+def test_server_error_does_not_consume_the_token(id_token):
+    with (
+        patch("crispin.accounts.social.start_session", side_effect=SystemExit),
+        pytest.raises(SystemExit),
+    ):
+        post_token("google", id_token)
+
+    assert post_token("google", id_token).status_code == 200
+
+
+@pytest.mark.parametrize(("seconds_past_expiry", "expected_count"), [(20, 1), (40, 0)])
+def test_record_of_use_is_purged_after_the_clock_skew(
+    time_machine, seconds_past_expiry, expected_count
+):
+    expires_at = timezone.now() + timedelta(minutes=5)
+    sign_in(exp=expires_at)
+    time_machine.move_to(expires_at + timedelta(seconds=seconds_past_expiry))
+
+    purge_expired_credentials()
+
+    assert UsedIdentityToken.objects.count() == expected_count
+
+
 def test_malformed_token_is_rejected():
     assert post_token("google", "malformed").json()["fields"] == {"idToken": "invalid"}
 
@@ -151,6 +222,14 @@ def test_suspended_account_cannot_sign_in():
     UserFactory(email=CLAIMS["email"], status=AccountStatus.SUSPENDED)
 
     assert get_error(sign_in()) == (403, "account_suspended")
+
+
+def test_suspension_outlasts_deletion_under_a_new_address(user, client):
+    user.social_accounts.create(provider="google", subject=CLAIMS["sub"])
+    User.objects.update(status=AccountStatus.SUSPENDED)
+    client.delete("/me")
+
+    assert sign_in(email="renamed@gmail.com").json()["profile"]["status"] == "suspended"
 
 
 def test_unconfigured_provider_is_not_listed(anonymous_client, settings):

@@ -42,7 +42,15 @@ def test_deletion_signs_out_other_devices_at_once(user, client):
 
     client.delete("/me")
 
-    assert get_error(other_device.get("/me")) == (401, "invalid_token")
+    assert get_error(other_device.get("/me")) == (401, "account_deleted")
+
+
+def test_device_learns_of_the_deletion_after_the_purge(user, client):
+    client.delete("/me")
+
+    purge_deleted_accounts()
+
+    assert get_error(client.get("/me")) == (401, "account_deleted")
 
 
 def test_deletion_frees_the_address_at_once(user, client):
@@ -78,7 +86,7 @@ def test_operator_can_delete_an_account(user, client):
 def test_session_that_raced_with_the_deletion_is_invalid(user, client):
     client.delete("/me")
 
-    assert get_error(create_client(user).get("/me")) == (401, "invalid_token")
+    assert get_error(create_client(user).get("/me")) == (401, "account_deleted")
 
 
 def test_purge_keeps_a_household_that_the_account_joined_during_its_deletion(user, client):
