@@ -27,7 +27,7 @@ class Digest(models.Model):
     ingredient_ids = ArrayField(models.UUIDField())
     sent_at = models.DateTimeField(default=timezone.now)
     read = models.BooleanField(default=False)
-    # The earliest time at which a worker may attempt the push. Null once no attempt is needed.
+    # When the push was queued. Null while it is being sent, and once no attempt is needed.
     push_due_at = models.DateTimeField(null=True)
     push_expires_at = models.DateTimeField()
 

@@ -1,25 +1,29 @@
-"""Pushes stored digests. `Digest.push_due_at` is the queue, so a failed run loses nothing."""
+"""Pushes stored digests. `Digest.push_due_at` is the queue.
+
+Each digest leaves the queue immediately before its push is sent, and returns if the send fails. A
+killed worker therefore repeats no push, and the gateway completes those that it has received.
+"""
 
 import logging
-from collections.abc import Sequence
+from collections.abc import Iterator
 from datetime import timedelta
 from typing import Any
-from uuid import UUID
 
 from django.db import transaction
+from django.db.models import Exists, OuterRef, QuerySet
 from django.utils import timezone
 
 from crispin.alerts.models import Alert, Digest
 from crispin.alerts.wording import build_title
 from crispin.push.delivery import Push, deliver_pushes
+from crispin.push.models import Device
+from crispin.push.selectors import group_devices_by_user, list_reachable_devices
 from crispin.push.sender import Channel, DeliveryOptions
 
 logger = logging.getLogger(__name__)
 
-PUSH_BATCH_SIZE = 50
-# Both are shorter than the 15 minutes between runs: the next run takes over a killed worker's
-# batch, and runs do not pile up behind a gateway that times out.
-LEASE_DURATION = timedelta(minutes=10)
+PUSH_BATCH_SIZE = 100
+# Shorter than the 15 minutes between runs, which would pile up behind a gateway that times out.
 MAX_RUN_DURATION = timedelta(minutes=5)
 # How long after its window a push still reaches a phone that was offline.
 OFFLINE_GRACE_PERIOD = timedelta(hours=9)
@@ -29,48 +33,47 @@ MAX_PAYLOAD_ID_COUNT = 20
 
 @transaction.atomic
 def abandon_expired_pushes() -> None:
-    """Stop retrying digests whose window has closed, and let the next digest name their food."""
+    """Stop retrying digests whose window has closed. The next one names the food of unread ones."""
     digests = Digest.objects.filter(
         push_due_at__lte=timezone.now(), push_expires_at__lte=timezone.now()
     )
-    Alert.objects.filter(digest__in=digests).delete()
+    Alert.objects.filter(digest__in=digests.filter(read=False)).delete()
     digests.update(push_due_at=None)
 
 
 def push_pending_digests() -> None:
-    started_at = timezone.now()
-    digests = Digest.objects.filter(push_due_at__lte=started_at, push_expires_at__gt=started_at)
-    digest_ids = list(digests.order_by("push_due_at").values_list("id", flat=True))
+    now = timezone.now()
+    due_digests = Digest.objects.filter(push_due_at__lte=now, push_expires_at__gt=now)
+    has_device = Exists(list_reachable_devices().filter(session__user=OuterRef("owner")))
+    due_digests.exclude(has_device, read=False).update(push_due_at=None)
+    deliver_pushes(_dequeue_pushes(due_digests), on_failure=_requeue_push)
+
+
+def _dequeue_pushes(due_digests: QuerySet[Digest]) -> Iterator[Push]:
+    deadline = timezone.now() + MAX_RUN_DURATION
+    digest_ids = list(due_digests.order_by("push_due_at").values_list("id", flat=True))
     for offset in range(0, len(digest_ids), PUSH_BATCH_SIZE):
-        if timezone.now() - started_at > MAX_RUN_DURATION:
+        if timezone.now() > deadline:
             logger.warning("Deferred %d digests to the next run.", len(digest_ids) - offset)
             return
-        _push_digests(_lease_digests(digest_ids[offset : offset + PUSH_BATCH_SIZE]))
+        digests = Digest.objects.filter(id__in=digest_ids[offset : offset + PUSH_BATCH_SIZE])
+        devices_by_user = group_devices_by_user([digest.owner_id for digest in digests])
+        for digest in digests:
+            # The update matches no row if another worker has taken the digest.
+            if due_digests.filter(id=digest.id).update(push_due_at=None):
+                yield _build_push(digest, devices_by_user[digest.owner_id])
 
 
-@transaction.atomic
-def _lease_digests(digest_ids: Sequence[UUID]) -> list[Digest]:
-    """Reserve those of `digest_ids` that no other worker has reserved or pushed."""
-    now = timezone.now()
-    lockable_digests = Digest.objects.select_for_update(skip_locked=True, no_key=True)
-    digests = lockable_digests.filter(push_due_at__lte=now).in_bulk(digest_ids)
-    Digest.objects.filter(id__in=digests.keys()).update(push_due_at=now + LEASE_DURATION)
-    return list(digests.values())
+def _requeue_push(push: Push) -> None:
+    Digest.objects.filter(id=push.options.collapse_id).update(push_due_at=timezone.now())
 
 
-def _push_digests(digests: Sequence[Digest]) -> None:
-    pushes = {digest.owner_id: _build_push(digest) for digest in digests if not digest.read}
-    failed_user_ids = deliver_pushes(pushes)
-    batch = Digest.objects.filter(id__in=[digest.id for digest in digests])
-    batch.exclude(owner_id__in=failed_user_ids).update(push_due_at=None)
-    batch.filter(owner_id__in=failed_user_ids).update(push_due_at=timezone.now())
-
-
-def _build_push(digest: Digest) -> Push:
+def _build_push(digest: Digest, devices: list[Device]) -> Push:
     params: dict[str, Any] = {"localDate": digest.local_date.isoformat()}
     if len(digest.ingredient_ids) <= MAX_PAYLOAD_ID_COUNT:
         params["ingredientIds"] = [str(ingredient_id) for ingredient_id in digest.ingredient_ids]
     return Push(
+        devices=devices,
         title=build_title(digest.headline),
         body=digest.body,
         data={"route": "Digest", "params": params},

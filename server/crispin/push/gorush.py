@@ -26,6 +26,9 @@ DEAD_TOKEN_PHRASES = (
 
 
 class GorushSender:
+    def __init__(self) -> None:
+        self._client = _get_client(settings.PUSH_GATEWAY_URL, settings.PUSH_GATEWAY_TOKEN)
+
     def send(
         self,
         token: str,
@@ -38,7 +41,8 @@ class GorushSender:
     ) -> None:
         build_fields = _build_ios_fields if platform == Platform.IOS else _build_android_fields
         fields = build_fields(title, body, data, options)
-        failure = _post_notification({"tokens": [token], "priority": "high", **fields})
+        notification = {"tokens": [token], "priority": "high", **fields}
+        failure = _post_notification(self._client, notification)
         if failure is None:
             return
         # A transport error quotes the APNs URL, which ends in the token.
@@ -87,9 +91,8 @@ def _build_android_fields(
     }
 
 
-def _post_notification(notification: dict[str, Any]) -> str | None:
+def _post_notification(client: httpx.Client, notification: dict[str, Any]) -> str | None:
     """Return the gateway's reason for not sending `notification`, or None if it was sent."""
-    client = _get_client(settings.PUSH_GATEWAY_URL, settings.PUSH_GATEWAY_TOKEN)
     try:
         response = client.post(
             "/api/push", json={"notifications": [notification]}, timeout=TIMEOUT_SECONDS

@@ -6,7 +6,7 @@ from django.db import transaction
 from crispin.accounts.models import DeviceSession
 from crispin.common.errors import UnauthorizedError
 from crispin.push.models import Device
-from crispin.push.selectors import list_reachable_devices
+from crispin.push.selectors import list_enabled_platforms
 from crispin.push.tasks import send_push
 
 
@@ -29,7 +29,7 @@ def notify_user(*, user_id: UUID, title: str, body: str, data: dict[str, Any]) -
     """
 
     def queue_push() -> None:
-        if list_reachable_devices([user_id]).exists():
+        if list_enabled_platforms():
             send_push.delay(push_id=uuid4(), user_id=user_id, title=title, body=body, data=data)
 
     transaction.on_commit(queue_push, robust=True)

@@ -6,6 +6,7 @@ from celery import shared_task
 from django.utils import timezone
 
 from crispin.push.delivery import Push, deliver_pushes
+from crispin.push.selectors import list_reachable_devices
 from crispin.push.sender import Channel, DeliveryOptions, PushUnavailableError
 
 PUSH_LIFETIME = timedelta(days=1)
@@ -14,5 +15,8 @@ PUSH_LIFETIME = timedelta(days=1)
 @shared_task(autoretry_for=(PushUnavailableError,), retry_backoff=30, max_retries=5)
 def send_push(*, push_id: UUID, user_id: UUID, title: str, body: str, data: dict[str, Any]) -> None:
     options = DeliveryOptions(Channel.SHARING, str(push_id), timezone.now() + PUSH_LIFETIME)
-    if deliver_pushes({user_id: Push(title, body, data, options)}):
+    devices = list(list_reachable_devices().filter(session__user=user_id))
+    failed_pushes: list[Push] = []
+    deliver_pushes([Push(devices, title, body, data, options)], on_failure=failed_pushes.append)
+    if failed_pushes:
         raise PushUnavailableError(f"No device accepted push {push_id}.")

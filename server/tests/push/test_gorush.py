@@ -12,7 +12,7 @@ from tests.push_gateway import PushGateway
 
 EXPIRES_AT = datetime(2027, 3, 9, 12, tzinfo=UTC)
 DATA = {"route": "Digest", "params": {"localDate": "2027-03-09"}}
-PUSH = Push("Title", "Body", DATA, DeliveryOptions(Channel.ALERTS, "digest-1", EXPIRES_AT))
+OPTIONS = DeliveryOptions(Channel.ALERTS, "digest-1", EXPIRES_AT)
 
 
 @pytest.fixture(autouse=True)
@@ -25,8 +25,16 @@ def device(user):
     return DeviceFactory(user=user)
 
 
-def test_ios_payload_has_an_alert_and_its_data_under_body(gateway, user, device):
-    deliver_pushes({user.id: PUSH})
+def push_to_all_devices():
+    """Return the pushes to retry."""
+    push = Push(list(Device.objects.all()), "Title", "Body", DATA, OPTIONS)
+    failed_pushes = []
+    deliver_pushes([push], on_failure=failed_pushes.append)
+    return failed_pushes
+
+
+def test_ios_payload_has_an_alert_and_its_data_under_body(gateway, device):
+    push_to_all_devices()
 
     assert gateway.sent_notifications == [
         {
@@ -50,7 +58,7 @@ def test_android_payload_is_data_only(gateway, user, time_machine):
     time_machine.move_to(EXPIRES_AT - timedelta(hours=1), tick=False)
     device = DeviceFactory(user=user, platform="android")
 
-    deliver_pushes({user.id: PUSH})
+    push_to_all_devices()
 
     assert gateway.sent_notifications == [
         {
@@ -69,10 +77,10 @@ def test_android_payload_is_data_only(gateway, user, time_machine):
     ]
 
 
-def test_request_carries_the_gateway_token(httpserver, settings, user, device):
+def test_request_carries_the_gateway_token(httpserver, settings, device):
     settings.PUSH_GATEWAY_TOKEN = "secret"
 
-    deliver_pushes({user.id: PUSH})
+    push_to_all_devices()
 
     [(request, _)] = httpserver.log
     assert request.headers["Authorization"] == "Bearer secret"
@@ -88,18 +96,18 @@ def test_request_carries_the_gateway_token(httpserver, settings, user, device):
         "The registration token is not a valid FCM registration token",
     ],
 )
-def test_dead_token_is_removed_and_not_retried(gateway, user, device, error):
+def test_dead_token_is_removed_and_not_retried(gateway, device, error):
     gateway.errors_by_token[device.token] = error
 
-    assert deliver_pushes({user.id: PUSH}) == set()
+    assert push_to_all_devices() == []
     assert not Device.objects.exists()
 
 
 @pytest.mark.parametrize("error", ["BadDeviceToken", "ServiceUnavailable", "max capacity reached"])
-def test_other_failure_keeps_the_token_for_a_retry(gateway, user, device, error):
+def test_other_failure_keeps_the_token_for_a_retry(gateway, device, error):
     gateway.errors_by_token[device.token] = error
 
-    assert deliver_pushes({user.id: PUSH}) == {user.id}
+    assert len(push_to_all_devices()) == 1
     assert Device.objects.exists()
 
 
@@ -111,27 +119,27 @@ def test_other_failure_keeps_the_token_for_a_retry(gateway, user, device, error)
         pytest.param(200, '{"success": "ok", "counts": 0, "logs": []}', id="disabled platform"),
     ],
 )
-def test_response_without_a_sent_push_is_retried(httpserver, user, device, status, body):
+def test_response_without_a_sent_push_is_retried(httpserver, device, status, body):
     httpserver.expect_oneshot_request("/api/push").respond_with_data(body, status)
 
-    assert deliver_pushes({user.id: PUSH}) == {user.id}
+    assert len(push_to_all_devices()) == 1
 
 
-def test_unreachable_gateway_is_retried(settings, user, device):
+def test_unreachable_gateway_is_retried(settings, device):
     settings.PUSH_GATEWAY_URL = f"http://127.0.0.1:{find_free_port()}"
 
-    assert deliver_pushes({user.id: PUSH}) == {user.id}
+    assert len(push_to_all_devices()) == 1
 
 
 def test_user_is_not_retried_once_one_device_has_the_push(gateway, user, device):
     gateway.errors_by_token[DeviceFactory(user=user).token] = "ServiceUnavailable"
 
-    assert deliver_pushes({user.id: PUSH}) == set()
+    assert push_to_all_devices() == []
 
 
-def test_log_has_the_reason_without_the_token(gateway, user, device, caplog):
+def test_log_has_the_reason_without_the_token(gateway, device, caplog):
     gateway.errors_by_token[device.token] = f'Post "/3/device/{device.token}": timeout'
 
-    deliver_pushes({user.id: PUSH})
+    push_to_all_devices()
 
     assert 'Post "/3/device/<token>": timeout' in caplog.text
