@@ -2,6 +2,8 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { buildCredentials } from "@tests/builders/profile";
 import { advanceTime, listRequestBodies, renderApp } from "@tests/renderApp";
 
+import { TAB_ROLE } from "@/navigation/TabBar";
+
 async function submitEmail(email, reply = [204]) {
   const app = await renderApp({ isSignedIn: false });
   app.api.onPost("/auth/code").reply(...reply);
@@ -18,7 +20,7 @@ test("a pasted code with spaces signs in", async () => {
 
   fireEvent.changeText(await screen.findByLabelText("6-digit code"), "482 719");
 
-  expect(await screen.findByRole("tab", { name: "Fridge" })).toBeSelected();
+  expect(await screen.findByRole(TAB_ROLE, { name: "Fridge" })).toBeSelected();
 });
 
 test("an incorrect code shows a message and stays in the field", async () => {
@@ -82,7 +84,7 @@ test("an address that the provider does not vouch for is confirmed with a code",
 
   await user.press(screen.getByRole("button", { name: /Google/i }));
   fireEvent.changeText(await screen.findByLabelText("6-digit code"), "482719");
-  await screen.findByRole("tab", { name: "Fridge" });
+  await screen.findByRole(TAB_ROLE, { name: "Fridge" });
 
   expect(listRequestBodies(api, "post", "/auth/social")[1]).toMatchObject({
     idToken: "id-token",

@@ -1,6 +1,8 @@
 import { screen } from "@testing-library/react-native";
 import { listRequestBodies, renderApp } from "@tests/renderApp";
 
+import { TAB_ROLE } from "@/navigation/TabBar";
+
 const NEW_ACCOUNT = { profile: { onboarded: false } };
 
 test("onboarding saves the chosen butler and lead time", async () => {
@@ -10,7 +12,7 @@ test("onboarding saves the chosen butler and lead time", async () => {
   await user.press(screen.getByRole("button", { name: "Increase Lead time" }));
   await user.press(screen.getByRole("button", { name: "Continue with Mabel" }));
   await user.press(screen.getByRole("button", { name: "Not now" }));
-  await screen.findByRole("tab", { name: "Fridge" });
+  await screen.findByRole(TAB_ROLE, { name: "Fridge" });
 
   expect(listRequestBodies(api, "patch", "/me")).toEqual([
     { butlerId: "butler2", leadDays: 3, onboarded: true },
@@ -24,5 +26,5 @@ test("onboarding finishes when notification permission is denied", async () => {
   await user.press(screen.getByRole("button", { name: "Continue with Crispin" }));
   await user.press(screen.getByRole("button", { name: "Allow notifications" }));
 
-  expect(await screen.findByRole("tab", { name: "Fridge" })).toBeSelected();
+  expect(await screen.findByRole(TAB_ROLE, { name: "Fridge" })).toBeSelected();
 });
