@@ -1,53 +1,57 @@
-import csv
 import io
+from collections.abc import AsyncIterator, Iterable
 from importlib import import_module
 from typing import Any
+from zipfile import ZIP_DEFLATED, ZipFile
 
+import orjson
+from asgiref.sync import sync_to_async
 from django.apps import apps
 from django.utils.module_loading import module_has_submodule
 
 from crispin.accounts.models import User
-from crispin.inventory.models import Ingredient
+from crispin.media.export import build_archive_path, list_exported_photos
+from crispin.media.models import Photo
+from crispin.media.services import read_photo
 
-CSV_COLUMNS = (
-    "name",
-    "brand",
-    "category",
-    "quantity",
-    "unit",
-    "storage",
-    "purchased_on",
-    "opened_on",
-    "date_kind",
-    "date_value",
-    "date_estimated",
-    "status",
-    "barcode",
-    "note",
-)
-# A spreadsheet evaluates a cell that starts with one of these as a formula.
-FORMULA_PREFIXES = ("=", "+", "-", "@", "\t", "\r")
+JSON_FILE_NAME = "crispin-data.json"
 
 
-def export_account(user: User) -> dict[str, Any]:
+class ChunkBuffer(io.RawIOBase):
+    """A stream that cannot seek, so ZipFile never returns to bytes that were already sent."""
+
+    def __init__(self) -> None:
+        self._chunks: list[bytes] = []
+
+    def write(self, data: Any) -> int:
+        self._chunks.append(data)
+        return len(data)
+
+    def take_bytes(self) -> bytes:
+        chunks, self._chunks = self._chunks, []
+        return b"".join(chunks)
+
+
+def export_json(user: User) -> bytes:
     """Merge the result of `export_user_data` from the `export` module of every Django app."""
     sections: dict[str, Any] = {}
     for app in apps.get_app_configs():
         if module_has_submodule(app.module, "export"):
             sections |= import_module(f"{app.name}.export").export_user_data(user)
-    return sections
+    return orjson.dumps(sections, default=str, option=orjson.OPT_INDENT_2 | orjson.OPT_UTC_Z)
 
 
-def export_ingredients_csv(user: User) -> bytes:
-    ingredients = Ingredient.objects.filter(household=user.household_id, deleted=False)
-    rows = ingredients.order_by("created_at").values_list(*CSV_COLUMNS)
-    buffer = io.StringIO()
-    writer = csv.writer(buffer)
-    writer.writerow(CSV_COLUMNS)
-    writer.writerows(map(_escape_formula, row) for row in rows)
-    # Excel needs the byte order mark to read UTF-8.
-    return buffer.getvalue().encode("utf-8-sig")
+def export_archive(user: User) -> AsyncIterator[bytes]:
+    """Return the chunks of a ZIP file with the JSON export and the photos."""
+    return _stream_archive(export_json(user), list(list_exported_photos(user)))
 
 
-def _escape_formula(value: object) -> object:
-    return f"'{value}" if isinstance(value, str) and value.startswith(FORMULA_PREFIXES) else value
+async def _stream_archive(json_bytes: bytes, photos: Iterable[Photo]) -> AsyncIterator[bytes]:
+    """Asynchronous, because Django under ASGI would read a synchronous iterator into memory."""
+    buffer = ChunkBuffer()
+    with ZipFile(buffer, "w", ZIP_DEFLATED, compresslevel=0) as archive:
+        archive.writestr(JSON_FILE_NAME, json_bytes)
+        for photo in photos:
+            archive.writestr(build_archive_path(photo), await sync_to_async(read_photo)(photo))
+            yield buffer.take_bytes()
+    yield buffer.take_bytes()

@@ -1,4 +1,4 @@
-from django.http import HttpResponse
+from django.http import HttpResponse, StreamingHttpResponse
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
 from rest_framework.response import Response
@@ -7,7 +7,8 @@ from rest_framework.views import APIView
 from crispin.accounts.authentication import AuthenticatedRequest
 from crispin.accounts.views import ProfileView
 from crispin.common.views import FileView
-from crispin.privacy.data_export import export_account, export_ingredients_csv
+from crispin.privacy.data_export import export_archive, export_json
+from crispin.privacy.ingredients_csv import export_ingredients_csv
 from crispin.privacy.services import delete_account
 
 
@@ -22,8 +23,17 @@ class AccountView(ProfileView):
 
 class AccountExportView(APIView):
     @extend_schema(operation_id="exportAccount", responses=OpenApiTypes.OBJECT)
-    def get(self, request: AuthenticatedRequest) -> Response:
-        return Response(export_account(request.user))
+    def get(self, request: AuthenticatedRequest) -> HttpResponse:
+        return HttpResponse(export_json(request.user), content_type="application/json")
+
+
+class ArchiveExportView(FileView):
+    @extend_schema(
+        operation_id="exportArchive", responses={(200, "application/zip"): OpenApiTypes.BINARY}
+    )
+    def get(self, request: AuthenticatedRequest) -> StreamingHttpResponse:
+        """Stream the JSON export with the photos. A storage failure aborts the connection."""
+        return StreamingHttpResponse(export_archive(request.user), content_type="application/zip")
 
 
 class IngredientExportView(FileView):
