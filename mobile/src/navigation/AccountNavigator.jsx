@@ -7,7 +7,8 @@ import { useLiveEvents } from "@/hooks/useLiveEvents";
 import { AllowNotificationsScreen } from "@/screens/onboarding/AllowNotificationsScreen";
 import { ChooseButlerScreen } from "@/screens/onboarding/ChooseButlerScreen";
 
-import { MainTabs, TAB_PATHS } from "./MainTabs";
+import { buildLinkingOptions } from "./linking";
+import { MainTabs } from "./MainTabs";
 import { RootStack } from "./RootStack";
 import { FEATURE_ROUTES } from "./routes";
 
@@ -17,20 +18,10 @@ const ONBOARDING_ROUTES = {
 };
 const MAIN_ROUTES = { Tabs: { component: MainTabs }, ...FEATURE_ROUTES };
 
-const FEATURE_PATHS = Object.fromEntries(
-  Object.entries(FEATURE_ROUTES)
-    .filter(([, route]) => route.path)
-    .map(([name, route]) => [name, route.path]),
-);
-
-const LINK_CONFIG = {
-  initialRouteName: "Tabs",
-  screens: { Tabs: { screens: TAB_PATHS }, ...FEATURE_PATHS },
-};
-
 export function AccountNavigator() {
   const { onboarded } = useProfile();
-  const linking = useLinking();
+  const { links } = useServices();
+  const linking = useMemo(() => buildLinkingOptions(links), [links]);
   useProfileRefresh();
   useLiveEvents();
 
@@ -38,17 +29,4 @@ export function AccountNavigator() {
     return <RootStack key="onboarding" routes={ONBOARDING_ROUTES} />;
   }
   return <RootStack key="main" routes={MAIN_ROUTES} linking={linking} />;
-}
-
-function useLinking() {
-  const { links } = useServices();
-  return useMemo(
-    () => ({
-      prefixes: [links.getLinkPrefix()],
-      config: LINK_CONFIG,
-      getInitialURL: links.takePendingLink,
-      subscribe: links.subscribeToLinks,
-    }),
-    [links],
-  );
 }
