@@ -48,7 +48,7 @@ async function retryWithNewToken(error) {
     throw error;
   }
   if (config.url === REFRESH_PATH) {
-    await endSession();
+    await endSession(response.data?.code);
     throw error;
   }
   pendingRefresh ??= refreshTokens().finally(() => {

@@ -4,7 +4,10 @@ import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
 import { useState } from "react";
 
-import { useAccountStorage } from "@/hooks/useAccountStorage";
+import { getSessionUserId } from "@/api/session";
+import { createAccountStorage } from "@/storage/accountStorage";
+
+import { useProfile } from "./ProfileContext";
 
 // Increment when a persisted response changes shape. The cache holds only what can be refetched.
 const CACHE_VERSION = "1";
@@ -24,6 +27,18 @@ function createQueryClient() {
   });
 }
 
+function createPersister(userId) {
+  return createAsyncStoragePersister({
+    key: createAccountStorage(userId).buildKey("queries"),
+    storage: {
+      getItem: AsyncStorage.getItem,
+      removeItem: AsyncStorage.removeItem,
+      // Writes are throttled, so one can follow the sign-out that removed the account's data.
+      setItem: (key, value) => getSessionUserId() === userId && AsyncStorage.setItem(key, value),
+    },
+  });
+}
+
 export function AnonymousQueryProvider({ children }) {
   const [queryClient] = useState(createQueryClient);
   return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
@@ -31,13 +46,10 @@ export function AnonymousQueryProvider({ children }) {
 
 /** Mount with the user ID as `key`, so that each account gets its own cache. */
 export function AccountQueryProvider({ children }) {
-  const accountStorage = useAccountStorage();
+  const userId = useProfile().id;
   const [queryClient] = useState(createQueryClient);
   const [persistOptions] = useState(() => ({
-    persister: createAsyncStoragePersister({
-      storage: AsyncStorage,
-      key: accountStorage.buildKey("queries"),
-    }),
+    persister: createPersister(userId),
     buster: CACHE_VERSION,
     maxAge: Infinity,
     dehydrateOptions: {
