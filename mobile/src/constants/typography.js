@@ -6,6 +6,8 @@ export const FONT_FAMILIES = {
   extraBold: "Figtree_800ExtraBold",
 };
 
+export const MAX_FONT_SCALE = 2;
+
 // The family selects the weight: with `fontWeight`, Android would use the system font instead.
 function buildVariant(fontSize, lineHeight, weight, letterSpacing = 0) {
   const fontFamily = FONT_FAMILIES[weight];

@@ -1,6 +1,6 @@
 import { StyleSheet, TextInput } from "react-native";
 
-import { TEXT_VARIANTS } from "@/constants/typography";
+import { MAX_FONT_SCALE, TEXT_VARIANTS } from "@/constants/typography";
 import { useColors } from "@/hooks/useColors";
 
 /** A themed TextInput without a border, for building inputs. */
@@ -11,7 +11,7 @@ export function BareInput({ label, variant = "bodyLarge", style, ...props }) {
   return (
     <TextInput
       aria-label={label}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.onSurfaceVariant}
       cursorColor={colors.primary}
       style={[styles.input, { fontFamily, fontSize, color: colors.onSurface }, style]}

@@ -1,9 +1,10 @@
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { Box } from "@/components/themed/Box";
 import { Text } from "@/components/themed/Text";
 import { formatUnit, parseQuantity } from "@/domain/quantity";
 import { stepQuantity } from "@/domain/quantityStep";
+import { useFontScale } from "@/hooks/useFontScale";
 
 import { BareInput } from "./BareInput";
 import { FieldError } from "./FieldError";
@@ -41,7 +42,7 @@ export function QuantityStepper({
   const { buttonSize, width, valueVariant, longValueVariant, unitVariant } = isLarge
     ? SIZES.large
     : SIZES.compact;
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { quantity = "0" } = parseQuantity(value);
   const getNextQuantity = (direction) =>
     stepQuantity(quantity, direction, { unit, max, isZeroAllowed });
@@ -67,6 +68,8 @@ export function QuantityStepper({
             value={value}
             onChangeText={onChange}
             inputMode="decimal"
+            // On iOS this adds a Done button, which the decimal keypad lacks.
+            enterKeyHint="done"
             selectTextOnFocus
             style={[styles.input, { flex: value.length + 1 }]}
           />

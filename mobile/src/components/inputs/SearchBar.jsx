@@ -18,7 +18,7 @@ export function SearchBar({ label, icon = "magnify", value, onChangeText, ...pro
         onChangeText={onChangeText}
         autoCorrect={false}
         enterKeyHint="search"
-        style={styles.input}
+        style={[styles.input, props.multiline && styles.multilineInput]}
         {...props}
       />
       {value !== "" && (
@@ -36,4 +36,5 @@ export function SearchBar({ label, icon = "magnify", value, onChangeText, ...pro
 const styles = StyleSheet.create({
   bar: { flexDirection: "row", alignItems: "center", gap: 8, paddingLeft: 14, borderRadius: 14 },
   input: { flex: 1, minHeight: 48 },
+  multilineInput: { maxHeight: 120, paddingTop: 14, paddingBottom: 14 },
 });

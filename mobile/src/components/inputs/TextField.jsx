@@ -26,6 +26,8 @@ export function TextField({
 }) {
   const [isFocused, setIsFocused] = useState(false);
   const isLabelRaised = isFocused || value !== "";
+  // With a `submitBehavior`, a multiline input holds one line unless more are pasted.
+  const isParagraph = props.multiline && !props.submitBehavior;
   const focusColor = isFocused ? "primary" : undefined;
 
   function handleBlur(event) {
@@ -43,7 +45,11 @@ export function TextField({
           placeholder={isLabelRaised ? undefined : label}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
-          style={[styles.input, props.multiline && styles.multilineInput]}
+          style={[
+            styles.input,
+            props.multiline && styles.multilineInput,
+            isParagraph && styles.paragraphInput,
+          ]}
           {...props}
         />
         {trailing}
@@ -96,6 +102,7 @@ function CharacterCount({ length, limit }) {
 
 const styles = StyleSheet.create({
   input: { flex: 1, minHeight: 52 },
-  multilineInput: { minHeight: 76, paddingTop: 15, paddingBottom: 15, textAlignVertical: "top" },
+  multilineInput: { paddingTop: 16, paddingBottom: 16, textAlignVertical: "top" },
+  paragraphInput: { minHeight: 76 },
   count: { marginTop: 4, paddingHorizontal: 4 },
 });
