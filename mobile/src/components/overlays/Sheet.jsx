@@ -1,13 +1,13 @@
-import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import BottomSheet from "@gorhom/bottom-sheet";
 import { useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Box } from "@/components/themed/Box";
 import { Text } from "@/components/themed/Text";
-import { useSheetKeyboard } from "@/hooks/useSheetKeyboard";
 
 import { Overlay } from "./Overlay";
+import { SheetScrollView } from "./SheetScrollView";
 import { DiscardChangesDialog } from "./UnsavedChangesDialog";
 
 const SPRING = { damping: 24, stiffness: 260, mass: 1, overshootClamping: true };
@@ -29,10 +29,6 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const [isConfirming, setIsConfirming] = useState(false);
   const sheetRef = useRef(null);
-  const scrollViewRef = useRef(null);
-  const contentRef = useRef(null);
-  const { keyboardHeight, handleViewportLayout } = useSheetKeyboard({ scrollViewRef, contentRef });
-  const paddingBottom = Math.max(insets.bottom, keyboardHeight) + 16;
   const requestClose = () => (hasChanges ? setIsConfirming(true) : onClose());
 
   function keepEditing() {
@@ -57,25 +53,19 @@ export function Sheet({
         onChange={(index) => index === 0 && onOpen?.()}
         onClose={requestClose}
       >
-        <BottomSheetScrollView
-          ref={scrollViewRef}
-          keyboardShouldPersistTaps="handled"
-          onLayout={handleViewportLayout}
-        >
-          <View ref={contentRef} style={[styles.content, { paddingBottom }]}>
-            <View style={styles.header}>
-              {leading}
-              <View style={styles.titles}>
-                <Text role="heading" variant="headlineSmall">
-                  {title}
-                </Text>
-                {Boolean(subtitle) && <Text color="onSurfaceVariant">{subtitle}</Text>}
-              </View>
-              {trailing}
+        <SheetScrollView contentStyle={styles.content}>
+          <View style={styles.header}>
+            {leading}
+            <View style={styles.titles}>
+              <Text role="heading" variant="headlineSmall">
+                {title}
+              </Text>
+              {Boolean(subtitle) && <Text color="onSurfaceVariant">{subtitle}</Text>}
             </View>
-            {children}
+            {trailing}
           </View>
-        </BottomSheetScrollView>
+          {children}
+        </SheetScrollView>
       </BottomSheet>
       {isConfirming && <DiscardChangesDialog onConfirm={() => onClose()} onCancel={keepEditing} />}
     </Overlay>
