@@ -1,14 +1,14 @@
 import { useScrollToTop } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
 import { useMemo, useRef } from "react";
-import { RefreshControl, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { FLOATING_BUTTON_CLEARANCE } from "@/components/layout/FloatingButton";
 import { CardSlice } from "@/components/themed/Card";
+import { RefreshControl } from "@/components/themed/RefreshControl";
 import { buildListEntries } from "@/domain/listEntries";
 import { useManualSync } from "@/hooks/fridge/useManualSync";
 import { setSwipedRow } from "@/hooks/store/useSwipedRowStore";
-import { useColors } from "@/hooks/useColors";
 
 import { AnimatedCell, ListEntriesContext } from "./AnimatedCell";
 import { GroupHeader } from "./GroupHeader";
@@ -23,7 +23,6 @@ const NO_SCROLL_ANCHORING = { disabled: true };
 export function GroupedList({ groups, collapsedGroups, renderRow, header, emptyState }) {
   const listRef = useRef(null);
   useScrollToTop(listRef);
-  const colors = useColors();
   const { isSyncing, startSync } = useManualSync();
   const { keys: collapsedKeys, toggleKey } = collapsedGroups;
   const entries = useMemo(() => buildListEntries(groups, collapsedKeys), [groups, collapsedKeys]);
@@ -69,15 +68,7 @@ export function GroupedList({ groups, collapsedGroups, renderRow, header, emptyS
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         onScrollBeginDrag={() => setSwipedRow(null)}
-        refreshControl={
-          <RefreshControl
-            refreshing={isSyncing}
-            onRefresh={startSync}
-            tintColor={colors.primary}
-            colors={[colors.primary]}
-            progressBackgroundColor={colors.surface}
-          />
-        }
+        refreshControl={<RefreshControl refreshing={isSyncing} onRefresh={startSync} />}
         contentContainerStyle={styles.content}
       />
     </ListEntriesContext>

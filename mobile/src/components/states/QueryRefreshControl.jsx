@@ -1,12 +1,10 @@
 import { useMutation } from "@tanstack/react-query";
-import { RefreshControl } from "react-native";
 
+import { RefreshControl } from "@/components/themed/RefreshControl";
 import { useSnackbar } from "@/contexts/SnackbarContext";
-import { useColors } from "@/hooks/useColors";
 
 /** Pull to refresh. It spins only for a pull, not for a background refetch of `query`. */
 export function QueryRefreshControl({ query, ...props }) {
-  const colors = useColors();
   const { showError } = useSnackbar();
   const refresh = useMutation({
     mutationFn: () => query.refetch({ throwOnError: true }),
@@ -14,14 +12,6 @@ export function QueryRefreshControl({ query, ...props }) {
   });
 
   return (
-    <RefreshControl
-      // On Android, ScrollView passes itself as `children`, with a `style`.
-      {...props}
-      refreshing={refresh.isPending}
-      onRefresh={() => refresh.mutate()}
-      tintColor={colors.primary}
-      colors={[colors.primary]}
-      progressBackgroundColor={colors.surface}
-    />
+    <RefreshControl {...props} refreshing={refresh.isPending} onRefresh={() => refresh.mutate()} />
   );
 }
