@@ -30,7 +30,6 @@ module.exports = {
     adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: "#DCF2FB" },
     googleServicesFile: env.GOOGLE_SERVICES_FILE,
     blockedPermissions: [
-      "android.permission.ACCESS_FINE_LOCATION",
       "android.permission.ACCESS_WIFI_STATE",
       "android.permission.READ_EXTERNAL_STORAGE",
       "android.permission.RECORD_AUDIO",

@@ -30,6 +30,8 @@ test("Android declares only the permissions that the app uses", () => {
 
   expect(permissions.sort()).toEqual([
     "android.permission.ACCESS_COARSE_LOCATION",
+    // A coarse position is too inexact for a 500 m area and a 1 km radius.
+    "android.permission.ACCESS_FINE_LOCATION",
     "android.permission.CAMERA",
     "android.permission.INTERNET",
     "android.permission.VIBRATE",
