@@ -33,6 +33,7 @@ function AndroidPicker({ mode, value, minimumDate, maximumDate, onConfirm, onCan
       ...options,
       onValueChange: (event, date) => onSelect(date),
       onDismiss: onCancel,
+      onError: onCancel,
     });
   }
 

@@ -42,5 +42,9 @@ async function preparePhoto(pickerResult) {
     context.resize({ [longerSide]: MAX_SIDE_PIXELS });
   }
   const image = await context.renderAsync();
-  return image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  const photo = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  // The native bitmaps would otherwise stay in memory until a garbage collection.
+  context.release();
+  image.release();
+  return photo;
 }
