@@ -42,7 +42,7 @@ export function ConfirmDialog({
             isLoading={isLoading}
             onPress={onConfirm}
           />
-          <Button label={cancelLabel} variant="neutral" onPress={onCancel} />
+          <Button label={cancelLabel} variant="neutral" disabled={isLoading} onPress={onCancel} />
         </ScrollView>
       </Box>
     </Overlay>
