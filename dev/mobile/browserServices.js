@@ -1,4 +1,4 @@
-import "./browser/coveredScreens.css";
+import "./browser/phoneLayout.css";
 
 import * as haptics from "@/device/haptics";
 import * as links from "@/device/links";
@@ -12,6 +12,7 @@ import * as location from "./browser/location";
 import * as maps from "./browser/maps";
 import * as notifications from "./browser/notifications";
 import * as photos from "./browser/photos";
+import * as screenReader from "./browser/screenReader";
 import * as system from "./browser/system";
 import * as tokenStore from "./browser/tokenStore";
 
@@ -29,6 +30,7 @@ export const platformServices = {
   network,
   notifications,
   photos,
+  screenReader,
   system,
   tokenStore,
 };

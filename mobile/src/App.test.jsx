@@ -1,8 +1,10 @@
 import { screen } from "@testing-library/react-native";
 import { buildIngredient } from "@tests/builders/ingredient";
-import { renderApp } from "@tests/renderApp";
+import { advanceTime, renderApp } from "@tests/renderApp";
+import { Platform } from "react-native";
 
 import { FirstPartyAdBanner } from "@/components/ads/FirstPartyAdBanner";
+import { TAB_ROLE } from "@/navigation/TabBar";
 
 const BANNER = { id: 1, title: "Veg boxes", text: "", url: "https://example.com", photoKey: null };
 
@@ -13,6 +15,12 @@ function renderWithBanners(banners) {
       api.onGet("/banners").reply(200, banners);
     },
   });
+}
+
+function renderIngredientDetail(options) {
+  const ingredient = buildIngredient();
+  const route = ["IngredientDetail", { ingredientId: ingredient.id }];
+  return renderApp({ ingredients: [ingredient], route, ...options });
 }
 
 test("pressing a banner opens its link", async () => {
@@ -36,7 +44,7 @@ test.each([
 ])("the %s tab has %d banners", async (name, expectedCount) => {
   const { user } = await renderApp();
 
-  await user.press(screen.getByRole("tab", { name }));
+  await user.press(screen.getByRole(TAB_ROLE, { name }));
 
   expect(screen.queryAllByTestId("ad-banner")).toHaveLength(expectedCount);
 });
@@ -44,22 +52,42 @@ test.each([
 test("recovering from a rendering error keeps the queued edit", async () => {
   const consoleError = jest.spyOn(console, "error").mockImplementation(() => {});
   const AdBanner = jest.fn(() => null);
-  const ingredient = buildIngredient();
-  const { user } = await renderApp({
+  const { user } = await renderIngredientDetail({
     isOnline: false,
-    ingredients: [ingredient],
-    route: ["IngredientDetail", { ingredientId: ingredient.id }],
     configure: ({ services }) => Object.assign(services, { AdBanner }),
   });
   await user.press(screen.getByRole("button", { name: "Used up" }));
   AdBanner.mockImplementation(() => {
     throw new Error("Simulated rendering error.");
   });
-  await user.press(await screen.findByRole("tab", { name: "Recipes" }));
+  await user.press(await screen.findByRole(TAB_ROLE, { name: "Recipes" }));
   AdBanner.mockImplementation(() => null);
 
   await user.press(screen.getByRole("button", { name: "Back to my fridge" }));
 
   expect(await screen.findByText(/1 change will sync later/)).toBeOnTheScreen();
   consoleError.mockRestore();
+});
+
+test.each([
+  ["disappears after 5 s", false, 0],
+  ["stays longer with a screen reader", true, 1],
+])("Undo %s", async (description, isScreenReaderEnabled, expectedCount) => {
+  const { services, user } = await renderIngredientDetail();
+  services.screenReader.isScreenReaderEnabled.mockResolvedValue(isScreenReaderEnabled);
+  await user.press(screen.getByRole("button", { name: "Used up" }));
+  await screen.findByRole("button", { name: "Undo" });
+
+  await advanceTime(5000);
+
+  expect(screen.queryAllByRole("button", { name: "Undo" })).toHaveLength(expectedCount);
+});
+
+test("a change of live text is announced on iOS, which has no live regions", async () => {
+  const { services, user } = await renderApp({ profile: { onboarded: false } });
+
+  await user.press(screen.getByRole("button", { name: /^Increase/ }));
+
+  const expectedCalls = Platform.select({ ios: [["3 days"]], android: [] });
+  expect(services.screenReader.announceText.mock.calls).toEqual(expectedCalls);
 });

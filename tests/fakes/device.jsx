@@ -35,6 +35,7 @@ export function createServices({ isOnline = true }) {
       getPendingPhoto: jest.fn(async () => null),
       buildUploadPart: async ({ uri }) => uri,
     },
+    screenReader: { isScreenReaderEnabled: jest.fn(async () => false), announceText: jest.fn() },
     system: {
       openSettings: jest.fn(),
       openUrl: jest.fn(),

@@ -1,5 +1,4 @@
 import { createContext, useContext, useEffect, useMemo, useState } from "react";
-import { AccessibilityInfo } from "react-native";
 
 import { translate } from "@/constants/i18n";
 import { getErrorMessage } from "@/domain/errorText";
@@ -7,13 +6,15 @@ import { getErrorMessage } from "@/domain/errorText";
 import { useServices } from "./ServicesContext";
 
 const DURATION_MS = 5000;
+// Reaching Undo with a screen reader takes many swipes.
+const SCREEN_READER_DURATION_MS = 20_000;
 
 // Separate contexts, so that showing a message does not re-render the components that show them.
 const SnackbarActionsContext = createContext(null);
 const SnackbarMessageContext = createContext(null);
 
 export function SnackbarProvider({ children }) {
-  const { haptics } = useServices();
+  const { haptics, screenReader } = useServices();
   const [message, setMessage] = useState(null);
 
   const actions = useMemo(
@@ -37,13 +38,19 @@ export function SnackbarProvider({ children }) {
   );
 
   useEffect(() => {
-    if (!message) {
-      return;
+    async function scheduleHiding() {
+      const isEnabled = await screenReader.isScreenReaderEnabled();
+      setTimeout(
+        () => setMessage((currentMessage) => (currentMessage === message ? null : currentMessage)),
+        isEnabled ? SCREEN_READER_DURATION_MS : DURATION_MS,
+      );
     }
-    AccessibilityInfo.announceForAccessibility(message.text);
-    const timeoutId = setTimeout(() => setMessage(null), DURATION_MS);
-    return () => clearTimeout(timeoutId);
-  }, [message]);
+
+    if (message) {
+      screenReader.announceText(message.text);
+      scheduleHiding();
+    }
+  }, [message, screenReader]);
 
   return (
     <SnackbarActionsContext value={actions}>

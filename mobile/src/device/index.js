@@ -9,6 +9,7 @@ import * as maps from "./maps";
 import * as network from "./network";
 import * as notifications from "./notifications";
 import * as photos from "./photos";
+import * as screenReader from "./screenReader";
 import * as socialSignIn from "./socialSignIn";
 import * as system from "./system";
 import * as tokenStore from "./tokenStore";
@@ -25,6 +26,7 @@ export const deviceServices = {
   network,
   notifications,
   photos,
+  screenReader,
   socialSignIn,
   system,
   tokenStore,

@@ -6,3 +6,8 @@
   display: flex !important;
   visibility: hidden;
 }
+
+/* On a phone, a multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
