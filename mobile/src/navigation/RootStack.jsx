@@ -7,11 +7,15 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { useMemo } from "react";
 import { useTheme } from "react-native-paper";
+import { useReducedMotion } from "react-native-reanimated";
+
+import { FADE_DURATION_MS } from "@/constants/motion";
 
 const Stack = createNativeStackNavigator();
 
 // Since iOS 26 the back swipe starts anywhere on the screen, also on a form or a map.
 const MODAL_OPTIONS = { animation: "slide_from_bottom", gestureEnabled: false };
+const REDUCED_MOTION_OPTIONS = { animation: "fade", animationDuration: FADE_DURATION_MS };
 
 export const navigationRef = createNavigationContainerRef();
 
@@ -20,6 +24,7 @@ export const navigationRef = createNavigationContainerRef();
  * initial route. Screens draw their own headers.
  */
 export function RootStack({ routes, linking }) {
+  const motionOptions = useReducedMotion() && REDUCED_MOTION_OPTIONS;
   const { dark, colors } = useTheme();
   const theme = useMemo(
     () => ({
@@ -51,7 +56,7 @@ export function RootStack({ routes, linking }) {
             name={name}
             component={component}
             getId={getId}
-            options={isModal ? MODAL_OPTIONS : undefined}
+            options={{ ...(isModal && MODAL_OPTIONS), ...motionOptions }}
           />
         ))}
       </Stack.Navigator>

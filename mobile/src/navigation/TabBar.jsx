@@ -1,12 +1,12 @@
 import { BottomTabBarHeightCallbackContext } from "@react-navigation/bottom-tabs";
 import { useContext } from "react";
 import { StyleSheet, View } from "react-native";
-import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 
 import { Box } from "@/components/themed/Box";
 import { CountBadge } from "@/components/themed/CountBadge";
 import { Divider } from "@/components/themed/Divider";
 import { Icon } from "@/components/themed/Icon";
+import { TransitionView } from "@/components/themed/Motion";
 import { Text } from "@/components/themed/Text";
 import { Touchable } from "@/components/themed/Touchable";
 import { translate } from "@/constants/i18n";
@@ -21,8 +21,6 @@ const TABS = {
 };
 
 export const TAB_ROLE = "tab";
-
-const SELECTION_TIMING = { duration: 160 };
 
 export function TabBar({ state, navigation, insets }) {
   const { AdBanner, haptics } = useServices();
@@ -66,10 +64,7 @@ function Tab({ name, unreadCount, isSelected, onPress }) {
   const { icon } = TABS[name];
   const label = translate(`tabs.${name}`);
   const color = isSelected ? "primary" : "onSurfaceVariant";
-  const pillStyle = useAnimatedStyle(() => ({
-    opacity: withTiming(isSelected ? 1 : 0, SELECTION_TIMING),
-    transform: [{ scaleX: withTiming(isSelected ? 1 : 0.5, SELECTION_TIMING) }],
-  }));
+  const pillStyle = { opacity: isSelected ? 1 : 0, transform: [{ scaleX: isSelected ? 1 : 0.5 }] };
 
   return (
     <Touchable
@@ -80,9 +75,9 @@ function Tab({ name, unreadCount, isSelected, onPress }) {
       style={styles.tab}
     >
       <View style={styles.indicator}>
-        <Animated.View style={[StyleSheet.absoluteFill, pillStyle]}>
+        <TransitionView targetStyle={pillStyle} style={StyleSheet.absoluteFill}>
           <Box background="primaryContainer" style={styles.pill} />
-        </Animated.View>
+        </TransitionView>
         <Icon name={isSelected ? icon : `${icon}-outline`} size={23} color={color} />
         <CountBadge count={unreadCount} style={styles.badge} />
       </View>

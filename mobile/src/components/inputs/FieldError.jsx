@@ -8,6 +8,7 @@ import Animated, {
 } from "react-native-reanimated";
 
 import { Icon } from "@/components/themed/Icon";
+import { FadeInView } from "@/components/themed/Motion";
 import { Text } from "@/components/themed/Text";
 import { useErrorFeedback } from "@/hooks/useErrorFeedback";
 
@@ -31,12 +32,12 @@ export function FieldError({ message, style, children }) {
     <View style={style}>
       <Animated.View style={shakeStyle}>{children}</Animated.View>
       {Boolean(message) && (
-        <View role="alert" style={styles.row}>
+        <FadeInView role="alert" style={styles.row}>
           <Icon name="alert-circle" size={18} color="error" />
           <Text variant="bodySmall" weight="semiBold" color="error" style={styles.message}>
             {message}
           </Text>
-        </View>
+        </FadeInView>
       )}
     </View>
   );

@@ -1,9 +1,9 @@
 import { useIsFocused } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
-import Animated, { FadeIn } from "react-native-reanimated";
 
 import { Box } from "@/components/themed/Box";
 import { Icon } from "@/components/themed/Icon";
+import { FadeInView } from "@/components/themed/Motion";
 import { Text } from "@/components/themed/Text";
 import { TextButton } from "@/components/themed/TextButton";
 import { FLOATING_SHADOW } from "@/constants/colors";
@@ -24,7 +24,7 @@ export function Snackbar() {
   }
 
   return (
-    <Animated.View entering={FadeIn.duration(160)}>
+    <FadeInView>
       <Box role="status" background="inverseSurface" style={styles.snackbar}>
         <Icon name={message.icon} color="inverseOnSurface" />
         <Text color="inverseOnSurface" style={styles.text}>
@@ -34,7 +34,7 @@ export function Snackbar() {
           <TextButton label={message.action.label} color="inversePrimary" onPress={handleAction} />
         )}
       </Box>
-    </Animated.View>
+    </FadeInView>
   );
 }
 

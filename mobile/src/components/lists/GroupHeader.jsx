@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
-import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 
 import { Icon } from "@/components/themed/Icon";
+import { TransitionView } from "@/components/themed/Motion";
 import { Text } from "@/components/themed/Text";
 import { Touchable } from "@/components/themed/Touchable";
 import { joinDetails, translate } from "@/constants/i18n";
@@ -11,9 +11,7 @@ export function GroupHeader({ group, isCollapsed, onPress }) {
     translate("common.itemCount", { count: group.rows.length }),
     isCollapsed && group.collapsedSummary,
   );
-  const chevronStyle = useAnimatedStyle(() => ({
-    transform: [{ rotate: withTiming(isCollapsed ? "180deg" : "0deg", { duration: 200 }) }],
-  }));
+  const chevronStyle = { transform: [{ rotate: isCollapsed ? "180deg" : "0deg" }] };
 
   return (
     <Touchable
@@ -29,9 +27,9 @@ export function GroupHeader({ group, isCollapsed, onPress }) {
           {summary}
         </Text>
       </View>
-      <Animated.View style={chevronStyle}>
+      <TransitionView targetStyle={chevronStyle} durationMs={200}>
         <Icon name="chevron-up" size={24} />
-      </Animated.View>
+      </TransitionView>
     </Touchable>
   );
 }

@@ -5,6 +5,7 @@ import { Box } from "@/components/themed/Box";
 import { Icon } from "@/components/themed/Icon";
 import { Text } from "@/components/themed/Text";
 import { Touchable } from "@/components/themed/Touchable";
+import { PRESS_DURATION_MS } from "@/constants/motion";
 
 export const SWIPE_THRESHOLD = 96;
 export const LEADING_ACTION_WIDTH = 112;
@@ -43,7 +44,7 @@ export function TrailingAction({ action, translation, onPress }) {
 function ActionLabel({ action, variant, color, translation }) {
   const iconStyle = useAnimatedStyle(() => {
     const scale = Math.abs(translation.get()) > SWIPE_THRESHOLD ? 1.15 : 1;
-    return { transform: [{ scale: withTiming(scale, { duration: 100 }) }] };
+    return { transform: [{ scale: withTiming(scale, { duration: PRESS_DURATION_MS }) }] };
   });
 
   return (

@@ -2,6 +2,7 @@ import { useEffect } from "react";
 import { Keyboard, Pressable, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView, KeyboardController } from "react-native-keyboard-controller";
 
+import { FadeInView } from "@/components/themed/Motion";
 import { BACKDROP_COLOR } from "@/constants/colors";
 import { translate } from "@/constants/i18n";
 
@@ -24,7 +25,7 @@ export function Overlay({ label, avoidsKeyboard = true, onClose, style, children
 
   return (
     <StackedModal label={label} onClose={onClose}>
-      <View style={styles.backdrop}>
+      <FadeInView style={styles.backdrop}>
         <Pressable
           role="button"
           aria-label={translate("common.close")}
@@ -47,7 +48,7 @@ export function Overlay({ label, avoidsKeyboard = true, onClose, style, children
             {children}
           </View>
         </KeyboardAvoidingView>
-      </View>
+      </FadeInView>
     </StackedModal>
   );
 }

@@ -1,37 +1,32 @@
-import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withDelay,
-  withRepeat,
-  withSequence,
-  withTiming,
-} from "react-native-reanimated";
+import Animated, { css, useReducedMotion } from "react-native-reanimated";
 
 import { Box } from "@/components/themed/Box";
 import { RowCard } from "@/components/themed/Card";
+import { FADE_IN_KEYFRAMES } from "@/components/themed/Motion";
 import { translate } from "@/constants/i18n";
+import { FADE_DURATION_MS } from "@/constants/motion";
 
 const APPEAR_DELAY_MS = 150;
 const PULSE_DURATION_MS = 900;
+const PULSE_KEYFRAMES = css.keyframes({ to: { opacity: 0.5 } });
 
 /** Pulses a skeleton made of PlaceholderBlocks. It appears late, so a fast load does not flash. */
 export function LoadingPlaceholder({ style, children }) {
-  const opacity = useSharedValue(0);
-  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-
-  useEffect(() => {
-    const pulse = withRepeat(withTiming(0.5, { duration: PULSE_DURATION_MS }), -1, true);
-    opacity.set(withDelay(APPEAR_DELAY_MS, withSequence(withTiming(1, { duration: 120 }), pulse)));
-  }, [opacity]);
-
+  const animationStyle = {
+    animationName: useReducedMotion() ? [FADE_IN_KEYFRAMES] : [FADE_IN_KEYFRAMES, PULSE_KEYFRAMES],
+    animationDelay: [APPEAR_DELAY_MS, APPEAR_DELAY_MS + FADE_DURATION_MS],
+    animationDuration: [FADE_DURATION_MS, PULSE_DURATION_MS],
+    animationIterationCount: [1, "infinite"],
+    animationFillMode: ["backwards", "none"],
+    animationDirection: "alternate",
+  };
   return (
     <Animated.View
       accessible
       role="progressbar"
       aria-label={translate("common.loading")}
-      style={[pulseStyle, style]}
+      style={[animationStyle, style]}
     >
       {children}
     </Animated.View>

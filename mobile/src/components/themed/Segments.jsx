@@ -1,11 +1,11 @@
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
-import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 
 import { useServices } from "@/contexts/ServicesContext";
 
 import { Box } from "./Box";
 import { Icon } from "./Icon";
+import { TransitionView } from "./Motion";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
@@ -48,15 +48,15 @@ function SelectionIndicator({ index, count }) {
     ? { background: "primaryContainer", border: "primary" }
     : { background: "surface", border: "surface" };
   const widthPercent = 100 / count;
-  const slideStyle = useAnimatedStyle(() => ({
-    left: withTiming(`${index * widthPercent}%`, { duration: 160 }),
-  }));
 
   return (
     <View style={styles.indicatorLayer}>
-      <Animated.View style={[styles.indicatorFrame, { width: `${widthPercent}%` }, slideStyle]}>
+      <TransitionView
+        targetStyle={{ left: `${index * widthPercent}%` }}
+        style={[styles.indicatorFrame, { width: `${widthPercent}%` }]}
+      >
         <Box {...colors} style={styles.indicator} />
-      </Animated.View>
+      </TransitionView>
     </View>
   );
 }

@@ -1,10 +1,10 @@
 import { StyleSheet } from "react-native";
-import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 
 import { useServices } from "@/contexts/ServicesContext";
 
 import { Box } from "./Box";
 import { Icon } from "./Icon";
+import { TransitionView } from "./Motion";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
@@ -13,9 +13,6 @@ const THUMB_TRAVEL = 18;
 /** A labelled switch. The whole row is the control. */
 export function SwitchRow({ label, icon, isOn, onChange, style, ...props }) {
   const { haptics } = useServices();
-  const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: 160 }) }],
-  }));
 
   function handlePress() {
     haptics.signalSelection();
@@ -36,11 +33,11 @@ export function SwitchRow({ label, icon, isOn, onChange, style, ...props }) {
         {label}
       </Text>
       <Box background={isOn ? "primary" : "outline"} style={styles.track}>
-        <Animated.View style={thumbStyle}>
+        <TransitionView targetStyle={{ transform: [{ translateX: isOn ? THUMB_TRAVEL : 0 }] }}>
           <Box background="onPrimary" style={styles.thumb}>
             {isOn && <Icon name="check" size={15} color="primary" />}
           </Box>
-        </Animated.View>
+        </TransitionView>
       </Box>
     </Touchable>
   );

@@ -2,10 +2,11 @@ import { useState } from "react";
 import { Animated, Pressable } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
+import { PRESS_DURATION_MS } from "@/constants/motion";
+
 import { useBoxStyle } from "./Box";
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
-const PRESS_DURATION_MS = 100;
 
 /** The base of every control: a Box with a role, an accessible `label` and press feedback. */
 export function Touchable({ role = "button", label, background, border, style, ...props }) {
