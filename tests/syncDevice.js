@@ -8,6 +8,7 @@ import { createSyncEngine } from "@/sync/engine";
  *
  * - `network`: "online", "offline" or "responseLost".
  * - `remainingWriteCount`: how many more storage writes succeed.
+ * - `unreadableKey`: a storage key whose reads fail.
  * - `clockSkew`: milliseconds by which the phone's clock is ahead.
  */
 export async function startDevice({ sendRequest, userId = "user", ...properties }) {
@@ -47,7 +48,12 @@ export async function startDevice({ sendRequest, userId = "user", ...properties 
 
 function createStorage(device) {
   return {
-    readValue: async (key) => JSON.parse(device.storedValues.get(key) ?? null),
+    async readValue(key) {
+      if (key === device.unreadableKey) {
+        throw new Error(`unreadableKey is "${key}".`);
+      }
+      return JSON.parse(device.storedValues.get(key) ?? null);
+    },
     async writeValue(key, value) {
       if (device.remainingWriteCount === 0) {
         throw new Error("remainingWriteCount is 0.");

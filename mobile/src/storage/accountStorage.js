@@ -1,4 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import attempt from "lodash/attempt";
 
 // Stored with every value. A release that changes a stored shape increments it and migrates here.
 const FORMAT_VERSION = 1;
@@ -10,10 +11,10 @@ export function createAccountStorage(userId) {
   return {
     buildKey: (name) => prefix + name,
 
-    /** Resolves to null if nothing is stored under `name`. */
+    /** Resolves to null if the value under `name` is missing or damaged. */
     async readValue(name) {
       const json = await AsyncStorage.getItem(prefix + name);
-      return json === null ? null : JSON.parse(json).value;
+      return attempt(JSON.parse, json)?.value ?? null;
     },
 
     writeValue(name, value) {

@@ -35,6 +35,10 @@ export function buildQueuedChange(change, { rows, ownerId, timestamp, sequence }
   };
 }
 
+export function getNextSequence(queue) {
+  return (queue.at(-1)?.sequence ?? -1) + 1;
+}
+
 /** @returns {import("@/api/schema").SyncChangeRequest} */
 export function buildRequestChange({ changeId, collection, id, updatedAt, fields }) {
   return { changeId, collection, id, updatedAt, fields };

@@ -1,6 +1,6 @@
 import { createStore } from "zustand/vanilla";
 
-import { buildQueuedChange, buildUndoChanges } from "./changes";
+import { buildQueuedChange, buildUndoChanges, getNextSequence } from "./changes";
 import { getNextTimestamp } from "./clock";
 import { addPastEntries } from "./pastEntries";
 import { applyQueuedChanges, EMPTY_ROWS, reuseEqualRows } from "./rows";
@@ -47,7 +47,7 @@ export function createReplica({ userId, accountStorage, getDeviceTime }) {
   /** Queues all of `changes` or none, and resolves to the changes that revert them. */
   async function enqueueChanges(state, changes) {
     const firstTimestamp = getNextTimestamp(state, getDeviceTime());
-    const firstSequence = (state.queue.at(-1)?.sequence ?? -1) + 1;
+    const firstSequence = getNextSequence(state.queue);
     const queuedChanges = changes.map((change, index) =>
       buildQueuedChange(change, {
         rows: state.rows,

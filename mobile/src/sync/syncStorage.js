@@ -1,6 +1,9 @@
+import compact from "lodash/compact";
 import groupBy from "lodash/groupBy";
+import unionBy from "lodash/unionBy";
 import { shallow } from "zustand/vanilla/shallow";
 
+import { getNextSequence } from "./changes";
 import { COLLECTION_NAMES, COLLECTIONS } from "./collections";
 import { INITIAL_STORED_STATE } from "./state";
 
@@ -9,7 +12,7 @@ const CLOCK_KEY = "sync.clock";
 const PAST_ENTRIES_KEY = "sync.pastEntries";
 const QUEUE_KEY = "sync.queue";
 const QUEUE_CHUNK_SIZE = 100;
-const EMPTY_QUEUE_HEADER = { startSequence: 0, endSequence: 0, rejections: [] };
+const DAMAGED_QUEUE_REJECTION = { id: "queue", code: "queue_damaged", fieldNames: [] };
 
 class StorageWriteError extends Error {
   name = "StorageWriteError";
@@ -23,15 +26,15 @@ class StorageWriteError extends Error {
 export function createSyncStorage(accountStorage) {
   const storedValues = new Map();
 
-  async function readValue(key, defaultValue) {
+  async function readValue(key, defaultValue = null) {
     const value = (await accountStorage.readValue(key)) ?? defaultValue;
     storedValues.set(key, value);
     return value;
   }
 
-  async function readLists(keys) {
-    const lists = await Promise.all(keys.map((key) => readValue(key, [])));
-    return lists.flat();
+  /** The server can send these values again, so a failed read must not keep the app from starting. */
+  function readServerValue(key, defaultValue) {
+    return readValue(key, defaultValue).catch(() => defaultValue);
   }
 
   async function writeIfChanged(key, value) {
@@ -49,16 +52,16 @@ export function createSyncStorage(accountStorage) {
   async function loadServerState() {
     const serverRows = {};
     for (const name of COLLECTION_NAMES) {
-      const rows = await readLists(listShardKeys(name));
-      serverRows[name] = new Map(rows.map((row) => [row.id, row]));
+      const shards = await Promise.all(listShardKeys(name).map((key) => readServerValue(key, [])));
+      serverRows[name] = new Map(shards.flat().map((row) => [row.id, row]));
     }
-    const clock = await readValue(CLOCK_KEY, INITIAL_STORED_STATE.clock);
-    const pastEntries = await readValue(PAST_ENTRIES_KEY, []);
-    const { rowCount, ...checkpoint } = await readValue(
+    const clock = await readServerValue(CLOCK_KEY, INITIAL_STORED_STATE.clock);
+    const pastEntries = await readServerValue(PAST_ENTRIES_KEY, []);
+    const { rowCount, ...checkpoint } = await readServerValue(
       CHECKPOINT_KEY,
       INITIAL_STORED_STATE.checkpoint,
     );
-    // An interrupted sign-out can remove rows and leave the cursor, which would never resend them.
+    // Damage or an interrupted sign-out can remove rows, which the cursor would never resend.
     const since = rowCount === countRows(serverRows) ? checkpoint.since : null;
     return { clock, serverRows, pastEntries, checkpoint: { ...checkpoint, since } };
   }
@@ -81,27 +84,39 @@ export function createSyncStorage(accountStorage) {
     await writeIfChanged(CHECKPOINT_KEY, { ...checkpoint, rowCount: countRows(serverRows) });
   }
 
+  /** Rejects if a read fails, because the next edit would overwrite the changes that it missed. */
   async function loadQueue() {
-    const header = await readValue(QUEUE_KEY, EMPTY_QUEUE_HEADER);
-    const changes = await readLists(listChunkKeys(header));
-    const queue = changes.filter(
-      ({ sequence }) => sequence >= header.startSequence && sequence < header.endSequence,
-    );
-    return { queue, rejections: header.rejections };
+    const header = (await readValue(QUEUE_KEY)) ?? (await rebuildQueueHeader());
+    const chunks = await Promise.all(listChunkKeys(header).map((key) => readValue(key)));
+    const queue = compact(chunks)
+      .flat()
+      .filter(({ sequence }) => sequence >= header.startSequence && sequence < header.endSequence);
+    const losses = chunks.includes(null) ? [DAMAGED_QUEUE_REJECTION] : [];
+    return { queue, rejections: unionBy(header.rejections, losses, "id") };
+  }
+
+  /** Covers every stored chunk. The server ignores a change that it has already applied. */
+  async function rebuildQueueHeader() {
+    let endSequence = 0;
+    while (await readValue(getChunkKey(endSequence))) {
+      endSequence += QUEUE_CHUNK_SIZE;
+    }
+    return { startSequence: 0, endSequence, rejections: [] };
   }
 
   /** The header commits: changes outside its range of sequence numbers are never loaded. */
   async function saveQueue({ queue, rejections }) {
     const startSequence = queue[0]?.sequence ?? 0;
-    const header = { startSequence, endSequence: startSequence + queue.length, rejections };
-    const previousKeys = listChunkKeys(storedValues.get(QUEUE_KEY));
+    const header = { startSequence, endSequence: getNextSequence(queue), rejections };
     const chunks = groupBy(queue, (change) => getChunkKey(change.sequence));
     for (const [key, chunk] of Object.entries(chunks)) {
       await writeIfChanged(key, chunk);
     }
     await writeIfChanged(QUEUE_KEY, header);
     // After the commit, a failure must not make the engine keep its previous queue.
-    const unusedKeys = previousKeys.filter((key) => !(key in chunks));
+    const unusedKeys = [...storedValues.keys()].filter(
+      (key) => isChunkKey(key) && !(key in chunks),
+    );
     await Promise.allSettled(unusedKeys.map((key) => writeIfChanged(key, [])));
   }
 
@@ -122,6 +137,10 @@ function hashId(id) {
 
 function getChunkKey(sequence) {
   return `${QUEUE_KEY}.${Math.floor(sequence / QUEUE_CHUNK_SIZE)}`;
+}
+
+function isChunkKey(key) {
+  return key.startsWith(`${QUEUE_KEY}.`);
 }
 
 function listChunkKeys({ startSequence, endSequence }) {

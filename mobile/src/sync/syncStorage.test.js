@@ -17,6 +17,17 @@ async function startWithLargeInventory() {
   return { ingredients, ...(await startSyncedDevice({ ingredients })) };
 }
 
+function findStoredKey(device, text) {
+  return [...device.storedValues].find(([, json]) => json.includes(text))[0];
+}
+
+async function startWithQueue(changeCount) {
+  const { device } = await startSyncedDevice();
+  device.network = "offline";
+  await device.engine.applyChanges(Array.from({ length: changeCount }, buildCreation));
+  return device;
+}
+
 function listByteCounts(device, keys) {
   return [...keys].map((key) => Buffer.byteLength(device.storedValues.get(key)));
 }
@@ -94,13 +105,58 @@ test("simultaneous edits are all stored", async () => {
 
 test("rows that are missing from storage are downloaded again", async () => {
   const { device } = await startSyncedDevice();
-  const [shardKey] = [...device.storedValues].find(([, json]) => json.includes("Milk"));
-  device.storedValues.delete(shardKey);
+  device.storedValues.delete(findStoredKey(device, "Milk"));
 
   await device.restart();
   await device.engine.syncNow();
 
   expect(listNames(device.listRows())).toEqual(["Milk"]);
+});
+
+test("rows that cannot be read are downloaded again", async () => {
+  const { device } = await startSyncedDevice();
+  device.unreadableKey = findStoredKey(device, "Milk");
+
+  await device.restart();
+  await device.engine.syncNow();
+
+  expect(listNames(device.listRows())).toEqual(["Milk"]);
+});
+
+test("the engine does not start while its queue cannot be read", async () => {
+  const device = await startWithQueue(1);
+  device.unreadableKey = "sync.queue.0";
+
+  await expect(device.restart()).rejects.toThrow("unreadableKey");
+});
+
+test("a queue whose header is lost is loaded whole", async () => {
+  const device = await startWithQueue(150);
+  device.storedValues.delete("sync.queue");
+
+  await device.restart();
+
+  expect(device.getState().queue).toHaveLength(150);
+});
+
+test("a lost chunk of the queue is reported", async () => {
+  const device = await startWithQueue(1);
+  device.storedValues.delete("sync.queue.0");
+
+  await device.restart();
+
+  expect(device.getState().rejections).toMatchObject([{ code: "queue_damaged" }]);
+});
+
+test("a lost chunk of the queue loses no later edit", async () => {
+  const device = await startWithQueue(250);
+  device.storedValues.delete("sync.queue.1");
+  await device.restart();
+
+  await device.engine.applyChanges([buildCreation()]);
+  await device.restart();
+
+  expect(device.getState().queue).toHaveLength(151);
 });
 
 test("no value reaches 500 kB with 2,000 rows and 2,000 queued notes of maximum size", async () => {
