@@ -26,3 +26,8 @@ export function isKindOf(food, ancestor) {
   const parent = getFood(food.parentId);
   return parent !== null && (parent === ancestor || isKindOf(parent, ancestor));
 }
+
+/** True if `food` is one of `foodIds`, or a kind of one. */
+export function belongsToAny(food, foodIds) {
+  return foodIds.some((id) => id === food.id || isKindOf(food, getFood(id)));
+}

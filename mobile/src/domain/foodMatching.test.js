@@ -54,6 +54,8 @@ test.each([
   ["cheddar cheese", "cheddar"],
   ["cheese and onion crisps", "crisps"],
   ["sardines in olive oil", "sardine"],
+  ["four cheese pizza", "pizza"],
+  ["lemon squash", "cordial"],
   ["cat food, salmon", "pet-food"],
 ])("the compound '%s' is %s", (text, expected) => {
   expect(matchFoodId(text)).toBe(expected);
@@ -74,6 +76,8 @@ test.each([
   ["dried parsley", null, "dry", "pantry"],
   ["pickled cabbage", "pickled-vegetable", "condiment", "pantry"],
   ["leftover rice", "cooked-rice", "cooked", "fridge"],
+  ["yesterday’s pasta", "cooked-pasta", "cooked", "fridge"],
+  ["roast parsnips", "parsnip", "cooked", "fridge"],
   ["leftover ham", "ham", "cooked", "fridge"],
   ["grilled salmon", "salmon", "cooked", "fridge"],
   ["roasted peanuts", "peanut", "dry", "pantry"],

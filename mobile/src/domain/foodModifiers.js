@@ -1,5 +1,5 @@
 // Words that change how a food keeps, for combinations that have no catalog row of their own.
-import { getFood, isKindOf } from "./catalog";
+import { belongsToAny, getFood } from "./catalog";
 import { findFood } from "./foodIndex";
 
 const TINNED_PATTERN = /\b(?:tinned|canned|tin|can|jarred)\b/;
@@ -24,7 +24,7 @@ const MODIFIERS = [
     appliesTo: (food) => [...RAW_CATEGORIES, "cooked", "dairy"].includes(food.category),
   },
   {
-    pattern: /\b(?:left ?over|cooked)\b/,
+    pattern: /\b(?:left ?over|cooked|yesterday|last night)\b/,
     prefix: "cooked",
     category: "cooked",
     appliesTo: (food) => !["bakery", "drink", "dairy"].includes(food.category),
@@ -64,7 +64,8 @@ const MODIFIERS = [
     appliesTo: (food) => ["meat", "seafood"].includes(food.category),
   },
   {
-    pattern: /\b(?:roasted|grilled|fried|baked|boiled|steamed|mashed|stewed|poached)\b/,
+    pattern:
+      /^roast |\b(?:roasted|grilled|fried|baked|jacket|boiled|steamed|mashed|stewed|poached)\b/,
     prefix: "cooked",
     category: "cooked",
     appliesTo: (food) => [...RAW_CATEGORIES, "eggs"].includes(food.category),
@@ -83,6 +84,11 @@ const SUBSTITUTIONS = [
   { pattern: TINNED_PATTERN, baseIds: ["lentil"], foodId: "tinned-lentil" },
   { pattern: /\bgluten free\b/, baseIds: ["pasta"], foodId: "gluten-free-pasta" },
   { pattern: /\bgluten free\b/, baseIds: ["bread"], foodId: "gluten-free-bread" },
+  {
+    pattern: /\b(?:\w*berry|\w*currant|apple|cherry|fruit|lemon|lime|mango|orange|peach)\b/,
+    baseIds: ["squash"],
+    foodId: "cordial",
+  },
   {
     pattern:
       /\b(?:\w*berry|cherry|peach|apricot|mango|lemon|rhubarb|banana|vanilla|toffee|honey)\b/,
@@ -110,8 +116,4 @@ function applySubstitutions(name, food) {
     ({ pattern, baseIds }) => pattern.test(name) && belongsToAny(food, baseIds),
   );
   return substitution ? getFood(substitution.foodId) : food;
-}
-
-function belongsToAny(food, foodIds) {
-  return foodIds.some((id) => id === food.id || isKindOf(food, getFood(id)));
 }

@@ -65,10 +65,13 @@ function findPhraseEndingAt(stems, end) {
 }
 
 /** Finds a compound whose words are apart or reversed: "oat barista milk", "beef, ground". */
-function findSplitCompound(stems, { start, end }) {
+function findSplitCompound(stems, { food, start, end }) {
   const headStems = stems.slice(start, end);
+  // A dish is never reversed: a cheese pizza is not pizza cheese.
+  const findReversed = (stem) =>
+    food.category !== "cooked" && findFoodByStems([...headStems, stem]);
   return [...stems.slice(0, start), ...stems.slice(end)]
-    .map((stem) => findFoodByStems([stem, ...headStems]) ?? findFoodByStems([...headStems, stem]))
+    .map((stem) => findFoodByStems([stem, ...headStems]) ?? findReversed(stem))
     .find(Boolean);
 }
 

@@ -1,4 +1,4 @@
-import { getFood, isKindOf } from "./catalog";
+import { belongsToAny, getFood } from "./catalog";
 import { findFood } from "./foodIndex";
 import { normalizeText, stemWord } from "./foodNames";
 
@@ -49,5 +49,5 @@ function getSearchText(ingredient) {
 
 function isFoodOrKind({ foodId }, queriedFood) {
   const food = getFood(foodId);
-  return food !== null && (food === queriedFood || isKindOf(food, queriedFood));
+  return food !== null && belongsToAny(food, [queriedFood.id]);
 }
