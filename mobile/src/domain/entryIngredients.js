@@ -1,10 +1,13 @@
+import omit from "lodash/omit";
+
 import { getChosenFields, parseEntryName } from "./entryValues";
 import { buildNewIngredient } from "./newIngredient";
 import { capitalizeText } from "./text";
+import { parseDateText } from "./typedDate";
 
 /**
  * Returns the new ingredients that the form's `values` describe, one for each food in the name.
- * Each field comes from the first of these that has it: the user's choice, an amount typed in the
+ * Each field comes from the first of these that has it: the user's choice, what was typed with the
  * name, the amount on the pack, the household's last entry of that name, and the catalog.
  *
  * @param {object} values See EMPTY_ENTRY_VALUES.
@@ -12,9 +15,11 @@ import { capitalizeText } from "./text";
  */
 export function buildEntryIngredients(values, { today, findEntryByName }) {
   const { detected } = values;
+  const isEstimateChosen = values.estimatePolicy === "always";
   return parseEntryName(values).map((entry) => {
     const amount = entry.quantity ? entry : detected;
     const isRecognizedFood = entry.name === detected?.name && Boolean(detected.category);
+    const typedDate = entry.dateText ? omit(parseDateText(entry.dateText, today), "errorCode") : {};
     return buildNewIngredient({
       // A keyboard capitalizes only the start of "Milk, 6 eggs".
       name: capitalizeText(entry.name),
@@ -22,8 +27,9 @@ export function buildEntryIngredients(values, { today, findEntryByName }) {
       previousEntry: findEntryByName(entry.name) ?? (isRecognizedFood ? detected : undefined),
       quantity: amount?.quantity,
       unit: amount?.unit,
-      dateKind: values.dateKind,
-      dateValue: values.dateValue,
+      ...typedDate,
+      dateKind: values.dateKind ?? typedDate.dateKind,
+      dateValue: values.dateValue ?? (isEstimateChosen ? null : typedDate.dateValue),
       source: values.barcode ? "barcode" : "manual",
       ...getChosenFields(values),
     });

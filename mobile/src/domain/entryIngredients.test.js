@@ -2,8 +2,9 @@ import { TODAY } from "@tests/builders/time";
 import { assert, constantFrom, property, string } from "fast-check";
 
 import { buildEntryIngredients } from "./entryIngredients";
+import { describeEntryErrors } from "./entryText";
 import { EMPTY_ENTRY_VALUES, getBarcodeValues, validateEntry } from "./entryValues";
-import { countCodePoints } from "./text";
+import { getTrimmedLength } from "./text";
 
 const BARCODE = "05000157024671";
 
@@ -55,6 +56,43 @@ test("a typed date is not extended for food added to the freezer", () => {
   expect(rows).toMatchObject([{ dateValue: "2027-06-17", dateEstimated: false }]);
 });
 
+test("a date typed after the name is the printed date", () => {
+  expect(buildRows({ name: "mince 750g best before Friday" })).toMatchObject([
+    {
+      name: "Mince",
+      quantity: "750",
+      dateKind: "best_before",
+      dateValue: "2027-03-12",
+      dateEstimated: false,
+    },
+  ]);
+});
+
+test("the Estimate chip outranks a date typed after the name", () => {
+  const rows = buildRows({ name: "milk tomorrow", estimatePolicy: "always" });
+
+  expect(rows).toMatchObject([{ dateEstimated: true }]);
+});
+
+test("rice cooked yesterday keeps as long as cooked rice, from yesterday", () => {
+  expect(buildRows({ name: "rice cooked yesterday" })).toMatchObject([{ dateValue: "2027-03-12" }]);
+});
+
+test.each([
+  ["14 oz (397 g)", "397"],
+  ["4 x 125 g ℮", "500"],
+])("the pack size '%s' is %s g", (size, quantity) => {
+  const values = getBarcodeValues(EMPTY_ENTRY_VALUES, BARCODE, { name: "Beans", size });
+
+  expect(buildRows(values)).toMatchObject([{ quantity, unit: "g" }]);
+});
+
+test("an error in a list names its entry", () => {
+  const { name } = describeEntryErrors(buildValues({ name: "milk, 2-3 onions" }), TODAY);
+
+  expect(name).toMatch(/^“2-3 onions”: I can’t tell the amount/);
+});
+
 test("an emptied quantity falls back to the amount in the name", () => {
   expect(buildRows({ name: "4 eggs", quantity: " " })).toMatchObject([{ quantity: "4" }]);
 });
@@ -81,6 +119,7 @@ test.each([
   [{ name: "🥕".repeat(60) }, {}],
   [{ name: "milk, ".repeat(200) }, { name: "list_too_long" }],
   [{ name: "1,000 g flour" }, { name: "quantity_ambiguous" }],
+  [{ name: "milk use by 12/3" }, { name: "date_ambiguous" }],
   [{ quantity: "1,2,3" }, { quantity: "quantity_invalid" }],
   [{ purchasedOn: "2027-03-10" }, { purchasedOn: "purchase_in_future" }],
   [{ brand: "a".repeat(61) }, { brand: "brand_too_long" }],
@@ -96,7 +135,7 @@ test("any name is either refused or gives rows within the server's limits", () =
     property(string({ unit: units }), (name) => {
       const isRefused = "name" in validateEntry(buildValues({ name }), TODAY);
       const isWithinLimits = buildRows({ name }).every(
-        (row) => row.name !== "" && countCodePoints(row.name) <= 60 && Number(row.quantity) > 0,
+        (row) => row.name !== "" && getTrimmedLength(row.name) <= 60 && Number(row.quantity) > 0,
       );
       expect(isRefused || isWithinLimits).toBe(true);
     }),

@@ -1,8 +1,12 @@
 import { formatDistanceStrict, parseISO } from "date-fns";
+import mapValues from "lodash/mapValues";
+import truncate from "lodash/truncate";
 
 import { joinDetails, translate } from "@/constants/i18n";
 
 import { countDaysBetween } from "./dates";
+import { findInvalidEntry, parseEntryName, validateEntry } from "./entryValues";
+import { getFieldErrorMessage } from "./errorText";
 import { describeDate, markIfEstimated } from "./ingredientText";
 import { formatQuantity } from "./quantity";
 import { getShelfLifeDays } from "./shelfLife";
@@ -42,4 +46,14 @@ export function describeEstimate(ingredient) {
     duration: formatDistanceStrict(parseISO(dateValue), parseISO(purchasedOn), { unit }),
     storage: translate(`ingredientForm.inStorage.${storage}`),
   });
+}
+
+/** Returns the message of each invalid field. In a list, it starts with the food that it is about. */
+export function describeEntryErrors(values, today) {
+  const messages = mapValues(validateEntry(values, today), (code) => getFieldErrorMessage(code));
+  if (messages.name && parseEntryName(values).length > 1) {
+    const entry = truncate(findInvalidEntry(values, today).name, { omission: "…" });
+    messages.name = translate("ingredientForm.entryError", { entry, message: messages.name });
+  }
+  return messages;
 }

@@ -5,10 +5,14 @@ import pickBy from "lodash/pickBy";
 
 import { parseQuantity } from "./quantity";
 import { parseQuickEntry, parseQuickEntryList } from "./quickEntry";
-import { countCodePoints } from "./text";
+import { getTrimmedLength } from "./text";
+import { parseAmount } from "./typedAmount";
+import { parseDateText } from "./typedDate";
 
 export const TEXT_LIMITS = { name: 60, brand: 60, note: 500 };
 const MAX_LIST_TEXT_LENGTH = 1000;
+// What a pack prints after its size: "14 oz (397 g)", "500 g ℮".
+const SIZE_REMARK_PATTERN = / ?\(.*| ?℮$| e$/;
 
 export const EMPTY_ENTRY_VALUES = {
   name: null,
@@ -31,7 +35,7 @@ export const EMPTY_ENTRY_VALUES = {
   note: null,
 };
 
-/** @returns {{ name: string, quantity?: string, unit?: string, errorCode?: string }[]} One or more. */
+/** @returns {import("./quickEntry").QuickEntry[]} One or more. */
 export function parseEntryName({ name, nameFormat, detected, barcode }) {
   const text = name ?? "";
   const isList = nameFormat === "list" && !barcode;
@@ -63,10 +67,13 @@ export function getChosenFields(values) {
   };
 }
 
-/** @returns {Record<string, string>} A key of `fieldErrors` for each invalid field. */
+/**
+ * Without `today`, dates are not checked.
+ * @returns {Record<string, string>} A key of `fieldErrors` for each invalid field.
+ */
 export function validateEntry(values, today) {
   const errorCodes = {
-    name: values.name !== null && parseEntryName(values).map(getNameErrorCode).find(Boolean),
+    name: values.name !== null && findInvalidEntry(values, today)?.errorCode,
     // An empty quantity is valid: it falls back to the food's usual amount.
     quantity: values.quantity?.trim() && parseQuantity(values.quantity).errorCode,
     purchasedOn: values.purchasedOn !== null && values.purchasedOn > today && "purchase_in_future",
@@ -74,6 +81,13 @@ export function validateEntry(values, today) {
     note: isTooLong(values.note, TEXT_LIMITS.note) && "note_too_long",
   };
   return pickBy(errorCodes);
+}
+
+/** @returns {{ name: string, errorCode: string } | undefined} The first invalid food in the name. */
+export function findInvalidEntry(values, today) {
+  return parseEntryName(values)
+    .map((entry) => ({ name: entry.name, errorCode: getEntryErrorCode(entry, today) }))
+    .find(({ errorCode }) => errorCode);
 }
 
 /** A sheet can be dismissed with an invalid field, which then keeps its previous value. */
@@ -94,21 +108,20 @@ export function getBarcodeValues(values, barcode, product) {
 }
 
 /** An earlier entry has `quantity` and `unit`; a product table has a `size` such as "415 g". */
-function getPackAmount({ name, size, quantity, unit }) {
-  if (!size) {
-    return { quantity, unit };
-  }
-  const entry = parseQuickEntry(`${size} ${name}`);
-  return entry.name === name ? { quantity: entry.quantity, unit: entry.unit } : {};
+function getPackAmount({ size, quantity, unit }) {
+  const amount = size ? parseAmount(size.replace(SIZE_REMARK_PATTERN, "")) : { quantity, unit };
+  return pick(amount, ["quantity", "unit"]);
 }
 
-function getNameErrorCode({ name, errorCode }) {
-  if (errorCode) {
-    return errorCode;
-  }
-  return name === "" ? "name_required" : isTooLong(name, TEXT_LIMITS.name) && "name_too_long";
+function getEntryErrorCode({ name, dateText, errorCode }, today) {
+  return (
+    errorCode ||
+    (name === "" && "name_required") ||
+    (isTooLong(name, TEXT_LIMITS.name) && "name_too_long") ||
+    (dateText && today && parseDateText(dateText, today).errorCode)
+  );
 }
 
 function isTooLong(text, limit) {
-  return text !== null && countCodePoints(text.trim()) > limit;
+  return text !== null && getTrimmedLength(text) > limit;
 }

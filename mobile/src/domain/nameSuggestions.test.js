@@ -35,3 +35,19 @@ test("text without a name gets the same suggestions as no text", () => {
 
   expect(listNames("...")).toEqual(listNames(""));
 });
+
+test("a suggestion keeps the line breaks of a pasted list", () => {
+  expect(suggestNames("milk\r\nspin", [])[0].completedText).toBe("milk\nSpinach");
+});
+
+test("an earlier name that reads as a list is completed in quotation marks", () => {
+  const [{ completedText }] = suggestNames("chick", [{ ...LASAGNE, name: "Chicken and rice" }]);
+
+  expect(completedText).toBe('"Chicken and rice"');
+});
+
+test("without text, food that is in stock is not offered", () => {
+  const suggestions = suggestNames("", [{ ...LASAGNE, name: "Milk", status: "active" }]);
+
+  expect(suggestions.map(({ name }) => name)).not.toContain("Milk");
+});

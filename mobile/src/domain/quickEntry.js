@@ -1,102 +1,125 @@
-import { MEASURES, NUMBER_WORDS } from "./amountWords";
+import chunk from "lodash/chunk";
+
+import { PORTION } from "./amountWords";
+import { areSeparateFoods } from "./foodConjunctions";
 import { findFood } from "./foodIndex";
 import { matchFood } from "./foodMatching";
-import { getBaseUnit, parseQuantity, scaleQuantity } from "./quantity";
+import { parseAmount, splitAmount } from "./typedAmount";
+import { splitDateText } from "./typedDate";
 
-const NUMERAL = "\\d+ \\d+/\\d+|(?:\\d+ ?)?[¼-¾⅐-⅞]|[.,]?\\d(?:[\\d.,/]*\\d)?";
-const NUMBER = `${NUMERAL}|(?:${Object.keys(NUMBER_WORDS).join("|")})(?= )`;
-const MEASURE = MEASURES.map(({ pattern }) => pattern).join("|");
-const MULTIPLIER = "(?:(?<multiplier>[1-9]\\d?) ?[x×] ?)?";
-
-// In order of precedence: "2 x 400 g of beans", "milk (2 l)", "pint of milk", "dozen eggs",
-// "6 eggs", "6eggs", "eggs x6", "eggs 6".
-const ENTRY_PATTERNS = [
-  `^${MULTIPLIER}(?<number>${NUMBER}) ?(?<measure>${MEASURE})\\.? (?:of )?(?<name>.+)$`,
-  `^(?<name>.+?) \\(?${MULTIPLIER}(?<number>${NUMERAL}) ?(?<measure>${MEASURE})\\)?$`,
-  `^(?<measure>${MEASURE}) of (?<name>.+)$`,
-  `^(?<measure>dozen) (?<name>.+)$`,
-  `^(?<number>${NUMBER}) (?<name>.+)$`,
-  `^(?<number>[1-9]\\d?)(?<name>[a-z]{3}.*)$`,
-  `^(?<name>.+?) [x×] ?(?<number>${NUMERAL})$`,
-  `^(?<name>.+?) \\(?(?<number>[1-9]\\d?)\\)?$`,
-].map((source) => new RegExp(source, "i"));
-
-// Names in which a number is not a count.
-const NUMBERED_NAME_PATTERN =
-  /^(?:00+ |(?:7|seven) up\b|(?:5|7|five|seven) spice|1000 island|(?:[3-5]|three|four|five) (?:bean|cheese) (?:salad|chill?i|soup|pizza|sauce))|\b(?:omega|size|stage|type|no\.?) \d+$/i;
-const MEASURE_ONLY_PATTERN = new RegExp(`^(?:${MEASURE}|[\\d .,/]+)$`, "i");
-
-// A comma separates entries, except between two digits and before a lone amount: "milk, 2 l".
-const LIST_ENTRY_PATTERN = /(?:\d,(?=\d)|[^,;\n])+/g;
-const AMOUNT_COMMA_PATTERN = new RegExp(
-  `, +(?=(?:${NUMERAL}) ?(?:${MEASURE})? *(?:,(?!\\d)|[;\\n]|$))`,
-  "gi",
-);
-
-// What a pasted or dictated list puts around an entry: "- milk", "and bread."
-const LIST_DECORATION_PATTERN = /^(?:[-–•*&+]|and) +|[.!]{1,3}$/gi;
-const CONJUNCTION_PATTERN = / (?:and|&|\+) /i;
-
-// From this number on, "500 mince" is a weight or a volume and not a count.
-const MIN_IMPLICIT_MEASURE = 100;
-// Twice the longest valid name; bounds the patterns' backtracking on pasted text.
+// Room for the longest valid name with an amount and a date; bounds the work for pasted text.
 const MAX_ENTRY_LENGTH = 120;
 
+const LINE_SEPARATOR_PATTERN = /[\n;•]/;
+const HEADING_PATTERN = /^.*: ?\n/gm;
+// A comma separates entries, except between two digits, in parentheses and in quotation marks.
+const COMMA_PART_PATTERN = /(?:\([^()]*\)|(?<![^ ,])"[^"]*"|\d,(?=\d)|[^,])+/g;
+const CONJUNCTION_PATTERN = /( and | [-–] | ?[&+] ?|(?<=[a-z]{3})(?:\. | ?\/ ?))/i;
+// What a pasted or dictated list puts before and after an entry: "- [ ] milk", "2. eggs", "and tea."
+const LIST_MARKER_PATTERN =
+  /^(?:[-–—*+&·‣⁃■-◿☐-☒✓✔✅\ufe0f]|\[[ x]?\]|\d\d?(?:[.)](?!\d)| -(?= \D))|and | )+|[.!? ]+$/gi;
+const FILLER_PATTERN =
+  /^(?:(?:buy|get|need|some|about|around|roughly|approx\.?|a (?:bit|lot) of|a little) |~ ?)+(?=.)/i;
+const PORTION_PATTERN = new RegExp(`^(${PORTION}) (.+)$`, "i");
+// After a comma these words describe the food before them: "2 onions, chopped".
+const DESCRIPTION_PATTERN =
+  /^(?:(?:(?:un)?(?:chopp|dic|slic|grat|peel|cook|smok|salt|tinn|cann|dri)ed|(?:bone|skin|seed)less|frozen|fresh|raw|ripe|large|medium|small|organic) ?)+$/i;
+
 /**
- * Separates the amount from the name in text such as "6 eggs", "500g mince" or "milk 2 l".
- * An amount that cannot be read, such as "1,000 g", stays in `name` and sets `errorCode`.
- * @returns {{ name: string, quantity?: string, unit?: string, errorCode?: string }}
+ * @typedef {object} QuickEntry
+ * @property {string} name The whole entry if it has an `errorCode`.
+ * @property {string} [quantity]
+ * @property {string} [unit]
+ * @property {string} [dateText] The input of `parseDateText`.
+ * @property {string} [errorCode] A key of `fieldErrors`.
+ */
+
+/**
+ * Separates the amount and the date from the name: "6 eggs", "mince 500g use by Friday".
+ * @returns {QuickEntry}
  */
 export function parseQuickEntry(text) {
-  const entry = text.trim().replace(/\s+/g, " ");
-  const parts = entry.length <= MAX_ENTRY_LENGTH && matchEntry(entry);
-  if (!parts) {
+  const entry = normalizeEntryText(text).replace(/\s+/g, " ").trim();
+  if (entry === "" || entry.length > MAX_ENTRY_LENGTH) {
     return { name: entry };
   }
-  const amount = parseAmount(parts);
-  return { name: amount.errorCode ? entry : parts.name, ...amount };
+  const { rest, ...date } = entry.endsWith('"') ? { rest: entry } : splitDateText(entry);
+  if (rest === "") {
+    return { name: entry, errorCode: "date_unreadable" };
+  }
+  const { name, errorCode, ...amount } = splitAmount(rest.replace(FILLER_PATTERN, ""));
+  if (errorCode) {
+    return { name: entry, errorCode };
+  }
+  return { name: cleanName(name), ...amount, ...date };
 }
 
-/** Parses each entry of a list separated by commas, semicolons, line breaks or "and". */
+/**
+ * Parses each entry of a list separated by commas, semicolons, line breaks or "and".
+ * @returns {QuickEntry[]}
+ */
 export function parseQuickEntryList(text) {
-  const entries = text.replace(AMOUNT_COMMA_PATTERN, " ").match(LIST_ENTRY_PATTERN) ?? [];
-  return entries
-    .map((entry) => entry.trim().replace(LIST_DECORATION_PATTERN, ""))
-    .flatMap(parseConjoinedEntries)
+  return normalizeEntryText(text)
+    .replace(HEADING_PATTERN, "")
+    .split(LINE_SEPARATOR_PATTERN)
+    .flatMap(splitAtCommas)
+    .flatMap(splitAtConjunctions)
+    .map(parseQuickEntry)
     .filter(({ name }) => name !== "");
 }
 
-/** "Milk and 6 eggs" is two entries. "Mac and cheese" and "lentil and tomato soup" are one each. */
-function parseConjoinedEntries(text) {
-  const wholeEntry = parseQuickEntry(text);
-  const entries = text.split(CONJUNCTION_PATTERN).map(parseQuickEntry);
-  const foods = entries.map(({ name }) => findFood(name));
-  const isList =
-    foods.every(Boolean) && foods.at(-1).category !== "cooked" && !findFood(wholeEntry.name);
-  return isList ? entries : [wholeEntry];
+/** Puts `name` in quotation marks if it would otherwise be read as a list, an amount or a date. */
+export function quoteName(name) {
+  const [entry] = parseQuickEntryList(name);
+  return entry?.name === name && !entry.errorCode ? name : `"${name}"`;
 }
 
-function matchEntry(entry) {
-  const parts = ENTRY_PATTERNS.find((pattern) => pattern.test(entry))?.exec(entry).groups;
-  if (!parts || MEASURE_ONLY_PATTERN.test(parts.name)) {
-    return null;
+/** Replaces what word processors and other keyboards type for spaces, line ends and punctuation. */
+export function normalizeEntryText(text) {
+  return text
+    .replace(/[\u00ad\u200b\u200e\u200f\u2060\ufeff]/g, "")
+    .replace(/[\uff01-\uff5e]/g, (character) => character.normalize("NFKC"))
+    .replace(/[“”]/g, '"')
+    .replace(/、/g, ",")
+    .replace(/\r\n?|[\u2028\u2029]/g, "\n")
+    .replace(/(?:[^\S\n]|\0)+/g, " ");
+}
+
+/** Removes quotation marks, and turns "tins tomatoes" into "tins of tomatoes". */
+function cleanName(name) {
+  const [, portion, foodName] = PORTION_PATTERN.exec(name) ?? [];
+  const lacksPreposition = portion && findFood(foodName) && !findFood(name);
+  return lacksPreposition ? `${portion} of ${foodName}` : name.replace(/^"(.*)"$/, "$1").trim();
+}
+
+function splitAtCommas(line) {
+  const entries = [];
+  for (const part of line.match(COMMA_PART_PATTERN) ?? []) {
+    const text = part.replace(LIST_MARKER_PATTERN, "");
+    const continuesEntry = entries.length > 0 && text !== "" && isDetail(text);
+    entries.push(continuesEntry ? `${entries.pop()}, ${text}` : text);
   }
-  return !parts.measure && NUMBERED_NAME_PATTERN.test(entry) ? null : parts;
+  return entries;
 }
 
-function parseAmount({ name, number = "1", measure = inferUnit(name, number), multiplier = "1" }) {
-  const parsed = parseQuantity(NUMBER_WORDS[number.toLowerCase()] ?? number);
-  if (parsed.errorCode) {
-    return parsed;
+/** True if `text` is only an amount, a date or a description. */
+function isDetail(text) {
+  const { rest } = splitDateText(text);
+  return rest === "" || parseAmount(rest) !== null || DESCRIPTION_PATTERN.test(rest);
+}
+
+function splitAtConjunctions(text) {
+  const [firstPart, ...parts] = text.includes('"') ? [text] : text.split(CONJUNCTION_PATTERN);
+  const entries = [firstPart];
+  for (const [conjunction, part] of chunk(parts, 2)) {
+    const startsEntry = areSeparateEntries(parseQuickEntry(entries.at(-1)), parseQuickEntry(part));
+    entries.push(startsEntry ? part : entries.pop() + conjunction + part);
   }
-  const { unit, size, isImperial } = MEASURES.find(({ regex }) => regex.test(measure));
-  const total = scaleQuantity(parsed.quantity, size * Number(multiplier));
-  // Parsing the total applies the range limits to it.
-  const result = parseQuantity(isImperial ? Number(total).toFixed(0) : total);
-  return result.errorCode ? result : { ...result, unit };
+  return entries;
 }
 
-function inferUnit(name, number) {
-  const usualUnit = Number(number) >= MIN_IMPLICIT_MEASURE && matchFood(name).food?.unit;
-  return ["g", "kg", "ml", "l"].includes(usualUnit) ? getBaseUnit(usualUnit) : "pcs";
+function areSeparateEntries(left, right) {
+  return right.quantity
+    ? matchFood(left.name).food !== null
+    : areSeparateFoods(left.name, right.name);
 }

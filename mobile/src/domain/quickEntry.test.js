@@ -1,6 +1,7 @@
 import * as fc from "fast-check";
 
 import { listFoods } from "./catalog";
+import { formatUnit } from "./quantity";
 import { parseQuickEntry, parseQuickEntryList } from "./quickEntry";
 
 const CATALOG_NAMES = listFoods().flatMap((food) => [food.name, ...food.synonyms]);
@@ -36,9 +37,33 @@ test.each([
   ["2 bags of salad", "salad", "2", "pack"],
   ["a bottle of wine", "wine", "1", "pcs"],
   ["2 tins of tomatoes", "tins of tomatoes", "2", "pcs"],
+  ["2 tins tomatoes", "tins of tomatoes", "2", "pcs"],
   ["500 mince", "mince", "500", "g"],
   ["500 milk", "milk", "500", "ml"],
   ["120 eggs", "eggs", "120", "pcs"],
+  ["mince 750", "mince", "750", "g"],
+  ["500 gms mince", "mince", "500", "g"],
+  ["about 750g mince", "mince", "750", "g"],
+  ["milk - 4 pints", "milk", "2273", "ml"],
+  ["milk (x2)", "milk", "2", "pcs"],
+  ["tomatoes 400g x2", "tomatoes", "800", "g"],
+  ["2 (14 oz) cans of beans", "cans of beans", "794", "g"],
+  ["2 500g packs of mince", "mince", "1000", "g"],
+  ["12 pack eggs", "eggs", "12", "pcs"],
+  ["2 packs of 6 eggs", "eggs", "12", "pcs"],
+  ["eggs (box of 10)", "eggs", "10", "pcs"],
+  ["6 sausages 400g", "sausages 400g", "6", "pcs"],
+  ["cheddar 400g mature", "cheddar mature", "400", "g"],
+  ["cola 6 cans", "cola cans", "6", "pcs"],
+  ["milk two pints", "milk", "1137", "ml"],
+  ["80/20 ground beef 2 lb", "80/20 ground beef", "907", "g"],
+  ["1lb 4oz beef", "beef", "567", "g"],
+  ["half gallon milk", "milk", "1893", "ml"],
+  ["two and a half kilos of potatoes", "potatoes", "2.5", "kg"],
+  ["quarter of a cabbage", "cabbage", "0.25", "pcs"],
+  ["2 12 inch pizzas", "12 inch pizzas", "2", "pcs"],
+  ["２\u00a0l\u00a0mi\u200blk", "milk", "2", "l"],
+  ["2 “3 Musketeers”", "3 Musketeers", "2", "pcs"],
 ])("'%s' is %s, %s %s", (text, name, quantity, unit) => {
   expect(parseQuickEntry(text)).toEqual({ name, quantity, unit });
 });
@@ -53,7 +78,12 @@ test.each([
   "five spice",
   "omega 3",
   "Kronenbourg 1664",
-  "500 g",
+  "28 day aged steak",
+  "half fat crème fraîche",
+  "A2 milk",
+  "Capri Sun",
+  "cake for Saturday",
+  "eggs from Sam",
 ])("'%s' is only a name", (text) => {
   expect(parseQuickEntry(text)).toEqual({ name: text });
 });
@@ -71,6 +101,16 @@ test.each([
   ["1,2,3 eggs", "quantity_invalid"],
   ["0 eggs", "quantity_not_positive"],
   ["9999 lb beef", "quantity_too_large"],
+  ["500 g", "name_required"],
+  ["2-3 onions", "amount_unclear"],
+  ["2 3 onions", "amount_unclear"],
+  ["twenty four eggs", "amount_unclear"],
+  ["1 000 g flour", "amount_unclear"],
+  ["1.000 g flour", "amount_unclear"],
+  ["400 g (14 oz) tomatoes", "amount_unclear"],
+  ["eggs 12/3", "amount_unclear"],
+  ["2lmilk", "amount_unclear"],
+  ["2 apples 3 bananas", "amount_unclear"],
 ])("'%s' keeps its text and reports %s", (text, errorCode) => {
   expect(parseQuickEntry(text)).toEqual({ name: text, errorCode });
 });
@@ -83,8 +123,9 @@ test("an amount means the same before and after the name", () => {
   });
   fc.assert(
     fc.property(entries, ({ name, quantity, unit }) => {
-      expect(parseQuickEntry(`${quantity} ${unit} ${name}`)).toEqual({ name, quantity, unit });
-      expect(parseQuickEntry(`${name} ${quantity}${unit}`)).toEqual({ name, quantity, unit });
+      const unitText = formatUnit(quantity, unit);
+      expect(parseQuickEntry(`${quantity} ${unitText} ${name}`)).toEqual({ name, quantity, unit });
+      expect(parseQuickEntry(`${name} ${quantity}${unitText}`)).toEqual({ name, quantity, unit });
     }),
   );
 });
@@ -110,8 +151,48 @@ test.each([
   ["milk, eggs & bread", ["milk", "eggs", "bread"]],
   ["Milk, eggs, and bread.", ["Milk", "eggs", "bread"]],
   ["- milk\n• 6 eggs", ["milk", "eggs"]],
-  ["salt and vinegar crisps", ["salt and vinegar crisps"]],
-  ["fish and chips", ["fish and chips"]],
+  ["•\tmilk\r\n•\teggs\r\n", ["milk", "eggs"]],
+  ["1. milk\n2) 6 eggs\n3 - bread", ["milk", "eggs", "bread"]],
+  ["Dairy:\n- [ ] milk\n☑ eggs", ["milk", "eggs"]],
+  ["- milk - 6 eggs - bread", ["milk", "eggs", "bread"]],
+  ["milk,\u00a02\u00a0l", ["milk"]],
+  ["milk/eggs", ["milk", "eggs"]],
+  ["milk, use by Friday, eggs", ["milk", "eggs"]],
+  ["2 onions, chopped, milk", ["onions, chopped", "milk"]],
+  ["tomatoes (red, ripe), milk", ["tomatoes (red, ripe)", "milk"]],
+  ["milk and salt and vinegar crisps", ["milk", "salt and vinegar crisps"]],
+  ["mac and cheese and milk", ["mac and cheese", "milk"]],
 ])("the list %j has the names %j", (text, expectedNames) => {
   expect(parseQuickEntryList(text).map(({ name }) => name)).toEqual(expectedNames);
+});
+
+test.each([
+  "apple and blackcurrant squash",
+  "garlic and herb butter",
+  "salt and vinegar crisps",
+  "sour cream and chive dip",
+  "ham and cheese sandwich",
+  "mac and cheese",
+  "fish and chips",
+  "leftover chicken and rice",
+  "sweet and sour chicken",
+  "coffee and walnut cake",
+])("'%s' is one food", (text) => {
+  expect(parseQuickEntryList(text)).toEqual([{ name: text }]);
+});
+
+test.each([
+  "milk and eggs",
+  "organic milk and large eggs",
+  "milk and chiken",
+  "milk and pizza",
+  "leftover curry and hummus",
+  "milk and tomato soup",
+  "bacon and orange juice",
+  "apples and orange juice",
+  "garlic and tomato puree",
+  "lettuce and cherry tomatoes",
+  "ham and 2 cheese sandwiches",
+])("'%s' is two foods", (text) => {
+  expect(parseQuickEntryList(text)).toHaveLength(2);
 });

@@ -11,6 +11,8 @@ import {
 } from "./entryValues";
 import { normalizeName } from "./foodNames";
 import { buildIngredientCreation } from "./ingredientChanges";
+import { quoteName } from "./quickEntry";
+import { parseDateText } from "./typedDate";
 
 const MIN_CHECKED_CONFIDENCE = 0.6;
 
@@ -51,7 +53,10 @@ export function reduceScanDraft(draft, action) {
         values: restoreInvalidValues(action.values, row.values),
       }));
     case "addRows":
-      return appendRows(draft, parseEntryName(action.values).map(buildAddedRow));
+      return appendRows(
+        draft,
+        parseEntryName(action.values).map((entry) => buildAddedRow(entry, action.today)),
+      );
     case "setPurchaseDate":
       return { ...draft, purchasedOn: action.purchasedOn };
     default:
@@ -94,8 +99,10 @@ function listIdentityKeys({ barcode, foodId, name }) {
     .map(([field, value]) => `${field}:${value}`);
 }
 
-function buildAddedRow({ name, quantity = null, unit = null }) {
-  const values = { ...EMPTY_ENTRY_VALUES, name, quantity, unit };
+function buildAddedRow({ name, quantity = null, unit = null, dateText }, today) {
+  const { dateKind = null, dateValue = null } = dateText ? parseDateText(dateText, today) : {};
+  const typedValues = { name: quoteName(name), quantity, unit, dateKind, dateValue };
+  const values = { ...EMPTY_ENTRY_VALUES, ...typedValues };
   return { mark: "added", isChecked: true, cropKey: null, values };
 }
 

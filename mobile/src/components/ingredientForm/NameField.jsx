@@ -30,7 +30,11 @@ export function NameField({ storedName = "", margin, onSubmit, ...props }) {
         error={error?.message}
         autoCorrect={false}
         enterKeyHint="done"
+        // A single-line input would turn the line breaks of a pasted list into spaces.
+        multiline
         submitBehavior="submit"
+        // Only where `submitBehavior` is unsupported, this is what makes the return key submit.
+        blurOnSubmit
         onChangeText={onChange}
         onSubmitEditing={onSubmit}
         trailing={

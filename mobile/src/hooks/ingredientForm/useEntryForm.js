@@ -1,8 +1,9 @@
+import mapValues from "lodash/mapValues";
 import { useForm, useFormContext, useWatch } from "react-hook-form";
 
 import { useToday } from "@/contexts/TodayContext";
-import { EMPTY_ENTRY_VALUES, validateEntry } from "@/domain/entryValues";
-import { getFieldErrorMessage } from "@/domain/errorText";
+import { describeEntryErrors } from "@/domain/entryText";
+import { EMPTY_ENTRY_VALUES } from "@/domain/entryValues";
 
 /** Pass `form` to a FormProvider around the fields. See EMPTY_ENTRY_VALUES for `values`. */
 export function useEntryForm(initialValues) {
@@ -35,9 +36,6 @@ export function useSetEntryValues() {
 }
 
 function validateFormValues(values, { today }) {
-  const errors = Object.entries(validateEntry(values, today)).map(([field, errorCode]) => [
-    field,
-    { type: errorCode, message: getFieldErrorMessage(errorCode) },
-  ]);
-  return { values, errors: Object.fromEntries(errors) };
+  const messages = describeEntryErrors(values, today);
+  return { values, errors: mapValues(messages, (message) => ({ type: "validate", message })) };
 }

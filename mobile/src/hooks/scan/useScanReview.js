@@ -37,7 +37,7 @@ export function useScanReview({ onSaved }) {
     toggleRow: (rowId) => dispatchAction({ type: "toggleRow", rowId }),
     editRow: (rowId, values, isChecked) =>
       dispatchAction({ type: "editRow", rowId, values, isChecked }),
-    addRows: (values) => dispatchAction({ type: "addRows", values }),
+    addRows: (values) => dispatchAction({ type: "addRows", values, today: context.today }),
     setPurchaseDate: (purchasedOn) => dispatchAction({ type: "setPurchaseDate", purchasedOn }),
     saveDraft: () => save.mutate(),
     discardDraft: () => setDraft(null),
