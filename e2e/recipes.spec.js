@@ -65,6 +65,20 @@ test("Mark cooked subtracts the recipe's amounts and adds the leftovers", async 
     .toEqual(["Egg fried rice (leftovers) 1", "Eggs 3", "Onion 1", "Rice 0.85"]);
 });
 
+test("History names the recipe that used a food up", async ({ createAccount, openApp }) => {
+  const account = await createAccount();
+  const page = await openRecipesTab(openApp, account, BASIC_STOCK);
+  await openSuggestedRecipe(page, "Egg fried rice");
+  await getButton(page, "Mark cooked").click();
+  await page.getByRole("textbox", { name: "Eggs left" }).fill("0");
+  await getButton(page, "Update my fridge").click();
+  await expect.poll(() => listIngredients(account)).toHaveLength(2);
+
+  await page.goto("/history");
+
+  await expect(getVisibleText(page, "6 pcs · Egg fried rice")).toBeVisible();
+});
+
 test("missing ingredients go on the shopping list", async ({ createAccount, openApp }) => {
   const page = await openRecipesTab(openApp, await createAccount(), BASIC_STOCK.slice(0, 2));
   await openSuggestedRecipe(page, "Egg fried rice");

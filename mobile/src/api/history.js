@@ -1,6 +1,6 @@
 import { apiClient } from "./client";
 
-/** @returns {Promise<import("./schema").PaginatedIngredientList>} */
+/** @returns {Promise<import("./schema").PaginatedHistoryItemList>} */
 export async function fetchHistory({ status, cursor, signal }) {
   const response = await apiClient.get("/history", { params: { status, cursor }, signal });
   return response.data;

@@ -14,15 +14,13 @@ export function groupByDay(items) {
   return Object.entries(itemsByDate).map(([key, rows]) => ({ key, rows }));
 }
 
-/** "150 g · 3 days over" or "500 ml · 2 days to spare", counted on the day the food left. */
+/** "500 g · to Grace", "50 g · Sunday pancakes" or "150 g · 3 days over". */
 export function describePastItem(item) {
-  const quantity = formatQuantity(item.quantity, item.unit);
-  const count = getDaysLeft(item, toCalendarDate(item.statusChangedAt));
-  if (count === null) {
-    return quantity;
-  }
-  const timing = count < 0 ? formatDaysLeft(count) : translate("history.daysToSpare", { count });
-  return joinDetails(quantity, timing);
+  const { receiverName, recipeTitle } = item;
+  const destination = receiverName
+    ? translate("history.toReceiver", { name: receiverName })
+    : recipeTitle;
+  return joinDetails(formatQuantity(item.quantity, item.unit), destination ?? describeTiming(item));
 }
 
 /**
@@ -38,6 +36,15 @@ export function getWasteTrend({ savedPercent, counts, weeks }) {
   }
   const isImproving = sumDiscarded(weeks.slice(-3, -1)) < sumDiscarded(weeks.slice(-5, -3));
   return isImproving ? "improving" : "steady";
+}
+
+/** Counts from the day on which the food left. Null for food without a date. */
+function describeTiming(item) {
+  const count = getDaysLeft(item, toCalendarDate(item.statusChangedAt));
+  if (count === null) {
+    return null;
+  }
+  return count < 0 ? formatDaysLeft(count) : translate("history.daysToSpare", { count });
 }
 
 function sumDiscarded(weeks) {

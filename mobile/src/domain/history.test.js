@@ -19,6 +19,8 @@ test.each([
   [{ daysLeft: 0 }, "1 litre · on its last day"],
   [{ daysLeft: 1 }, "1 litre · 1 day to spare"],
   [{ dateKind: "none", dateValue: null }, "1 litre"],
+  [{ receiverName: "Grace" }, "1 litre · to Grace"],
+  [{ recipeTitle: "Sunday pancakes" }, "1 litre · Sunday pancakes"],
 ])("an item with %j is described as %s", (fields, expectedText) => {
   const item = buildIngredient({ ...fields, statusChangedAt: NOW.toISOString() });
 

@@ -1,10 +1,11 @@
 import { translate } from "@/constants/i18n";
 
 import { getFood } from "./catalog";
-import { buildIngredientCreation, buildRemainderChange } from "./ingredientChanges";
+import { buildIngredientChange, buildIngredientCreation } from "./ingredientChanges";
 import { buildNewIngredient } from "./newIngredient";
 import { compareQuantities, parseQuantity } from "./quantity";
 
+const MAX_RECIPE_TITLE_LENGTH = 80;
 // Leaves room for the rest of "recipes.cooked.leftoversName" in an ingredient name of 60.
 const MAX_LEFTOVERS_TITLE_LENGTH = 48;
 
@@ -22,10 +23,17 @@ export function parseRemainder(text, pack) {
 }
 
 /** `remainders` holds the quantity that is left, by ingredient ID. */
-export function buildCookingChanges(packs, remainders) {
+export function buildCookingChanges(recipe, packs, remainders) {
+  const recipeTitle = truncateTitle(recipe, MAX_RECIPE_TITLE_LENGTH);
   return packs
     .filter((pack) => compareQuantities(remainders[pack.id], pack.quantity) !== 0)
-    .map((pack) => buildRemainderChange(pack, remainders[pack.id]));
+    .map((pack) => {
+      const quantity = remainders[pack.id];
+      return buildIngredientChange(
+        pack,
+        quantity === "0" ? { status: "used", recipeTitle } : { quantity },
+      );
+    });
 }
 
 export function listUsedUpLines(ownedLines, remainders) {
@@ -33,7 +41,7 @@ export function listUsedUpLines(ownedLines, remainders) {
 }
 
 export function buildLeftoversChange(recipe, portionCount, today) {
-  const title = Array.from(recipe.title).slice(0, MAX_LEFTOVERS_TITLE_LENGTH).join("").trim();
+  const title = truncateTitle(recipe, MAX_LEFTOVERS_TITLE_LENGTH);
   const fields = buildNewIngredient({
     name: translate("recipes.cooked.leftoversName", { title }),
     today,
@@ -57,4 +65,8 @@ export function buildShoppingEntry(line, recipe) {
   const required = line.stockQuantities[unit];
   const amount = required > Number(food.quantity) && { quantity: `${Math.ceil(required)}`, unit };
   return { name, foodId, category, note, ...amount };
+}
+
+function truncateTitle({ title }, maxLength) {
+  return Array.from(title).slice(0, maxLength).join("").trim();
 }

@@ -8,12 +8,20 @@ import {
   buildShoppingEntry,
   listUsedUpLines,
 } from "./recipeChanges";
-import { countCodePoints } from "./text";
+import { getTrimmedLength } from "./text";
 
 test("a pack that keeps its quantity is not changed", () => {
   const pack = buildIngredient({ quantity: "6.000" });
 
-  expect(buildCookingChanges([pack], { [pack.id]: "6" })).toEqual([]);
+  expect(buildCookingChanges(buildRecipe(), [pack], { [pack.id]: "6" })).toEqual([]);
+});
+
+test("a pack that is used up records the recipe", () => {
+  const pack = buildIngredient();
+
+  const [{ fields }] = buildCookingChanges(buildRecipe(), [pack], { [pack.id]: "0" });
+
+  expect(fields).toEqual({ status: "used", recipeTitle: "Egg fried rice" });
 });
 
 test("a food is not used up while another pack of it remains", () => {
@@ -37,7 +45,7 @@ test("leftovers are cooked food in the fridge with an estimated use-by date", ()
 test("the name of leftovers fits an ingredient for the longest title", () => {
   const { fields } = buildLeftoversChange(buildRecipe({ title: "🍳".repeat(80) }), 1, TODAY);
 
-  expect(countCodePoints(fields.name)).toBe(60);
+  expect(getTrimmedLength(fields.name)).toBe(60);
 });
 
 test("a shopping entry has an amount only when one usual pack is too little", () => {

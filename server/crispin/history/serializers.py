@@ -1,12 +1,31 @@
+from uuid import UUID
+
 from rest_framework import serializers
 
 from crispin.catalog.choices import Category
 from crispin.common.serializers import CamelCaseSerializer
 from crispin.history.selectors import HISTORY_STATUSES
+from crispin.inventory.models import Ingredient
+from crispin.inventory.serializers import IngredientSerializer
 
 
 class HistoryFilterSerializer(CamelCaseSerializer):
     status = serializers.ChoiceField(HISTORY_STATUSES, required=False)
+
+
+class HistoryItemSerializer(IngredientSerializer):
+    receiver_name = serializers.SerializerMethodField(
+        help_text="Who collected a shared item. Only its sharer sees the name."
+    )
+
+    class Meta:
+        model = Ingredient
+        fields = (*IngredientSerializer.Meta.fields, "receiver_name")
+        read_only_fields = fields
+
+    def get_receiver_name(self, item: Ingredient) -> str | None:
+        receiver_names: dict[UUID, str] = self.context["receiver_names"]
+        return receiver_names.get(item.id)
 
 
 class HistoryCountsSerializer(CamelCaseSerializer):

@@ -5,10 +5,13 @@ from rest_framework.views import APIView
 from crispin.accounts.authentication import AuthenticatedRequest
 from crispin.common.pagination import CursorPagination
 from crispin.common.serializers import validate_input
-from crispin.history.selectors import list_history_items
-from crispin.history.serializers import HistoryFilterSerializer, HistorySummarySerializer
+from crispin.history.selectors import get_item_receiver_names, list_history_items
+from crispin.history.serializers import (
+    HistoryFilterSerializer,
+    HistoryItemSerializer,
+    HistorySummarySerializer,
+)
 from crispin.history.summary import summarize_history
-from crispin.inventory.serializers import IngredientSerializer
 
 
 class HistoryPagination(CursorPagination):
@@ -21,14 +24,16 @@ class HistoryView(APIView):
     @extend_schema(
         operation_id="listHistory",
         parameters=[HistoryFilterSerializer],
-        responses=IngredientSerializer(many=True),
+        responses=HistoryItemSerializer(many=True),
     )
     def get(self, request: AuthenticatedRequest) -> Response:
         """List what the household has used, shared and discarded, newest first."""
         filters = validate_input(HistoryFilterSerializer, request.query_params)
         paginator = self.pagination_class()
         page = paginator.paginate_queryset(list_history_items(request.user, **filters), request)
-        return paginator.get_paginated_response(IngredientSerializer(page, many=True).data)
+        context = {"receiver_names": get_item_receiver_names(request.user, page or [])}
+        serializer = HistoryItemSerializer(page, many=True, context=context)
+        return paginator.get_paginated_response(serializer.data)
 
 
 class HistorySummaryView(APIView):

@@ -33,7 +33,7 @@ class Ingredient(SyncedRow):
     FIELD_GROUPS: ClassVar[Mapping[str, str]] = {
         **SyncedRow.FIELD_GROUPS,
         **dict.fromkeys(["date_kind", "date_value", "date_estimated", "printed_date"], "date"),
-        "status_changed_at": "status",
+        **dict.fromkeys(["status_changed_at", "recipe_title"], "status"),
     }
 
     name = models.CharField(max_length=60)
@@ -56,6 +56,8 @@ class Ingredient(SyncedRow):
     status = models.CharField(choices=IngredientStatus, default=IngredientStatus.ACTIVE)
     # Null exactly while the status is active.
     status_changed_at = models.DateTimeField(null=True)
+    # The dish that used it up. Not a foreign key, because unsaved recipes are purged.
+    recipe_title = models.CharField(max_length=80, null=True)
     source = models.CharField(choices=Source, default=Source.MANUAL)
     # Not a foreign key, because scans are purged after 24 hours.
     scan_id = models.UUIDField(null=True)
@@ -94,10 +96,13 @@ class Ingredient(SyncedRow):
 
     @classmethod
     def add_derived_values(cls, values: dict[str, Any], timestamp: datetime) -> dict[str, Any]:
-        """Write `status_changed_at` only with `status`, and no later than `timestamp`."""
+        """Write the status group only with `status`, dated no later than `timestamp`."""
         values = dict(values)
         changed_at = min(values.pop("status_changed_at", None) or timestamp, timestamp)
+        recipe_title = values.pop("recipe_title", None)
         if "status" in values:
             is_active = values["status"] == IngredientStatus.ACTIVE
+            is_used = values["status"] == IngredientStatus.USED
             values["status_changed_at"] = None if is_active else changed_at
+            values["recipe_title"] = recipe_title if is_used else None
         return values

@@ -46,6 +46,7 @@ class IngredientFieldsSerializer(CamelCaseModelSerializer):
             "printed_date",
             "status",
             "status_changed_at",
+            "recipe_title",
             "source",
             "scan_id",
             "crop_key",

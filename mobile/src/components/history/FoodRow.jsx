@@ -20,7 +20,7 @@ export function FoodRow({ food, details, badge, statusText, isCompact, onPress }
             {food.name}
           </Text>
           {Boolean(details) && (
-            <Text variant="bodySmall" color="onSurfaceVariant">
+            <Text variant="bodySmall" color="onSurfaceVariant" numberOfLines={2}>
               {details}
             </Text>
           )}

@@ -8,7 +8,8 @@ import { STORAGE_ICONS } from "@/constants/icons";
 import { useToday } from "@/contexts/TodayContext";
 import { formatDay, formatDayAndTime } from "@/domain/dateText";
 import { describePastItem } from "@/domain/history";
-import { buildStatusChange } from "@/domain/ingredientChanges";
+import { buildIngredientChange } from "@/domain/ingredientChanges";
+import { markIfEstimated } from "@/domain/ingredientText";
 import { useIngredientActions } from "@/hooks/fridge/useIngredientActions";
 import { useApplyWithUndo } from "@/hooks/sync/useApplyWithUndo";
 
@@ -20,8 +21,10 @@ export function HistoryItemSheet({ item, onClose }) {
   const actions = useIngredientActions();
 
   function putBack() {
+    // Undo restores only the fields of the change, so it lists `recipeTitle`.
+    const fields = { status: "active", recipeTitle: null };
     // The phone holds only active rows, so the change carries the row that it applies to.
-    const change = { ...buildStatusChange(item, "active"), baseRow: item };
+    const change = { ...buildIngredientChange(item, fields), baseRow: item };
     applyWithUndo([change], translate("history.putBackDone", { name: item.name }));
     onClose();
   }
@@ -48,7 +51,7 @@ export function HistoryItemSheet({ item, onClose }) {
           <FactRow
             icon="calendar-outline"
             label={translate(`dateKind.${item.dateKind}`)}
-            value={formatDay(item.dateValue, today)}
+            value={markIfEstimated(formatDay(item.dateValue, today), item)}
           />
         )}
         <FactRow

@@ -35,7 +35,7 @@ export function useCookingForm(recipe, ownedLines) {
   const usedUpLines = listUsedUpLines(ownedLines, remainders);
 
   function buildChanges() {
-    const changes = buildCookingChanges(packs, remainders);
+    const changes = buildCookingChanges(recipe, packs, remainders);
     if (shouldRestock) {
       const entries = usedUpLines.map(({ packs: [{ name, foodId, category }] }) => ({
         name,

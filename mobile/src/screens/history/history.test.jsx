@@ -29,8 +29,13 @@ test("a filter without matches offers to show everything", async () => {
   expect(await screen.findByText("Ham")).toBeVisible();
 });
 
-test("undoing a put back keeps the item on its original day", async () => {
-  const item = { ...ham, statusChangedAt: "2027-03-01T12:00:00.000Z" };
+test("undoing a put back restores the item's outcome", async () => {
+  const outcome = {
+    status: "used",
+    statusChangedAt: "2027-03-01T12:00:00.000Z",
+    recipeTitle: "Toastie",
+  };
+  const item = { ...ham, ...outcome };
   const { user } = await renderHistory({ ingredients: [item], historyItems: [item] });
 
   await user.press(screen.getByRole("button", { name: /^Ham/ }));
@@ -38,9 +43,7 @@ test("undoing a put back keeps the item on its original day", async () => {
   await user.press(await screen.findByRole("button", { name: "Undo" }));
   await advanceTime(2000);
 
-  expect(listSyncedRows("ingredients")).toMatchObject([
-    { status: "discarded", statusChangedAt: item.statusChangedAt },
-  ]);
+  expect(listSyncedRows("ingredients")).toMatchObject([outcome]);
 });
 
 test("offline, the screen says why it is empty", async () => {
