@@ -101,6 +101,8 @@ DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     # The delay between attempts doubles. Giving up early lets the next request try again at once.
     "reconnect_timeout": 5,
 }
+# Applies only to `PreparedQuery`.
+DATABASES["default"]["OPTIONS"]["prepare_threshold"] = 0
 
 # Redis. REDIS_NAMESPACE prefixes every key, so several installations can share one server.
 

@@ -1,6 +1,8 @@
 from django.urls import include, path
 
 urlpatterns = [
+    # Django tries these in order, and sync is the most frequent request.
+    path("", include("crispin.sync.urls")),
     path("", include("crispin.accounts.urls")),
     path("", include("crispin.ads.urls")),
     path("", include("crispin.alerts.urls")),
@@ -17,7 +19,6 @@ urlpatterns = [
     path("", include("crispin.recipes.urls")),
     path("", include("crispin.scans.urls")),
     path("", include("crispin.sharing.urls")),
-    path("", include("crispin.sync.urls")),
 ]
 
 handler400 = "crispin.common.exception_handlers.handle_bad_request"

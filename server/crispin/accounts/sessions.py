@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import timedelta
+from functools import lru_cache
 from typing import cast
 from uuid import UUID
 
@@ -13,16 +14,17 @@ from crispin.accounts.hashers import compute_keyed_hash
 from crispin.accounts.models import DeviceSession, User
 from crispin.accounts.permissions import require_not_suspended
 from crispin.accounts.suspended_identities import inherit_suspension
-from crispin.common.compiled_queries import CompiledQuery, Parameter, build_instances
 from crispin.common.errors import UnauthorizedError
+from crispin.common.prepared_queries import Parameter, PreparedQuery, build_instances
 from crispin.households.models import Household
 
 SESSION_ID_CLAIM = "sid"
 USER_ID_CLAIM = "sub"
 SIGN_IN_RETRY_PERIOD = timedelta(minutes=10)
+VERIFIED_TOKEN_CACHE_SIZE = 4096
 
 # A sign-in that races with the deletion of its account can leave a session behind.
-SESSION_QUERY = CompiledQuery(
+SESSION_QUERY = PreparedQuery(
     DeviceSession.objects.select_related("user__household").filter(
         id=Parameter("session_id"), user__deleted_at=None
     )
@@ -80,7 +82,8 @@ def issue_credentials(session: DeviceSession) -> Credentials:
 
 def _load_session(token_class: type[Token], encoded_token: str) -> DeviceSession:
     try:
-        token = token_class(encoded_token)  # type: ignore[arg-type]
+        token = _verify_token(token_class, encoded_token)  # type: ignore[arg-type]
+        token.check_exp(current_time=timezone.now())
         return _get_session(token[SESSION_ID_CLAIM])
     except TokenError as error:
         message = f"The {token_class.token_type} token is invalid or expired."
@@ -90,6 +93,12 @@ def _load_session(token_class: type[Token], encoded_token: str) -> DeviceSession
         if user_id and not User.objects.filter(id=user_id, deleted_at=None).exists():
             raise UnauthorizedError("account_deleted", "The account is deleted.") from error
         raise UnauthorizedError("invalid_token", "The session has ended.") from error
+
+
+@lru_cache(maxsize=VERIFIED_TOKEN_CACHE_SIZE)
+def _verify_token(token_class: type[Token], encoded_token: str) -> Token:
+    """A signature stays valid, but the caller must check expiry and revocation every time."""
+    return token_class(encoded_token)  # type: ignore[arg-type]
 
 
 def _get_session(session_id: str) -> DeviceSession:

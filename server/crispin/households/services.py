@@ -4,15 +4,15 @@ from uuid import UUID
 
 from django.utils import timezone
 
-from crispin.common.compiled_queries import CompiledQuery, Parameter, build_instances
 from crispin.common.errors import ConflictError
+from crispin.common.prepared_queries import Parameter, PreparedQuery, build_instances
 from crispin.households.models import Household, SyncedRow
 
-LOCK_QUERY = CompiledQuery(
+LOCK_QUERY = PreparedQuery(
     Household.objects.select_for_update(no_key=True).filter(id=Parameter("household_id"))
 )
 # The join also locks the member's row, so PostgreSQL checks the membership again after a wait.
-MEMBER_LOCK_QUERY = CompiledQuery(LOCK_QUERY.queryset.filter(members=Parameter("member_id")))
+MEMBER_LOCK_QUERY = PreparedQuery(LOCK_QUERY.queryset.filter(members=Parameter("member_id")))
 
 
 class HouseholdChangedError(ConflictError):

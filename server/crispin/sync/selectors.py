@@ -9,8 +9,8 @@ from uuid import UUID
 from django.db.models import Q
 
 from crispin.accounts.models import User
-from crispin.common.compiled_queries import CompiledQuery, Parameter
-from crispin.households.models import Household
+from crispin.common.prepared_queries import ListParameter, Parameter, PreparedQuery, build_instances
+from crispin.households.models import Household, SyncedRow
 from crispin.media.models import Photo
 from crispin.sync.collections import COLLECTIONS, Collection
 from crispin.sync.cursors import Cursor, build_current_cursor
@@ -52,6 +52,13 @@ def get_page(household: Household, cursor: Cursor) -> Page:
     return Page(rows, next_cursor, has_more=True)
 
 
+def get_rows_by_id(collection: Collection, row_ids: Set[UUID]) -> dict[UUID, SyncedRow]:
+    """Not filtered by household: an upsert would overwrite another household's row of that ID."""
+    records = _get_rows_query(collection).fetch_rows(row_ids=list(row_ids))
+    rows = (build_instances(record, collection.model)[0] for record in records)
+    return {row.id: row for row in rows}
+
+
 def list_attachable_photo_keys(user: User, keys: Set[UUID]) -> set[UUID]:
     """Return those of `keys` that are `user`'s photos or crops in `user`'s household."""
     photos = Photo.objects.filter(
@@ -77,7 +84,12 @@ def _list_changed_rows(
 
 
 @cache
-def _get_page_query(collection: Collection, *, has_inactive_rows: bool) -> CompiledQuery:
+def _get_rows_query(collection: Collection) -> PreparedQuery:
+    return PreparedQuery(collection.model._default_manager.filter(id__in=ListParameter("row_ids")))
+
+
+@cache
+def _get_page_query(collection: Collection, *, has_inactive_rows: bool) -> PreparedQuery:
     condition = collection.active_condition
     if has_inactive_rows:
         condition |= Q(changed_at__gt=Parameter("inactive_since"))
@@ -90,4 +102,4 @@ def _get_page_query(collection: Collection, *, has_inactive_rows: bool) -> Compi
     records = rows.order_by("changed_at").values_list(
         "changed_at", *collection.output_columns.values()
     )
-    return CompiledQuery(records[: PAGE_SIZE + 1])
+    return PreparedQuery(records[: PAGE_SIZE + 1])

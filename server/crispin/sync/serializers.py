@@ -54,7 +54,15 @@ class SyncResponseSerializer(CamelCaseSerializer):
     server_time = serializers.DateTimeField()
 
 
+# Building the fields costs more than validating, and `run_validation` keeps no state.
+_request_serializer = SyncSerializer()
 _change_serializer = SyncChangeSerializer()
+
+
+def parse_request(data: Any) -> tuple[str | None, list[Change | ValidationError]]:
+    """Return `since`, and each change or the reason why it is invalid."""
+    values = _request_serializer.run_validation(data)
+    return values["since"], [parse_change(item) for item in values["changes"]]
 
 
 def parse_change(data: Any) -> Change | ValidationError:

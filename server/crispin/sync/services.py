@@ -13,7 +13,13 @@ from crispin.sync.changes import Change, ChangeResult, Outcome
 from crispin.sync.collections import COLLECTIONS, Collection
 from crispin.sync.cursors import Cursor, build_current_cursor, resolve_cursor
 from crispin.sync.merging import merge_changes
-from crispin.sync.selectors import ChangedRow, Page, get_page, list_attachable_photo_keys
+from crispin.sync.selectors import (
+    ChangedRow,
+    Page,
+    get_page,
+    get_rows_by_id,
+    list_attachable_photo_keys,
+)
 
 
 @dataclass(frozen=True)
@@ -67,8 +73,7 @@ def _upload_changes(user: User, changes: Sequence[Change]) -> Upload:
 def _add_to_upload(
     upload: Upload, user: User, collection: Collection, changes: Sequence[Change]
 ) -> None:
-    # Not filtered by household: the upsert would overwrite another household's row of that ID.
-    rows = collection.model._default_manager.in_bulk({change.row_id for change in changes})
+    rows = get_rows_by_id(collection, {change.row_id for change in changes})
     stored_ingredients = [row for row in rows.values() if isinstance(row, Ingredient)]
     results = merge_changes(user, changes, rows)
     changed_ids = dict.fromkeys(

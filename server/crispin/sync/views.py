@@ -4,13 +4,12 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from crispin.accounts.authentication import AuthenticatedRequest
-from crispin.common.serializers import validate_input
 from crispin.sync.changes import Change
 from crispin.sync.renderers import OrjsonRenderer
 from crispin.sync.serializers import (
     SyncResponseSerializer,
     SyncSerializer,
-    parse_change,
+    parse_request,
     serialize_page,
     serialize_result,
 )
@@ -26,10 +25,9 @@ class SyncView(APIView):
 
         An invalid change is rejected in `results`, and the status is still 200.
         """
-        values = validate_input(SyncSerializer, request.data)
-        parsed_items = [parse_change(item) for item in values["changes"]]
+        since, parsed_items = parse_request(request.data)
         changes = [item for item in parsed_items if isinstance(item, Change)]
-        result = sync_device(user=request.user, since=values["since"], changes=changes)
+        result = sync_device(user=request.user, since=since, changes=changes)
         change_results = (
             result.change_results[item] if isinstance(item, Change) else item
             for item in parsed_items

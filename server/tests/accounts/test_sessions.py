@@ -36,6 +36,19 @@ def test_expired_access_token_is_unauthorized(credentials, time_machine):
     assert get_error(get_profile(credentials.access_token)) == (401, "invalid_token")
 
 
+def test_access_token_expires_after_it_was_accepted(credentials, time_machine):
+    get_profile(credentials.access_token)
+    time_machine.move_to(timezone.now() + timedelta(hours=2))
+
+    assert get_error(get_profile(credentials.access_token)) == (401, "invalid_token")
+
+
+def test_used_refresh_token_is_not_accepted_as_an_access_token(credentials):
+    refresh_tokens(credentials.refresh_token)
+
+    assert get_error(get_profile(credentials.refresh_token)) == (401, "invalid_token")
+
+
 def test_refresh_token_is_not_accepted_as_an_access_token(credentials):
     assert get_error(get_profile(credentials.refresh_token)) == (401, "invalid_token")
 
