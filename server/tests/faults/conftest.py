@@ -10,7 +10,7 @@ import pytest
 from django.conf import settings
 
 from tests.faults.accounts import Account
-from tests.faults.services import Api, Postgres, Redis, Worker
+from tests.faults.services import S3_CREDENTIALS, Api, Postgres, Redis, SeaweedFs, Worker
 
 
 @pytest.fixture(scope="package")
@@ -33,9 +33,22 @@ def redis(directory):
 
 
 @pytest.fixture(scope="package")
-def environment(directory, postgres, redis):
-    """Photos go to a shared directory, or to a bucket if TEST_MEDIA_BUCKET is set."""
-    variables = os.environ | {
+def storage_variables(directory):
+    """Photos go to a bucket if SEAWEEDFS_PATH names `weed`, otherwise to a shared directory."""
+    if executable_path := os.environ.get("SEAWEEDFS_PATH"):
+        with SeaweedFs(directory, executable_path) as service:
+            service.create_bucket("photos")
+            yield {"MEDIA_BUCKET": "photos", "MEDIA_ENDPOINT_URL": service.url}
+    else:
+        yield {}
+
+
+@pytest.fixture(scope="package")
+def environment(directory, postgres, redis, storage_variables):
+    variables = {
+        **os.environ,
+        **S3_CREDENTIALS,
+        **storage_variables,
         "AWS_EC2_METADATA_DISABLED": "true",
         "DATA_DIRECTORY": str(directory),
         "DATABASE_URL": postgres.url,
@@ -47,9 +60,6 @@ def environment(directory, postgres, redis):
         "PYTHONUNBUFFERED": "1",
         "REDIS_URL": redis.url,
     }
-    if "TEST_MEDIA_BUCKET" in variables:
-        variables["MEDIA_BUCKET"] = variables["TEST_MEDIA_BUCKET"]
-        variables["MEDIA_ENDPOINT_URL"] = variables["TEST_MEDIA_ENDPOINT_URL"]
     command = [sys.executable, "manage.py", "migrate", "--skip-checks", "--verbosity=0"]
     subprocess.run(command, cwd=settings.SERVER_DIRECTORY, env=variables, check=True)
     return variables

@@ -8,6 +8,7 @@ import sys
 from contextlib import contextmanager
 from pathlib import Path
 
+import boto3
 import psycopg
 from django.conf import settings
 
@@ -20,6 +21,7 @@ from dev.processes import (
 )
 
 START_TIMEOUT_SECONDS = 180
+S3_CREDENTIALS = {"AWS_ACCESS_KEY_ID": "test", "AWS_SECRET_ACCESS_KEY": "test"}
 
 
 class Service:
@@ -38,6 +40,10 @@ class Service:
     def __exit__(self, *exception_info):
         self.stop()
         print(self.read_log())
+
+    @property
+    def url(self):
+        return f"http://{LOOPBACK_ADDRESS}:{self.port}"
 
     def start(self):
         with self.log_path.open("w") as log_file:
@@ -64,6 +70,15 @@ class Service:
             yield
         finally:
             self.start()
+
+    @contextmanager
+    def keep_suspended(self):
+        """The process accepts connections but never answers."""
+        self.process.send_signal(signal.SIGSTOP)
+        try:
+            yield
+        finally:
+            self.process.send_signal(signal.SIGCONT)
 
     def restart(self):
         self.stop()
@@ -128,11 +143,41 @@ class Postgres(Service):
         wait_until(lambda: self.execute("SELECT FROM pg_locks WHERE NOT granted"))
 
 
-class Api(Service):
-    @property
-    def url(self):
-        return f"http://{LOOPBACK_ADDRESS}:{self.port}"
+class SeaweedFs(Service):
+    """An S3-compatible server. It accepts the credentials that are in its environment."""
 
+    def __init__(self, directory, executable_path):
+        super().__init__(directory, cwd=directory, env=S3_CREDENTIALS)
+        self.executable_path = executable_path
+
+    def build_command(self):
+        internal_ports = ["master.port", "volume.port", "filer.port"]
+        internal_ports += [f"{name}.grpc" for name in [*internal_ports, "s3.port"]]
+        return [
+            self.executable_path,
+            "server",
+            f"-dir={self.directory}",
+            f"-ip={LOOPBACK_ADDRESS}",
+            "-filer.localSocket=filer.sock",
+            "-master.telemetry=false",
+            "-master.volumeSizeLimitMB=16",
+            "-s3",
+            "-s3.localSocket=s3.sock",
+            f"-s3.port={self.port}",
+            "-s3.port.iceberg=0",
+            *(f"-{name}={find_free_port()}" for name in internal_ports),
+        ]
+
+    def create_bucket(self, bucket_name):
+        client = boto3.client(
+            "s3",
+            endpoint_url=self.url,
+            **{name.lower(): value for name, value in S3_CREDENTIALS.items()},
+        )
+        client.create_bucket(Bucket=bucket_name)
+
+
+class Api(Service):
     def build_command(self):
         return build_daphne_command(self.port)
 

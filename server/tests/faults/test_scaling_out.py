@@ -1,4 +1,4 @@
-"""Two API processes and two workers. docs/deployment.md shows how to run this on a bucket."""
+"""Two API processes and two workers, which share the photo storage of `storage_variables`."""
 
 from itertools import cycle
 

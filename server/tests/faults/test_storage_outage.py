@@ -52,8 +52,6 @@ def bucket(storage_server):
 @pytest.fixture(scope="module")
 def api(directory, environment, storage_server):
     variables = {
-        "AWS_ACCESS_KEY_ID": "test",
-        "AWS_SECRET_ACCESS_KEY": "test",
         "DATABASE_POOL_SIZE": str(DATABASE_POOL_SIZE),
         "MEDIA_BUCKET": "photos",
         "MEDIA_ENDPOINT_URL": storage_server.url_for("/"),
