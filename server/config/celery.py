@@ -7,6 +7,7 @@ os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 
 PERIODIC_TASKS = {
     "crispin.alerts.tasks.send_due_alerts": crontab(minute="*/15"),
+    "crispin.common.tasks.republish_pending_tasks": crontab(minute="*"),
     "crispin.scans.tasks.fail_overdue_scans": crontab(minute="*"),
     "crispin.sharing.tasks.expire_listings": crontab(minute="*/5"),
     "crispin.privacy.tasks.purge_deleted_accounts": crontab(minute="5"),

@@ -125,7 +125,7 @@ CHANNEL_LAYERS = {
 CELERY_BROKER_URL = REDIS_URL
 CELERY_BROKER_TRANSPORT_OPTIONS = {
     "global_keyprefix": f"{REDIS_NAMESPACE}:celery:",
-    # These bound how long a request that queues a task waits for an unavailable Redis.
+    # These bound how long publishing a task waits for an unavailable Redis.
     "socket_connect_timeout": 1,
     "socket_timeout": 2,
 }

@@ -2,6 +2,7 @@ import hypothesis
 import pytest
 import redis
 
+from crispin.common import background
 from dev.factories.accounts import UserFactory
 from tests.clients import create_client
 
@@ -19,6 +20,12 @@ def clear_redis_namespace(settings):
     with redis.Redis.from_url(settings.REDIS_URL) as connection:
         for key in connection.keys(f"{settings.REDIS_NAMESPACE}:*"):
             connection.delete(key)
+
+
+@pytest.fixture(autouse=True)
+def run_background_operations_inline(monkeypatch):
+    """Another thread would not see the rows of the test's transaction."""
+    monkeypatch.setattr(background.executor, "submit", lambda _, operation: operation())
 
 
 @pytest.fixture

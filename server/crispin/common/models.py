@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 from django.db import models
 
 
@@ -10,3 +12,15 @@ class QuotaCounter(models.Model):
 
     def __str__(self) -> str:
         return self.key
+
+
+class PendingTask(models.Model):
+    """A call of a DurableTask that no worker has started."""
+
+    id = models.UUIDField(primary_key=True, default=uuid4)
+    name = models.TextField()
+    arguments = models.JSONField()
+    created_at = models.DateTimeField(auto_now_add=True)
+
+    def __str__(self) -> str:
+        return self.name

@@ -1,7 +1,19 @@
+from datetime import timedelta
+
 from celery import shared_task
 from django.utils import timezone
 
-from crispin.common.models import QuotaCounter
+from crispin.common.durable_tasks import publish_tasks
+from crispin.common.models import PendingTask, QuotaCounter
+
+PENDING_TASK_LIFETIME = timedelta(days=1)
+
+
+@shared_task
+def republish_pending_tasks() -> None:
+    """Recover the durable tasks that Redis did not accept or has lost."""
+    PendingTask.objects.filter(created_at__lt=timezone.now() - PENDING_TASK_LIFETIME).delete()
+    publish_tasks(PendingTask.objects.order_by("created_at"))
 
 
 @shared_task
