@@ -184,6 +184,7 @@ DEFAULT_FROM_EMAIL = env.str("EMAIL_FROM")
 
 # Sign-in
 
+PASSWORD_HASHERS = ["crispin.accounts.hashers.EmailCodeHasher"]
 EMAIL_CODES_PER_ADDRESS_PER_HOUR = 5
 EMAIL_CODES_PER_IP_PER_HOUR = 30
 APPLE_CLIENT_ID = env.str("APPLE_CLIENT_ID", "")

@@ -8,7 +8,6 @@ os.environ["OBJECT_LABELER_URL"] = ""
 from dev.settings import *
 
 ROOT_URLCONF = "config.urls"
-PASSWORD_HASHERS = ["django.contrib.auth.hashers.MD5PasswordHasher"]
 CELERY_TASK_ALWAYS_EAGER = True
 CELERY_TASK_EAGER_PROPAGATES = True
 # No test may reach a provider: httpx and PyJWT refuse a URL without a scheme.
