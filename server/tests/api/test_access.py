@@ -36,6 +36,7 @@ EXPECTED_STATUS_CODES = {
     "setArea":                (200, 401, 200, 200, 200),
     "registerDevice":         (200, 401, 200, 200, 200),
     "exportAccount":          (200, 401, 200, 200, 200),
+    "exportArchive":          (200, 401, 200, 200, 200),
     "exportIngredients":      (200, 401, 200, 200, 200),
     "listBanners":            (200, 401, 200, 200, 200),
     # Household. Removing a non-member succeeds and changes nothing.
@@ -123,7 +124,7 @@ def list_reads_that_reveal(text, client, valid_arguments):
         for operation_id, operation in OPERATIONS.items()
         if operation.method == "get"
         and text.encode()
-        in call_operation(client, operation_id, valid_arguments[operation_id]).content
+        in call_operation(client, operation_id, valid_arguments[operation_id]).getvalue()
     }
 
 
