@@ -15,6 +15,9 @@ from redis import RedisError
 
 logger = logging.getLogger(__name__)
 
+# Lets the response leave first, because the publishing thread would compete with it for the GIL.
+PUBLISH_DELAY_SECONDS = 0.02
+
 
 class Topic(StrEnum):
     """Each value is the first segment of the query keys that the app refetches."""
@@ -61,6 +64,7 @@ def _send_on_commit(groups: list[str], message: dict[str, str]) -> None:
 
 
 async def _send_to_groups(groups: list[str], message: dict[str, str]) -> None:
+    await asyncio.sleep(PUBLISH_DELAY_SECONDS)
     try:
         for group in groups:
             await channel_layers[DEFAULT_CHANNEL_LAYER].group_send(group, message)
