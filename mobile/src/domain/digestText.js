@@ -4,7 +4,7 @@ import TEXT from "@/constants/generated/digestText.json";
 import { countDaysBetween } from "./dates";
 import { isPastDate } from "./expiry";
 
-const MAX_LISTED_NAMES = 3;
+const MAX_LIST_LENGTH = 4;
 const UNIX_EPOCH = "1970-01-01";
 
 /** `foods` is a non-empty result of `listDueFoods`. */
@@ -46,10 +46,11 @@ function selectOpening(expiryStatus, butlerId, today) {
 }
 
 function formatNames(foods) {
-  const allNames = [...new Set(foods.map((food) => formatInlineName(food.name)))];
-  const names = allNames.slice(0, MAX_LISTED_NAMES);
-  if (allNames.length > MAX_LISTED_NAMES) {
-    names.push(fillTemplate(TEXT.remainder, { count: allNames.length - MAX_LISTED_NAMES }));
+  let names = [...new Set(foods.map((food) => formatInlineName(food.name)))];
+  if (names.length > MAX_LIST_LENGTH) {
+    const listedNames = names.slice(0, MAX_LIST_LENGTH - 1);
+    const count = names.length - listedNames.length;
+    names = [...listedNames, fillTemplate(TEXT.remainder, { count })];
   }
   if (names.length === 1) {
     return names[0];

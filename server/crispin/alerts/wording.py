@@ -18,7 +18,7 @@ STATUSES_BY_URGENCY = (
     ExpiryStatus.SOON,
     ExpiryStatus.CHECK_BEFORE_USE,
 )
-MAX_LISTED_NAMES = 3
+MAX_LIST_LENGTH = 4
 UNIX_EPOCH = date(1970, 1, 1)
 
 
@@ -71,9 +71,10 @@ def _select_opening(food: DueFood, butler_id: str, today: date) -> str:
 
 def _format_names(foods: Iterable[DueFood]) -> str:
     names = list(dict.fromkeys(_format_inline_name(food.name) for food in foods))
-    if len(names) > MAX_LISTED_NAMES:
-        remainder = _fill_template(TEXT["remainder"], count=len(names) - MAX_LISTED_NAMES)
-        names = [*names[:MAX_LISTED_NAMES], remainder]
+    if len(names) > MAX_LIST_LENGTH:
+        listed_names = names[: MAX_LIST_LENGTH - 1]
+        count = len(names) - len(listed_names)
+        names = [*listed_names, _fill_template(TEXT["remainder"], count=count)]
     if len(names) == 1:
         return names[0]
     return _fill_template(TEXT["list"], leading=", ".join(names[:-1]), last=names[-1])
