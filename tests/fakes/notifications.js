@@ -10,7 +10,6 @@ export function createServices({
     getNotificationPermission: jest.fn(async () => permission),
     requestNotificationPermission: jest.fn(async () => {
       permission = "granted";
-      return true;
     }),
     getPushDevice: jest.fn(async () => pushToken && { token: pushToken, platform: "ios" }),
     subscribeToTokenRotation: jest.fn(() => unsubscribe),

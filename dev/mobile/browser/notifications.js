@@ -6,7 +6,6 @@ export async function getNotificationPermission() {
 
 export async function requestNotificationPermission() {
   localStorage.setItem("notificationPermission", "granted");
-  return true;
 }
 
 export async function getPushDevice() {

@@ -7,14 +7,16 @@ import { translate } from "@/constants/i18n";
 // The server names the same channels in its pushes.
 const ALERTS_CHANNEL_ID = "alerts";
 const CHANNEL_IDS = [ALERTS_CHANNEL_ID, "sharing"];
+// expo-notifications posts to this channel if the one that a push names does not exist.
+const FALLBACK_CHANNEL_ID = "expo_notifications_fallback_notification_channel";
 
-let lastScheduleUpdate = Promise.resolve();
+let lastUpdate = Promise.resolve();
 
 /** @returns {Promise<"granted" | "undetermined" | "denied">} "undetermined" allows a prompt. */
 export async function getNotificationPermission() {
   const { status, canAskAgain } = await Notifications.getPermissionsAsync();
   if (status === "granted") {
-    return status;
+    return (await isAlertsChannelBlocked()) ? "denied" : "granted";
   }
   // Android 13 reports "denied" before the first prompt too.
   return canAskAgain ? "undetermined" : "denied";
@@ -22,9 +24,8 @@ export async function getNotificationPermission() {
 
 export async function requestNotificationPermission() {
   // Android 13 shows the prompt only if a channel exists.
-  await createChannels();
-  const { granted } = await Notifications.requestPermissionsAsync();
-  return granted;
+  await enqueueUpdate(createChannels);
+  await Notifications.requestPermissionsAsync();
 }
 
 /** Resolves to `{ token, platform }`, or to null in Expo Go, which cannot receive our pushes. */
@@ -32,7 +33,7 @@ export async function getPushDevice() {
   if (isRunningInExpoGo()) {
     return null;
   }
-  await createChannels();
+  await enqueueUpdate(createChannels);
   const { data, type } = await Notifications.getDevicePushTokenAsync();
   return { token: data, platform: type };
 }
@@ -52,19 +53,17 @@ export function subscribeToTokenRotation(listener) {
   return () => subscription.remove();
 }
 
-/** Stops pushes without the server's help. On Android it rejects while offline. */
+/** Stops pushes without the server's help. Offline, Android only hides them, and this rejects. */
 export async function revokePushToken() {
   if (!isRunningInExpoGo()) {
+    await enqueueUpdate(blockChannels);
     await Notifications.unregisterForNotificationsAsync();
   }
 }
 
 /** Replaces all pending local notifications with `reminders`: `{ time, title, body, data }`. */
 export function replaceReminders(reminders) {
-  // Updates run in call order, so an earlier one cannot add reminders after a sign-out.
-  const updateSchedule = () => writeSchedule(reminders);
-  lastScheduleUpdate = lastScheduleUpdate.then(updateSchedule, updateSchedule);
-  return lastScheduleUpdate;
+  return enqueueUpdate(() => writeSchedule(reminders));
 }
 
 export function clearDeliveredNotifications() {
@@ -104,9 +103,17 @@ export function showForegroundNotifications(shouldShow) {
   return () => Notifications.setNotificationHandler(null);
 }
 
+/** Runs updates in call order, so that an earlier one cannot undo a sign-out. */
+function enqueueUpdate(update) {
+  lastUpdate = lastUpdate.then(update, update);
+  return lastUpdate;
+}
+
 async function writeSchedule(reminders) {
   await Notifications.cancelAllScheduledNotificationsAsync();
-  await createChannels();
+  if (reminders.length > 0) {
+    await createChannels();
+  }
   for (const { time, title, body, data } of reminders) {
     await Notifications.scheduleNotificationAsync({
       content: { title, body, data, sound: true },
@@ -129,4 +136,30 @@ async function createChannels() {
       importance: Notifications.AndroidImportance.HIGH,
     });
   }
+}
+
+/**
+ * Routes every push to a blocked channel. Android cannot unblock a channel for us, but it restores
+ * a deleted one with the user's settings when `createChannels` runs again.
+ */
+async function blockChannels() {
+  if (Platform.OS !== "android") {
+    return;
+  }
+  await Notifications.setNotificationChannelAsync(FALLBACK_CHANNEL_ID, {
+    name: translate("alerts.channels.signedOut"),
+    importance: Notifications.AndroidImportance.NONE,
+  });
+  for (const channelId of CHANNEL_IDS) {
+    await Notifications.deleteNotificationChannelAsync(channelId);
+  }
+}
+
+/** Android lets the user turn off one channel while the app's permission stays granted. */
+async function isAlertsChannelBlocked() {
+  if (Platform.OS !== "android") {
+    return false;
+  }
+  const channel = await Notifications.getNotificationChannelAsync(ALERTS_CHANNEL_ID);
+  return channel?.importance === Notifications.AndroidImportance.NONE;
 }

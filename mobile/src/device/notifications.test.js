@@ -2,27 +2,71 @@ import { isRunningInExpoGo } from "expo";
 import * as Notifications from "expo-notifications";
 
 import {
+  getNotificationPermission,
   getPushDevice,
   replaceReminders,
   requestNotificationPermission,
+  revokePushToken,
   subscribeToTokenRotation,
 } from "./notifications";
+
+const mockChannels = new Map();
 
 jest.mock("expo", () => ({ isRunningInExpoGo: jest.fn(() => false) }));
 jest.mock("react-native", () => ({ Platform: { OS: "android" } }));
 jest.mock("expo-notifications", () => ({
-  AndroidImportance: {},
+  AndroidImportance: { NONE: "none", HIGH: "high" },
   SchedulableTriggerInputTypes: {},
   addPushTokenListener: jest.fn(),
   cancelAllScheduledNotificationsAsync: jest.fn(),
-  requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  deleteNotificationChannelAsync: async (channelId) => mockChannels.delete(channelId),
+  getDevicePushTokenAsync: async () => ({ data: "token", type: "android" }),
+  getNotificationChannelAsync: async (channelId) => mockChannels.get(channelId),
+  getPermissionsAsync: async () => ({ status: "granted" }),
+  requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
-  setNotificationChannelAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn((channelId, channel) =>
+    mockChannels.set(channelId, channel),
+  ),
+  unregisterForNotificationsAsync: () => Promise.reject(new Error("SERVICE_NOT_AVAILABLE")),
 }));
 
 function getLastCallOrder(mockFunction) {
   return mockFunction.mock.invocationCallOrder.at(-1);
 }
+
+/** Mirrors the channel selection of expo-notifications' BaseNotificationBuilder. */
+function getPushImportance(channelId) {
+  const fallbackChannel = mockChannels.get("expo_notifications_fallback_notification_channel");
+  return (mockChannels.get(channelId) ?? fallbackChannel)?.importance ?? "high";
+}
+
+async function signOutOffline() {
+  await getPushDevice();
+  await Promise.allSettled([revokePushToken(), replaceReminders([])]);
+}
+
+beforeEach(() => mockChannels.clear());
+
+test.each(["alerts", "sharing"])("an offline sign-out hides %s pushes", async (channelId) => {
+  await signOutOffline();
+
+  expect(getPushImportance(channelId)).toBe("none");
+});
+
+test("the next account's pushes are shown", async () => {
+  await signOutOffline();
+
+  await getPushDevice();
+
+  expect(getPushImportance("alerts")).toBe("high");
+});
+
+test("a blocked alerts channel counts as denied permission", async () => {
+  mockChannels.set("alerts", { importance: "none" });
+
+  expect(await getNotificationPermission()).toBe("denied");
+});
 
 test("Android's channels exist before the permission prompt", async () => {
   await requestNotificationPermission();
