@@ -11,17 +11,19 @@ async function downloadExport(page, formatName) {
   return readFile(await (await download).path(), "utf8");
 }
 
-test("both export files contain the user's food", async ({ createAccount, openApp }) => {
-  const account = await createAccount();
-  await addIngredients(account, [{ name: "Crème fraîche" }]);
-  const page = await openApp(account, { path: "/settings" });
+for (const [formatName, expectedText] of [
+  ["Data only", '"name": "Crème fraîche"'],
+  ["Ingredients", "\r\nCrème fraîche,"],
+  ["Everything", "crispin-data.json"],
+]) {
+  test(`the export "${formatName}" is downloaded`, async ({ createAccount, openApp }) => {
+    const account = await createAccount();
+    await addIngredients(account, [{ name: "Crème fraîche" }]);
+    const page = await openApp(account, { path: "/settings" });
 
-  const json = await downloadExport(page, /^Everything/);
-  const csv = await downloadExport(page, /^Ingredients/);
-
-  expect(JSON.parse(json).ingredients).toMatchObject([{ name: "Crème fraîche" }]);
-  expect(csv).toContain("\r\nCrème fraîche,");
-});
+    expect(await downloadExport(page, new RegExp(`^${formatName}`))).toContain(expectedText);
+  });
+}
 
 test("deleting the account signs out every device", async ({ createAccount, openApp }) => {
   const account = await createAccount();
@@ -32,8 +34,8 @@ test("deleting the account signs out every device", async ({ createAccount, open
   await getButton(page, "Delete my account and data").click();
   await getButton(page.getByRole("dialog"), "Delete my account and data").click();
 
-  await expect(getButton(page, "Send me a code")).toBeVisible();
-  await expect(getButton(otherDevice, "Send me a code")).toBeVisible();
+  await expect(page.getByText("Your account has been deleted.")).toBeVisible();
+  await expect(otherDevice.getByText("Your account has been deleted.")).toBeVisible();
 });
 
 test("a Google identity signs in to a new account", async ({ openApp }) => {

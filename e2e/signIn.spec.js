@@ -19,11 +19,11 @@ test("a new user signs in with an e-mail code and completes onboarding", async (
   await expect(page.getByRole("tab", { name: "Fridge", selected: true })).toBeVisible();
 });
 
-test("a revoked session returns to sign-in", async ({ createAccount, openApp }) => {
+test("a revoked session returns to sign-in and says so", async ({ createAccount, openApp }) => {
   const account = await createAccount();
   await account.api.post("/auth/sign-out");
 
   const page = await openApp(account);
 
-  await expect(getButton(page, "Send me a code")).toBeVisible();
+  await expect(page.getByText("Please sign in again.")).toBeVisible();
 });

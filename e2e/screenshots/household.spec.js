@@ -2,6 +2,7 @@ import { getButton } from "../support/actions";
 import { captureScreen } from "../support/captureScreen";
 import { expect, test } from "../support/fixtures";
 import { addMember } from "../support/household";
+import { captureQueryStates } from "../support/queryStates";
 
 const OTHER_NAMES = ["Wolfgang Maximiliano", "Priya", "Noor", "José", "美咲", "Kit", "Olu"];
 
@@ -33,7 +34,7 @@ test("household", async ({ createAccount, openApp }) => {
   await page.reload();
   await expect(page.getByText("One fridge, two cooks")).toBeVisible();
   await page.context().setOffline(true);
-  await captureScreen(page, "household/offline");
+  await captureScreen(page, "household/saved-offline");
 });
 
 test("full household", async ({ createAccount, openApp }) => {
@@ -47,16 +48,5 @@ test("full household", async ({ createAccount, openApp }) => {
 });
 
 test("household without data", async ({ createAccount, openApp, apiUrl }) => {
-  const url = `${apiUrl}/household`;
-  const page = await openApp(await createAccount(), {
-    path: "/household",
-    beforeLoad: (newPage) => newPage.route(url, () => {}),
-  });
-  await expect(page.getByRole("heading", { name: "Household" })).toBeVisible();
-  await captureScreen(page, "household/loading");
-
-  await page.route(url, (route) => route.fulfill({ status: 503 }));
-  await page.reload();
-  await expect(getButton(page, "Try again")).toBeVisible();
-  await captureScreen(page, "household/error");
+  await captureQueryStates({ account: await createAccount(), openApp, apiUrl, name: "household" });
 });

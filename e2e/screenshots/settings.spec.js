@@ -1,6 +1,8 @@
 import { getButton } from "../support/actions";
 import { captureScreen } from "../support/captureScreen";
-import { test } from "../support/fixtures";
+import { expect, test } from "../support/fixtures";
+import { addFoodManually } from "../support/ingredients";
+import { presetNotifications } from "../support/notifications";
 
 const OVERLAY_BUTTONS = {
   "alert-hour": /^Daily alert/,
@@ -30,4 +32,19 @@ test("settings", async ({ createAccount, openApp }) => {
     await captureScreen(page, `settings/${title.toLowerCase()}`);
     await getButton(page, "Back").click();
   }
+});
+
+test("settings offline, with notifications denied", async ({ createAccount, openApp }) => {
+  const account = await createAccount({ displayName: "Wolfgang Maximiliano", leadDays: 0 });
+  const beforeLoad = presetNotifications({ notificationPermission: "denied" });
+  const page = await openApp(account, { beforeLoad });
+  await expect(page.getByText("Your fridge is empty")).toBeVisible();
+  await page.context().setOffline(true);
+  await addFoodManually(page, "Tofu");
+  await getButton(page, "Profile").click();
+  await getButton(page, /^Settings/).click();
+  await captureScreen(page, "settings/offline-denied");
+
+  await getButton(page, "Sign out").click();
+  await captureScreen(page, "settings/sign-out-unsynced");
 });

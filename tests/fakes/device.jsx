@@ -7,7 +7,11 @@ export function createServices({ isOnline = true }) {
     AdBanner: () => <View testID="ad-banner" />,
     // Choose a date with `fireEvent(screen.getByTestId("date-time-picker"), "confirm", date)`.
     DateTimePicker: (props) => <View testID="date-time-picker" {...props} />,
-    fileSharing: { shareFile: jest.fn() },
+    fileSharing: {
+      downloadFile: jest.fn(async ({ name }) => `file:///${name}`),
+      shareFile: jest.fn(),
+      deleteDownloads: jest.fn(),
+    },
     socialSignIn: {
       isProviderAvailable: () => true,
       requestIdentityToken: jest.fn(async () => ({ idToken: "id-token" })),

@@ -1,23 +1,23 @@
 import { apiClient } from "./client";
+import { sessionStore } from "./session";
 
-const EXPORT_TIMEOUT_MS = 60_000;
 const SIGN_OUT_TIMEOUT_MS = 3000;
 
 const EXPORT_FILES = {
+  zip: { path: "/me/export/archive", name: "crispin-export.zip", mimeType: "application/zip" },
   json: { path: "/me/export", name: "crispin-data.json", mimeType: "application/json" },
   csv: { path: "/me/export/ingredients", name: "crispin-ingredients.csv", mimeType: "text/csv" },
 };
 
 export const EXPORT_FORMATS = Object.keys(EXPORT_FILES);
 
-/** @returns {Promise<{ name: string, mimeType: string, bytes: Uint8Array }>} */
-export async function fetchExportFile(format) {
+/** @returns {Promise<{ url: string, headers: object, name: string, mimeType: string }>} */
+export async function prepareExportDownload(format) {
+  // A download bypasses the client, so this request renews an expired access token first.
+  await apiClient.get("/me");
   const { path, name, mimeType } = EXPORT_FILES[format];
-  const response = await apiClient.get(path, {
-    responseType: "arraybuffer",
-    timeout: EXPORT_TIMEOUT_MS,
-  });
-  return { name, mimeType, bytes: new Uint8Array(response.data) };
+  const headers = { Authorization: `Bearer ${sessionStore.getState().tokens.accessToken}` };
+  return { url: apiClient.getUri({ url: path }), headers, name, mimeType };
 }
 
 export async function revokeSession() {

@@ -5,7 +5,7 @@ import { createAccountStorage } from "@/storage/accountStorage";
 
 const PROFILE_KEY = "profile";
 
-export const sessionStore = createStore(() => ({ tokens: null, profile: null }));
+export const sessionStore = createStore(() => ({ tokens: null, profile: null, endReason: null }));
 
 let tokenStore;
 
@@ -14,7 +14,7 @@ export async function restoreSession(deviceTokenStore) {
   const tokens = await tokenStore.readTokens();
   // The iOS keychain outlives an uninstall, so tokens can exist without a profile.
   const profile = tokens && (await createAccountStorage(tokens.userId).readValue(PROFILE_KEY));
-  sessionStore.setState({ tokens: profile && tokens, profile });
+  sessionStore.setState({ tokens: profile && tokens, profile, endReason: null });
 }
 
 /** @param {import("./schema").Credentials} credentials */
@@ -33,10 +33,18 @@ export async function saveProfile(profile) {
   }
 }
 
-/** Signs out but keeps the account's stored data, so that queued edits sync at the next sign-in. */
-export async function endSession() {
-  sessionStore.setState({ tokens: null, profile: null });
+/**
+ * Signs out. Stored data stays unless the account is deleted, so that queued edits sync at the next
+ * sign-in.
+ * @param {"account_deleted" | "invalid_token" | null} [endReason] Null if the user signed out.
+ */
+export async function endSession(endReason = null) {
+  const userId = getSessionUserId();
+  sessionStore.setState({ tokens: null, profile: null, endReason });
   await tokenStore.deleteTokens();
+  if (endReason === "account_deleted") {
+    await createAccountStorage(userId).removeAllValues();
+  }
 }
 
 export function getSessionUserId() {

@@ -80,6 +80,8 @@ async function requestGoogleToken(nonce) {
   });
   await GoogleOneTapSignIn.checkPlayServices();
   const response = await GoogleOneTapSignIn.presentExplicitSignIn();
+  // The library would keep the Google profile on the phone after our own session has ended.
+  await Promise.allSettled([GoogleOneTapSignIn.signOut()]);
   return isSuccessResponse(response) ? { idToken: response.data.idToken } : null;
 }
 

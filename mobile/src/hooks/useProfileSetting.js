@@ -7,7 +7,8 @@ import { useUpdateProfileMutation } from "./queries/profile";
 export function useProfileSetting(fieldName) {
   const profile = useProfile();
   const { showError } = useSnackbar();
-  const { mutate, isPending, variables } = useUpdateProfileMutation();
+  // Unlike a callback passed to `mutate`, this one also runs after the screen has closed.
+  const { mutate, isPending, variables } = useUpdateProfileMutation({ onError: showError });
   const value = isPending ? variables[fieldName] : profile[fieldName];
-  return [value, (newValue) => mutate({ [fieldName]: newValue }, { onError: showError })];
+  return [value, (newValue) => mutate({ [fieldName]: newValue })];
 }

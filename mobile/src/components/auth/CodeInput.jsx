@@ -5,8 +5,7 @@ import { FieldError } from "@/components/inputs/FieldError";
 import { Box } from "@/components/themed/Box";
 import { Text } from "@/components/themed/Text";
 import { translate } from "@/constants/i18n";
-
-export const CODE_LENGTH = 6;
+import { CODE_LENGTH, parseCodeInput } from "@/domain/signInCode";
 
 /** One transparent input lies over the digit boxes, so that paste and autofill work. */
 export function CodeInput({ code, error, onChange }) {
@@ -25,7 +24,7 @@ export function CodeInput({ code, error, onChange }) {
       <BareInput
         label={translate("codeEntry.code")}
         value={code}
-        onChangeText={(text) => onChange(text.replace(/\D/g, "").slice(0, CODE_LENGTH))}
+        onChangeText={(text) => onChange(parseCodeInput(text, code))}
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus

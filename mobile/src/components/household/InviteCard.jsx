@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
+import { useDisplayNameGuard } from "@/components/sharing/useDisplayNameGuard";
 import { Box } from "@/components/themed/Box";
 import { Button } from "@/components/themed/Button";
 import { Card } from "@/components/themed/Card";
@@ -38,6 +39,8 @@ export function InviteCard({ household: { members, maxMemberCount, invite }, isD
 function InvitePrompt({ isDisabled }) {
   const createInvite = useCreateInviteMutation();
   const { showError } = useSnackbar();
+  const { runWithDisplayName, displayNameSheet } = useDisplayNameGuard();
+  const requestCode = () => createInvite.mutate(undefined, { onError: showError });
   return (
     <>
       <Text color="onSurfaceVariant">{translate("household.invite.hint")}</Text>
@@ -46,8 +49,9 @@ function InvitePrompt({ isDisabled }) {
         icon="account-plus-outline"
         disabled={isDisabled}
         isLoading={createInvite.isPending}
-        onPress={() => createInvite.mutate(undefined, { onError: showError })}
+        onPress={() => runWithDisplayName(requestCode)}
       />
+      {displayNameSheet}
     </>
   );
 }

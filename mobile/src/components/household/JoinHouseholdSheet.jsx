@@ -17,7 +17,7 @@ function validateCode(text) {
 export function JoinHouseholdSheet({ household, onClose }) {
   const joinHousehold = useJoinHouseholdMutation();
   const { showSuccess } = useSnackbar();
-  const { control, handleSubmit, setError } = useForm({ defaultValues: { code: "" } });
+  const { control, handleSubmit, setError, formState } = useForm({ defaultValues: { code: "" } });
 
   function handleSuccess(joinedHousehold) {
     if (joinedHousehold.id === household.id) {
@@ -43,6 +43,7 @@ export function JoinHouseholdSheet({ household, onClose }) {
     <Sheet
       title={translate("household.join.title")}
       subtitle={translate("household.join.hint")}
+      hasChanges={formState.isDirty}
       onClose={onClose}
     >
       <FormTextField
@@ -55,7 +56,7 @@ export function JoinHouseholdSheet({ household, onClose }) {
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="go"
-        onSubmitEditing={submitCode}
+        onSubmitEditing={joinHousehold.isPending ? undefined : submitCode}
       />
       <Notice message={translate("household.join.effect", { count: household.members.length })} />
       <Button

@@ -1,39 +1,26 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 
-import { DisplayNameSheet } from "@/components/settings/DisplayNameSheet";
+import { useDisplayNameGuard } from "@/components/sharing/useDisplayNameGuard";
 import { RowCard } from "@/components/themed/Card";
 import { ListRow } from "@/components/themed/ListRow";
 import { translate } from "@/constants/i18n";
-import { useProfile } from "@/contexts/ProfileContext";
 
 import { JoinHouseholdSheet } from "./JoinHouseholdSheet";
 import { LeaveHouseholdSheet } from "./LeaveHouseholdSheet";
 
-export function MembershipActions({ household, onNameSaved }) {
-  const { displayNameConfirmed } = useProfile();
+export function MembershipActions({ household }) {
+  const { runWithDisplayName, displayNameSheet } = useDisplayNameGuard();
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
-
-  function handleNameSaved() {
-    closeSheet();
-    onNameSaved();
-  }
 
   return (
     <>
       <RowCard style={styles.card}>
-        {!displayNameConfirmed && (
-          <ListRow
-            icon="account-edit-outline"
-            title={translate("household.chooseName")}
-            onPress={() => setOpenSheet("name")}
-          />
-        )}
         <ListRow
           icon="home-import-outline"
           title={translate("household.join.title")}
-          onPress={() => setOpenSheet("join")}
+          onPress={() => runWithDisplayName(() => setOpenSheet("join"))}
         />
         {household.members.length > 1 && (
           <ListRow
@@ -44,7 +31,7 @@ export function MembershipActions({ household, onNameSaved }) {
           />
         )}
       </RowCard>
-      {openSheet === "name" && <DisplayNameSheet onSaved={handleNameSaved} onClose={closeSheet} />}
+      {displayNameSheet}
       {openSheet === "join" && <JoinHouseholdSheet household={household} onClose={closeSheet} />}
       {openSheet === "leave" && <LeaveHouseholdSheet household={household} onClose={closeSheet} />}
     </>

@@ -5,7 +5,6 @@ import { RowCard } from "@/components/themed/Card";
 import { ListRow } from "@/components/themed/ListRow";
 import { translate } from "@/constants/i18n";
 import { useProfile } from "@/contexts/ProfileContext";
-import { useSnackbar } from "@/contexts/SnackbarContext";
 import { useExportMutation, useSignOutMutation } from "@/hooks/queries/account";
 import { useSyncStatus } from "@/hooks/sync/useSyncStatus";
 
@@ -15,7 +14,6 @@ import { ExportSheet } from "./ExportSheet";
 export function AccountSettings() {
   const { displayName } = useProfile();
   const { pendingCount } = useSyncStatus();
-  const { showError } = useSnackbar();
   const exportData = useExportMutation();
   const signOut = useSignOutMutation();
   const [openOverlay, setOpenOverlay] = useState(null);
@@ -24,14 +22,14 @@ export function AccountSettings() {
   /** The sheet closes first, because iOS cannot dismiss a modal that is presenting a share sheet. */
   function startExport(format) {
     closeOverlay();
-    exportData.mutate(format, { onError: showError });
+    exportData.mutate(format);
   }
 
   function requestSignOut() {
     if (pendingCount > 0) {
       setOpenOverlay("signOut");
     } else {
-      signOut.mutate({ keepLocalData: false });
+      signOut.mutate();
     }
   }
 
@@ -70,7 +68,7 @@ export function AccountSettings() {
           confirmLabel={translate("signOut.confirm")}
           cancelLabel={translate("signOut.cancel")}
           isLoading={signOut.isPending}
-          onConfirm={() => signOut.mutate({ keepLocalData: true })}
+          onConfirm={() => signOut.mutate()}
           onCancel={closeOverlay}
         />
       )}

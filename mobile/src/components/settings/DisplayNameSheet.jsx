@@ -6,18 +6,17 @@ import { ErrorNotice } from "@/components/states/ErrorNotice";
 import { Button } from "@/components/themed/Button";
 import { translate } from "@/constants/i18n";
 import { useProfile } from "@/contexts/ProfileContext";
-import { countCodePoints } from "@/domain/text";
+import { getLengthError } from "@/domain/text";
 import { useUpdateProfileMutation } from "@/hooks/queries/profile";
 
 function validateDisplayName(text) {
-  const length = countCodePoints(text.trim());
-  return (length >= 2 && length <= 20) || translate("displayName.invalidLength");
+  return !getLengthError(text, { minLength: 2, maxLength: 20 }) || translate("displayName.invalid");
 }
 
 export function DisplayNameSheet({ onSaved, onClose }) {
   const { displayName } = useProfile();
   const updateProfile = useUpdateProfileMutation();
-  const { control, handleSubmit } = useForm({ defaultValues: { displayName } });
+  const { control, handleSubmit, formState } = useForm({ defaultValues: { displayName } });
   const saveName = handleSubmit((values) =>
     updateProfile.mutate(values, { onSuccess: () => onSaved() }),
   );
@@ -26,6 +25,7 @@ export function DisplayNameSheet({ onSaved, onClose }) {
     <Sheet
       title={translate("displayName.title")}
       subtitle={translate("displayName.hint")}
+      hasChanges={formState.isDirty}
       onClose={onClose}
     >
       <FormTextField

@@ -4,7 +4,7 @@ import { RowCard } from "@/components/themed/Card";
 import { ListRow } from "@/components/themed/ListRow";
 import { translate } from "@/constants/i18n";
 
-const FORMAT_ICONS = { json: "database-outline", csv: "table" };
+const FORMAT_ICONS = { zip: "folder-zip-outline", json: "database-outline", csv: "table" };
 
 export function ExportSheet({ onSelect, onClose }) {
   return (
@@ -20,7 +20,6 @@ export function ExportSheet({ onSelect, onClose }) {
             icon={FORMAT_ICONS[format]}
             title={translate(`dataExport.${format}.title`)}
             subtitle={translate(`dataExport.${format}.subtitle`)}
-
             onPress={() => onSelect(format)}
           />
         ))}

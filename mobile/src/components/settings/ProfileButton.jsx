@@ -10,6 +10,7 @@ import { formatList, translate } from "@/constants/i18n";
 import { useProfile } from "@/contexts/ProfileContext";
 import { useHistorySummaryQuery } from "@/hooks/queries/history";
 import { useHouseholdQuery } from "@/hooks/queries/household";
+import { useCasesQuery } from "@/hooks/queries/moderation";
 
 export function ProfileButton() {
   const [isMenuOpen, setIsMenuOpen] = useState(false);
@@ -63,16 +64,22 @@ function ProfileMenu({ onClose }) {
           subtitle={translate("profileMenu.settingsHint")}
           onPress={() => openScreen("Settings")}
         />
-        {role === "moderator" && (
-          <ListRow
-            icon="shield-account-outline"
-            title={translate("profileMenu.moderation")}
-            subtitle={translate("profileMenu.moderationHint")}
-            onPress={() => openScreen("Moderation")}
-          />
-        )}
+        {role === "moderator" && <ModerationRow onPress={() => openScreen("Moderation")} />}
       </RowCard>
     </Sheet>
+  );
+}
+
+function ModerationRow({ onPress }) {
+  const { data } = useCasesQuery();
+  const count = data ? data.listingCount + data.userCount : 0;
+  return (
+    <ListRow
+      icon="shield-account-outline"
+      title={translate("profileMenu.moderation")}
+      subtitle={translate("profileMenu.moderationHint", { count })}
+      onPress={onPress}
+    />
   );
 }
 

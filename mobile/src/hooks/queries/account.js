@@ -1,56 +1,42 @@
-import { useMutation, useQueryClient } from "@tanstack/react-query";
+import { useMutation } from "@tanstack/react-query";
 
-import { deleteAccount, fetchExportFile, revokeSession } from "@/api/account";
+import { deleteAccount, prepareExportDownload, revokeSession } from "@/api/account";
 import { endSession } from "@/api/session";
 import { useServices } from "@/contexts/ServicesContext";
-import { useSyncActions } from "@/hooks/sync/useSyncActions";
+import { useSnackbar } from "@/contexts/SnackbarContext";
+import { useSyncEngine } from "@/contexts/SyncContext";
 import { useAccountStorage } from "@/hooks/useAccountStorage";
 
-function useRemoveLocalData() {
-  const { system } = useServices();
-  const queryClient = useQueryClient();
-  const accountStorage = useAccountStorage();
-
-  return async function removeLocalData() {
-    queryClient.removeQueries();
-    await accountStorage.removeAllValues();
-    await system.clearImageCache();
-  };
-}
-
-/** With `keepLocalData`, queued edits stay on the phone and sync at the next sign-in. */
+/** Queued edits stay on the phone, with their rows, and sync at the next sign-in. */
 export function useSignOutMutation() {
-  const removeLocalData = useRemoveLocalData();
+  const { replicaStore } = useSyncEngine();
+  const accountStorage = useAccountStorage();
   return useMutation({
-    async mutationFn({ keepLocalData }) {
+    async mutationFn() {
       // Signing out must also work offline. The session then expires on the server.
       await Promise.allSettled([revokeSession()]);
       await endSession();
-      if (!keepLocalData) {
-        await removeLocalData();
+      if (replicaStore.getState().queue.length === 0) {
+        await accountStorage.removeAllValues();
       }
     },
   });
 }
 
 export function useDeleteAccountMutation() {
-  const removeLocalData = useRemoveLocalData();
-  return useMutation({
-    async mutationFn() {
-      await deleteAccount();
-      await endSession();
-      await removeLocalData();
-    },
-  });
+  return useMutation({ mutationFn: deleteAccount, onSuccess: () => endSession("account_deleted") });
 }
 
 export function useExportMutation() {
   const { fileSharing } = useServices();
-  const { syncNow } = useSyncActions();
+  const { showError } = useSnackbar();
+  const { flushQueue } = useSyncEngine();
   return useMutation({
     async mutationFn(format) {
-      await syncNow();
-      await fileSharing.shareFile(await fetchExportFile(format));
+      await flushQueue();
+      const download = await prepareExportDownload(format);
+      await fileSharing.shareFile(await fileSharing.downloadFile(download), download);
     },
+    onError: showError,
   });
 }

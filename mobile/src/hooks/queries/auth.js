@@ -1,4 +1,5 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
+import { useState } from "react";
 import { v4 as generateUuid } from "uuid";
 
 import { fetchProviders, requestEmailCode, signInWithProvider, verifyEmailCode } from "@/api/auth";
@@ -15,9 +16,13 @@ export function useRequestCodeMutation() {
 
 /** With `identity`, the code completes that social sign-in. */
 export function useVerifyCodeMutation({ email, identity }) {
+  // With the same ID, the server accepts a code again after its response was lost.
+  const [requestId] = useState(() => generateUuid());
   return useMutation({
     mutationFn: (code) =>
-      identity ? signInWithProvider({ ...identity, code }) : verifyEmailCode({ email, code }),
+      identity
+        ? signInWithProvider({ ...identity, code })
+        : verifyEmailCode({ email, code, requestId }),
     onSuccess: saveSession,
   });
 }
@@ -32,7 +37,7 @@ export function useSocialSignInMutation({ onCodeRequired }) {
       if (!tokens) {
         return;
       }
-      const identity = { provider, nonce, ...tokens };
+      const identity = { provider, nonce, requestId: generateUuid(), ...tokens };
       const result = await signInWithProvider(identity);
       if (result.accessToken) {
         await saveSession(result);

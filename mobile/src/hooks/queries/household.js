@@ -12,7 +12,7 @@ import { useProfile } from "@/contexts/ProfileContext";
 import { PERSISTED_QUERY_OPTIONS } from "@/contexts/QueryProviders";
 import { useSyncEngine } from "@/contexts/SyncContext";
 
-const HOUSEHOLD_QUERY = {
+export const HOUSEHOLD_QUERY = {
   queryKey: ["household"],
   queryFn: fetchHousehold,
   ...PERSISTED_QUERY_OPTIONS,
@@ -70,6 +70,10 @@ function useHouseholdMutation(mutationFn) {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn,
-    onSuccess: (household) => queryClient.setQueryData(HOUSEHOLD_QUERY.queryKey, household),
+    async onSuccess(household) {
+      // A refetch that started earlier would overwrite `household` with an older response.
+      await queryClient.cancelQueries({ queryKey: HOUSEHOLD_QUERY.queryKey });
+      queryClient.setQueryData(HOUSEHOLD_QUERY.queryKey, household);
+    },
   });
 }

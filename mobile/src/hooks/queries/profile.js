@@ -4,6 +4,8 @@ import { fetchProfile, updateProfile } from "@/api/profile";
 import { saveProfile } from "@/api/session";
 import { useServices } from "@/contexts/ServicesContext";
 
+import { HOUSEHOLD_QUERY } from "./household";
+
 export const PROFILE_QUERY_KEY = ["profile"];
 
 /** Keeps the value of `useProfile` current, and the server's time zone equal to the phone's. */
@@ -23,13 +25,19 @@ export function useProfileRefresh() {
   useQuery({ queryKey: PROFILE_QUERY_KEY, queryFn: refreshProfile, notifyOnChangeProps: [] });
 }
 
-export function useUpdateProfileMutation() {
+export function useUpdateProfileMutation({ onError } = {}) {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: updateProfile,
     // Mutations in one scope run in order, so the last change is the one that stays.
     scope: { id: "profile" },
     onMutate: () => queryClient.cancelQueries({ queryKey: PROFILE_QUERY_KEY }),
-    onSuccess: saveProfile,
+    async onSuccess(profile, changes) {
+      await saveProfile(profile);
+      if (changes.displayName) {
+        queryClient.invalidateQueries({ queryKey: HOUSEHOLD_QUERY.queryKey });
+      }
+    },
+    onError,
   });
 }

@@ -1,3 +1,4 @@
+import { useEffect } from "react";
 import { StyleSheet } from "react-native";
 
 import { DigestCard } from "@/components/alerts/DigestCard";
@@ -25,6 +26,15 @@ import { useIsOnline } from "@/hooks/useIsOnline";
 export function AlertsScreen({ navigation }) {
   const query = useDigestsQuery();
   const digests = query.data;
+  const { mutate: markRead } = useMarkDigestsReadMutation();
+  const hasUnreadDigest = digests?.some((digest) => !digest.read);
+
+  // Marking on leaving keeps the "New" badges for the whole visit.
+  useEffect(() => {
+    if (hasUnreadDigest) {
+      return navigation.addListener("beforeRemove", () => markRead({}));
+    }
+  }, [hasUnreadDigest, navigation, markRead]);
 
   return (
     <Screen

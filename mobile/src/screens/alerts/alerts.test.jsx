@@ -64,6 +64,17 @@ describe("inbox", () => {
     });
   });
 
+  test("leaving it clears the bell", async () => {
+    const digests = [buildDigest({ ingredients: [milk] })];
+    const { user } = await renderApp({ ingredients: [milk], digests });
+    await user.press(screen.getByRole("button", { name: "Alerts, 1 unread" }));
+    await screen.findByText("New");
+
+    await user.press(screen.getByRole("button", { name: "Back" }));
+
+    expect(await screen.findByRole("button", { name: "Alerts" })).toBeVisible();
+  });
+
   test("a food that is gone shows what became of it", async () => {
     const digests = [buildDigest({ ingredients: [{ ...milk, status: "used" }] })];
 

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { ButlerAvatar } from "@/components/artwork/Butler";
-import { CODE_LENGTH, CodeInput } from "@/components/auth/CodeInput";
+import { CodeInput } from "@/components/auth/CodeInput";
 import { ResendCodeButton } from "@/components/auth/ResendCodeButton";
 import { Screen, ScreenScrollView } from "@/components/layout/Screen";
 import { StackHeader } from "@/components/layout/StackHeader";
@@ -12,6 +12,7 @@ import { Text } from "@/components/themed/Text";
 import { TextButton } from "@/components/themed/TextButton";
 import { translate } from "@/constants/i18n";
 import { getErrorMessage } from "@/domain/errorText";
+import { CODE_LENGTH } from "@/domain/signInCode";
 import { useVerifyCodeMutation } from "@/hooks/queries/auth";
 import { useIsOnline } from "@/hooks/useIsOnline";
 

@@ -1,6 +1,7 @@
 import { useForm } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
+import { SessionEndNotice } from "@/components/auth/SessionEndNotice";
 import { SocialSignInButtons } from "@/components/auth/SocialSignInButtons";
 import { WelcomeHero } from "@/components/auth/WelcomeHero";
 import { FormTextField } from "@/components/inputs/TextField";
@@ -9,6 +10,7 @@ import { OfflineNotice } from "@/components/states/OfflineState";
 import { Button } from "@/components/themed/Button";
 import { Icon } from "@/components/themed/Icon";
 import { Text } from "@/components/themed/Text";
+import { Touchable } from "@/components/themed/Touchable";
 import { translate } from "@/constants/i18n";
 import { useServices } from "@/contexts/ServicesContext";
 import { getErrorMessage } from "@/domain/errorText";
@@ -48,6 +50,7 @@ export function SignInScreen({ navigation }) {
           <Text variant="bodyLarge" color="onSurfaceVariant" align="center">
             {translate("signIn.tagline")}
           </Text>
+          <SessionEndNotice />
           {!isOnline && <OfflineNotice message={translate("signIn.offline")} />}
           <FormTextField
             control={control}
@@ -60,7 +63,7 @@ export function SignInScreen({ navigation }) {
             autoCapitalize="none"
             autoCorrect={false}
             enterKeyHint="send"
-            onSubmitEditing={submitEmail}
+            onSubmitEditing={requestCode.isPending ? undefined : submitEmail}
           />
           <Button
             label={translate("signIn.sendCode")}
@@ -69,16 +72,24 @@ export function SignInScreen({ navigation }) {
             onPress={submitEmail}
           />
           <SocialSignInButtons />
-          <View style={styles.privacyNote}>
-            <Icon name="lock-outline" size={16} />
-            <Text variant="bodySmall" color="onSurfaceVariant" style={styles.privacyText}>
-              {translate("signIn.privacy")}
-            </Text>
-          </View>
+          <PrivacyLink onPress={() => navigation.navigate("Privacy")} />
           {SignInFooter && <SignInFooter />}
         </View>
       </ScreenScrollView>
     </Screen>
+  );
+}
+
+function PrivacyLink({ onPress }) {
+  const text = translate("signIn.privacy");
+  return (
+    <Touchable role="link" label={text} onPress={onPress} style={styles.privacyNote}>
+      <Icon name="lock-outline" size={16} />
+      <Text variant="bodySmall" color="onSurfaceVariant" style={styles.privacyText}>
+        {text}
+      </Text>
+      <Icon name="chevron-right" size={16} />
+    </Touchable>
   );
 }
 
@@ -90,8 +101,8 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: 6,
+    minHeight: 48,
     marginTop: "auto",
-    paddingTop: 8,
   },
   privacyText: { flexShrink: 1 },
 });

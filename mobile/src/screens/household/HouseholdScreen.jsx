@@ -27,7 +27,7 @@ export function HouseholdScreen() {
           <MemberList household={household} isDisabled={!isOnline} />
           <GroupLabel title={translate("household.invite.title")} />
           <InviteCard household={household} isDisabled={!isOnline} />
-          <MembershipActions household={household} onNameSaved={householdQuery.refetch} />
+          <MembershipActions household={household} />
         </ScreenScrollView>
       ) : (
         <QueryFallback

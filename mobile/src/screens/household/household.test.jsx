@@ -66,3 +66,14 @@ test("a member who is not the owner cannot remove anyone", async () => {
   expect(await screen.findByText("One fridge, two cooks")).toBeOnTheScreen();
   expect(screen.queryByText("Remove")).toBeNull();
 });
+
+test.each(["Get an invite code", "Join another household"])(
+  "%s first asks for an unconfirmed display name",
+  async (buttonName) => {
+    const { user } = await renderHousehold({ profile: { displayNameConfirmed: false } });
+
+    await pressButton(user, buttonName);
+
+    expect(screen.getByText("What shall I call you?")).toBeOnTheScreen();
+  },
+);

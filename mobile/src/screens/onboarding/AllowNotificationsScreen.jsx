@@ -9,23 +9,18 @@ import { StateView } from "@/components/states/StateView";
 import { Button } from "@/components/themed/Button";
 import { translate } from "@/constants/i18n";
 import { useProfile } from "@/contexts/ProfileContext";
-import { useServices } from "@/contexts/ServicesContext";
 import { formatHour } from "@/domain/dateText";
+import { useNotificationPermission } from "@/hooks/notifications/useNotificationPermission";
 import { useUpdateProfileMutation } from "@/hooks/queries/profile";
 
 export function AllowNotificationsScreen({ route }) {
   const { butlerId, leadDays } = route.params;
-  const { notifications } = useServices();
+  const { requestPermission } = useNotificationPermission();
   const time = formatHour(useProfile().alertHour);
   const updateProfile = useUpdateProfileMutation();
 
   function finishOnboarding() {
     updateProfile.mutate({ butlerId, leadDays, onboarded: true });
-  }
-
-  async function allowNotifications() {
-    await notifications.requestNotificationPermission();
-    finishOnboarding();
   }
 
   const buttons = (
@@ -35,7 +30,7 @@ export function AllowNotificationsScreen({ route }) {
         label={translate("onboarding.allow")}
         icon="bell-ring-outline"
         isLoading={updateProfile.isPending}
-        onPress={allowNotifications}
+        onPress={() => requestPermission(undefined, { onSettled: finishOnboarding })}
       />
       <Button
         label={translate("onboarding.notNow")}

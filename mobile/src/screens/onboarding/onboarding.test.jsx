@@ -19,9 +19,9 @@ test("onboarding saves the chosen butler and lead time", async () => {
   ]);
 });
 
-test("onboarding finishes when notification permission is denied", async () => {
+test("onboarding finishes when the permission request fails", async () => {
   const { services, user } = await renderApp(NEW_ACCOUNT);
-  services.notifications.requestNotificationPermission.mockResolvedValue(false);
+  services.notifications.requestNotificationPermission.mockRejectedValue(new Error());
 
   await user.press(screen.getByRole("button", { name: "Continue with Crispin" }));
   await user.press(screen.getByRole("button", { name: "Allow notifications" }));

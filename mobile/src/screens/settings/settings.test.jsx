@@ -1,9 +1,20 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { buildIngredient } from "@tests/builders/ingredient";
 import { advanceTime, listRequestBodies, renderApp } from "@tests/renderApp";
 
+import { navigationRef } from "@/navigation/RootStack";
+
 const SETTINGS = { route: ["Settings"] };
+const RESPONSE_DELAY_MS = 2500;
+
+function delayResponse(response) {
+  return new Promise((resolve) => setTimeout(resolve, RESPONSE_DELAY_MS, response));
+}
+
+async function listAccountKeys() {
+  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith("account:"));
+}
 
 function getButton(name) {
   return screen.getAllByRole("button", { name }).at(-1);
@@ -33,6 +44,17 @@ test("a setting that cannot be saved reverts with a message", async () => {
   expect(screen.getByRole("radio", { name: "Crispin" })).toBeChecked();
 });
 
+test("a save that fails after Settings has closed shows a message", async () => {
+  const { api, user } = await renderApp(SETTINGS);
+  api.onPatch("/me").reply(() => delayResponse([400]));
+  await user.press(screen.getByRole("radio", { name: "Juno" }));
+
+  await user.press(getButton("Back"));
+  await advanceTime(RESPONSE_DELAY_MS);
+
+  expect(screen.getByText("Something went wrong. Try again.")).toBeOnTheScreen();
+});
+
 test("a one-letter display name shows a field error", async () => {
   const { user } = await renderApp(SETTINGS);
 
@@ -52,8 +74,29 @@ test("signing out removes the account's stored data", async () => {
   await user.press(getButton("Sign out"));
   await advanceTime(2000);
 
-  const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
-  expect(JSON.stringify(entries)).not.toMatch(/Tofu|alex@example/);
+  expect(await listAccountKeys()).toEqual([]);
+});
+
+test("signing out deletes exported files", async () => {
+  const { services, user } = await renderApp(SETTINGS);
+
+  await user.press(getButton("Sign out"));
+
+  await waitFor(() => expect(services.fileSharing.deleteDownloads).toHaveBeenCalled());
+});
+
+test("an edit made during a slow sign-out stays queued", async () => {
+  const ingredient = buildIngredient();
+  const { api, user } = await renderApp({ ...SETTINGS, ingredients: [ingredient] });
+  api.onPost("/sync").networkError();
+  api.onPost("/auth/sign-out").reply(() => delayResponse([204]));
+  await user.press(getButton("Sign out"));
+
+  act(() => navigationRef.navigate("IngredientDetail", { ingredientId: ingredient.id }));
+  await user.press(getButton("Used up"));
+  await advanceTime(RESPONSE_DELAY_MS);
+
+  expect(await listAccountKeys()).toContainEqual(expect.stringMatching(/queue/i));
 });
 
 test("signing out with an unsent edit asks first", async () => {
@@ -73,17 +116,38 @@ test("signing out with an unsent edit asks first", async () => {
 });
 
 test("the export goes to the share sheet", async () => {
-  const { api, services, user } = await renderApp(SETTINGS);
-  api.onGet("/me/export/ingredients").reply(200, new ArrayBuffer(4));
+  const { services, user } = await renderApp(SETTINGS);
 
   await user.press(getButton("Export my data"));
   await user.press(getButton(/^Ingredients/));
 
   await waitFor(() =>
     expect(services.fileSharing.shareFile).toHaveBeenCalledWith(
-      expect.objectContaining({ name: "crispin-ingredients.csv" }),
+      "file:///crispin-ingredients.csv",
+      expect.objectContaining({ mimeType: "text/csv" }),
     ),
   );
+});
+
+test("a failed download shows a message", async () => {
+  const { services, user } = await renderApp(SETTINGS);
+  services.fileSharing.downloadFile.mockRejectedValue(new Error());
+
+  await user.press(getButton("Export my data"));
+  await user.press(getButton(/^Everything/));
+
+  expect(await screen.findByText("Something went wrong. Try again.")).toBeOnTheScreen();
+});
+
+test("an account that was deleted on another device leaves no stored data", async () => {
+  const { api, user } = await renderApp({ ...SETTINGS, ingredients: [buildIngredient()] });
+  api.resetHandlers();
+  api.onAny().reply(401, { code: "account_deleted" });
+
+  await user.press(screen.getByRole("radio", { name: "Juno" }));
+  await advanceTime(2000);
+
+  expect(await listAccountKeys()).toEqual([]);
 });
 
 test("a failed deletion keeps the dialog open with the reason", async () => {

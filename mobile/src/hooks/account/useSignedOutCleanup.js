@@ -3,20 +3,22 @@ import { useQuery } from "@tanstack/react-query";
 import { useServices } from "@/contexts/ServicesContext";
 
 /**
- * Stops and clears the previous account's notifications. Call it while nobody is signed in, which
- * covers every way in which a session can end.
+ * Removes the previous account's notifications, cached photos and exports. Call it while nobody is
+ * signed in, which covers every way in which a session can end.
  */
-export function useNotificationCleanup() {
-  const { notifications } = useServices();
+export function useSignedOutCleanup() {
+  const { fileSharing, notifications, system } = useServices();
 
   // As a query it runs again on reconnect and on foreground, until it has succeeded once.
   useQuery({
-    queryKey: ["notificationCleanup"],
+    queryKey: ["signedOutCleanup"],
     queryFn: () =>
       Promise.all([
         notifications.replaceReminders([]),
         notifications.clearDeliveredNotifications(),
         notifications.revokePushToken(),
+        fileSharing.deleteDownloads(),
+        system.clearImageCache(),
       ]),
     networkMode: "offlineFirst",
     staleTime: Infinity,
