@@ -81,7 +81,7 @@ def consume_identity_token(identity: Identity) -> None:
         token_hash=identity.token_hash, defaults={"expires_at": identity.token_expires_at}
     )
     if not is_first_use:
-        raise FieldError("idToken", "used", "idToken has already started a session.")
+        raise BadRequestError("id_token_used", "idToken has already started a session.")
 
 
 def fetch_signing_key(provider: str, id_token: str) -> jwt.PyJWK:

@@ -122,7 +122,7 @@ def test_token_with_another_nonce_is_rejected():
 def test_used_token_is_rejected(id_token):
     post_token("google", id_token)
 
-    assert post_token("google", id_token).json()["fields"] == {"idToken": "used"}
+    assert get_error(post_token("google", id_token)) == (400, "id_token_used")
 
 
 def test_used_token_with_a_padded_signature_is_rejected(id_token):

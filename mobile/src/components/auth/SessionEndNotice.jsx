@@ -5,6 +5,6 @@ import { useSessionStore } from "@/hooks/store/useSessionStore";
 /** Says why the previous session ended, unless the user signed out. */
 export function SessionEndNotice() {
   const endReason = useSessionStore((state) => state.endReason);
-  const messageKey = endReason === "account_deleted" ? "accountDeleted" : "sessionEnded";
-  return endReason && <Notice message={translate(`signIn.${messageKey}`)} />;
+  const key = endReason === "account_deleted" ? "errors.account_deleted" : "signIn.sessionEnded";
+  return endReason && <Notice message={translate(key)} />;
 }
