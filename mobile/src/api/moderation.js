@@ -11,7 +11,7 @@ export async function fetchCases({ targetType, signal }) {
   return response.data;
 }
 
-/** @returns {Promise<import("./schema").PaginatedSubjectList>} */
+/** @returns {Promise<import("./schema").PaginatedSuspendedUserList>} */
 export async function fetchSuspendedUsers({ pageParam: cursor, signal }) {
   const response = await apiClient.get("/moderation/suspensions", { params: { cursor }, signal });
   return response.data;

@@ -1,15 +1,11 @@
 """Tells a user what moderation did to their listing or account."""
 
-from typing import NamedTuple
-from uuid import UUID
-
+from crispin.accounts.models import User
 from crispin.push.services import notify_user
+from crispin.sharing.models import ShareListing
+from crispin.sharing.notifications import Notification, build_listing_link
 
-
-class Notification(NamedTuple):
-    title: str
-    body: str
-
+SHARE_TAB_LINK = {"route": "Tabs", "params": {"screen": "Share"}}
 
 LISTING_UNDER_REVIEW = Notification(
     "Your listing is hidden for now",
@@ -25,14 +21,11 @@ SUSPENSION_LIFTED = Notification(
 )
 
 
-def notify_subject(
-    user_id: UUID, notification: Notification, *, listing_id: UUID | None = None
-) -> None:
-    listing_link = {"route": "ListingDetail", "params": {"listingId": str(listing_id)}}
-    share_tab_link = {"route": "Tabs", "params": {"screen": "Share"}}
-    notify_user(
-        user_id=user_id,
-        title=notification.title,
-        body=notification.body,
-        data=listing_link if listing_id else share_tab_link,
-    )
+def notify_about_listing(listing: ShareListing, notification: Notification) -> None:
+    title, body = notification
+    notify_user(user_id=listing.sharer_id, title=title, body=body, data=build_listing_link(listing))
+
+
+def notify_about_account(user: User, notification: Notification) -> None:
+    title, body = notification
+    notify_user(user_id=user.id, title=title, body=body, data=SHARE_TAB_LINK)

@@ -3,7 +3,7 @@
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import Q
+from django.db.models import Q, QuerySet
 from django.shortcuts import get_object_or_404
 
 from crispin.accounts.models import User
@@ -11,13 +11,12 @@ from crispin.accounts.permissions import require_not_suspended
 from crispin.common.errors import BadRequestError, FieldError
 from crispin.common.quotas import Quota
 from crispin.moderation.models import Report, ReportState, TargetType
-from crispin.moderation.notifications import LISTING_UNDER_REVIEW, notify_subject
-from crispin.moderation.selectors import list_open_reports
+from crispin.moderation.notifications import LISTING_UNDER_REVIEW, notify_about_listing
 from crispin.moderation.snapshots import build_chat_snapshot, build_listing_snapshot
 from crispin.sharing.locks import lock_listing, lock_users
 from crispin.sharing.models import ShareRequest
 from crispin.sharing.selectors import list_visible_listings
-from crispin.sharing.services import set_listing_hidden
+from crispin.sharing.state_machine import set_hidden
 
 AUTO_HIDE_REPORTER_COUNT = 3
 REPORTS_PER_DAY = 20
@@ -28,9 +27,9 @@ def create_report(
     *,
     reporter: User,
     target_type: str,
-    target_id: UUID,
     reason: str,
     comment: str = "",
+    target_id: UUID | None = None,
     request_id: UUID | None = None,
 ) -> None:
     """A second report about the same target replaces the reporter's open one."""
@@ -39,56 +38,56 @@ def create_report(
     period = reporter.get_local_date().isoformat()
     Quota(name="report", subject=str(reporter.id), period=period, limit=REPORTS_PER_DAY).consume()
 
-    report = Report(
-        reporter=reporter,
-        target_type=target_type,
-        target_id=target_id,
-        reason=reason,
-        comment=comment,
-    )
+    report = Report(reporter=reporter, target_type=target_type, reason=reason, comment=comment)
     if target_type == TargetType.LISTING:
-        _attach_listing(report)
+        _report_listing(report, target_id)
     else:
-        _attach_chat(report, request_id)
-    if report.subject_id == reporter.id:
-        raise BadRequestError("cannot_report_self", "The target belongs to the reporter.")
+        _report_user(report, request_id)
 
-    list_open_reports().filter(
-        reporter=reporter, target_type=target_type, target_id=target_id
-    ).delete()
+
+def _report_listing(report: Report, listing_id: UUID | None) -> None:
+    if listing_id is None:
+        raise FieldError("targetId", "required", "A report about a listing needs targetId.")
+    # The lock makes concurrent reports count each other.
+    listing = lock_listing(listing_id, among=list_visible_listings(report.reporter))
+    report.target_id = listing.id
+    report.subject = listing.sharer
+    report.photo_id = listing.photo_id
+    report.snapshot = build_listing_snapshot(listing)
+    _save_report(report)
+    if _count_new_reporters(report) >= AUTO_HIDE_REPORTER_COUNT:
+        set_hidden(listing, is_hidden=True)
+        notify_about_listing(listing, LISTING_UNDER_REVIEW)
+
+
+def _report_user(report: Report, request_id: UUID | None) -> None:
+    if request_id is None:
+        raise FieldError("requestId", "required", "A report about a user needs requestId.")
+    # Blocks are ignored here, so that a user cannot avoid a report by blocking the reporter.
+    reporter = report.reporter
+    requests = ShareRequest.objects.filter(Q(receiver=reporter) | Q(listing__sharer=reporter))
+    request = get_object_or_404(requests, id=request_id)
+    report.subject = request.listing.sharer if request.receiver == reporter else request.receiver
+    report.target_id = report.subject.id
+    report.snapshot = build_chat_snapshot(request, subject_id=report.subject.id)
+    _save_report(report)
+
+
+def _save_report(report: Report) -> None:
+    if report.subject_id == report.reporter_id:
+        raise BadRequestError("cannot_report_self", "The target belongs to the reporter.")
+    _list_target_reports(report).filter(reporter=report.reporter, state=ReportState.OPEN).delete()
     report.save()
-    if (
-        target_type == TargetType.LISTING
-        and _count_new_reporters(report) >= AUTO_HIDE_REPORTER_COUNT
-    ):
-        set_listing_hidden(listing_id=target_id, is_hidden=True)
-        notify_subject(report.subject_id, LISTING_UNDER_REVIEW, listing_id=target_id)
 
 
 def _count_new_reporters(report: Report) -> int:
     """Users whose report was dismissed do not count, or they could undo the dismissal."""
-    reports = report.subject.received_reports.filter(
-        target_type=report.target_type, target_id=report.target_id
-    )
+    reports = _list_target_reports(report)
     dismissed_ids = reports.filter(state=ReportState.DISMISSED).values("reporter")
     return reports.filter(state=ReportState.OPEN).exclude(reporter__in=dismissed_ids).count()
 
 
-def _attach_listing(report: Report) -> None:
-    # The lock makes concurrent reports count each other.
-    listing = lock_listing(report.target_id, among=list_visible_listings(report.reporter))
-    report.subject = listing.sharer
-    report.photo_id = listing.photo_id
-    report.snapshot = build_listing_snapshot(listing)
-
-
-def _attach_chat(report: Report, request_id: UUID | None) -> None:
-    if request_id is None:
-        raise FieldError("requestId", "required", "A report about a user needs requestId.")
-    # Blocks are ignored here, so that blocking someone does not prevent their report.
-    shared_requests = ShareRequest.objects.filter(
-        Q(receiver=report.reporter, listing__sharer=report.target_id)
-        | Q(receiver=report.target_id, listing__sharer=report.reporter)
+def _list_target_reports(report: Report) -> QuerySet[Report]:
+    return Report.objects.filter(
+        subject=report.subject_id, target_type=report.target_type, target_id=report.target_id
     )
-    report.subject_id = report.target_id
-    report.snapshot = build_chat_snapshot(get_object_or_404(shared_requests, id=request_id))

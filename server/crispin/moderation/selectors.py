@@ -1,10 +1,10 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from django.db.models import Count, Min, Q, QuerySet
+from django.db.models import Count, Min, OuterRef, Q, QuerySet
 
 from crispin.accounts.models import AccountStatus, User
-from crispin.moderation.models import Report, ReportState, TargetType
+from crispin.moderation.models import ActionType, ModerationAction, Report, ReportState, TargetType
 from crispin.sharing.models import ShareListing
 
 MAX_CASE_COUNT = 30
@@ -40,9 +40,11 @@ def list_oldest_cases(*, target_type: str | None) -> list[Case]:
     cases: dict[tuple[str, UUID], Case] = {}
     case_reports = reports.filter(target_id__in=target_ids).select_related("subject")
     for report in case_reports.order_by("created_at"):
-        target_id = report.target_id
-        new_case = Case(report.target_type, target_id, report.subject, target_id in hidden_ids, [])
-        cases.setdefault((report.target_type, target_id), new_case).reports.append(report)
+        target = (report.target_type, report.target_id)
+        if target not in cases:
+            is_hidden = report.target_type == TargetType.LISTING and report.target_id in hidden_ids
+            cases[target] = Case(*target, subject=report.subject, is_hidden=is_hidden, reports=[])
+        cases[target].reports.append(report)
     return list(cases.values())
 
 
@@ -54,4 +56,8 @@ def count_cases() -> dict[str, int]:
 
 
 def list_suspended_users() -> QuerySet[User]:
-    return User.objects.filter(status=AccountStatus.SUSPENDED, deleted_at=None)
+    suspensions = ModerationAction.objects.filter(
+        subject=OuterRef("id"), action=ActionType.SUSPEND_USER
+    )
+    users = User.objects.filter(status=AccountStatus.SUSPENDED, deleted_at=None)
+    return users.annotate(suspended_at=suspensions.order_by("-id").values("created_at")[:1])

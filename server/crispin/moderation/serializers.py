@@ -1,10 +1,10 @@
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
-from crispin.accounts.models import User
 from crispin.common.serializers import CamelCaseModelSerializer, CamelCaseSerializer
 from crispin.moderation.models import ModerationAction, Report, TargetType
 from crispin.moderation.snapshots import SnapshotSerializer
+from crispin.sharing.serializers import NeighbourSerializer
 
 
 @extend_schema_field(SnapshotSerializer)
@@ -13,7 +13,10 @@ class SnapshotField(serializers.JSONField):
 
 
 class ReportInputSerializer(CamelCaseModelSerializer):
-    request_id = serializers.UUIDField(required=False, help_text="Required to report a user.")
+    target_id = serializers.UUIDField(required=False, help_text="Required to report a listing.")
+    request_id = serializers.UUIDField(
+        required=False, help_text="Required to report a user, who is this request's other party."
+    )
 
     class Meta:
         model = Report
@@ -30,17 +33,16 @@ class ReportSerializer(CamelCaseModelSerializer):
         read_only_fields = fields
 
 
-class SubjectSerializer(CamelCaseModelSerializer):
-    class Meta:
-        model = User
-        fields = ("id", "display_name")
-        read_only_fields = fields
+class SuspendedUserSerializer(NeighbourSerializer):
+    suspended_at = serializers.DateTimeField(
+        allow_null=True, help_text="Null if the suspension was inherited from a deleted account."
+    )
 
 
 class CaseSerializer(CamelCaseSerializer):
     target_type = serializers.ChoiceField(TargetType.choices)
     target_id = serializers.UUIDField()
-    subject = SubjectSerializer()
+    subject = NeighbourSerializer()
     is_hidden = serializers.BooleanField()
     reports = ReportSerializer(many=True)
 

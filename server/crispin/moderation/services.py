@@ -10,20 +10,30 @@ from crispin.accounts.services import update_profile
 from crispin.common.errors import ConflictError, FieldError, ForbiddenError
 from crispin.moderation import notifications
 from crispin.moderation.models import ActionType, ModerationAction, ReportState, TargetType
-from crispin.moderation.notifications import notify_subject
+from crispin.moderation.notifications import notify_about_account, notify_about_listing
 from crispin.moderation.selectors import list_open_reports, list_suspended_users
 from crispin.realtime.events import disconnect_user
 from crispin.sharing.locks import lock_listings, lock_users
 from crispin.sharing.models import ShareListing
-from crispin.sharing.services import close_user_activity, set_listing_hidden
+from crispin.sharing.services.users import close_user_activity
+from crispin.sharing.state_machine import set_hidden
+
+# The other actions accept either target type.
+REQUIRED_TARGET_TYPES: dict[str, str] = {
+    ActionType.HIDE_LISTING: TargetType.LISTING,
+    ActionType.LIFT_SUSPENSION: TargetType.USER,
+}
 
 
 @transaction.atomic
 def apply_action(*, moderator: User, action: str, target_type: str, target_id: UUID) -> None:
+    required_type = REQUIRED_TARGET_TYPES.get(action, target_type)
+    if target_type != required_type:
+        raise FieldError("action", "invalid", f"{action} requires the targetType {required_type}.")
     if action == ActionType.LIFT_SUSPENSION:
         subject = get_object_or_404(list_suspended_users(), id=target_id)
         _set_account_status(subject, AccountStatus.ACTIVE)
-        notify_subject(subject.id, notifications.SUSPENSION_LIFTED)
+        notify_about_account(subject, notifications.SUSPENSION_LIFTED)
     else:
         subject = _resolve_case(action=action, target_type=target_type, target_id=target_id)
     if subject == moderator:
@@ -48,17 +58,17 @@ def _resolve_case(*, action: str, target_type: str, target_id: UUID) -> User:
 
     if action == ActionType.SUSPEND_USER:
         _suspend_user(subjects[0])
-    elif target_type == TargetType.LISTING:
-        _set_visibility(listings[0], is_hidden=action == ActionType.HIDE_LISTING)
     elif action == ActionType.HIDE_LISTING:
-        raise FieldError("action", "invalid", "hide_listing requires the targetType listing.")
+        _hide_listing(listings[0])
+    elif target_type == TargetType.LISTING and listings[0].is_hidden:
+        _restore_listing(listings[0])
     return subjects[0]
 
 
 def _suspend_user(user: User) -> None:
     _set_account_status(user, AccountStatus.SUSPENDED)
     close_user_activity(user=user)
-    notify_subject(user.id, notifications.SUSPENDED)
+    notify_about_account(user, notifications.SUSPENDED)
 
 
 def _set_account_status(user: User, status: AccountStatus) -> None:
@@ -66,8 +76,12 @@ def _set_account_status(user: User, status: AccountStatus) -> None:
     disconnect_user(user.id)
 
 
-def _set_visibility(listing: ShareListing, *, is_hidden: bool) -> None:
-    if is_hidden or listing.is_hidden:
-        set_listing_hidden(listing_id=listing.id, is_hidden=is_hidden)
-        notification = notifications.LISTING_HIDDEN if is_hidden else notifications.LISTING_RESTORED
-        notify_subject(listing.sharer_id, notification, listing_id=listing.id)
+def _hide_listing(listing: ShareListing) -> None:
+    set_hidden(listing, is_hidden=True)
+    notify_about_listing(listing, notifications.LISTING_HIDDEN)
+
+
+def _restore_listing(listing: ShareListing) -> None:
+    set_hidden(listing, is_hidden=False)
+    if listing.is_live:
+        notify_about_listing(listing, notifications.LISTING_RESTORED)

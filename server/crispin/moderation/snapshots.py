@@ -1,6 +1,7 @@
 """What a report stores of its target, so that later edits cannot change the evidence."""
 
 from typing import Any
+from uuid import UUID
 
 from rest_framework import serializers
 
@@ -18,12 +19,12 @@ class ListingSnapshotSerializer(CamelCaseModelSerializer):
         read_only_fields = fields
 
 
-class MessageSnapshotSerializer(CamelCaseModelSerializer):
-    sender_name = serializers.CharField(source="sender.display_name")
-
-    class Meta:
-        model = ChatMessage
-        fields = ("sender_name", "body")
+class MessageSnapshotSerializer(CamelCaseSerializer):
+    sender_name = serializers.CharField()
+    is_from_subject = serializers.BooleanField(
+        required=False, help_text="The reported user wrote it. Display names are not unique."
+    )
+    body = serializers.CharField()
 
 
 class SnapshotSerializer(CamelCaseSerializer):
@@ -35,9 +36,17 @@ def build_listing_snapshot(listing: ShareListing) -> dict[str, Any]:
     return SnapshotSerializer({"listing": listing, "messages": []}).data
 
 
-def build_chat_snapshot(request: ShareRequest) -> dict[str, Any]:
+def build_chat_snapshot(request: ShareRequest, *, subject_id: UUID) -> dict[str, Any]:
     newest_first = request.messages.select_related("sender").order_by("-sequence")
     messages = list(newest_first[:MAX_MESSAGE_COUNT])[::-1]
     if request.message:
         messages.insert(0, ChatMessage(sender=request.receiver, body=request.message))
-    return SnapshotSerializer({"listing": request.listing, "messages": messages}).data
+    message_values = [
+        {
+            "sender_name": message.sender.display_name,
+            "is_from_subject": message.sender_id == subject_id,
+            "body": message.body,
+        }
+        for message in messages
+    ]
+    return SnapshotSerializer({"listing": request.listing, "messages": message_values}).data

@@ -16,7 +16,7 @@ from crispin.moderation.serializers import (
     CaseListSerializer,
     ModerationActionSerializer,
     ReportInputSerializer,
-    SubjectSerializer,
+    SuspendedUserSerializer,
 )
 from crispin.moderation.services import apply_action
 
@@ -73,4 +73,4 @@ class SuspensionListView(ListAPIView[User]):
     permission_classes = (IsModerator,)
     pagination_class = SuspensionPagination
     queryset = list_suspended_users()
-    serializer_class = SubjectSerializer
+    serializer_class = SuspendedUserSerializer

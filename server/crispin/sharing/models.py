@@ -52,11 +52,13 @@ class ShareListing(models.Model):
     date_value = models.DateField(null=True)
     date_estimated = models.BooleanField(default=False)
 
-    # Null without an ingredient.
+    # Null or False without an ingredient.
     storage = models.CharField(choices=Storage, null=True)
     quantity = models.DecimalField(max_digits=9, decimal_places=3, null=True)
     unit = models.CharField(choices=Unit, null=True)
     is_partial = models.BooleanField(default=False)
+    # The sharer kept the ingredient's name as the title, so a rename changes both.
+    is_title_copied = models.BooleanField(db_default=False, default=False)
 
     area_cell = models.CharField(max_length=20)
     pickup_from = models.DateTimeField()
@@ -155,13 +157,13 @@ class ShareRequest(models.Model):
 
 
 class UnreadMarker(models.Model):
-    """A state change or a chat message of `request` that `user` has not seen."""
+    """A change or a chat message of `request` that `user` has not seen."""
 
     user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="unread_markers")
     request = models.ForeignKey(
         ShareRequest, on_delete=models.CASCADE, related_name="unread_markers"
     )
-    # Null for a state change.
+    # Null for a change of the request or its listing.
     message_sequence = models.PositiveIntegerField(null=True)
 
     def __str__(self) -> str:

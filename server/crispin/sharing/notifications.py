@@ -1,28 +1,24 @@
 """Tells one party of a request what happened: an unread marker, a live event and a push."""
 
-from dataclasses import dataclass
-from typing import Any
+from collections.abc import Sequence
+from typing import Any, NamedTuple
 
 from crispin.accounts.models import User
 from crispin.push.services import notify_user
 from crispin.realtime.events import Topic, publish_to_users
-from crispin.sharing.models import LIVE_REQUEST_STATES, ShareListing, ShareRequest
+from crispin.sharing.models import LIVE_REQUEST_STATES, ShareListing, ShareRequest, UnreadMarker
 
 
-@dataclass(frozen=True)
-class Notification:
-    """`{name}` is the other party and `{title}` the listing."""
-
+class Notification(NamedTuple):
     title: str
     body: str
-    opens_chat: bool = False
 
 
+# `{name}` is the other party and `{title}` the listing.
 REQUESTED = Notification("New request for {title}", "{name} would like to collect it.")
 WITHDRAWN = Notification("Request withdrawn", "{name} is no longer collecting {title}.")
-ACCEPTED = Notification(
-    "Reserved for you: {title}", "Arrange the pickup with {name}.", opens_chat=True
-)
+ACCEPTED = Notification("Reserved for you: {title}", "Arrange the pickup with {name}.")
+OFFER_CHANGED = Notification("Updated: {title}", "Check the details before you meet {name}.")
 DECLINED = Notification("Not this time", "Your request for {title} was declined.")
 RESERVATION_CANCELLED = Notification(
     "Reservation cancelled", "{name} cancelled your reservation for {title}."
@@ -32,34 +28,56 @@ GIVEN = Notification("Collected: {title}", "One tap adds this to your fridge.")
 
 
 def notify_sharer(request: ShareRequest, notification: Notification) -> None:
-    _notify_party(request, notification, recipient=request.listing.sharer, sender=request.receiver)
+    sharer = request.listing.sharer
+    _replace_change_markers([UnreadMarker(request=request, user=sharer)])
+    _send_notification(request, notification, recipient=sharer, sender=request.receiver)
 
 
-def notify_receiver(request: ShareRequest, notification: Notification) -> None:
-    _notify_party(request, notification, recipient=request.receiver, sender=request.listing.sharer)
+def notify_receivers(requests: Sequence[ShareRequest], notification: Notification) -> None:
+    """Make a constant number of queries if `receiver` and `listing.sharer` are loaded."""
+    _replace_change_markers(
+        [UnreadMarker(request=request, user=request.receiver) for request in requests]
+    )
+    for request in requests:
+        _send_notification(
+            request, notification, recipient=request.receiver, sender=request.listing.sharer
+        )
 
 
-def publish_listing_change(listing: ShareListing) -> None:
-    """Make the devices of the sharer and of everyone with a live request refetch."""
-    live_requests = listing.requests.filter(state__in=LIVE_REQUEST_STATES)
-    receiver_ids = live_requests.values_list("receiver_id", flat=True)
-    publish_to_users([listing.sharer_id, *receiver_ids], Topic.SHARING)
+def clear_change_markers(requests: Sequence[ShareRequest]) -> None:
+    UnreadMarker.objects.filter(request__in=requests, message_sequence=None).delete()
+
+
+def publish_listing_changes(listings: Sequence[ShareListing]) -> None:
+    """Make the devices of the sharers and of everyone with a live request refetch."""
+    live_requests = ShareRequest.objects.filter(listing__in=listings, state__in=LIVE_REQUEST_STATES)
+    receiver_ids = set(live_requests.values_list("receiver_id", flat=True))
+    publish_to_users(receiver_ids | {listing.sharer_id for listing in listings}, Topic.SHARING)
+
+
+def build_listing_link(listing: ShareListing) -> dict[str, Any]:
+    return {"route": "ListingDetail", "params": {"listingId": str(listing.id)}}
 
 
 def build_chat_link(request: ShareRequest) -> dict[str, Any]:
     return {"route": "Chat", "params": {"requestId": str(request.id)}}
 
 
-def _notify_party(
+def _replace_change_markers(markers: Sequence[UnreadMarker]) -> None:
+    """Only the latest change of a request counts as unread."""
+    clear_change_markers([marker.request for marker in markers])
+    UnreadMarker.objects.bulk_create(markers)
+
+
+def _send_notification(
     request: ShareRequest, notification: Notification, *, recipient: User, sender: User
 ) -> None:
-    request.unread_markers.get_or_create(user=recipient, message_sequence=None)
     values = {"name": sender.display_name, "title": request.listing.title}
-    listing_link = {"route": "ListingDetail", "params": {"listingId": str(request.listing_id)}}
+    is_acceptance = notification == ACCEPTED
     notify_user(
         user_id=recipient.id,
         title=notification.title.format(**values),
         body=notification.body.format(**values),
-        data=build_chat_link(request) if notification.opens_chat else listing_link,
+        data=build_chat_link(request) if is_acceptance else build_listing_link(request.listing),
     )
     publish_to_users([recipient.id, sender.id], Topic.SHARING)

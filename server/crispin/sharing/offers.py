@@ -16,12 +16,25 @@ from crispin.inventory.selectors import list_active_ingredients
 from crispin.media.models import Photo
 from crispin.sharing.eligibility import get_listing_restriction, get_sharing_date
 from crispin.sharing.models import ShareListing
+from crispin.sharing.stock import limit_offered_quantity, set_offered_quantity
 
 MAX_PICKUP_ADVANCE = timedelta(days=7)
 # A window that starts "now" is in the past by the time that the form is submitted.
 PICKUP_START_TOLERANCE = timedelta(hours=1)
-ENTERED_FIELDS = ("title", "quantity_text", "description", "area_cell")
+ENTERED_FIELDS = ("title", "description", "area_cell")
 INGREDIENT_FIELDS = ("food_id", "category", "date_kind", "storage")
+# Every field that `apply_ingredient_edit` sets.
+INGREDIENT_EDIT_FIELDS = (
+    *INGREDIENT_FIELDS,
+    "title",
+    "quantity",
+    "quantity_text",
+    "unit",
+    "is_partial",
+    "date_value",
+    "date_estimated",
+    "pickup_to",
+)
 
 
 def apply_offer(listing: ShareListing, offer: dict[str, Any]) -> None:
@@ -43,6 +56,9 @@ def apply_ingredient_edit(listing: ShareListing, ingredient: Ingredient) -> bool
 
     Return False if the food is not shareable today, or at any time of the window.
     """
+    if listing.is_title_copied:
+        listing.title = ingredient.name
+    limit_offered_quantity(listing, ingredient)
     _copy_food_fields(listing, ingredient)
     if _get_restriction(listing, listing.sharer.get_local_date()):
         return False
@@ -62,9 +78,8 @@ def _copy_ingredient(listing: ShareListing, ingredient_id: UUID, quantity: Decim
     if quantity and quantity > ingredient.quantity:
         raise FieldError("quantity", "more_than_owned", f"Expected at most {ingredient.quantity}.")
     listing.ingredient = ingredient
-    listing.quantity = quantity or ingredient.quantity
-    listing.unit = ingredient.unit
-    listing.is_partial = listing.quantity < ingredient.quantity
+    listing.is_title_copied = listing.title == ingredient.name
+    set_offered_quantity(listing, ingredient, quantity or ingredient.quantity)
     _copy_food_fields(listing, ingredient)
 
 
@@ -81,12 +96,17 @@ def _copy_food_fields(listing: ShareListing, ingredient: Ingredient) -> None:
 
 
 def _copy_entered_food(listing: ShareListing, offer: dict[str, Any]) -> None:
-    required_values = {"category": offer["category"], "dateKind": offer["date_kind"]}
+    required_values = {
+        "quantityText": offer["quantity_text"],
+        "category": offer["category"],
+        "dateKind": offer["date_kind"],
+    }
     if offer["date_kind"] != DateKind.NONE:
         required_values["dateValue"] = offer["date_value"]
     for json_name, value in required_values.items():
         if value is None:
             raise FieldError(json_name, "required", "Required without ingredientId.")
+    listing.quantity_text = offer["quantity_text"]
     listing.food_id = offer["food_id"]
     listing.category = offer["category"]
     listing.date_kind = offer["date_kind"]

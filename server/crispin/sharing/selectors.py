@@ -55,11 +55,14 @@ def list_live_listings() -> QuerySet[ShareListing]:
     return ShareListing.objects.filter(_build_live_filter())
 
 
+def list_unclosed_listings() -> QuerySet[ShareListing]:
+    """Return the live listings, and the overdue ones whose expiry is not stored yet."""
+    return ShareListing.objects.filter(state__in=LIVE_LISTING_STATES)
+
+
 def list_overdue_listings() -> QuerySet[ShareListing]:
     # The `pickup_to` bound is implied by the exclusion, but lets the query use its index.
-    candidates = ShareListing.objects.filter(
-        state__in=LIVE_LISTING_STATES, pickup_to__lte=timezone.now()
-    )
+    candidates = list_unclosed_listings().filter(pickup_to__lte=timezone.now())
     return candidates.exclude(_build_live_filter())
 
 
@@ -104,6 +107,13 @@ def build_requests_prefetch(user: User) -> Prefetch:  # type: ignore[type-arg]
 def list_live_requests() -> QuerySet[ShareRequest]:
     requests = ShareRequest.objects.select_related("receiver", "listing__sharer")
     return requests.filter(_build_live_request_filter())
+
+
+def list_listing_requests(
+    listings: Collection[ShareListing], *states: RequestState
+) -> list[ShareRequest]:
+    requests = ShareRequest.objects.select_related("receiver", "listing__sharer")
+    return list(requests.filter(listing__in=listings, state__in=states))
 
 
 def list_visible_requests(user: User) -> QuerySet[ShareRequest]:

@@ -26,10 +26,10 @@ class NearbyQuerySerializer(CamelCaseSerializer):
 
 
 class OfferSerializer(AreaSerializer):
-    """A listing without an ingredient needs `category`, `dateKind` and, if dated, `dateValue`."""
+    """Without an ingredient, send `quantityText`, `category`, `dateKind` and any `dateValue`."""
 
     title = serializers.CharField(max_length=60)
-    quantity_text = serializers.CharField(max_length=40)
+    quantity_text = serializers.CharField(max_length=40, allow_null=True, default=None)
     quantity = serializers.DecimalField(
         max_digits=9,
         decimal_places=3,
@@ -89,6 +89,7 @@ class ListingSerializer(CamelCaseModelSerializer):
             "distance_km",
             "pickup_from",
             "pickup_to",
+            "posted_at",
             "state",
         )
         read_only_fields = fields
@@ -149,7 +150,6 @@ class ListingDetailSerializer(ListingSerializer):
             "date_estimated",
             "is_live",
             "created_at",
-            "posted_at",
             "requests",
         )
         read_only_fields = fields

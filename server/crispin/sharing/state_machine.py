@@ -8,13 +8,14 @@
     withdraw_request     reserved -> open, if accepted pending, accepted -> withdrawn
     mark_given           reserved -> given             pending -> declined
     cancel_listing       open -> cancelled             pending -> declined
-    close_listing        live -> cancelled, expired    pending, accepted -> declined
+    close_listings       live -> cancelled, expired    pending, accepted -> declined
     relist_listing       expired -> open
     set_hidden           any <-> hidden                unchanged
 
 The app retries a request whose response was lost, so a repeated transition changes nothing.
 """
 
+from collections.abc import Sequence
 from uuid import UUID
 
 from django.utils import timezone
@@ -29,7 +30,13 @@ from crispin.sharing.models import (
     ShareListing,
     ShareRequest,
 )
-from crispin.sharing.notifications import notify_receiver, notify_sharer, publish_listing_change
+from crispin.sharing.notifications import (
+    clear_change_markers,
+    notify_receivers,
+    notify_sharer,
+    publish_listing_changes,
+)
+from crispin.sharing.selectors import list_listing_requests
 
 MAX_PENDING_REQUESTS = 20
 MAX_REQUESTS_PER_RECEIVER = 3
@@ -37,12 +44,11 @@ MAX_REQUESTS_PER_RECEIVER = 3
 
 def create_request(
     listing: ShareListing, *, request_id: UUID, receiver: User, message: str
-) -> ShareRequest:
+) -> None:
     require_listing_state(listing, ListingState.OPEN)
     _validate_receiver(listing, receiver)
     request = listing.requests.create(id=request_id, receiver=receiver, message=message)
     notify_sharer(request, notifications.REQUESTED)
-    return request
 
 
 def accept_request(request: ShareRequest) -> None:
@@ -53,7 +59,7 @@ def accept_request(request: ShareRequest) -> None:
     request.accepted_at = timezone.now()
     _set_request_state(request, RequestState.ACCEPTED)
     _set_listing_state(request.listing, ListingState.RESERVED)
-    notify_receiver(request, notifications.ACCEPTED)
+    notify_receivers([request], notifications.ACCEPTED)
 
 
 def decline_request(request: ShareRequest) -> None:
@@ -61,7 +67,7 @@ def decline_request(request: ShareRequest) -> None:
         return
     _require_live_request(request, RequestState.PENDING)
     _end_request(request, RequestState.DECLINED)
-    notify_receiver(request, notifications.DECLINED)
+    notify_receivers([request], notifications.DECLINED)
 
 
 def cancel_reservation(request: ShareRequest) -> None:
@@ -69,7 +75,7 @@ def cancel_reservation(request: ShareRequest) -> None:
         return
     _require_live_request(request, RequestState.ACCEPTED)
     _end_request(request, RequestState.DECLINED)
-    notify_receiver(request, notifications.RESERVATION_CANCELLED)
+    notify_receivers([request], notifications.RESERVATION_CANCELLED)
 
 
 def withdraw_request(request: ShareRequest) -> None:
@@ -84,13 +90,14 @@ def end_blocked_request(request: ShareRequest, *, blocker: User) -> None:
     """Send no notification, because a blocked user is not told about the block."""
     is_receiver = request.receiver_id == blocker.id
     _end_request(request, RequestState.WITHDRAWN if is_receiver else RequestState.DECLINED)
+    clear_change_markers([request])
 
 
 def mark_given(listing: ShareListing) -> None:
     require_listing_state(listing, ListingState.RESERVED)
-    _decline_requests(listing, RequestState.PENDING)
+    _decline_requests([listing], RequestState.PENDING)
     _set_listing_state(listing, ListingState.GIVEN)
-    notify_receiver(listing.requests.get(state=RequestState.ACCEPTED), notifications.GIVEN)
+    notify_receivers(list_listing_requests([listing], RequestState.ACCEPTED), notifications.GIVEN)
 
 
 def cancel_listing(listing: ShareListing) -> None:
@@ -99,14 +106,19 @@ def cancel_listing(listing: ShareListing) -> None:
     # A hidden listing can be cancelled too, which frees its ingredient and its slot in the limit.
     if not (listing.is_hidden and listing.is_live):
         require_listing_state(listing, ListingState.OPEN)
-    close_listing(listing)
+    close_listings([listing])
 
 
-def close_listing(listing: ShareListing) -> None:
-    """End an open or reserved listing: as expired if it is overdue, otherwise as cancelled."""
-    final_state = ListingState.EXPIRED if listing.is_overdue else ListingState.CANCELLED
-    _decline_requests(listing, *LIVE_REQUEST_STATES)
-    _set_listing_state(listing, final_state)
+def close_listings(listings: Sequence[ShareListing]) -> None:
+    """End open or reserved `listings`: as expired if overdue, otherwise as cancelled.
+
+    The number of queries is constant, because one sync request can end many listings.
+    """
+    _decline_requests(listings, *LIVE_REQUEST_STATES)
+    for listing in listings:
+        listing.state = ListingState.EXPIRED if listing.is_overdue else ListingState.CANCELLED
+    ShareListing.objects.bulk_update(listings, ["state"])
+    publish_listing_changes(listings)
 
 
 def relist_listing(listing: ShareListing) -> None:
@@ -114,19 +126,21 @@ def relist_listing(listing: ShareListing) -> None:
         return
     require_listing_state(listing, ListingState.EXPIRED)
     if listing.is_overdue:
-        close_listing(listing)
+        close_listings([listing])
     # The caller saves these together with the new pickup window.
     listing.state = ListingState.OPEN
     listing.posted_at = timezone.now()
 
 
 def set_hidden(listing: ShareListing, *, is_hidden: bool) -> None:
-    if is_hidden and listing.current_state == ListingState.RESERVED:
-        accepted_request = listing.requests.get(state=RequestState.ACCEPTED)
-        notify_receiver(accepted_request, notifications.UNAVAILABLE)
+    if listing.is_hidden == is_hidden:
+        return
     listing.is_hidden = is_hidden
     listing.save(update_fields=["is_hidden"])
-    publish_listing_change(listing)
+    publish_listing_changes([listing])
+    if listing.is_live:
+        notification = notifications.UNAVAILABLE if is_hidden else notifications.ACCEPTED
+        notify_receivers(list_listing_requests([listing], RequestState.ACCEPTED), notification)
 
 
 def require_listing_state(listing: ShareListing, state: ListingState) -> None:
@@ -165,19 +179,19 @@ def _end_request(request: ShareRequest, state: RequestState) -> None:
     _set_request_state(request, state)
 
 
-def _decline_requests(listing: ShareListing, *states: RequestState) -> None:
-    for request in listing.requests.filter(state__in=states).select_related("receiver"):
-        _set_request_state(request, RequestState.DECLINED)
-        notify_receiver(request, notifications.UNAVAILABLE)
+def _decline_requests(listings: Sequence[ShareListing], *states: RequestState) -> None:
+    requests = list_listing_requests(listings, *states)
+    request_ids = [request.id for request in requests]
+    ShareRequest.objects.filter(id__in=request_ids).update(state=RequestState.DECLINED)
+    notify_receivers(requests, notifications.UNAVAILABLE)
 
 
 def _set_request_state(request: ShareRequest, state: RequestState) -> None:
     request.state = state
     request.save(update_fields=["state", "accepted_at"])
-    request.unread_markers.filter(message_sequence=None).delete()
 
 
 def _set_listing_state(listing: ShareListing, state: ListingState) -> None:
     listing.state = state
     listing.save(update_fields=["state"])
-    publish_listing_change(listing)
+    publish_listing_changes([listing])

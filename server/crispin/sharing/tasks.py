@@ -1,7 +1,7 @@
 from celery import shared_task
 
 from crispin.sharing.selectors import list_overdue_listings
-from crispin.sharing.services import expire_listing
+from crispin.sharing.services.listings import expire_listing
 
 
 @shared_task

@@ -8,7 +8,8 @@ from crispin.accounts.services import update_profile
 from crispin.catalog.choices import DateKind
 from crispin.catalog.foods import load_foods
 from crispin.chat.services import send_message
-from crispin.sharing.services import accept_request, create_listing, create_request
+from crispin.sharing.services.listings import create_listing
+from crispin.sharing.services.requests import accept_request, create_request
 from dev.factories.sharing import HOME_CELL, get_offset_cell
 from dev.seed.accounts import SeedAccounts, create_account
 

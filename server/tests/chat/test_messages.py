@@ -10,7 +10,7 @@ from dev.factories.sharing import MessageFactory, RequestFactory
 from dev.outbox import list_messages
 from tests.clients import create_client, get_error
 from tests.concurrency import run_concurrently
-from tests.sharing.helpers import post_listing_action, post_request_action
+from tests.sharing.helpers import build_chat_link, post_listing_action, post_request_action
 
 
 @pytest.fixture
@@ -148,9 +148,8 @@ def test_message_opens_the_recipients_chat(client, reservation, django_capture_o
     with django_capture_on_commit_callbacks(execute=True):
         post_message(client, reservation, "Six?")
 
-    chat_link = {"route": "Chat", "params": {"requestId": str(reservation.id)}}
     pushes = [(push["body"], push["data"]) for push in list_messages(device.token)]
-    assert pushes == [("Six?", chat_link)]
+    assert pushes == [("Six?", build_chat_link(reservation))]
 
 
 def test_messages_after_the_read_sequence_stay_unread(client, sharer_client, reservation):

@@ -7,9 +7,9 @@ def report_listing(listing, client=None):
     return (client or create_client(UserFactory())).post("/reports", body)
 
 
-def report_receiver(request, reporter):
-    body = {"targetType": "user", "targetId": request.receiver_id, "reason": "no_show"}
-    return create_client(reporter).post("/reports", {**body, "requestId": request.id})
+def report_other_party(request, reporter):
+    body = {"targetType": "user", "requestId": request.id, "reason": "no_show"}
+    return create_client(reporter).post("/reports", body)
 
 
 def list_cases(moderator_client, **filters):

@@ -1,17 +1,38 @@
+from datetime import datetime
+from functools import partial
+
 import pytest
 
 from crispin.moderation.models import ModerationAction
 from dev.factories.accounts import UserFactory
-from dev.factories.push import DeviceFactory
 from dev.factories.sharing import ListingFactory, RequestFactory
-from dev.outbox import list_messages
 from tests.clients import create_client, get_error
-from tests.moderation.requests import get_listing_state, list_cases, report_listing, report_receiver
+from tests.moderation.requests import (
+    get_listing_state,
+    list_cases,
+    report_listing,
+    report_other_party,
+)
+from tests.sharing.helpers import (
+    build_chat_link,
+    build_listing_link,
+    capture_pushes,
+    post_listing_action,
+)
 
 
 @pytest.fixture(autouse=True)
 def open_report(listing):
     report_listing(listing)
+
+
+@pytest.fixture
+def hidden_reservation():
+    """An accepted request whose listing three reports have hidden."""
+    request = RequestFactory(is_accepted=True)
+    for _ in range(3):
+        report_listing(request.listing)
+    return request
 
 
 def apply_action(client, action, target, target_type="listing"):
@@ -46,25 +67,45 @@ def test_action_is_logged(moderator, moderator_client, listing):
     assert entry == (moderator.id, "hide_listing", listing.id)
 
 
-def test_action_notifies_the_affected_user(
-    moderator_client, listing, django_capture_on_commit_callbacks
+def test_action_notifies_the_affected_user(moderator_client, listing):
+    hide_listing = partial(apply_action, moderator_client, "hide_listing", listing)
+
+    pushes = capture_pushes(listing.sharer, hide_listing)
+
+    assert pushes == [("Your listing was hidden", build_listing_link(listing))]
+
+
+@pytest.mark.parametrize(
+    ("action", "target_type"), [("hide_listing", "user"), ("lift_suspension", "listing")]
+)
+def test_action_for_the_other_target_type_is_refused(moderator_client, action, target_type):
+    response = apply_action(moderator_client, action, UserFactory(status="suspended"), target_type)
+
+    assert response.json()["fields"] == {"action": "invalid"}
+
+
+def test_dismiss_restores_an_automatically_hidden_reservation(moderator_client, hidden_reservation):
+    apply_action(moderator_client, "dismiss", hidden_reservation.listing)
+
+    assert get_listing_state(hidden_reservation.listing) == "reserved"
+
+
+def test_restored_reservation_notifies_its_receiver(moderator_client, hidden_reservation):
+    dismiss_case = partial(apply_action, moderator_client, "dismiss", hidden_reservation.listing)
+
+    pushes = capture_pushes(hidden_reservation.receiver, dismiss_case)
+
+    assert pushes == [("Reserved for you: Sourdough loaf", build_chat_link(hidden_reservation))]
+
+
+def test_listing_cancelled_while_hidden_is_not_announced_as_restored(
+    moderator_client, hidden_reservation
 ):
-    device = DeviceFactory(user=listing.sharer)
+    listing = hidden_reservation.listing
+    post_listing_action(listing, "cancel")
+    dismiss_case = partial(apply_action, moderator_client, "dismiss", listing)
 
-    with django_capture_on_commit_callbacks(execute=True):
-        apply_action(moderator_client, "hide_listing", listing)
-
-    assert [push["title"] for push in list_messages(device.token)] == ["Your listing was hidden"]
-
-
-def test_dismiss_restores_an_automatically_hidden_reservation(moderator_client):
-    listing = RequestFactory(is_accepted=True).listing
-    for _ in range(3):
-        report_listing(listing)
-
-    apply_action(moderator_client, "dismiss", listing)
-
-    assert get_listing_state(listing) == "reserved"
+    assert capture_pushes(listing.sharer, dismiss_case) == []
 
 
 def test_closed_case_cannot_be_dismissed(moderator_client, listing):
@@ -86,6 +127,15 @@ def test_suspended_user_is_listed(moderator_client, listing):
     [subject] = moderator_client.get("/moderation/suspensions").json()["results"]
 
     assert subject["id"] == str(listing.sharer_id)
+
+
+def test_suspended_user_is_listed_with_the_time_of_the_suspension(moderator_client, listing):
+    apply_action(moderator_client, "suspend_user", listing)
+
+    [subject] = moderator_client.get("/moderation/suspensions").json()["results"]
+
+    expected_time = ModerationAction.objects.get().created_at
+    assert datetime.fromisoformat(subject["suspendedAt"]) == expected_time
 
 
 def test_suspension_can_be_lifted(moderator_client, client, listing):
@@ -112,6 +162,6 @@ def test_listing_with_the_id_of_a_user_has_its_own_case(moderator_client):
     request = RequestFactory()
     report_listing(ListingFactory(id=request.receiver_id))
 
-    report_receiver(request, request.listing.sharer)
+    report_other_party(request, request.listing.sharer)
 
     assert list_cases(moderator_client)[-1]["targetType"] == "user"

@@ -7,7 +7,12 @@ from dev.factories.sharing import BlockFactory, ListingFactory, MessageFactory, 
 from tests.clients import create_client, get_error
 from tests.concurrency import run_concurrently
 from tests.images import upload_photo
-from tests.moderation.requests import get_listing_state, list_cases, report_listing, report_receiver
+from tests.moderation.requests import (
+    get_listing_state,
+    list_cases,
+    report_listing,
+    report_other_party,
+)
 
 pytestmark = pytest.mark.django_db
 
@@ -61,9 +66,27 @@ def test_snapshot_ignores_later_edits(listing, moderator_client):
     assert case["reports"][0]["snapshot"]["listing"]["title"] == "Sourdough loaf"
 
 
+@pytest.mark.parametrize(
+    ("target_type", "expected_field"), [("listing", "targetId"), ("user", "requestId")]
+)
+def test_report_without_a_target_names_the_missing_field(client, target_type, expected_field):
+    response = client.post("/reports", {"targetType": target_type, "reason": "spam"})
+
+    assert response.json()["fields"] == {expected_field: "required"}
+
+
+def test_report_by_the_receiver_is_about_the_sharer(moderator_client):
+    request = RequestFactory()
+    report_other_party(request, request.receiver)
+
+    [case] = list_cases(moderator_client)
+
+    assert case["subject"]["id"] == str(request.listing.sharer_id)
+
+
 def test_report_about_a_user_stores_the_chat(moderator_client):
     request = MessageFactory(request__message="May I?", body="On my way").request
-    report_receiver(request, request.listing.sharer)
+    report_other_party(request, request.listing.sharer)
 
     [case] = list_cases(moderator_client)
 
@@ -71,15 +94,28 @@ def test_report_about_a_user_stores_the_chat(moderator_client):
     assert [message["body"] for message in messages] == ["May I?", "On my way"]
 
 
+def test_snapshot_identifies_the_reported_user_among_equal_names(moderator_client):
+    names = {"receiver__display_name": "Sam", "listing__sharer__display_name": "Sam"}
+    request = RequestFactory(is_accepted=True, **names)
+    MessageFactory(request=request, sender=request.listing.sharer)
+    MessageFactory(request=request, sender=request.receiver)
+    report_other_party(request, request.listing.sharer)
+
+    [case] = list_cases(moderator_client)
+
+    messages = case["reports"][0]["snapshot"]["messages"]
+    assert [message["isFromSubject"] for message in messages] == [False, True]
+
+
 def test_chat_of_other_users_cannot_be_reported(user):
-    assert get_error(report_receiver(RequestFactory(), user)) == (404, "not_found")
+    assert get_error(report_other_party(RequestFactory(), user)) == (404, "not_found")
 
 
 def test_user_can_be_reported_after_blocking_the_reporter():
     request = RequestFactory()
     BlockFactory(blocker=request.receiver, blocked=request.listing.sharer)
 
-    assert report_receiver(request, request.listing.sharer).status_code == 204
+    assert report_other_party(request, request.listing.sharer).status_code == 204
 
 
 def test_moderator_sees_the_photo_of_a_hidden_listing(user, client, moderator_client):
@@ -92,7 +128,7 @@ def test_moderator_sees_the_photo_of_a_hidden_listing(user, client, moderator_cl
 
 def test_cases_can_be_filtered_by_target_type(listing, moderator_client):
     report_listing(listing)
-    report_receiver(RequestFactory(listing=listing), listing.sharer)
+    report_other_party(RequestFactory(listing=listing), listing.sharer)
 
     cases = list_cases(moderator_client, targetType="user")
 

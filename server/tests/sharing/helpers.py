@@ -1,9 +1,12 @@
 from datetime import timedelta
 from uuid import uuid4
 
+from django.test import TestCase
 from django.utils import timezone
 
-from dev.factories.sharing import HOME_CELL
+from dev.factories.push import DeviceFactory
+from dev.factories.sharing import HOME_CELL, RequestFactory
+from dev.outbox import list_messages
 from tests.clients import create_client
 
 
@@ -41,6 +44,28 @@ def post_request_action(request, action):
     """The receiver withdraws; every other action is the sharer's."""
     user = request.receiver if action == "withdraw" else request.listing.sharer
     return create_client(user).post(f"/requests/{request.id}/{action}")
+
+
+def reserve_listing(listing):
+    request = RequestFactory(listing=listing)
+    post_request_action(request, "accept")
+    return request
+
+
+def capture_pushes(recipient, operation):
+    """Run `operation` and return the title and link of each push that it sends to `recipient`."""
+    device = DeviceFactory(user=recipient)
+    with TestCase.captureOnCommitCallbacks(execute=True):
+        operation()
+    return [(push["title"], push["data"]) for push in list_messages(device.token)]
+
+
+def build_listing_link(listing):
+    return {"route": "ListingDetail", "params": {"listingId": str(listing.id)}}
+
+
+def build_chat_link(request):
+    return {"route": "Chat", "params": {"requestId": str(request.id)}}
 
 
 def get_stored_states(*rows):

@@ -1,15 +1,14 @@
 import time
 from functools import partial
 from threading import Event
-from uuid import uuid4
 
 import pytest
-from django.utils import timezone
 
 from crispin.sharing.models import ShareListing, ShareRequest
 from dev.factories.accounts import UserFactory
 from dev.factories.inventory import IngredientFactory
 from dev.factories.sharing import ListingFactory, RequestFactory
+from dev.factories.sync import build_change
 from tests.clients import create_client
 from tests.concurrency import run_concurrently
 from tests.sharing.helpers import get_stored_states, post_listing, post_request
@@ -26,13 +25,7 @@ def bind_post(user, path, body=None):
 
 
 def bind_use_up(ingredient):
-    change = {
-        "changeId": uuid4(),
-        "collection": "ingredients",
-        "id": ingredient.id,
-        "updatedAt": timezone.now(),
-        "fields": {"status": "used"},
-    }
+    change = build_change(ingredient.id, {"status": "used"})
     return bind_post(ingredient.owner, "/sync", {"changes": [change]})
 
 

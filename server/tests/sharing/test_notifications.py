@@ -2,33 +2,26 @@ from unittest.mock import patch
 
 import pytest
 
-from dev.factories.push import DeviceFactory
 from dev.factories.sharing import ListingFactory, RequestFactory
-from dev.outbox import list_messages
 from tests.clients import create_client
-from tests.sharing.helpers import post_listing_action, post_request, post_request_action
+from tests.sharing.helpers import (
+    build_chat_link,
+    build_listing_link,
+    capture_pushes,
+    post_listing_action,
+    post_request,
+    post_request_action,
+    reserve_listing,
+)
 
-
-@pytest.fixture
-def capture_pushes(db, django_capture_on_commit_callbacks):
-    def run_operation(recipient, operation):
-        device = DeviceFactory(user=recipient)
-        with django_capture_on_commit_callbacks(execute=True):
-            operation()
-        return [(push["title"], push["data"]) for push in list_messages(device.token)]
-
-    return run_operation
-
-
-def build_listing_link(listing):
-    return {"route": "ListingDetail", "params": {"listingId": str(listing.id)}}
+pytestmark = pytest.mark.django_db
 
 
 def get_unread_counts(user):
     return create_client(user).get("/requests/unread").json()
 
 
-def test_request_notifies_the_sharer(client, capture_pushes):
+def test_request_notifies_the_sharer(client):
     listing = ListingFactory(title="{Rye}")
 
     pushes = capture_pushes(listing.sharer, lambda: post_request(client, listing))
@@ -36,7 +29,7 @@ def test_request_notifies_the_sharer(client, capture_pushes):
     assert pushes == [("New request for {Rye}", build_listing_link(listing))]
 
 
-def test_withdrawal_notifies_the_sharer(capture_pushes):
+def test_withdrawal_notifies_the_sharer():
     request = RequestFactory(is_accepted=True)
 
     pushes = capture_pushes(
@@ -46,20 +39,19 @@ def test_withdrawal_notifies_the_sharer(capture_pushes):
     assert pushes == [("Request withdrawn", build_listing_link(request.listing))]
 
 
-def test_acceptance_opens_the_receivers_chat(capture_pushes):
+def test_acceptance_opens_the_receivers_chat():
     request = RequestFactory(listing__title="Rye")
 
     pushes = capture_pushes(request.receiver, lambda: post_request_action(request, "accept"))
 
-    chat_link = {"route": "Chat", "params": {"requestId": str(request.id)}}
-    assert pushes == [("Reserved for you: Rye", chat_link)]
+    assert pushes == [("Reserved for you: Rye", build_chat_link(request))]
 
 
 @pytest.mark.parametrize(
     ("action", "is_accepted", "expected_title"),
     [("decline", False, "Not this time"), ("cancel", True, "Reservation cancelled")],
 )
-def test_refusal_notifies_the_receiver(capture_pushes, action, is_accepted, expected_title):
+def test_refusal_notifies_the_receiver(action, is_accepted, expected_title):
     request = RequestFactory(is_accepted=is_accepted)
 
     pushes = capture_pushes(request.receiver, lambda: post_request_action(request, action))
@@ -67,7 +59,7 @@ def test_refusal_notifies_the_receiver(capture_pushes, action, is_accepted, expe
     assert pushes == [(expected_title, build_listing_link(request.listing))]
 
 
-def test_cancelled_listing_notifies_the_receiver(capture_pushes):
+def test_cancelled_listing_notifies_the_receiver():
     request = RequestFactory()
 
     pushes = capture_pushes(
@@ -77,13 +69,13 @@ def test_cancelled_listing_notifies_the_receiver(capture_pushes):
     assert pushes == [("No longer available", build_listing_link(request.listing))]
 
 
-def test_block_notifies_nobody(client, user, capture_pushes):
+def test_block_notifies_nobody(client, user):
     receiver = RequestFactory(is_accepted=True, listing__sharer=user).receiver
 
     assert capture_pushes(receiver, lambda: client.put(f"/blocks/{receiver.id}")) == []
 
 
-def test_acceptance_publishes_an_event_to_everyone_involved(db):
+def test_acceptance_publishes_an_event_to_everyone_involved():
     request = RequestFactory()
     queued_request = RequestFactory(listing=request.listing)
     RequestFactory(listing=request.listing, state="withdrawn")
@@ -104,9 +96,38 @@ def test_unread_counts_separate_listings_from_requests(client, user):
     assert get_unread_counts(user) == {"listings": 1, "requests": 2}
 
 
-def test_reading_a_listing_clears_its_unread_count(client):
+def test_reading_a_listing_clears_its_unread_count():
+    request = RequestFactory()
+    post_request_action(request, "withdraw")
+
+    post_listing_action(request.listing, "read")
+
+    assert get_unread_counts(request.listing.sharer)["listings"] == 0
+
+
+def test_unanswered_request_stays_unread(client):
     listing = ListingFactory()
     post_request(client, listing)
+
+    post_listing_action(listing, "read")
+
+    assert get_unread_counts(listing.sharer)["listings"] == 1
+
+
+@pytest.mark.parametrize("action", ["accept", "decline"])
+def test_answered_request_is_not_unread(client, action):
+    listing = ListingFactory()
+    post_request(client, listing)
+
+    post_request_action(listing.requests.get(), action)
+
+    assert get_unread_counts(listing.sharer)["listings"] == 0
+
+
+def test_reading_a_reserved_listing_clears_its_queued_requests(client):
+    listing = ListingFactory()
+    post_request(client, listing)
+    reserve_listing(listing)
 
     post_listing_action(listing, "read")
 

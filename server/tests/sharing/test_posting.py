@@ -88,6 +88,7 @@ def test_invalid_window_names_its_field(client, start_hours, end_hours, expected
         ({"title": "  "}, {"title": "blank"}),
         ({"title": "x" * 61}, {"title": "max_length"}),
         ({"description": "x" * 301}, {"description": "max_length"}),
+        ({"quantityText": None}, {"quantityText": "required"}),
         ({"category": None}, {"category": "required"}),
         ({"dateKind": None}, {"dateKind": "required"}),
         ({"dateKind": "use_by"}, {"dateValue": "required"}),

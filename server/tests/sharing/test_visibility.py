@@ -4,7 +4,7 @@ import pytest
 from django.utils import timezone
 
 from crispin.accounts.models import User
-from crispin.sharing.services import set_listing_hidden
+from crispin.sharing.state_machine import set_hidden
 from dev.factories.accounts import UserFactory
 from dev.factories.inventory import IngredientFactory
 from dev.factories.sharing import BlockFactory, ListingFactory, RequestFactory
@@ -14,7 +14,7 @@ from tests.sharing.helpers import build_offer, get_stored_states, list_nearby_ti
 
 
 def hide_listing(listing, viewer):
-    set_listing_hidden(listing_id=listing.id, is_hidden=True)
+    set_hidden(listing, is_hidden=True)
 
 
 def block_sharer(listing, viewer):

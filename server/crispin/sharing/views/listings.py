@@ -11,7 +11,6 @@ from rest_framework.views import APIView
 from crispin.accounts.authentication import AuthenticatedRequest
 from crispin.common.pagination import CursorPagination
 from crispin.common.serializers import validate_input
-from crispin.sharing import services
 from crispin.sharing.models import ShareListing
 from crispin.sharing.selectors import (
     build_requests_prefetch,
@@ -25,6 +24,14 @@ from crispin.sharing.serializers import (
     NearbyQuerySerializer,
     NewListingSerializer,
     OfferSerializer,
+)
+from crispin.sharing.services.listings import (
+    cancel_listing,
+    create_listing,
+    mark_listing_given,
+    mark_listing_read,
+    relist_listing,
+    update_listing,
 )
 
 
@@ -73,7 +80,7 @@ class NewListingView(APIView):
     def post(self, request: AuthenticatedRequest) -> Response:
         offer = validate_input(NewListingSerializer, request.data)
         listing_id, ingredient_id = offer.pop("id"), offer.pop("ingredient_id")
-        services.create_listing(
+        create_listing(
             sharer=request.user, listing_id=listing_id, ingredient_id=ingredient_id, offer=offer
         )
         return Response(_serialize_listing(request, listing_id), status=201)
@@ -90,7 +97,7 @@ class ListingView(APIView):
     def put(self, request: AuthenticatedRequest, listing_id: UUID) -> Response:
         """Edit an open listing."""
         offer = validate_input(OfferSerializer, request.data)
-        services.update_listing(sharer=request.user, listing_id=listing_id, offer=offer)
+        update_listing(sharer=request.user, listing_id=listing_id, offer=offer)
         return Response(_serialize_listing(request, listing_id))
 
 
@@ -101,29 +108,29 @@ class RelistView(APIView):
     def post(self, request: AuthenticatedRequest, listing_id: UUID) -> Response:
         """Open an expired listing again."""
         offer = validate_input(OfferSerializer, request.data)
-        services.relist_listing(sharer=request.user, listing_id=listing_id, offer=offer)
+        relist_listing(sharer=request.user, listing_id=listing_id, offer=offer)
         return Response(_serialize_listing(request, listing_id))
 
 
 class CancelListingView(APIView):
     @extend_schema(operation_id="cancelListing", request=None, responses={204: None})
     def post(self, request: AuthenticatedRequest, listing_id: UUID) -> Response:
-        services.cancel_listing(sharer=request.user, listing_id=listing_id)
+        cancel_listing(sharer=request.user, listing_id=listing_id)
         return Response(status=204)
 
 
 class MarkGivenView(APIView):
     @extend_schema(operation_id="markListingGiven", request=None, responses={204: None})
     def post(self, request: AuthenticatedRequest, listing_id: UUID) -> Response:
-        services.mark_listing_given(sharer=request.user, listing_id=listing_id)
+        mark_listing_given(sharer=request.user, listing_id=listing_id)
         return Response(status=204)
 
 
 class MarkListingReadView(APIView):
     @extend_schema(operation_id="markListingRead", request=None, responses={204: None})
     def post(self, request: AuthenticatedRequest, listing_id: UUID) -> Response:
-        """Clear the caller's unread state changes of this listing's requests."""
-        services.mark_listing_read(user=request.user, listing_id=listing_id)
+        """Clear the caller's unread changes. Messages and unanswered requests stay unread."""
+        mark_listing_read(user=request.user, listing_id=listing_id)
         return Response(status=204)
 
 

@@ -8,13 +8,19 @@ from rest_framework.views import APIView
 
 from crispin.accounts.authentication import AuthenticatedRequest
 from crispin.common.serializers import validate_input
-from crispin.sharing import services
 from crispin.sharing.models import ShareRequest
 from crispin.sharing.selectors import count_unread_markers, list_sent_requests
 from crispin.sharing.serializers import (
     NewShareRequestSerializer,
     ShareRequestDetailSerializer,
     UnreadCountsSerializer,
+)
+from crispin.sharing.services.requests import (
+    accept_request,
+    cancel_reservation,
+    create_request,
+    decline_request,
+    withdraw_request,
 )
 from crispin.sharing.views.listings import LiveFirstPagination
 
@@ -44,7 +50,7 @@ class NewRequestView(APIView):
     )
     def post(self, request: AuthenticatedRequest, listing_id: UUID) -> Response:
         values = validate_input(NewShareRequestSerializer, request.data)
-        services.create_request(
+        create_request(
             receiver=request.user,
             listing_id=listing_id,
             request_id=values["id"],
@@ -57,14 +63,14 @@ class AcceptRequestView(APIView):
     @extend_schema(operation_id="acceptRequest", request=None, responses={204: None})
     def post(self, request: AuthenticatedRequest, request_id: UUID) -> Response:
         """Reserve the listing for the receiver and open their chat."""
-        services.accept_request(sharer=request.user, request_id=request_id)
+        accept_request(sharer=request.user, request_id=request_id)
         return Response(status=204)
 
 
 class DeclineRequestView(APIView):
     @extend_schema(operation_id="declineRequest", request=None, responses={204: None})
     def post(self, request: AuthenticatedRequest, request_id: UUID) -> Response:
-        services.decline_request(sharer=request.user, request_id=request_id)
+        decline_request(sharer=request.user, request_id=request_id)
         return Response(status=204)
 
 
@@ -72,12 +78,12 @@ class CancelReservationView(APIView):
     @extend_schema(operation_id="cancelReservation", request=None, responses={204: None})
     def post(self, request: AuthenticatedRequest, request_id: UUID) -> Response:
         """Decline the accepted request and open the listing again."""
-        services.cancel_reservation(sharer=request.user, request_id=request_id)
+        cancel_reservation(sharer=request.user, request_id=request_id)
         return Response(status=204)
 
 
 class WithdrawRequestView(APIView):
     @extend_schema(operation_id="withdrawRequest", request=None, responses={204: None})
     def post(self, request: AuthenticatedRequest, request_id: UUID) -> Response:
-        services.withdraw_request(receiver=request.user, request_id=request_id)
+        withdraw_request(receiver=request.user, request_id=request_id)
         return Response(status=204)

@@ -14,7 +14,7 @@ from crispin.common.serializers import validate_input
 from crispin.sharing.models import Block
 from crispin.sharing.selectors import list_blocks
 from crispin.sharing.serializers import AreaSerializer, BlockSerializer
-from crispin.sharing.services import block_user, unblock_user
+from crispin.sharing.services.users import block_user, unblock_user
 
 
 class AreaView(APIView):
