@@ -1,7 +1,7 @@
 import { getButton, getVisibleText } from "./support/actions";
 import { expect, test } from "./support/fixtures";
 import { createModerator, reportListing } from "./support/moderation";
-import { createNeighbourhood, postListing } from "./support/sharing";
+import { confirmAction, createNeighbourhood, postListing } from "./support/sharing";
 
 /** Other tests share the moderation queue, so actions are scoped to the card of `listing`. */
 function getCaseCard(page, listing) {
@@ -30,7 +30,7 @@ test("three reports hide a listing until a moderator dismisses them", async ({
   const moderatorPage = await openApp(await createModerator({ createAccount, runCommand }));
   await getButton(moderatorPage, "Profile").click();
   await getButton(moderatorPage, /^Moderation/).click();
-  await getButton(getCaseCard(moderatorPage, listing), "Dismiss").click();
+  await confirmAction(moderatorPage, "Dismiss", getCaseCard(moderatorPage, listing));
   await expect(getVisibleText(sharerPage, /^Open$/)).toBeVisible();
 });
 
@@ -47,11 +47,11 @@ test("a suspended user sees the suspension until it is lifted", async ({
   const moderatorPage = await openApp(moderator, { path: "/moderation" });
   const sharerPage = await openApp(sharer, { path: "/share" });
 
-  await getButton(getCaseCard(moderatorPage, listing), "Suspend user").click();
-  await getButton(moderatorPage.getByRole("dialog"), "Suspend user").click();
+  await confirmAction(moderatorPage, "Suspend user", getCaseCard(moderatorPage, listing));
   await expect(sharerPage.getByText("Your account is suspended")).toBeVisible();
 
   await moderatorPage.getByRole("radio", { name: "Suspended" }).click();
+  await getButton(moderatorPage, "Lift FitDeals’s suspension").click();
   await getButton(moderatorPage, "Lift suspension").click();
   await expect(sharerPage.getByText("Your account is suspended")).toBeHidden();
 });

@@ -2,6 +2,7 @@ import { getButton, getVisibleText, openTab } from "./support/actions";
 import { expect, test } from "./support/fixtures";
 import { addIngredients, listIngredients, watchIngredients } from "./support/ingredients";
 import {
+  confirmAction,
   createNeighbourhood,
   postListing,
   postMessage,
@@ -10,11 +11,6 @@ import {
 } from "./support/sharing";
 
 const BREAD = { name: "Bread", category: "bakery", storage: "pantry", dateKind: "best_before" };
-
-async function confirmAction(page, name) {
-  await getButton(page, name).click();
-  await getButton(page.getByRole("dialog"), name).click();
-}
 
 test("acceptance 9: bread is listed, requested, accepted and given", async ({
   createAccount,

@@ -7,6 +7,8 @@ import {
   KM_PER_LATITUDE_DEGREE,
 } from "@/domain/areaCell";
 
+import { getButton } from "./actions";
+
 const HOUR_MS = 3_600_000;
 
 /**
@@ -63,4 +65,10 @@ export async function reserveListing({ sharer, receiver, listing, message }) {
 
 export function postMessage(account, requestId, body) {
   return account.api.post(`/requests/${requestId}/messages`, { data: { id: randomUUID(), body } });
+}
+
+/** Presses the button `name` within `scope`, then the one in the dialog that it opens. */
+export async function confirmAction(page, name, scope = page) {
+  await getButton(scope, name).click();
+  await getButton(page.getByRole("dialog"), name).click();
 }

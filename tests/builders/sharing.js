@@ -65,3 +65,23 @@ export function buildMessage(sequence, overrides) {
     ...overrides,
   };
 }
+
+/** @returns {import("@/api/schema").Case} One open report about the listing of `buildListing`. */
+export function buildCase() {
+  const listing = buildListing();
+  const report = {
+    id: "report",
+    reason: "spoiled",
+    comment: "",
+    snapshot: { listing, messages: [] },
+    photoKey: null,
+    createdAt: NOW.toISOString(),
+  };
+  return {
+    targetType: "listing",
+    targetId: listing.id,
+    subject: listing.sharer,
+    isHidden: false,
+    reports: [report],
+  };
+}

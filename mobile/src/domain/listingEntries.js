@@ -1,11 +1,11 @@
-// An entry is what a list shows for one listing:
-// `{ id, listing, subtitle, route, distance?, status?, unreadCount?, isLive?, createdAt? }`.
+// An entry is what a list shows for one listing: `{ id, listing, subtitle, route }`, and optionally
+// `{ highlight, distance, status, unreadCount, isLive, createdAt }`.
 import sumBy from "lodash/sumBy";
 
 import { joinDetails, translate } from "@/constants/i18n";
 
-import { findAcceptedRequest, getRequestStatus, listPendingRequests } from "./listings";
-import { formatDistance } from "./listingText";
+import { findAcceptedRequest, getRequestStatus } from "./listings";
+import { describePendingRequests, formatDistance } from "./listingText";
 
 export function buildNearbyEntry(listing) {
   return {
@@ -21,7 +21,8 @@ export function buildOwnEntry(listing) {
   return {
     id: listing.id,
     listing,
-    subtitle: joinDetails(listing.quantityText, describeRequests(listing)),
+    subtitle: joinDetails(listing.quantityText, describeReceiver(listing)),
+    highlight: listing.state === "open" && describePendingRequests(listing),
     status: listing.state,
     unreadCount: sumBy(listing.requests, "unreadCount"),
     isLive: listing.isLive,
@@ -49,9 +50,9 @@ export function buildRequestEntry(request) {
 
 /** The accessible name of an entry. */
 export function describeEntry(entry, pickupWindow) {
-  const { listing, subtitle, distance, status, unreadCount = 0 } = entry;
+  const { listing, subtitle, highlight, distance, status, unreadCount = 0 } = entry;
   const statusText = status && translate(`sharing.status.${status}`);
-  const parts = [listing.title, statusText, subtitle, distance, pickupWindow];
+  const parts = [listing.title, statusText, subtitle, highlight, distance, pickupWindow];
   const label = parts.filter(Boolean).join(", ");
   return translate("common.withUnreadCount", { label, count: unreadCount });
 }
@@ -64,11 +65,7 @@ function describeOffer({ quantityText, sharer }) {
   return joinDetails(quantityText, translate("sharing.fromSharer", { name: sharer.displayName }));
 }
 
-function describeRequests(listing) {
+function describeReceiver(listing) {
   const name = findAcceptedRequest(listing)?.receiver.displayName;
-  if (name) {
-    return translate(listing.isLive ? "sharing.forReceiver" : "sharing.toReceiver", { name });
-  }
-  const count = listPendingRequests(listing).length;
-  return count > 0 && translate("sharing.requestCount", { count });
+  return name && translate(listing.isLive ? "sharing.forReceiver" : "sharing.toReceiver", { name });
 }

@@ -6,15 +6,9 @@ import { toCalendarDate } from "./dates";
 import { matchFood } from "./foodMatching";
 import { getListingRestriction } from "./listingEligibility";
 import { getDefaultPickupWindow, getPickupEndError, getPickupStartError } from "./pickupWindow";
-import {
-  compareQuantities,
-  convertQuantity,
-  formatAmount,
-  formatQuantity,
-  parseQuantity,
-} from "./quantity";
+import { compareQuantities, convertQuantity, formatAmount, parseQuantity } from "./quantity";
 import { getEstimatedDateKind } from "./shelfLife";
-import { countCodePoints } from "./text";
+import { getLengthError } from "./text";
 
 export const MAX_LENGTHS = { title: 60, quantity: 40, description: 300 };
 
@@ -63,9 +57,9 @@ export function getListingFormErrors(values, source, now) {
   const isDateMissing = food.dateKind !== "none" && !food.dateValue;
   const isStartChanged = values.pickupFrom !== source.listing?.pickupFrom;
   const errors = {
-    title: getRequiredTextError(values.title, MAX_LENGTHS.title),
+    title: getLengthError(values.title, { minLength: 1, maxLength: MAX_LENGTHS.title }),
     quantity: getQuantityError(values.quantity, source.ingredient),
-    description: getLengthError(values.description, MAX_LENGTHS.description),
+    description: getLengthError(values.description, { maxLength: MAX_LENGTHS.description }),
     category: restriction === "cooked" && "cooked_not_shareable",
     dateValue: isDateMissing ? "required" : restriction?.startsWith("past_") && "too_old_to_share",
     pickupFrom: isStartChanged && getPickupStartError(values.pickupFrom, now),
@@ -81,8 +75,7 @@ export function buildOffer(values, source) {
   if (!source.ingredient) {
     return { ...offer, ...getOfferedFood(values, source), quantityText: values.quantity.trim() };
   }
-  const { quantity } = parseQuantity(values.quantity);
-  return { ...offer, quantity, quantityText: formatQuantity(quantity, source.ingredient.unit) };
+  return { ...offer, quantity: parseQuantity(values.quantity).quantity };
 }
 
 function buildNewWindow(food, now) {
@@ -98,16 +91,8 @@ function getDefaultAmount(ingredient, listing) {
 
 function getQuantityError(text, ingredient) {
   if (!ingredient) {
-    return getRequiredTextError(text, MAX_LENGTHS.quantity);
+    return getLengthError(text, { minLength: 1, maxLength: MAX_LENGTHS.quantity });
   }
   const { quantity, errorCode } = parseQuantity(text);
   return errorCode ?? (compareQuantities(quantity, ingredient.quantity) > 0 && "more_than_owned");
-}
-
-function getRequiredTextError(text, maxLength) {
-  return text.trim() === "" ? "required" : getLengthError(text, maxLength);
-}
-
-function getLengthError(text, maxLength) {
-  return countCodePoints(text.trim()) > maxLength && "max_length";
 }

@@ -1,11 +1,12 @@
 import { isPast, isSameDay } from "date-fns";
 
-import { translate } from "@/constants/i18n";
+import { joinDetails, translate } from "@/constants/i18n";
 
 import { CELL_SIZE_KM } from "./areaCell";
 import { toCalendarDate } from "./dates";
 import { formatDay, formatInlineDay, formatTime } from "./dateText";
 import { describeDate } from "./ingredientText";
+import { findAcceptedRequest, listPendingRequests } from "./listings";
 
 /** "Today 17:00–20:00", "Today 17:00 – tomorrow 20:00" or "Until tomorrow 20:00". */
 export function formatPickupWindow({ pickupFrom, pickupTo }, today) {
@@ -35,4 +36,19 @@ export function describeFoodDate(food, today) {
   }
   const text = describeDate(food, today);
   return food.dateEstimated ? `${text}, ${translate("expiry.estimated")}` : text;
+}
+
+/** "2 requests", or null if no request is pending. */
+export function describePendingRequests(listing) {
+  const count = listPendingRequests(listing).length;
+  return count > 0 ? translate("sharing.requestCount", { count }) : null;
+}
+
+/** "On offer · 2 requests", "Reserved for Priya" or "Listing hidden". */
+export function describeLiveListing(listing) {
+  const name = findAcceptedRequest(listing)?.receiver.displayName;
+  return joinDetails(
+    translate(`sharing.liveListing.${listing.state}`, { name }),
+    listing.state === "open" && describePendingRequests(listing),
+  );
 }

@@ -1,6 +1,7 @@
+import { buildListing, buildRequest } from "@tests/builders/sharing";
 import { NOW, TODAY } from "@tests/builders/time";
 
-import { formatDistance, formatPickupWindow } from "./listingText";
+import { describeLiveListing, formatDistance, formatPickupWindow } from "./listingText";
 
 beforeEach(() => {
   jest.useFakeTimers({ now: NOW });
@@ -21,3 +22,16 @@ test.each([
 ])("a distance of %d km reads %j", (distanceKm, expected) => {
   expect(formatDistance(distanceKm)).toBe(expected);
 });
+
+test.each([
+  ["open", ["withdrawn"], "On offer"],
+  ["open", ["pending", "pending"], "On offer · 2 requests"],
+  ["reserved", ["accepted", "pending"], "Reserved for Alex"],
+])(
+  "a listing that is %s with the requests %j reads %j",
+  (listingState, requestStates, expected) => {
+    const requests = requestStates.map((state) => buildRequest({ state }));
+
+    expect(describeLiveListing(buildListing({ state: listingState, requests }))).toBe(expected);
+  },
+);

@@ -1,3 +1,4 @@
+import { isBefore } from "date-fns";
 import sortBy from "lodash/sortBy";
 
 import { sortSoonestFirst } from "./fridgeList";
@@ -32,6 +33,9 @@ export function sortRequests(requests) {
  * @returns {"pending" | "queued" | "accepted" | "collected" | "declined" | "withdrawn" | "closed"}
  */
 export function getRequestStatus(request, listing) {
+  if (precedesRelisting(request, listing)) {
+    return "closed";
+  }
   switch (request.state) {
     case "pending":
       return listing.state === "reserved" ? "queued" : "pending";
@@ -52,7 +56,7 @@ export function getOtherParty(request, userId) {
 /** Returns the receiver's newest request, unless the listing has been relisted since. */
 export function findCurrentRequest(listing) {
   const request = listing.requests.at(-1);
-  return request && new Date(request.createdAt) >= new Date(listing.postedAt) ? request : null;
+  return request && !precedesRelisting(request, listing) ? request : null;
 }
 
 export function findLiveListing(listings, ingredient) {
@@ -65,4 +69,8 @@ export function suggestIngredientsToShare(ingredients, listings, today) {
     (row) => !getListingRestriction(row, today) && !findLiveListing(listings, row),
   );
   return sortSoonestFirst(candidates).slice(0, MAX_SUGGESTIONS);
+}
+
+function precedesRelisting(request, listing) {
+  return isBefore(request.createdAt, listing.postedAt);
 }

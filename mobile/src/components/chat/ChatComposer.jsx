@@ -12,7 +12,7 @@ import { translate } from "@/constants/i18n";
 import { useProfile } from "@/contexts/ProfileContext";
 import { MAX_MESSAGE_LENGTH } from "@/domain/chatMessages";
 import { getOtherParty } from "@/domain/listings";
-import { countCodePoints } from "@/domain/text";
+import { getLengthError } from "@/domain/text";
 import { useIsOnline } from "@/hooks/useIsOnline";
 
 const INPUT_PADDING = 14;
@@ -23,9 +23,9 @@ export function ChatComposer({ request, outbox, error, onSend }) {
   const { draft, setDraft } = useStore(outbox);
   const name = getOtherParty(request, useProfile().id).displayName;
   const label = translate("chat.input", { name });
-  const length = countCodePoints(draft.trim());
-  const isTooLong = length > MAX_MESSAGE_LENGTH;
-  const canSend = isOnline && length > 0 && !isTooLong;
+  const errorCode = getLengthError(draft, { minLength: 1, maxLength: MAX_MESSAGE_LENGTH });
+  const isTooLong = errorCode === "max_length";
+  const canSend = isOnline && errorCode === null;
   // Keeps the empty input at one line, even if a long name makes the placeholder wrap.
   const emptyStyle = {
     maxHeight: 2 * INPUT_PADDING + LINE_HEIGHT * useWindowDimensions().fontScale,

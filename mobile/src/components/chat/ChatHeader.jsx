@@ -34,7 +34,7 @@ export function ChatHeader({ request }) {
         </Text>
         <SafetyActions
           neighbour={neighbour}
-          reportTarget={{ targetType: "user", targetId: neighbour.id, requestId: request.id }}
+          reportTarget={{ targetType: "user", requestId: request.id }}
           onBlocked={() => navigation.popTo("Tabs", { screen: "Share" })}
         />
       </View>

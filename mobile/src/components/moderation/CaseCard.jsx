@@ -1,3 +1,4 @@
+import countBy from "lodash/countBy";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -9,9 +10,14 @@ import { ListRow } from "@/components/themed/ListRow";
 import { joinDetails, translate } from "@/constants/i18n";
 import { formatTimeAgo } from "@/domain/dateText";
 
-import { CaseActions } from "./CaseActions";
+import { ModerationButton } from "./ModerationButton";
 import { Quote } from "./Quote";
 import { ReportDetailsSheet } from "./ReportDetailsSheet";
+
+const TARGET_ACTIONS = {
+  listing: ["hide_listing", "suspend_user", "dismiss"],
+  user: ["suspend_user", "dismiss"],
+};
 
 export function CaseCard({ reportCase }) {
   const { targetType, subject, isHidden, reports } = reportCase;
@@ -64,10 +70,24 @@ export function CaseCard({ reportCase }) {
   );
 }
 
+function CaseActions({ reportCase: { targetType, targetId, subject } }) {
+  return (
+    <View style={styles.buttons}>
+      {TARGET_ACTIONS[targetType].map((action) => (
+        <ModerationButton
+          key={action}
+          action={action}
+          target={{ targetType, targetId }}
+          name={subject.displayName}
+          style={styles.button}
+        />
+      ))}
+    </View>
+  );
+}
+
 function ReasonBadges({ reports, tone }) {
-  const reasons = new Set(reports.map((report) => report.reason));
-  return Array.from(reasons, (reason) => {
-    const count = reports.filter((report) => report.reason === reason).length;
+  return Object.entries(countBy(reports, "reason")).map(([reason, count]) => {
     const label = joinDetails(
       translate(`moderation.reasons.${reason}`),
       translate("moderation.reportCount", { count }),
@@ -80,4 +100,6 @@ const styles = StyleSheet.create({
   card: { paddingHorizontal: 0, paddingTop: 6 },
   body: { gap: 10, paddingHorizontal: 14, paddingTop: 2 },
   badges: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
+  buttons: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
+  button: { flexGrow: 1 },
 });

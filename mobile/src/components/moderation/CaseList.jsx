@@ -9,15 +9,13 @@ import { useCasesQuery } from "@/hooks/queries/moderation";
 
 import { CaseCard } from "./CaseCard";
 
-const MAX_CASE_COUNT = 30;
-
-export function CaseList({ targetType }) {
-  const query = useCasesQuery(targetType);
+export function CaseList({ filter }) {
+  const query = useCasesQuery(filter);
   if (!query.data) {
     return <QueryFallback query={query} offlineMessage={translate("moderation.offline")} />;
   }
 
-  const { cases } = query.data;
+  const { cases, counts } = query.data;
   if (cases.length === 0) {
     return (
       <StateView
@@ -30,9 +28,9 @@ export function CaseList({ targetType }) {
   return (
     <ScreenScrollView refreshControl={<QueryRefreshControl query={query} />}>
       {cases.map((reportCase) => (
-        <CaseCard key={reportCase.targetId} reportCase={reportCase} />
+        <CaseCard key={`${reportCase.targetType}:${reportCase.targetId}`} reportCase={reportCase} />
       ))}
-      {cases.length === MAX_CASE_COUNT && (
+      {cases.length < counts[filter] && (
         <Text color="onSurfaceVariant" align="center">
           {translate("moderation.moreCases")}
         </Text>

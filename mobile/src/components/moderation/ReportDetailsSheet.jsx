@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { RemotePhoto } from "@/components/artwork/RemotePhoto";
 import { Sheet } from "@/components/overlays/Sheet";
 import { Badge } from "@/components/themed/Badge";
+import { Box } from "@/components/themed/Box";
 import { Card } from "@/components/themed/Card";
 import { Text } from "@/components/themed/Text";
 import { joinDetails, translate } from "@/constants/i18n";
@@ -47,18 +48,27 @@ function ReportDetails({ report }) {
           {translate("moderation.reportedChat")}
         </Text>
       )}
-      {messages.map(({ senderName, body }, index) => (
-        <View key={index}>
-          <Text variant="labelLarge">{senderName}</Text>
-          <Text>{body}</Text>
-        </View>
+      {messages.map((message, index) => (
+        <ReportedMessage key={index} message={message} />
       ))}
     </Card>
+  );
+}
+
+function ReportedMessage({ message: { senderName: name, isFromSubject, body } }) {
+  return (
+    <Box background={isFromSubject ? "warningContainer" : "background"} style={styles.message}>
+      <Text variant="labelMedium" color={isFromSubject ? "warning" : "onSurfaceVariant"}>
+        {isFromSubject ? translate("moderation.reportedName", { name }) : name}
+      </Text>
+      <Text>{body}</Text>
+    </Box>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: 8 },
   header: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
+  message: { paddingHorizontal: 12, paddingVertical: 8, borderRadius: 12 },
   photo: { aspectRatio: 1, borderRadius: 12 },
 });

@@ -1,15 +1,13 @@
 import { useController, useForm } from "react-hook-form";
 
 import { OptionList } from "@/components/inputs/OptionList";
-import { FormTextField } from "@/components/inputs/TextField";
+import { buildLengthRules, FormTextField } from "@/components/inputs/TextField";
 import { Sheet } from "@/components/overlays/Sheet";
 import { ErrorNotice } from "@/components/states/ErrorNotice";
 import { Button } from "@/components/themed/Button";
 import { Icon } from "@/components/themed/Icon";
 import { translate } from "@/constants/i18n";
 import { useSnackbar } from "@/contexts/SnackbarContext";
-import { getFieldErrorMessage } from "@/domain/errorText";
-import { countCodePoints } from "@/domain/text";
 import { useCreateReportMutation } from "@/hooks/queries/moderation";
 
 const MAX_COMMENT_LENGTH = 300;
@@ -27,15 +25,13 @@ const REASON_OPTIONS = Object.entries(REASON_ICONS).map(([value, icon]) => ({
   leading: <Icon name={icon} size={24} />,
 }));
 
-function validateComment(comment) {
-  return countCodePoints(comment) <= MAX_COMMENT_LENGTH || getFieldErrorMessage("max_length");
-}
-
-/** A report about a user needs `requestId`: the request, and its chat, through which the two met. */
-export function ReportSheet({ targetType, targetId, requestId, onClose }) {
+/** `target` is `{ targetType: "listing", targetId }` or `{ targetType: "user", requestId }`. */
+export function ReportSheet({ target, onClose }) {
   const { showSuccess } = useSnackbar();
   const createReport = useCreateReportMutation();
-  const { control, handleSubmit } = useForm({ defaultValues: { reason: null, comment: "" } });
+  const { control, formState, handleSubmit } = useForm({
+    defaultValues: { reason: null, comment: "" },
+  });
   const { value: reason, onChange: setReason } = useController({ control, name: "reason" }).field;
 
   function handleSent() {
@@ -44,13 +40,14 @@ export function ReportSheet({ targetType, targetId, requestId, onClose }) {
   }
 
   const sendReport = handleSubmit((values) =>
-    createReport.mutate({ targetType, targetId, requestId, ...values }, { onSuccess: handleSent }),
+    createReport.mutate({ ...target, ...values }, { onSuccess: handleSent }),
   );
 
   return (
     <Sheet
-      title={translate(`report.title.${targetType}`)}
-      subtitle={translate(targetType === "user" ? "report.subtitleWithChat" : "report.subtitle")}
+      title={translate(`report.title.${target.targetType}`)}
+      subtitle={translate(`report.subtitle.${target.targetType}`)}
+      hasChanges={formState.dirtyFields.comment}
       onClose={onClose}
     >
       <OptionList
@@ -62,8 +59,9 @@ export function ReportSheet({ targetType, targetId, requestId, onClose }) {
       <FormTextField
         control={control}
         name="comment"
-        rules={{ validate: validateComment }}
+        rules={buildLengthRules({ maxLength: MAX_COMMENT_LENGTH })}
         label={translate("report.comment")}
+        multiline
         characterLimit={MAX_COMMENT_LENGTH}
       />
       <ErrorNotice error={createReport.error} />

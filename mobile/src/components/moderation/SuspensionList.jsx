@@ -5,13 +5,14 @@ import { CardSlice } from "@/components/themed/Card";
 import { IconTile } from "@/components/themed/IconTile";
 import { InitialAvatar } from "@/components/themed/InitialAvatar";
 import { ListRow } from "@/components/themed/ListRow";
-import { TextButton } from "@/components/themed/TextButton";
 import { translate } from "@/constants/i18n";
-import { useModerationActionMutation, useSuspendedUsersQuery } from "@/hooks/queries/moderation";
+import { formatTimeAgo } from "@/domain/dateText";
+import { useSuspendedUsersQuery } from "@/hooks/queries/moderation";
+
+import { ModerationButton } from "./ModerationButton";
 
 export function SuspensionList() {
   const query = useSuspendedUsersQuery();
-  const { mutate: applyAction } = useModerationActionMutation();
   const users = query.data;
   if (!users) {
     return <QueryFallback query={query} offlineMessage={translate("moderation.offline")} />;
@@ -25,25 +26,37 @@ export function SuspensionList() {
       />
     );
   }
+  return (
+    <PagedList
+      query={query}
+      renderItem={({ item, index }) => (
+        <CardSlice isFirst={index === 0} isLast={index === users.length - 1}>
+          <SuspensionRow user={item} />
+        </CardSlice>
+      )}
+    />
+  );
+}
 
-  function renderUser({ item: user, index }) {
-    const liftSuspension = () =>
-      applyAction({ action: "lift_suspension", targetType: "user", targetId: user.id });
-    return (
-      <CardSlice isFirst={index === 0} isLast={index === users.length - 1}>
-        <ListRow
-          leading={<InitialAvatar name={user.displayName} />}
-          title={user.displayName}
-          trailing={
-            <TextButton
-              label={translate("moderation.actions.lift_suspension")}
-              onPress={liftSuspension}
-            />
-          }
+function SuspensionRow({ user: { id, displayName: name, suspendedAt } }) {
+  const subtitle = suspendedAt
+    ? translate("moderation.suspendedSince", { timeAgo: formatTimeAgo(suspendedAt) })
+    : translate("moderation.suspensionInherited");
+  return (
+    <ListRow
+      leading={<InitialAvatar name={name} />}
+      title={name}
+      subtitle={subtitle}
+      trailing={
+        <ModerationButton
+          key={id}
+          action="lift_suspension"
+          target={{ targetType: "user", targetId: id }}
+          name={name}
+          label={translate("moderation.lift")}
+          aria-label={translate("moderation.liftName", { name })}
         />
-      </CardSlice>
-    );
-  }
-
-  return <PagedList query={query} renderItem={renderUser} />;
+      }
+    />
+  );
 }

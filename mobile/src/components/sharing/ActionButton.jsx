@@ -25,7 +25,6 @@ export function ActionButton({
   targetId,
   name,
   component: ButtonComponent = Button,
-  disabled,
   onDone,
   ...props
 }) {
@@ -49,7 +48,7 @@ export function ActionButton({
     <>
       <ButtonComponent
         label={getText("label")}
-        disabled={disabled || !isOnline}
+        disabled={!isOnline}
         isLoading={mutation.isPending}
         onPress={() => setIsConfirming(true)}
         {...props}

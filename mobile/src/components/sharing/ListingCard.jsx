@@ -6,6 +6,7 @@ import { CountBadge } from "@/components/themed/CountBadge";
 import { IconText } from "@/components/themed/IconText";
 import { Text } from "@/components/themed/Text";
 import { Touchable } from "@/components/themed/Touchable";
+import { translate } from "@/constants/i18n";
 import { useToday } from "@/contexts/TodayContext";
 import { describeEntry } from "@/domain/listingEntries";
 import { formatPickupWindow } from "@/domain/listingText";
@@ -15,7 +16,7 @@ import { ListingBadge } from "./ListingBadge";
 /** `entry` comes from domain/listingEntries.js. */
 export function ListingCard({ entry, style }) {
   const navigation = useNavigation();
-  const { listing, subtitle, distance, status, unreadCount, route } = entry;
+  const { listing, subtitle, highlight, distance, status, unreadCount, route } = entry;
   const pickupWindow = formatPickupWindow(listing, useToday());
 
   return (
@@ -39,6 +40,12 @@ export function ListingCard({ entry, style }) {
         </View>
         <Text color="onSurfaceVariant" numberOfLines={2}>
           {subtitle}
+          {highlight && translate("common.detailSeparator")}
+          {highlight && (
+            <Text color="primary" weight="bold">
+              {highlight}
+            </Text>
+          )}
         </Text>
         <View style={styles.facts}>
           {distance && <IconText icon="map-marker" text={distance} color="primary" weight="bold" />}

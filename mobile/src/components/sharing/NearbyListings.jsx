@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 
 import { RadiusKmEnum } from "@/api/enums";
@@ -31,6 +32,7 @@ export function NearbyListings({ query, radiusKm, onRadiusChange, onOffer }) {
 }
 
 function NearbyEmptyState({ radiusKm, onRadiusChange, onOffer }) {
+  const navigation = useNavigation();
   const widerRadiusKm = RadiusKmEnum.find((option) => option > radiusKm);
   const message = useButlerLine(
     widerRadiusKm ? "sharing.nearby.widenMessage" : "sharing.nearby.emptyMessage",
@@ -54,6 +56,13 @@ function NearbyEmptyState({ radiusKm, onRadiusChange, onOffer }) {
         icon="plus"
         variant={widerRadiusKm ? "text" : "filled"}
         onPress={onOffer}
+      />
+      <Button
+        label={translate("sharing.area.change")}
+        icon="map-marker-radius-outline"
+        variant="text"
+        isSmall
+        onPress={() => navigation.navigate("SetArea")}
       />
     </StateView>
   );

@@ -43,8 +43,8 @@ export function ReceiverListing({ query }) {
       {endedChats.map((endedRequest) => (
         <ChatButton key={endedRequest.id} request={endedRequest} variant="tonal" isSmall />
       ))}
-      <SharerRow listing={listing} />
       <Facts listing={listing} />
+      <SharerRow listing={listing} />
     </ListingLayout>
   );
 }
@@ -73,10 +73,11 @@ function renderFooter(listing, request, status) {
 
 function Facts({ listing }) {
   const today = useToday();
-  const { distanceKm } = listing;
+  const { distanceKm, storage } = listing;
   const facts = [
     { name: "quantity", icon: "package-variant-closed", value: listing.quantityText },
     { name: "category", icon: "shape-outline", value: translate(`category.${listing.category}`) },
+    { name: "storage", icon: "fridge-outline", value: storage && translate(`storage.${storage}`) },
     { name: "date", icon: "calendar-blank-outline", value: describeFoodDate(listing, today) },
     { name: "pickup", icon: "clock-outline", value: formatPickupWindow(listing, today) },
     {

@@ -46,7 +46,7 @@ export function RequestCard({ request, listing }) {
       {isExpanded && (
         <SafetyActions
           neighbour={receiver}
-          reportTarget={{ targetType: "user", targetId: receiver.id, requestId: request.id }}
+          reportTarget={{ targetType: "user", requestId: request.id }}
         />
       )}
       {request.state === "pending" && (

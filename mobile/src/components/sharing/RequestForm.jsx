@@ -4,17 +4,17 @@ import { v4 as generateUuid } from "uuid";
 
 import { TextField } from "@/components/inputs/TextField";
 import { UnsavedChangesDialog } from "@/components/overlays/UnsavedChangesDialog";
+import { DisplayNameSheet } from "@/components/settings/DisplayNameSheet";
 import { Button } from "@/components/themed/Button";
 import { translate } from "@/constants/i18n";
 import { useSnackbar } from "@/contexts/SnackbarContext";
 import { getFieldErrorMessage } from "@/domain/errorText";
 import { MAX_REQUEST_MESSAGE_LENGTH } from "@/domain/listings";
-import { countCodePoints } from "@/domain/text";
+import { getLengthError } from "@/domain/text";
 import { useSharingAction } from "@/hooks/queries/sharing";
+import { useDisplayNameGuard } from "@/hooks/sharing/useDisplayNameGuard";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useUnsavedChangesGuard } from "@/hooks/useUnsavedChangesGuard";
-
-import { useDisplayNameGuard } from "./useDisplayNameGuard";
 
 export function RequestForm({ listingId }) {
   const isOnline = useIsOnline();
@@ -22,11 +22,11 @@ export function RequestForm({ listingId }) {
   const [id] = useState(() => generateUuid());
   const [message, setMessage] = useState("");
   const guard = useUnsavedChangesGuard(message.trim() !== "");
-  const { runWithDisplayName, displayNameSheet } = useDisplayNameGuard();
+  const { runWithDisplayName, nameSheetProps } = useDisplayNameGuard();
   const requestListing = useSharingAction("requestListing", {
     onSuccess: () => showSuccess(translate("sharing.detail.requested")),
   });
-  const isTooLong = countCodePoints(message) > MAX_REQUEST_MESSAGE_LENGTH;
+  const errorCode = getLengthError(message, { maxLength: MAX_REQUEST_MESSAGE_LENGTH });
 
   function sendRequest() {
     Keyboard.dismiss();
@@ -40,16 +40,16 @@ export function RequestForm({ listingId }) {
         value={message}
         onChangeText={setMessage}
         characterLimit={message === "" ? undefined : MAX_REQUEST_MESSAGE_LENGTH}
-        error={isTooLong ? getFieldErrorMessage("max_length") : undefined}
+        error={errorCode && getFieldErrorMessage(errorCode)}
       />
       <Button
         label={translate("sharing.detail.request")}
         icon="hand-wave-outline"
-        disabled={!isOnline || isTooLong}
+        disabled={!isOnline || errorCode !== null}
         isLoading={requestListing.isPending}
         onPress={sendRequest}
       />
-      {displayNameSheet}
+      {nameSheetProps && <DisplayNameSheet {...nameSheetProps} />}
       <UnsavedChangesDialog guard={guard} />
     </>
   );

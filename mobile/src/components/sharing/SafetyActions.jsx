@@ -8,14 +8,14 @@ import { useIsOnline } from "@/hooks/useIsOnline";
 
 import { ActionButton } from "./ActionButton";
 
-/** Report and Block. `reportTarget` holds the props of ReportSheet that name what is reported. */
+/** Reports `reportTarget`, the `target` of a ReportSheet, or blocks `neighbour`. */
 export function SafetyActions({ neighbour, reportTarget, onBlocked }) {
   const isOnline = useIsOnline();
   const [isReporting, setIsReporting] = useState(false);
   return (
     <View style={styles.actions}>
       <TextButton
-        label={translate("sharing.report")}
+        label={translate("report.open")}
         icon="flag-outline"
         color="onSurfaceVariant"
         disabled={!isOnline}
@@ -30,7 +30,7 @@ export function SafetyActions({ neighbour, reportTarget, onBlocked }) {
         color="onSurfaceVariant"
         onDone={onBlocked}
       />
-      {isReporting && <ReportSheet {...reportTarget} onClose={() => setIsReporting(false)} />}
+      {isReporting && <ReportSheet target={reportTarget} onClose={() => setIsReporting(false)} />}
     </View>
   );
 }

@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/themed/Button";
-import { IconButton } from "@/components/themed/IconButton";
 import { IconText } from "@/components/themed/IconText";
 import { Notice } from "@/components/themed/Notice";
 import { SectionTitle } from "@/components/themed/SectionTitle";
@@ -18,34 +17,20 @@ import { ButlerNote } from "./ButlerNote";
 import { ButtonRow } from "./ButtonRow";
 import { STATUS_APPEARANCES } from "./ListingBadge";
 import { ListingLayout } from "./ListingLayout";
+import { PickupAreaCard } from "./PickupAreaCard";
 import { RequestCard } from "./RequestCard";
 
 const STATES_WITH_NOTICE = ["given", "cancelled", "expired", "hidden"];
 
 export function SharerListing({ query }) {
-  const navigation = useNavigation();
   const listing = query.data;
-  const { state } = listing;
-  const openForm = () => navigation.navigate("ListingForm", { listingId: listing.id });
-
-  const editButton = state === "open" && (
-    <IconButton
-      label={translate("sharing.form.title.edit")}
-      icon="pencil-outline"
-      isOutlined
-      onPress={openForm}
-    />
-  );
-  const relistButton = state === "expired" && (
-    <Button label={translate("sharing.detail.relist")} icon="refresh" onPress={openForm} />
-  );
+  const { state, isLive } = listing;
 
   return (
     <ListingLayout
       query={query}
       summary={<Summary listing={listing} />}
-      actions={editButton}
-      footer={listing.isLive ? <LiveActions listing={listing} /> : relistButton}
+      footer={(isLive || state === "expired") && <Actions listing={listing} />}
     >
       {STATES_WITH_NOTICE.includes(state) && (
         <Notice
@@ -54,6 +39,8 @@ export function SharerListing({ query }) {
         />
       )}
       <Requests listing={listing} />
+      <SectionTitle title={translate("sharing.form.area")} />
+      <PickupAreaCard areaCell={listing.areaCell} />
     </ListingLayout>
   );
 }
@@ -65,7 +52,9 @@ function Summary({ listing }) {
       <IconText icon="package-variant-closed" text={listing.quantityText} />
       <IconText icon="clock-outline" text={formatPickupWindow(listing, today)} />
       <IconText icon="map-marker-outline" text={formatDistance(listing.distanceKm ?? 0)} />
-      <IconText icon="calendar-blank-outline" text={describeFoodDate(listing, today)} />
+      {listing.dateValue && (
+        <IconText icon="calendar-blank-outline" text={describeFoodDate(listing, today)} />
+      )}
     </View>
   );
 }
@@ -94,22 +83,47 @@ function Requests({ listing }) {
   );
 }
 
-function LiveActions({ listing }) {
-  const reservation = listing.state === "reserved" ? findAcceptedRequest(listing) : undefined;
-  const name = reservation?.receiver.displayName;
-  const cancelProps = reservation
-    ? { action: "cancelReservation", targetId: reservation.id }
-    : { action: "cancelListing", targetId: listing.id };
+function Actions({ listing }) {
+  const navigation = useNavigation();
+  const reservation = listing.state === "reserved" && findAcceptedRequest(listing);
+  const openForm = () => navigation.navigate("ListingForm", { listingId: listing.id });
+
+  if (reservation) {
+    return <ReservationActions key={reservation.id} request={reservation} />;
+  }
+  if (listing.state === "expired") {
+    return <Button label={translate("sharing.detail.relist")} icon="refresh" onPress={openForm} />;
+  }
   return (
-    // The key closes an open dialog if the reservation that it asks about ends meanwhile.
-    <ButtonRow key={cancelProps.targetId}>
-      <ActionButton {...cancelProps} name={name} variant="dangerText" />
+    <ButtonRow>
+      <ActionButton action="cancelListing" targetId={listing.id} variant="dangerText" />
+      {listing.state === "open" && (
+        <Button
+          label={translate("sharing.form.title.edit")}
+          icon="pencil-outline"
+          variant="tonal"
+          onPress={openForm}
+        />
+      )}
+    </ButtonRow>
+  );
+}
+
+function ReservationActions({ request }) {
+  const name = request.receiver.displayName;
+  return (
+    <ButtonRow>
+      <ActionButton
+        action="cancelReservation"
+        targetId={request.id}
+        name={name}
+        variant="dangerText"
+      />
       <ActionButton
         action="markListingGiven"
-        targetId={listing.id}
+        targetId={request.listingId}
         name={name}
         icon="gift-outline"
-        disabled={!reservation}
       />
     </ButtonRow>
   );

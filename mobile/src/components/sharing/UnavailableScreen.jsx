@@ -12,16 +12,26 @@ import { useButlerLine } from "@/hooks/useButler";
 
 import { SuspendedState } from "./SuspendedState";
 
-/** The screen for a listing's or a chat's `query` while `useAccessibleData` returns nothing. */
-export function UnavailableScreen({ query, notFoundTitle }) {
+/**
+ * The screen for a listing's or a chat's `query` while `useAccessibleData` returns nothing.
+ * `placeholder` is the screen to show while loading.
+ */
+export function UnavailableScreen({ query, placeholder, ...props }) {
+  if (query.isLoading && placeholder) {
+    return placeholder;
+  }
   return (
     <Screen header={<StackHeader />}>
-      <UnavailableState query={query} notFoundTitle={notFoundTitle} />
+      <UnavailableState query={query} {...props} />
     </Screen>
   );
 }
 
-function UnavailableState({ query, notFoundTitle = translate("sharing.notFound.title") }) {
+function UnavailableState({
+  query,
+  notFoundTitle = translate("sharing.notFound.title"),
+  notFoundAction,
+}) {
   const navigation = useNavigation();
   const offlineMessage = useButlerLine("sharing.offlineMessage");
   if (useIsSuspended()) {
@@ -42,6 +52,7 @@ function UnavailableState({ query, notFoundTitle = translate("sharing.notFound.t
         icon="magnify"
         onPress={() => navigation.popTo("Tabs", { screen: "Share", params: { segment: "nearby" } })}
       />
+      {notFoundAction}
     </StateView>
   );
 }

@@ -28,8 +28,9 @@ export function useChatQuery(requestId, { isPolling }) {
   return useQuery({
     queryKey,
     queryFn: fetchNewMessages,
-    // Without data, each poll would replace the error state with the loading state.
-    refetchInterval: ({ state }) => isPolling && state.data !== undefined && POLL_INTERVAL_MS,
+    // An ended request gets no more messages, and without data a poll would hide the error state.
+    refetchInterval: ({ state }) =>
+      isPolling && state.data?.request.isLive ? POLL_INTERVAL_MS : false,
   });
 }
 

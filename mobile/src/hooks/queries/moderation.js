@@ -17,11 +17,16 @@ export function useCreateReportMutation() {
   return useMutation({ mutationFn: createReport });
 }
 
-/** `targetType` is "listing", "user" or undefined for both. */
-export function useCasesQuery(targetType) {
+/** `filter` is "all", "listing" or "user". The data is the oldest `cases` and each filter's `counts`. */
+export function useCasesQuery(filter) {
+  const targetType = filter === "all" ? undefined : filter;
   return useQuery({
-    queryKey: [MODERATION_KEY, "cases", targetType],
+    queryKey: [MODERATION_KEY, "cases", filter],
     queryFn: ({ signal }) => fetchCases({ targetType, signal }),
+    select: ({ cases, listingCount, userCount }) => ({
+      cases,
+      counts: { all: listingCount + userCount, listing: listingCount, user: userCount },
+    }),
   });
 }
 

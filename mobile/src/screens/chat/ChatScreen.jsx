@@ -1,11 +1,14 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 
 import { ChatComposer } from "@/components/chat/ChatComposer";
 import { ChatHeader } from "@/components/chat/ChatHeader";
+import { ChatPlaceholder } from "@/components/chat/ChatPlaceholder";
 import { MessageList } from "@/components/chat/MessageList";
 import { Screen } from "@/components/layout/Screen";
+import { ReportSheet } from "@/components/moderation/ReportSheet";
 import { UnavailableScreen } from "@/components/sharing/UnavailableScreen";
+import { Button } from "@/components/themed/Button";
 import { Notice } from "@/components/themed/Notice";
 import { translate } from "@/constants/i18n";
 import { useOutgoingMessages } from "@/hooks/chat/useOutgoingMessages";
@@ -19,9 +22,38 @@ export function ChatScreen({ route }) {
   const outbox = useChatOutbox(requestId);
 
   if (!useAccessibleData(query) || !outbox) {
-    return <UnavailableScreen query={query} notFoundTitle={translate("chat.notFound")} />;
+    return <UnavailableChat query={query} requestId={requestId} />;
   }
   return <Conversation query={query} outbox={outbox} />;
+}
+
+/** A chat is also not found after the other party blocks the user, who may still report them. */
+function UnavailableChat({ query, requestId }) {
+  const [isReporting, setIsReporting] = useState(false);
+  const reportButton = (
+    <Button
+      label={translate("report.title.user")}
+      icon="flag-outline"
+      variant="text"
+      onPress={() => setIsReporting(true)}
+    />
+  );
+  return (
+    <>
+      <UnavailableScreen
+        query={query}
+        placeholder={<ChatPlaceholder />}
+        notFoundTitle={translate("chat.notFound")}
+        notFoundAction={reportButton}
+      />
+      {isReporting && (
+        <ReportSheet
+          target={{ targetType: "user", requestId }}
+          onClose={() => setIsReporting(false)}
+        />
+      )}
+    </>
+  );
 }
 
 function Conversation({ query, outbox }) {

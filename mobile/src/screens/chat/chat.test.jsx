@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { ALEX, buildListing, buildMessage, buildRequest } from "@tests/builders/sharing";
-import { advanceTime, renderApp } from "@tests/renderApp";
+import { advanceTime, listRequestBodies, renderApp } from "@tests/renderApp";
 
 const MESSAGES_PATH = "/requests/request/messages";
 const PAGE_SIZE = 3;
@@ -19,13 +19,17 @@ function storeMessage({ id, body }) {
 }
 
 function getChatPage({ params: { after = 0, before = Infinity } }) {
-  const request = buildRequest({ state: "accepted", listing: buildListing({ state: "reserved" }) });
+  const request = buildRequest({
+    state: "accepted",
+    isLive: server.isOpen,
+    listing: buildListing({ state: "reserved" }),
+  });
   const messages = server.messages.filter(({ sequence }) => sequence > after && sequence < before);
   return [200, { request, isOpen: server.isOpen, messages: messages.slice(-PAGE_SIZE) }];
 }
 
-async function openChat() {
-  await renderApp({
+function openChat() {
+  return renderApp({
     route: ["Chat", { requestId: "request" }],
     configure({ api }) {
       api.onGet(MESSAGES_PATH).reply(getChatPage);
@@ -128,4 +132,26 @@ test("a closed chat has no input", async () => {
 
   expect(screen.getByText(/This chat is closed/)).toBeOnTheScreen();
   expect(screen.queryByLabelText("Message Priya")).toBeNull();
+});
+
+test("the chat of an ended request is not polled", async () => {
+  server.isOpen = false;
+  const { api } = await openChat();
+  api.resetHistory();
+
+  await advanceTime(3000);
+
+  expect(listRequestBodies(api, "get", MESSAGES_PATH)).toEqual([]);
+});
+
+test("the other party of a chat that is not found can still be reported", async () => {
+  const { api } = await renderApp({ route: ["Chat", { requestId: "request" }] });
+
+  await pressButton("Report this person");
+  await pressButton("It’s inappropriate");
+  await pressButton("Send report");
+
+  expect(listRequestBodies(api, "post", "/reports")).toMatchObject([
+    { targetType: "user", requestId: "request", reason: "inappropriate" },
+  ]);
 });

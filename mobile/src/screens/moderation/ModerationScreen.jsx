@@ -14,12 +14,7 @@ const FILTERS = ["all", "listing", "user", "suspended"];
 
 export function ModerationScreen() {
   const [selectedFilter, setSelectedFilter] = useState("all");
-  const { data } = useCasesQuery();
-  const caseCounts = data && {
-    all: data.listingCount + data.userCount,
-    listing: data.listingCount,
-    user: data.userCount,
-  };
+  const caseCounts = useCasesQuery("all").data?.counts;
   const staffBadge = <Badge label={translate("moderation.staff")} icon="shield-account" />;
 
   return (
@@ -37,11 +32,7 @@ export function ModerationScreen() {
           ))}
         </ChipRow>
       </View>
-      {selectedFilter === "suspended" ? (
-        <SuspensionList />
-      ) : (
-        <CaseList targetType={selectedFilter === "all" ? undefined : selectedFilter} />
-      )}
+      {selectedFilter === "suspended" ? <SuspensionList /> : <CaseList filter={selectedFilter} />}
     </Screen>
   );
 }

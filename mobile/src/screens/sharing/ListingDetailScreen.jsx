@@ -1,6 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect } from "react";
 
+import { ListingPlaceholder } from "@/components/sharing/ListingPlaceholder";
 import { ReceiverListing } from "@/components/sharing/ReceiverListing";
 import { SharerListing } from "@/components/sharing/SharerListing";
 import { UnavailableScreen } from "@/components/sharing/UnavailableScreen";
@@ -16,7 +17,7 @@ export function ListingDetailScreen({ route }) {
   useMarkAsRead(listingId, listing?.requests ?? []);
 
   if (!listing) {
-    return <UnavailableScreen query={query} />;
+    return <UnavailableScreen query={query} placeholder={<ListingPlaceholder />} />;
   }
   const isSharer = listing.sharer.id === userId;
   return isSharer ? <SharerListing query={query} /> : <ReceiverListing query={query} />;
@@ -25,7 +26,7 @@ export function ListingDetailScreen({ route }) {
 function useMarkAsRead(listingId, requests) {
   const isFocused = useIsFocused();
   const { mutate: markRead } = useMarkListingReadMutation();
-  // Unread chat messages keep a count above 0, so the effect runs on a change, not on the count.
+  // Messages and unanswered requests stay unread, so the effect runs on a change of the counts.
   const unreadKey = requests
     .filter((request) => request.unreadCount > 0)
     .map(({ id, state, unreadCount }) => `${id}:${state}:${unreadCount}`)

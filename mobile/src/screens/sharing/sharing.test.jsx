@@ -1,6 +1,13 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { buildIngredient } from "@tests/builders/ingredient";
-import { ALEX, buildListing, buildRequest, HOME_CELL, PRIYA } from "@tests/builders/sharing";
+import {
+  ALEX,
+  buildCase,
+  buildListing,
+  buildRequest,
+  HOME_CELL,
+  PRIYA,
+} from "@tests/builders/sharing";
 import { advanceTime, listRequestBodies, renderApp } from "@tests/renderApp";
 
 import { getAreaCell } from "@/domain/areaCell";
@@ -85,7 +92,7 @@ test("after a failed upload, the same form posts on the next try", async () => {
   await pressButton("Post listing");
 
   expect(listRequestBodies(api, "post", "/listings")).toMatchObject([
-    { title: "Milk", quantityText: "1 litre", description: "Unopened", photoKey: "photo" },
+    { title: "Milk", quantity: "1", description: "Unopened", photoKey: "photo" },
   ]);
 });
 
@@ -172,4 +179,71 @@ test("the form of a listing that was reserved meanwhile says why it cannot be sa
   await renderApp({ route: ["ListingForm", { listingId: "listing" }], listings });
 
   expect(screen.getByText("Only an open listing can be edited.")).toBeOnTheScreen();
+});
+
+test("a receiver sees that the food is frozen", async () => {
+  await renderApp({ route: LISTING_DETAIL, listings: [buildListing({ storage: "freezer" })] });
+
+  expect(screen.getByText("Freezer")).toBeOnTheScreen();
+});
+
+test("closing a report with a comment asks first", async () => {
+  await renderApp({ route: LISTING_DETAIL, listings: [buildListing()] });
+  await pressButton("Report");
+  fireEvent.changeText(screen.getByLabelText("Anything to add? (optional)"), "Mouldy");
+
+  await pressButton("Close");
+
+  expect(screen.getByText("Discard your changes?")).toBeOnTheScreen();
+});
+
+describe("Moderation", () => {
+  function openModeration(listingCount = 1) {
+    const caseList = { cases: [buildCase()], listingCount, userCount: 0 };
+    return renderApp({
+      route: ["Moderation"],
+      profile: { role: "moderator" },
+      configure: ({ api }) => api.onGet("/moderation/cases").reply(200, caseList),
+    });
+  }
+
+  async function confirmAction(label) {
+    await pressButton(label);
+    fireEvent.press(screen.getAllByLabelText(label).at(-1));
+    await advanceTime(50);
+  }
+
+  test("Dismiss sends nothing before it is confirmed", async () => {
+    const { api } = await openModeration();
+
+    await pressButton("Dismiss");
+
+    expect(listRequestBodies(api, "post", "/moderation/actions")).toEqual([]);
+  });
+
+  test("a confirmed action names the target of its case", async () => {
+    const { api } = await openModeration();
+
+    await confirmAction("Hide listing");
+
+    expect(listRequestBodies(api, "post", "/moderation/actions")).toEqual([
+      { action: "hide_listing", targetType: "listing", targetId: "listing" },
+    ]);
+  });
+
+  test("a case that another moderator closed leaves the list", async () => {
+    const { api } = await openModeration();
+    api.onPost("/moderation/actions").reply(409, { code: "case_closed" });
+    api.onGet("/moderation/cases").reply(200, { cases: [], listingCount: 0, userCount: 0 });
+
+    await confirmAction("Dismiss");
+
+    expect(screen.getByText("No open reports")).toBeOnTheScreen();
+  });
+
+  test("the list says when more cases are open than it shows", async () => {
+    await openModeration(2);
+
+    expect(screen.getByText("More reports appear as you resolve these.")).toBeOnTheScreen();
+  });
 });

@@ -6,18 +6,19 @@ import { FormTextField } from "@/components/inputs/TextField";
 import { Screen, ScreenScrollView } from "@/components/layout/Screen";
 import { StackHeader } from "@/components/layout/StackHeader";
 import { UnsavedChangesDialog } from "@/components/overlays/UnsavedChangesDialog";
+import { DisplayNameSheet } from "@/components/settings/DisplayNameSheet";
 import { ErrorNotice } from "@/components/states/ErrorNotice";
 import { Button } from "@/components/themed/Button";
 import { translate } from "@/constants/i18n";
 import { useSnackbar } from "@/contexts/SnackbarContext";
 import { getFormMode, getOfferedFood, MAX_LENGTHS } from "@/domain/listingForm";
 import { useOwnListingsQuery } from "@/hooks/queries/sharing";
+import { useDisplayNameGuard } from "@/hooks/sharing/useDisplayNameGuard";
 import { setServerErrors, useListingForm } from "@/hooks/sharing/useListingForm";
 import { useSaveListing } from "@/hooks/sharing/useSaveListing";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useUnsavedChangesGuard } from "@/hooks/useUnsavedChangesGuard";
 
-import { useDisplayNameGuard } from "../useDisplayNameGuard";
 import { IngredientShortcuts } from "./IngredientShortcuts";
 import { EnteredFoodFields, SharedAmountField } from "./ListingFoodFields";
 import { ListingPhotoField } from "./ListingPhotoField";
@@ -33,7 +34,7 @@ export function ListingForm({ source, areaCell, draft }) {
   const form = useListingForm(source, draft);
   const { isDirty, dirtyFields, errors } = form.formState;
   const guard = useUnsavedChangesGuard(isDirty || Boolean(draft));
-  const { runWithDisplayName, displayNameSheet } = useDisplayNameGuard();
+  const { runWithDisplayName, nameSheetProps } = useDisplayNameGuard();
   const saveListing = useSaveListing({
     source,
     onPhotoUploaded: (photo) => form.setValue("photo", photo),
@@ -76,7 +77,7 @@ export function ListingForm({ source, areaCell, draft }) {
       <FormProvider {...form}>
         <Fields source={source} areaCell={areaCell} hasShortcuts={hasShortcuts} />
       </FormProvider>
-      {displayNameSheet}
+      {nameSheetProps && <DisplayNameSheet {...nameSheetProps} />}
       <UnsavedChangesDialog guard={guard} />
     </Screen>
   );

@@ -4,15 +4,13 @@ import { useController, useFormContext } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
 import { DateTimeField } from "@/components/inputs/DateField";
-import { Card } from "@/components/themed/Card";
-import { Icon } from "@/components/themed/Icon";
 import { SectionTitle } from "@/components/themed/SectionTitle";
 import { Text } from "@/components/themed/Text";
 import { TextButton } from "@/components/themed/TextButton";
 import { translate } from "@/constants/i18n";
 import { adjustPickupEnd, getAdvanceLimit } from "@/domain/pickupWindow";
 
-import { AreaPreview } from "../AreaPreview";
+import { PickupAreaCard } from "../PickupAreaCard";
 
 export function PickupWindowFields({ food }) {
   const { getValues, setValue } = useFormContext();
@@ -70,15 +68,7 @@ export function PickupAreaField({ areaCell }) {
   return (
     <>
       <SectionTitle title={translate("sharing.form.area")} trailing={changeButton} />
-      <Card style={styles.areaCard}>
-        <AreaPreview areaCell={areaCell} />
-        <View style={styles.privacyNote}>
-          <Icon name="shield-check-outline" color="success" />
-          <Text variant="bodySmall" color="onSurfaceVariant" style={styles.privacyText}>
-            {translate("sharing.form.areaPrivacy")}
-          </Text>
-        </View>
-      </Card>
+      <PickupAreaCard areaCell={areaCell} />
     </>
   );
 }
@@ -86,7 +76,4 @@ export function PickupAreaField({ areaCell }) {
 const styles = StyleSheet.create({
   window: { flexDirection: "row", flexWrap: "wrap", gap: 12 },
   time: { flexGrow: 1, minWidth: "40%", maxWidth: "100%" },
-  areaCard: { padding: 0 },
-  privacyNote: { flexDirection: "row", alignItems: "center", gap: 10, padding: 12 },
-  privacyText: { flex: 1 },
 });
