@@ -23,6 +23,10 @@ export function installHandlers(api, { profile, listings = [] }) {
   api.onGet("/requests/unread").reply(200, { listings: 0, requests: 0 });
   api.onGet("/listings/nearby").reply(200, buildPage(listings.filter((row) => !isOwn(row))));
   api.onGet("/me/listings").reply(200, buildPage(listings.filter(isOwn)));
+  api.onGet("/household/listings").reply(
+    200,
+    listings.filter((row) => row.ingredientId),
+  );
   api.onGet("/blocks").reply(200, buildPage([]));
   api
     .onPut("/me/area")

@@ -19,6 +19,12 @@ export async function fetchOwnListings({ pageParam: cursor, signal }) {
   return response.data;
 }
 
+/** @returns {Promise<import("./schema").ListingDetail[]>} */
+export async function fetchHouseholdListings({ signal }) {
+  const response = await apiClient.get("/household/listings", { signal });
+  return response.data;
+}
+
 /** @returns {Promise<import("./schema").ListingDetail>} */
 export async function fetchListing(listingId, { signal }) {
   const response = await apiClient.get(`/listings/${listingId}`, { signal });

@@ -1,5 +1,5 @@
 // An entry is what a list shows for one listing: `{ id, listing, subtitle, route }`, and optionally
-// `{ highlight, distance, status, unreadCount, isLive, createdAt }`.
+// `{ highlight, distance, status, unreadCount, isLive, timestamp }`.
 import sumBy from "lodash/sumBy";
 
 import { joinDetails, translate } from "@/constants/i18n";
@@ -26,7 +26,7 @@ export function buildOwnEntry(listing) {
     status: listing.state,
     unreadCount: sumBy(listing.requests, "unreadCount"),
     isLive: listing.isLive,
-    createdAt: listing.postedAt,
+    timestamp: listing.closedAt ?? listing.postedAt,
     route: buildDetailRoute(listing),
   };
 }
@@ -43,7 +43,7 @@ export function buildRequestEntry(request) {
     status,
     unreadCount,
     isLive,
-    createdAt,
+    timestamp: createdAt,
     route,
   };
 }

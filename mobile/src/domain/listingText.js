@@ -46,7 +46,10 @@ export function describePendingRequests(listing) {
 
 /** "On offer · 2 requests", "Reserved for Priya" or "Listing hidden". */
 export function describeLiveListing(listing) {
-  const name = findAcceptedRequest(listing)?.receiver.displayName;
+  // Only the sharer gets the requests, so the other members of the household get no name.
+  const name =
+    findAcceptedRequest(listing)?.receiver.displayName ??
+    translate("sharing.liveListing.neighbour");
   return joinDetails(
     translate(`sharing.liveListing.${listing.state}`, { name }),
     listing.state === "open" && describePendingRequests(listing),

@@ -1,4 +1,4 @@
-import { isBefore } from "date-fns";
+import { isBefore, isPast } from "date-fns";
 import sortBy from "lodash/sortBy";
 
 import { sortSoonestFirst } from "./fridgeList";
@@ -12,7 +12,12 @@ const REQUEST_STATE_ORDER = ["accepted", "pending", "withdrawn", "declined"];
 
 /** Saving an expired listing relists it. */
 export function isEditable(listing) {
-  return listing.state === "open" || listing.state === "expired";
+  return ["open", "reserved", "expired"].includes(listing.state);
+}
+
+/** A reservation outlasts its pickup window by 24 hours. */
+export function isPickupOverdue(listing) {
+  return listing.state === "reserved" && isPast(listing.pickupTo);
 }
 
 export function findAcceptedRequest(listing) {
@@ -59,14 +64,14 @@ export function findCurrentRequest(listing) {
   return request && !precedesRelisting(request, listing) ? request : null;
 }
 
-export function findLiveListing(listings, ingredient) {
-  return listings.find((listing) => listing.isLive && listing.ingredientId === ingredient.id);
+export function findIngredientListing(listings, ingredient) {
+  return listings.find((listing) => listing.ingredientId === ingredient.id);
 }
 
 /** Returns shareable `ingredients` that have none of the live `listings`, soonest date first. */
 export function suggestIngredientsToShare(ingredients, listings, today) {
   const candidates = ingredients.filter(
-    (row) => !getListingRestriction(row, today) && !findLiveListing(listings, row),
+    (row) => !getListingRestriction(row, today) && !findIngredientListing(listings, row),
   );
   return sortSoonestFirst(candidates).slice(0, MAX_SUGGESTIONS);
 }

@@ -2,8 +2,7 @@
 
 from crispin.accounts.models import User
 from crispin.push.services import notify_user
-from crispin.sharing.models import ShareListing
-from crispin.sharing.notifications import Notification, build_listing_link
+from crispin.sharing.notifications import Notification
 
 SHARE_TAB_LINK = {"route": "Tabs", "params": {"screen": "Share"}}
 
@@ -19,11 +18,6 @@ SUSPENDED = Notification(
 SUSPENSION_LIFTED = Notification(
     "Your suspension is lifted", "You can share with neighbours again."
 )
-
-
-def notify_about_listing(listing: ShareListing, notification: Notification) -> None:
-    title, body = notification
-    notify_user(user_id=listing.sharer_id, title=title, body=body, data=build_listing_link(listing))
 
 
 def notify_about_account(user: User, notification: Notification) -> None:

@@ -11,10 +11,11 @@ from crispin.accounts.permissions import require_not_suspended
 from crispin.common.errors import BadRequestError, FieldError
 from crispin.common.quotas import Quota
 from crispin.moderation.models import Report, ReportState, TargetType
-from crispin.moderation.notifications import LISTING_UNDER_REVIEW, notify_about_listing
+from crispin.moderation.notifications import LISTING_UNDER_REVIEW
 from crispin.moderation.snapshots import build_chat_snapshot, build_listing_snapshot
 from crispin.sharing.locks import lock_listing, lock_users
 from crispin.sharing.models import ShareRequest
+from crispin.sharing.notifications import notify_about_listing
 from crispin.sharing.selectors import list_visible_listings
 from crispin.sharing.state_machine import set_hidden
 

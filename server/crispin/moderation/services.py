@@ -10,11 +10,12 @@ from crispin.accounts.services import update_profile
 from crispin.common.errors import ConflictError, FieldError, ForbiddenError
 from crispin.moderation import notifications
 from crispin.moderation.models import ActionType, ModerationAction, ReportState, TargetType
-from crispin.moderation.notifications import notify_about_account, notify_about_listing
+from crispin.moderation.notifications import notify_about_account
 from crispin.moderation.selectors import list_open_reports, list_suspended_users
 from crispin.realtime.events import disconnect_user
 from crispin.sharing.locks import lock_listings, lock_users
 from crispin.sharing.models import ShareListing
+from crispin.sharing.notifications import notify_about_listing
 from crispin.sharing.services.users import close_user_activity
 from crispin.sharing.state_machine import set_hidden
 
@@ -72,7 +73,7 @@ def _suspend_user(user: User) -> None:
 
 
 def _set_account_status(user: User, status: AccountStatus) -> None:
-    update_profile(user=user, values={"status": status})
+    update_profile(user=user, values={"status": status, "is_suspension_inherited": False})
     disconnect_user(user.id)
 
 

@@ -70,6 +70,8 @@ class ShareListing(models.Model):
     created_at = models.DateTimeField(default=timezone.now)
     # Reset when the listing is relisted.
     posted_at = models.DateTimeField(default=timezone.now)
+    # When `state` became given, cancelled or expired.
+    closed_at = models.DateTimeField(null=True)
 
     class Meta:
         indexes = (

@@ -1,11 +1,11 @@
-"""Tells one party of a request what happened: an unread marker, a live event and a push."""
+"""Tells sharers and receivers what happened, by unread markers, live events and pushes."""
 
 from collections.abc import Sequence
 from typing import Any, NamedTuple
 
 from crispin.accounts.models import User
 from crispin.push.services import notify_user
-from crispin.realtime.events import Topic, publish_to_users
+from crispin.realtime.events import Topic, publish_to_household, publish_to_users
 from crispin.sharing.models import LIVE_REQUEST_STATES, ShareListing, ShareRequest, UnreadMarker
 
 
@@ -25,6 +25,7 @@ RESERVATION_CANCELLED = Notification(
 )
 UNAVAILABLE = Notification("No longer available", "The offer of {title} has ended.")
 GIVEN = Notification("Collected: {title}", "One tap adds this to your fridge.")
+EXPIRED = Notification("Listing expired: {title}", "If the food is still good, you can relist it.")
 
 
 def notify_sharer(request: ShareRequest, notification: Notification) -> None:
@@ -44,23 +45,34 @@ def notify_receivers(requests: Sequence[ShareRequest], notification: Notificatio
         )
 
 
+def notify_about_listing(listing: ShareListing, notification: Notification) -> None:
+    """Send the sharer a push that concerns no single request."""
+    notify_user(
+        user_id=listing.sharer_id,
+        title=notification.title.format(title=listing.title),
+        body=notification.body,
+        data=_build_listing_link(listing),
+    )
+
+
 def clear_change_markers(requests: Sequence[ShareRequest]) -> None:
     UnreadMarker.objects.filter(request__in=requests, message_sequence=None).delete()
 
 
 def publish_listing_changes(listings: Sequence[ShareListing]) -> None:
-    """Make the devices of the sharers and of everyone with a live request refetch."""
+    """Make the sharers' households and everyone with a live request refetch."""
     live_requests = ShareRequest.objects.filter(listing__in=listings, state__in=LIVE_REQUEST_STATES)
-    receiver_ids = set(live_requests.values_list("receiver_id", flat=True))
-    publish_to_users(receiver_ids | {listing.sharer_id for listing in listings}, Topic.SHARING)
-
-
-def build_listing_link(listing: ShareListing) -> dict[str, Any]:
-    return {"route": "ListingDetail", "params": {"listingId": str(listing.id)}}
+    publish_to_users(set(live_requests.values_list("receiver_id", flat=True)), Topic.SHARING)
+    for household_id in {listing.sharer.household_id for listing in listings}:
+        publish_to_household(household_id, Topic.SHARING)
 
 
 def build_chat_link(request: ShareRequest) -> dict[str, Any]:
     return {"route": "Chat", "params": {"requestId": str(request.id)}}
+
+
+def _build_listing_link(listing: ShareListing) -> dict[str, Any]:
+    return {"route": "ListingDetail", "params": {"listingId": str(listing.id)}}
 
 
 def _replace_change_markers(markers: Sequence[UnreadMarker]) -> None:
@@ -78,6 +90,6 @@ def _send_notification(
         user_id=recipient.id,
         title=notification.title.format(**values),
         body=notification.body.format(**values),
-        data=build_chat_link(request) if is_acceptance else build_listing_link(request.listing),
+        data=build_chat_link(request) if is_acceptance else _build_listing_link(request.listing),
     )
     publish_to_users([recipient.id, sender.id], Topic.SHARING)

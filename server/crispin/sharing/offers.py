@@ -45,8 +45,8 @@ def apply_offer(listing: ShareListing, offer: dict[str, Any]) -> None:
         _copy_ingredient(listing, listing.ingredient_id, offer["quantity"])
     else:
         _copy_entered_food(listing, offer)
-    if restriction := _get_restriction(listing, listing.sharer.get_local_date()):
-        raise ConflictError("food_not_shareable", f"The food cannot be shared: {restriction}.")
+    if not is_shareable_today(listing):
+        raise ConflictError("food_not_shareable", "The food is cooked or too far past its date.")
     _set_pickup_window(listing, offer)
     _set_photo(listing, offer["photo_key"])
 
@@ -60,12 +60,22 @@ def apply_ingredient_edit(listing: ShareListing, ingredient: Ingredient) -> bool
         listing.title = ingredient.name
     limit_offered_quantity(listing, ingredient)
     _copy_food_fields(listing, ingredient)
-    if _get_restriction(listing, listing.sharer.get_local_date()):
+    if not is_shareable_today(listing):
         return False
     zone = ZoneInfo(listing.sharer.time_zone)
     while _get_restriction(listing, last_day := timezone.localdate(listing.pickup_to, zone)):
         listing.pickup_to = datetime.combine(last_day - timedelta(days=1), time(23, 59), zone)
     return listing.pickup_from < listing.pickup_to
+
+
+def get_offer_terms(listing: ShareListing) -> tuple[object, ...]:
+    """Return the values that the receiver of a reservation relies on."""
+    window = listing.pickup_from, listing.pickup_to
+    return listing.title, listing.quantity_text, listing.date_value, listing.area_cell, window
+
+
+def is_shareable_today(listing: ShareListing) -> bool:
+    return _get_restriction(listing, listing.sharer.get_local_date()) is None
 
 
 def _copy_ingredient(listing: ShareListing, ingredient_id: UUID, quantity: Decimal | None) -> None:

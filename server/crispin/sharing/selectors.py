@@ -21,7 +21,7 @@ from django.db.models import (
     Value,
     When,
 )
-from django.db.models.functions import Cast
+from django.db.models.functions import Cast, Coalesce
 from django.db.models.lookups import Exact
 from django.utils import timezone
 
@@ -75,7 +75,7 @@ def list_visible_listings(user: User) -> QuerySet[ShareListing]:
 
 
 def list_nearby_listings(*, user: User, radius_km: int) -> QuerySet[ShareListing]:
-    """Return the open listings of others. `cell_rank` increases with the distance."""
+    """Return the open listings of other households. `cell_rank` increases with the distance."""
     if user.home_cell is None:
         raise ConflictError("area_not_set", "Set an area with PUT /me/area first.")
     cells = list_cells_within(user.home_cell, radius_km)
@@ -84,7 +84,7 @@ def list_nearby_listings(*, user: User, radius_km: int) -> QuerySet[ShareListing
     listings = ShareListing.objects.filter(
         _build_contact_filter(user, "sharer"),
         EqualsAny(F("area_cell"), Cast(Value(list(cells)), ArrayField(CharField()))),
-        ~Q(sharer=user),
+        ~Q(sharer__household=user.household_id),
         state=ListingState.OPEN,
         is_hidden=False,
         pickup_to__gt=timezone.now(),
@@ -93,8 +93,19 @@ def list_nearby_listings(*, user: User, radius_km: int) -> QuerySet[ShareListing
 
 
 def list_own_listings(user: User) -> QuerySet[ShareListing]:
-    sort_time = Case(When(_build_live_filter(), then=Value(LIVE_SORT_TIME)), default=F("posted_at"))
+    sort_time = Case(
+        When(_build_live_filter(), then=Value(LIVE_SORT_TIME)),
+        default=Coalesce("closed_at", "posted_at"),
+    )
     listings = user.listings.annotate(sort_time=sort_time)
+    return listings.prefetch_related(build_requests_prefetch(user))
+
+
+def list_household_listings(user: User) -> QuerySet[ShareListing]:
+    """Return the live listings of the ingredients of the user's household."""
+    listings = list_visible_listings(user).filter(
+        _build_live_filter(), sharer__household=user.household_id, ingredient__isnull=False
+    )
     return listings.prefetch_related(build_requests_prefetch(user))
 
 

@@ -150,14 +150,15 @@ class ListingDetailSerializer(ListingSerializer):
             "date_estimated",
             "is_live",
             "created_at",
+            "closed_at",
             "requests",
         )
         read_only_fields = fields
 
     def get_ingredient_id(self, listing: ShareListing) -> UUID | None:
-        """Null for everyone but the sharer."""
-        is_sharer = listing.sharer_id == self.context["request"].user.id
-        return listing.ingredient_id if is_sharer else None
+        """Null for a caller outside the sharer's household."""
+        is_member = listing.sharer.household_id == self.context["request"].user.household_id
+        return listing.ingredient_id if is_member else None
 
 
 class UnreadCountsSerializer(CamelCaseSerializer):

@@ -96,6 +96,7 @@ def end_blocked_request(request: ShareRequest, *, blocker: User) -> None:
 def mark_given(listing: ShareListing) -> None:
     require_listing_state(listing, ListingState.RESERVED)
     _decline_requests([listing], RequestState.PENDING)
+    listing.closed_at = timezone.now()
     _set_listing_state(listing, ListingState.GIVEN)
     notify_receivers(list_listing_requests([listing], RequestState.ACCEPTED), notifications.GIVEN)
 
@@ -117,7 +118,8 @@ def close_listings(listings: Sequence[ShareListing]) -> None:
     _decline_requests(listings, *LIVE_REQUEST_STATES)
     for listing in listings:
         listing.state = ListingState.EXPIRED if listing.is_overdue else ListingState.CANCELLED
-    ShareListing.objects.bulk_update(listings, ["state"])
+        listing.closed_at = timezone.now()
+    ShareListing.objects.bulk_update(listings, ["state", "closed_at"])
     publish_listing_changes(listings)
 
 
@@ -130,6 +132,7 @@ def relist_listing(listing: ShareListing) -> None:
     # The caller saves these together with the new pickup window.
     listing.state = ListingState.OPEN
     listing.posted_at = timezone.now()
+    listing.closed_at = None
 
 
 def set_hidden(listing: ShareListing, *, is_hidden: bool) -> None:
@@ -143,10 +146,11 @@ def set_hidden(listing: ShareListing, *, is_hidden: bool) -> None:
         notify_receivers(list_listing_requests([listing], RequestState.ACCEPTED), notification)
 
 
-def require_listing_state(listing: ShareListing, state: ListingState) -> None:
-    if listing.current_state != state:
+def require_listing_state(listing: ShareListing, *states: ListingState) -> None:
+    if listing.current_state not in states:
         raise ConflictError(
-            "listing_changed", f"The listing is {listing.current_state}; expected {state}."
+            "listing_changed",
+            f"The listing is {listing.current_state}; expected {' or '.join(states)}.",
         )
 
 
@@ -193,5 +197,5 @@ def _set_request_state(request: ShareRequest, state: RequestState) -> None:
 
 def _set_listing_state(listing: ShareListing, state: ListingState) -> None:
     listing.state = state
-    listing.save(update_fields=["state"])
+    listing.save(update_fields=["state", "closed_at"])
     publish_listing_changes([listing])

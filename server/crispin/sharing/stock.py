@@ -1,8 +1,11 @@
 """The part of an ingredient that a listing offers."""
 
+from copy import copy
 from decimal import Decimal
+from uuid import uuid4
 
 from crispin.catalog.choices import Unit
+from crispin.households.services import save_rows
 from crispin.inventory.models import Ingredient, IngredientStatus
 from crispin.inventory.selectors import list_active_ingredients
 from crispin.inventory.services import update_ingredient
@@ -54,9 +57,20 @@ def deduct_given_quantity(listing: ShareListing) -> None:
         return
     remainder = ingredient.quantity - _convert_offered_quantity(listing, ingredient.unit)
     if listing.is_partial and remainder > 0:
-        update_ingredient(ingredient_id=ingredient.id, values={"quantity": remainder})
+        ingredient = update_ingredient(ingredient_id=ingredient.id, values={"quantity": remainder})
+        _record_shared_part(listing, ingredient)
     else:
         update_ingredient(ingredient_id=ingredient.id, values={"status": IngredientStatus.SHARED})
+
+
+def _record_shared_part(listing: ShareListing, ingredient: Ingredient) -> None:
+    """Link `listing` to a copy of `ingredient` that holds the given part, which History lists."""
+    part = copy(ingredient)
+    part.id = uuid4()
+    save_rows(household=ingredient.household, rows=[part])
+    values = {"quantity": listing.quantity, "unit": listing.unit, "status": IngredientStatus.SHARED}
+    listing.ingredient = update_ingredient(ingredient_id=part.id, values=values)
+    listing.save(update_fields=["ingredient"])
 
 
 def _convert_offered_quantity(listing: ShareListing, unit: str) -> Decimal:

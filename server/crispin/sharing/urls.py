@@ -5,6 +5,7 @@ from crispin.sharing.views import listings, requests, users
 urlpatterns = [
     path("blocks", users.BlocksView.as_view()),
     path("blocks/<uuid:user_id>", users.BlockView.as_view()),
+    path("household/listings", listings.HouseholdListingsView.as_view()),
     path("listings", listings.NewListingView.as_view()),
     path("listings/nearby", listings.NearbyListingsView.as_view()),
     path("listings/<uuid:listing_id>", listings.ListingView.as_view()),

@@ -146,6 +146,15 @@ def test_suspension_can_be_lifted(moderator_client, client, listing):
     assert client.get("/me").json()["status"] == "active"
 
 
+def test_lifting_an_inherited_suspension_clears_its_flag(moderator_client):
+    user = UserFactory(status="suspended", is_suspension_inherited=True)
+
+    apply_action(moderator_client, "lift_suspension", user, "user")
+
+    user.refresh_from_db()
+    assert (user.status, user.is_suspension_inherited) == ("active", False)
+
+
 def test_dismissed_reporters_cannot_hide_the_listing_again(moderator_client, listing):
     reporter_clients = [create_client(reporter) for reporter in UserFactory.create_batch(3)]
     for reporter_client in reporter_clients:

@@ -2,11 +2,13 @@ from unittest.mock import patch
 
 import pytest
 
+from crispin.sharing.tasks import expire_listings
 from dev.factories.sharing import ListingFactory, RequestFactory
 from tests.clients import create_client
 from tests.sharing.helpers import (
     build_chat_link,
     build_listing_link,
+    build_offer,
     capture_pushes,
     post_listing_action,
     post_request,
@@ -67,6 +69,32 @@ def test_cancelled_listing_notifies_the_receiver():
     )
 
     assert pushes == [("No longer available", build_listing_link(request.listing))]
+
+
+def test_new_pickup_window_notifies_the_accepted_receiver(client, user):
+    request = RequestFactory(is_accepted=True, listing__sharer=user)
+    path = f"/listings/{request.listing_id}"
+
+    pushes = capture_pushes(request.receiver, lambda: client.put(path, build_offer(title="Rye")))
+
+    assert pushes == [("Updated: Rye", build_listing_link(request.listing))]
+
+
+def test_expiry_notifies_the_sharer():
+    listing = ListingFactory(title="Rye", hours_left=-1)
+
+    pushes = capture_pushes(listing.sharer, expire_listings)
+
+    assert pushes == [("Listing expired: Rye", build_listing_link(listing))]
+
+
+@pytest.mark.parametrize(
+    "fields", [{"is_hidden": True}, {"date_kind": "use_by", "date_value": "2020-01-01"}]
+)
+def test_expiry_of_a_listing_that_cannot_be_relisted_does_not_notify_the_sharer(fields):
+    listing = ListingFactory(hours_left=-1, **fields)
+
+    assert capture_pushes(listing.sharer, expire_listings) == []
 
 
 def test_block_notifies_nobody(client, user):

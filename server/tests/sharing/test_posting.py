@@ -17,6 +17,7 @@ from tests.sharing.helpers import (
     get_time_in,
     post_listing,
     post_request,
+    post_request_action,
 )
 
 
@@ -206,14 +207,23 @@ def test_edit_keeps_a_start_that_has_passed(client, user):
     assert response.json()["title"] == "Rye"
 
 
-@pytest.mark.parametrize("fields", [{"state": "reserved"}, {"is_hidden": True}, {"hours_left": -1}])
-def test_only_an_open_listing_can_be_edited(client, user, fields):
+@pytest.mark.parametrize("fields", [{"state": "given"}, {"is_hidden": True}, {"hours_left": -1}])
+def test_closed_or_hidden_listing_cannot_be_edited(client, user, fields):
     listing = ListingFactory(sharer=user, **fields)
 
     assert get_error(client.put(f"/listings/{listing.id}", build_offer())) == (
         409,
         "listing_changed",
     )
+
+
+def test_missed_reservation_reopens_after_its_window_is_extended(client, user):
+    request = RequestFactory(is_accepted=True, listing__sharer=user, listing__hours_left=-1)
+    client.put(f"/listings/{request.listing_id}", build_offer())
+
+    post_request_action(request, "cancel")
+
+    assert client.get(f"/listings/{request.listing_id}").json()["state"] == "open"
 
 
 def test_relisting_opens_the_listing_without_its_old_requests(client, user):

@@ -4,7 +4,7 @@ from uuid import uuid4
 import pytest
 
 from crispin.inventory.models import Ingredient
-from crispin.sharing.models import ShareListing
+from crispin.sharing.models import ShareListing, ShareRequest
 from crispin.sharing.services.ingredients import cancel_listings_for_ingredients
 from crispin.sharing.services.users import close_user_activity
 from crispin.sharing.state_machine import MAX_PENDING_REQUESTS
@@ -177,7 +177,18 @@ def test_giving_deducts_the_shared_quantity(
 
     give_listing(listing_id)
 
-    assert Ingredient.objects.values_list("status", "quantity").get() == expected_stock
+    assert Ingredient.objects.values_list("status", "quantity").get(id=milk.id) == expected_stock
+
+
+def test_given_part_is_in_the_history_with_its_receiver(client, user):
+    milk = IngredientFactory(owner=user)
+    listing_id = post_listing(client, ingredientId=milk.id, quantity="0.25").json()["id"]
+
+    give_listing(listing_id)
+
+    [item] = client.get("/history").json()["results"]
+    expected_item = ("shared", "0.250", ShareRequest.objects.get().receiver.display_name)
+    assert (item["status"], item["quantity"], item["receiverName"]) == expected_item
 
 
 def test_repeated_giving_deducts_once(client, user):
@@ -187,7 +198,8 @@ def test_repeated_giving_deducts_once(client, user):
 
     response = client.post(f"/listings/{listing_id}/given")
 
-    assert (response.status_code, Ingredient.objects.get().quantity) == (204, Decimal("0.75"))
+    milk.refresh_from_db()
+    assert (response.status_code, milk.quantity) == (204, Decimal("0.75"))
 
 
 def test_cancelling_for_an_ingredient_also_ends_the_reservation():

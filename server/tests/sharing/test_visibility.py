@@ -113,7 +113,7 @@ def test_receiver_sees_only_their_own_request(client, reservation):
     assert [request["id"] for request in requests] == [str(reservation.id)]
 
 
-def test_ingredient_id_is_private_to_the_sharer(client):
+def test_ingredient_id_is_private_to_the_sharers_household(client):
     listing = ListingFactory(ingredient=IngredientFactory())
 
     assert client.get(f"/listings/{listing.id}").json()["ingredientId"] is None

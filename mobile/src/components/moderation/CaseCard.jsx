@@ -63,6 +63,7 @@ export function CaseCard({ reportCase }) {
           title={title}
           subtitle={kind}
           reports={reports}
+          actions={<CaseActions reportCase={reportCase} />}
           onClose={() => setAreDetailsOpen(false)}
         />
       )}

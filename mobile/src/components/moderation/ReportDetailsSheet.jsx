@@ -11,12 +11,13 @@ import { formatTimeAgo } from "@/domain/dateText";
 
 import { Quote } from "./Quote";
 
-export function ReportDetailsSheet({ reports, ...sheetProps }) {
+export function ReportDetailsSheet({ reports, actions, ...sheetProps }) {
   return (
     <Sheet {...sheetProps}>
       {reports.map((report) => (
         <ReportDetails key={report.id} report={report} />
       ))}
+      {actions}
     </Sheet>
   );
 }

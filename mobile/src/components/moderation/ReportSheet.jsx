@@ -19,11 +19,18 @@ const REASON_ICONS = {
   spam: "bullhorn-outline",
   other: "dots-horizontal",
 };
-const REASON_OPTIONS = Object.entries(REASON_ICONS).map(([value, icon]) => ({
-  value,
-  label: translate(`report.reasons.${value}`),
-  leading: <Icon name={icon} size={24} />,
-}));
+const TARGET_REASONS = {
+  listing: ["spoiled", "inappropriate", "no_show", "spam", "other"],
+  user: ["no_show", "inappropriate", "spam", "other"],
+};
+
+function buildReasonOption(reason) {
+  return {
+    value: reason,
+    label: translate(`report.reasons.${reason}`),
+    leading: <Icon name={REASON_ICONS[reason]} size={24} />,
+  };
+}
 
 /** `target` is `{ targetType: "listing", targetId }` or `{ targetType: "user", requestId }`. */
 export function ReportSheet({ target, onClose }) {
@@ -52,7 +59,7 @@ export function ReportSheet({ target, onClose }) {
     >
       <OptionList
         label={translate("report.reasonLabel")}
-        options={REASON_OPTIONS}
+        options={TARGET_REASONS[target.targetType].map(buildReasonOption)}
         value={reason}
         onChange={setReason}
       />

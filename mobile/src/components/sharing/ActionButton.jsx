@@ -24,6 +24,7 @@ export function ActionButton({
   action,
   targetId,
   name,
+  messageKey = "message",
   component: ButtonComponent = Button,
   onDone,
   ...props
@@ -57,7 +58,7 @@ export function ActionButton({
         <ConfirmDialog
           {...DIALOGS[action]}
           title={getText("title")}
-          message={getText("message")}
+          message={getText(messageKey)}
           confirmLabel={getText("label")}
           cancelLabel={translate("sharing.actions.dismiss")}
           onConfirm={runAction}

@@ -50,7 +50,7 @@ export function ActivityList({ query, entries, liveTitle }) {
 function PastRow({ entry }) {
   const navigation = useNavigation();
   const { listing, subtitle, status, unreadCount, route } = entry;
-  const day = formatInlineDay(toCalendarDate(entry.createdAt), useToday());
+  const day = formatInlineDay(toCalendarDate(entry.timestamp), useToday());
   return (
     <ListRow
       label={describeEntry(entry)}

@@ -3,14 +3,14 @@ import { useNavigation } from "@react-navigation/native";
 import { RowCard } from "@/components/themed/Card";
 import { ListRow } from "@/components/themed/ListRow";
 import { translate } from "@/constants/i18n";
-import { findLiveListing } from "@/domain/listings";
+import { findIngredientListing } from "@/domain/listings";
 import { describeLiveListing } from "@/domain/listingText";
-import { useOwnListingsQuery } from "@/hooks/queries/sharing";
+import { useHouseholdListings } from "@/hooks/queries/sharing";
 
-/** Links to the user's open or reserved listing of `ingredient`, if there is one. */
+/** Links to the open or reserved listing of `ingredient`, if there is one. */
 export function LiveListingRow({ ingredient }) {
   const navigation = useNavigation();
-  const listing = findLiveListing(useOwnListingsQuery().data ?? [], ingredient);
+  const listing = findIngredientListing(useHouseholdListings(), ingredient);
   if (!listing) {
     return null;
   }

@@ -10,7 +10,7 @@ import { Text } from "@/components/themed/Text";
 import { translate } from "@/constants/i18n";
 import { useToday } from "@/contexts/TodayContext";
 import { formatTimeAgo } from "@/domain/dateText";
-import { findCurrentRequest, getRequestStatus } from "@/domain/listings";
+import { findCurrentRequest, getRequestStatus, isPickupOverdue } from "@/domain/listings";
 import { describeFoodDate, formatDistance, formatPickupWindow } from "@/domain/listingText";
 
 import { ActionButton } from "./ActionButton";
@@ -38,6 +38,13 @@ export function ReceiverListing({ query }) {
           message={translate(`sharing.receiverNotices.${noticeStatus}`, {
             name: listing.sharer.displayName,
           })}
+        />
+      )}
+      {status === "accepted" && isPickupOverdue(listing) && (
+        <Notice
+          tone="warning"
+          icon="clock-alert-outline"
+          message={translate("sharing.receiverNotices.overdue")}
         />
       )}
       {endedChats.map((endedRequest) => (

@@ -1,42 +1,71 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
-import { Button } from "@/components/themed/Button";
+import { IconButton } from "@/components/themed/IconButton";
 import { IconText } from "@/components/themed/IconText";
 import { Notice } from "@/components/themed/Notice";
 import { SectionTitle } from "@/components/themed/SectionTitle";
 import { Text } from "@/components/themed/Text";
+import { TextButton } from "@/components/themed/TextButton";
 import { translate } from "@/constants/i18n";
 import { useToday } from "@/contexts/TodayContext";
-import { findAcceptedRequest, listPendingRequests, sortRequests } from "@/domain/listings";
+import { isPickupOverdue, listPendingRequests, sortRequests } from "@/domain/listings";
 import { describeFoodDate, formatDistance, formatPickupWindow } from "@/domain/listingText";
 import { useButlerLine } from "@/hooks/useButler";
 
-import { ActionButton } from "./ActionButton";
 import { ButlerNote } from "./ButlerNote";
-import { ButtonRow } from "./ButtonRow";
 import { STATUS_APPEARANCES } from "./ListingBadge";
 import { ListingLayout } from "./ListingLayout";
 import { PickupAreaCard } from "./PickupAreaCard";
 import { RequestCard } from "./RequestCard";
+import { SharerActions } from "./SharerActions";
 
 const STATES_WITH_NOTICE = ["given", "cancelled", "expired", "hidden"];
 
 export function SharerListing({ query }) {
+  const navigation = useNavigation();
   const listing = query.data;
   const { state, isLive } = listing;
+  const openForm = () => navigation.navigate("ListingForm", { listingId: listing.id });
+
+  // An open listing has this action in its footer.
+  const editButton = state === "reserved" && (
+    <IconButton
+      label={translate("sharing.form.title.edit")}
+      icon="pencil-outline"
+      isOutlined
+      onPress={openForm}
+    />
+  );
 
   return (
     <ListingLayout
       query={query}
       summary={<Summary listing={listing} />}
-      footer={(isLive || state === "expired") && <Actions listing={listing} />}
+      actions={editButton}
+      footer={
+        (isLive || state === "expired") && <SharerActions listing={listing} onEdit={openForm} />
+      }
     >
       {STATES_WITH_NOTICE.includes(state) && (
         <Notice
           {...STATUS_APPEARANCES[state]}
           message={translate(`sharing.sharerNotices.${state}`)}
         />
+      )}
+      {isPickupOverdue(listing) && (
+        <Notice
+          tone="warning"
+          icon="clock-alert-outline"
+          message={translate("sharing.sharerNotices.overdue")}
+        >
+          <TextButton
+            label={translate("sharing.detail.changeWindow")}
+            color="warning"
+            icon="pencil-outline"
+            onPress={openForm}
+          />
+        </Notice>
       )}
       <Requests listing={listing} />
       <SectionTitle title={translate("sharing.form.area")} />
@@ -80,52 +109,6 @@ function Requests({ listing }) {
         <RequestCard key={request.id} request={request} listing={listing} />
       ))}
     </>
-  );
-}
-
-function Actions({ listing }) {
-  const navigation = useNavigation();
-  const reservation = listing.state === "reserved" && findAcceptedRequest(listing);
-  const openForm = () => navigation.navigate("ListingForm", { listingId: listing.id });
-
-  if (reservation) {
-    return <ReservationActions key={reservation.id} request={reservation} />;
-  }
-  if (listing.state === "expired") {
-    return <Button label={translate("sharing.detail.relist")} icon="refresh" onPress={openForm} />;
-  }
-  return (
-    <ButtonRow>
-      <ActionButton action="cancelListing" targetId={listing.id} variant="dangerText" />
-      {listing.state === "open" && (
-        <Button
-          label={translate("sharing.form.title.edit")}
-          icon="pencil-outline"
-          variant="tonal"
-          onPress={openForm}
-        />
-      )}
-    </ButtonRow>
-  );
-}
-
-function ReservationActions({ request }) {
-  const name = request.receiver.displayName;
-  return (
-    <ButtonRow>
-      <ActionButton
-        action="cancelReservation"
-        targetId={request.id}
-        name={name}
-        variant="dangerText"
-      />
-      <ActionButton
-        action="markListingGiven"
-        targetId={request.listingId}
-        name={name}
-        icon="gift-outline"
-      />
-    </ButtonRow>
   );
 }
 

@@ -3,6 +3,7 @@ import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from "@tansta
 import { blockUser, fetchBlocks, unblockUser } from "@/api/blocks";
 import {
   cancelListing,
+  fetchHouseholdListings,
   fetchListing,
   fetchNearbyListings,
   fetchOwnListings,
@@ -25,6 +26,8 @@ import { CURSOR_QUERY_OPTIONS } from "./pagination";
 
 export const SHARING_QUERY_KEY = ["sharing"];
 export const CHAT_QUERY_KEY = ["chat"];
+
+const NO_LISTINGS = [];
 
 const ACTIONS = {
   acceptRequest,
@@ -57,6 +60,15 @@ export function useOwnListingsQuery() {
     queryKey: [...SHARING_QUERY_KEY, "own"],
     queryFn: fetchOwnListings,
   });
+}
+
+/** The live listings of the household's ingredients, or none until they have loaded. */
+export function useHouseholdListings() {
+  const { data = NO_LISTINGS } = useQuery({
+    queryKey: [...SHARING_QUERY_KEY, "household"],
+    queryFn: fetchHouseholdListings,
+  });
+  return data;
 }
 
 export function useSentRequestsQuery() {

@@ -173,12 +173,22 @@ test("a listing that is gone leads back to the nearby ones", async () => {
   expect(screen.getByText("Nothing within 3 km")).toBeOnTheScreen();
 });
 
-test("the form of a listing that was reserved meanwhile says why it cannot be saved", async () => {
-  const listings = [{ ...OWN_LISTING, state: "reserved" }];
+test("the form of a listing that was hidden meanwhile says why it cannot be saved", async () => {
+  const listings = [{ ...OWN_LISTING, state: "hidden" }];
 
   await renderApp({ route: ["ListingForm", { listingId: "listing" }], listings });
 
-  expect(screen.getByText("Only an open listing can be edited.")).toBeOnTheScreen();
+  expect(screen.getByText("This listing can no longer be edited.")).toBeOnTheScreen();
+});
+
+test("cancelling a reservation after its window says that the listing expires", async () => {
+  const requests = [buildRequest({ receiver: PRIYA, state: "accepted" })];
+  const listing = { ...OWN_LISTING, state: "reserved", pickupTo: OWN_LISTING.postedAt, requests };
+  await renderApp({ route: LISTING_DETAIL, listings: [listing] });
+
+  await pressButton("Cancel reservation");
+
+  expect(screen.getByText(/so the listing expires/)).toBeOnTheScreen();
 });
 
 test("a receiver sees that the food is frozen", async () => {

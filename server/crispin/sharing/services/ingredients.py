@@ -14,7 +14,7 @@ from crispin.sharing.models import (
     ShareListing,
 )
 from crispin.sharing.notifications import OFFER_CHANGED, notify_receivers, publish_listing_changes
-from crispin.sharing.offers import INGREDIENT_EDIT_FIELDS, apply_ingredient_edit
+from crispin.sharing.offers import INGREDIENT_EDIT_FIELDS, apply_ingredient_edit, get_offer_terms
 from crispin.sharing.selectors import (
     list_listing_requests,
     list_unclosed_listings,
@@ -33,11 +33,11 @@ def refresh_listings_for_ingredients(*, ingredients: Iterable[Ingredient]) -> No
     shareable_listings, unshareable_listings, changed_listings = [], [], []
     for listing in lock_listings(listings.select_related("sharer")):
         ingredient = ingredients_by_id[cast(UUID, listing.ingredient_id)]
-        previous_terms = _get_terms(listing)
+        previous_terms = get_offer_terms(listing)
         is_in_stock = ingredient.status == IngredientStatus.ACTIVE and not ingredient.deleted
         if listing.is_live and is_in_stock and apply_ingredient_edit(listing, ingredient):
             shareable_listings.append(listing)
-            if _get_terms(listing) != previous_terms:
+            if get_offer_terms(listing) != previous_terms:
                 changed_listings.append(listing)
         else:
             unshareable_listings.append(listing)
@@ -49,8 +49,3 @@ def refresh_listings_for_ingredients(*, ingredients: Iterable[Ingredient]) -> No
         publish_listing_changes(shareable_listings)
         reservations = list_listing_requests(changed_listings, RequestState.ACCEPTED)
         notify_receivers(reservations, OFFER_CHANGED)
-
-
-def _get_terms(listing: ShareListing) -> tuple[object, ...]:
-    """Return the values that the receiver of a reservation relies on."""
-    return listing.title, listing.quantity_text, listing.date_value, listing.pickup_to

@@ -8,13 +8,19 @@ from django.shortcuts import get_object_or_404
 
 from crispin.accounts.models import User
 from crispin.common.errors import ConflictError
-from crispin.realtime.events import Topic, publish_to_users
 from crispin.sharing import state_machine
 from crispin.sharing.locks import lock_listing, lock_listings, lock_sharer
 from crispin.sharing.models import ListingState, RequestState, ShareListing
-from crispin.sharing.notifications import publish_listing_changes
-from crispin.sharing.offers import apply_offer
+from crispin.sharing.notifications import (
+    EXPIRED,
+    OFFER_CHANGED,
+    notify_about_listing,
+    notify_receivers,
+    publish_listing_changes,
+)
+from crispin.sharing.offers import apply_offer, get_offer_terms, is_shareable_today
 from crispin.sharing.selectors import (
+    list_listing_requests,
     list_live_listings,
     list_overdue_listings,
     list_unclosed_listings,
@@ -40,15 +46,18 @@ def create_listing(
     apply_offer(listing, offer)
     _require_capacity(listing)
     listing.save(force_insert=True)
-    publish_to_users([sharer.id], Topic.SHARING)
+    publish_listing_changes([listing])
 
 
 @transaction.atomic
 def update_listing(*, sharer: User, listing_id: UUID, offer: dict[str, Any]) -> None:
     lock_sharer(sharer)
     listing = lock_listing(listing_id, among=sharer.listings.all())
-    state_machine.require_listing_state(listing, ListingState.OPEN)
+    state_machine.require_listing_state(listing, ListingState.OPEN, ListingState.RESERVED)
+    previous_terms = get_offer_terms(listing)
     _save_offer(listing, offer)
+    if get_offer_terms(listing) != previous_terms:
+        notify_receivers(list_listing_requests([listing], RequestState.ACCEPTED), OFFER_CHANGED)
 
 
 @transaction.atomic
@@ -76,7 +85,10 @@ def mark_listing_given(*, sharer: User, listing_id: UUID) -> None:
 
 @transaction.atomic
 def expire_listing(*, listing_id: UUID) -> None:
-    state_machine.close_listings(lock_listings(list_overdue_listings().filter(id=listing_id)))
+    for listing in lock_listings(list_overdue_listings().filter(id=listing_id)):
+        state_machine.close_listings([listing])
+        if is_shareable_today(listing) and not listing.is_hidden:
+            notify_about_listing(listing, EXPIRED)
 
 
 def mark_listing_read(*, user: User, listing_id: UUID) -> None:

@@ -14,6 +14,7 @@ from crispin.common.serializers import validate_input
 from crispin.sharing.models import ShareListing
 from crispin.sharing.selectors import (
     build_requests_prefetch,
+    list_household_listings,
     list_nearby_listings,
     list_own_listings,
     list_visible_listings,
@@ -71,6 +72,18 @@ class OwnListingsView(ListAPIView[ShareListing]):
         return list_own_listings(self.request.user)
 
 
+@extend_schema_view(get=extend_schema(operation_id="listHouseholdListings"))
+class HouseholdListingsView(ListAPIView[ShareListing]):
+    """The live listings of the ingredients of the caller's household, by any member."""
+
+    request: AuthenticatedRequest
+    serializer_class = ListingDetailSerializer
+    pagination_class = None
+
+    def get_queryset(self) -> QuerySet[ShareListing]:
+        return list_household_listings(self.request.user)
+
+
 class NewListingView(APIView):
     @extend_schema(
         operation_id="createListing",
@@ -95,7 +108,7 @@ class ListingView(APIView):
         operation_id="updateListing", request=OfferSerializer, responses=ListingDetailSerializer
     )
     def put(self, request: AuthenticatedRequest, listing_id: UUID) -> Response:
-        """Edit an open listing."""
+        """Edit an open or reserved listing."""
         offer = validate_input(OfferSerializer, request.data)
         update_listing(sharer=request.user, listing_id=listing_id, offer=offer)
         return Response(_serialize_listing(request, listing_id))

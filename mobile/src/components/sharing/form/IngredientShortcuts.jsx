@@ -9,14 +9,15 @@ import { useToday } from "@/contexts/TodayContext";
 import { normalizeText } from "@/domain/foodNames";
 import { suggestIngredientsToShare } from "@/domain/listings";
 import { getPictureName } from "@/domain/pictures";
+import { useHouseholdListings } from "@/hooks/queries/sharing";
 import { useIngredients } from "@/hooks/sync/rows";
 
-/** Fills the form from the user's own food in one tap. `listings` are those already posted. */
-export function IngredientShortcuts({ listings }) {
+/** Fills the form from the user's own food in one tap. */
+export function IngredientShortcuts() {
   const navigation = useNavigation();
   const searchText = normalizeText(useWatch({ name: "title" }));
   const matches = useIngredients().filter(({ name }) => normalizeText(name).includes(searchText));
-  const ingredients = suggestIngredientsToShare(matches, listings, useToday());
+  const ingredients = suggestIngredientsToShare(matches, useHouseholdListings(), useToday());
   if (ingredients.length === 0) {
     return null;
   }

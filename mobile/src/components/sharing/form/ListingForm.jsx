@@ -12,7 +12,6 @@ import { Button } from "@/components/themed/Button";
 import { translate } from "@/constants/i18n";
 import { useSnackbar } from "@/contexts/SnackbarContext";
 import { getFormMode, getOfferedFood, MAX_LENGTHS } from "@/domain/listingForm";
-import { useOwnListingsQuery } from "@/hooks/queries/sharing";
 import { useDisplayNameGuard } from "@/hooks/sharing/useDisplayNameGuard";
 import { setServerErrors, useListingForm } from "@/hooks/sharing/useListingForm";
 import { useSaveListing } from "@/hooks/sharing/useSaveListing";
@@ -86,13 +85,12 @@ export function ListingForm({ source, areaCell, draft }) {
 function Fields({ source, areaCell, hasShortcuts }) {
   const { ingredient } = source;
   const food = getOfferedFood(useWatch(), source);
-  const ownListings = useOwnListingsQuery().data ?? [];
   return (
     <ScreenScrollView>
-      <PostingNotice source={source} ownListings={ownListings} />
+      <PostingNotice source={source} />
       <ListingPhotoField food={food} ingredient={ingredient} />
       <FormTextField name="title" label={translate("sharing.fields.title")} />
-      {hasShortcuts && !ingredient && <IngredientShortcuts listings={ownListings} />}
+      {hasShortcuts && !ingredient && <IngredientShortcuts />}
       {ingredient ? (
         <SharedAmountField ingredient={ingredient} />
       ) : (

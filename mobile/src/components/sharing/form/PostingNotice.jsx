@@ -4,14 +4,17 @@ import { OfflineNotice } from "@/components/states/OfflineState";
 import { Notice } from "@/components/themed/Notice";
 import { TextButton } from "@/components/themed/TextButton";
 import { translate } from "@/constants/i18n";
-import { findLiveListing, isEditable, MAX_LIVE_LISTINGS } from "@/domain/listings";
+import { findIngredientListing, isEditable, MAX_LIVE_LISTINGS } from "@/domain/listings";
+import { useHouseholdListings, useOwnListingsQuery } from "@/hooks/queries/sharing";
 import { useIsOnline } from "@/hooks/useIsOnline";
 
 /** Says why posting would fail, before the user fills in the form. */
-export function PostingNotice({ source: { ingredient, listing }, ownListings }) {
+export function PostingNotice({ source: { ingredient, listing } }) {
   const navigation = useNavigation();
+  const ownListings = useOwnListingsQuery().data ?? [];
+  const householdListings = useHouseholdListings();
   const otherListings = ownListings.filter(({ id, isLive }) => isLive && id !== listing?.id);
-  const duplicate = ingredient && findLiveListing(otherListings, ingredient);
+  const duplicate = ingredient && findIngredientListing(householdListings, ingredient);
 
   if (!useIsOnline()) {
     return <OfflineNotice message={translate("sharing.offlineNotice")} />;
@@ -25,7 +28,7 @@ export function PostingNotice({ source: { ingredient, listing }, ownListings }) 
       />
     );
   }
-  if (duplicate) {
+  if (duplicate && duplicate.id !== listing?.id) {
     return (
       <Notice message={translate("errors.ingredient_already_listed")}>
         <TextButton

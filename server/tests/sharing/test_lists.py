@@ -4,9 +4,10 @@ from django.db import connection
 from crispin.sharing.areas import Coordinate, get_area_cell
 from crispin.sharing.selectors import list_nearby_listings
 from dev.factories.accounts import UserFactory
+from dev.factories.inventory import IngredientFactory
 from dev.factories.sharing import HOME_CELL, ListingFactory, RequestFactory, get_offset_cell
 from tests.clients import create_client, get_error
-from tests.sharing.helpers import list_nearby_titles
+from tests.sharing.helpers import list_nearby_titles, post_listing_action
 
 
 @pytest.mark.parametrize(("radius_km", "expected_titles"), [(3, []), (5, ["Bread"])])
@@ -39,6 +40,23 @@ def test_own_listing_is_not_nearby(client, user):
     ListingFactory(sharer=user)
 
     assert list_nearby_titles(client) == []
+
+
+def test_listing_of_a_household_member_is_not_nearby(client, user):
+    ListingFactory(sharer__household=user.household)
+
+    assert list_nearby_titles(client) == []
+
+
+def test_household_listings_name_the_ingredients_that_any_member_offers(client, user):
+    milk = IngredientFactory(owner=user)
+    ListingFactory(sharer__household=user.household, ingredient=milk)
+    ListingFactory(sharer=user, ingredient=IngredientFactory(owner=user), state="cancelled")
+    ListingFactory(ingredient=IngredientFactory())
+
+    listings = client.get("/household/listings").json()
+
+    assert [listing["ingredientId"] for listing in listings] == [str(milk.id)]
 
 
 def test_pages_hold_each_listing_once(client):
@@ -96,6 +114,16 @@ def test_own_live_listings_precede_newer_past_ones(client, user):
     listings = client.get("/me/listings").json()["results"]
 
     assert [listing["state"] for listing in listings] == ["open", "expired", "given"]
+
+
+def test_past_listing_that_closed_last_comes_first(client, user):
+    older, newer = ListingFactory.create_batch(2, sharer=user)
+    for listing in (newer, older):
+        post_listing_action(listing, "cancel")
+
+    listings = client.get("/me/listings").json()["results"]
+
+    assert [listing["id"] for listing in listings] == [str(older.id), str(newer.id)]
 
 
 def test_own_live_requests_precede_newer_past_ones(client, user):
