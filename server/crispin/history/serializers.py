@@ -1,3 +1,4 @@
+from typing import Any
 from uuid import UUID
 
 from rest_framework import serializers
@@ -6,7 +7,7 @@ from crispin.catalog.choices import Category
 from crispin.common.serializers import CamelCaseSerializer
 from crispin.history.selectors import HISTORY_STATUSES
 from crispin.inventory.models import Ingredient
-from crispin.inventory.serializers import IngredientSerializer
+from crispin.inventory.serializers import INGREDIENT_FORMAT, IngredientSerializer
 
 
 class HistoryFilterSerializer(CamelCaseSerializer):
@@ -14,18 +15,16 @@ class HistoryFilterSerializer(CamelCaseSerializer):
 
 
 class HistoryItemSerializer(IngredientSerializer):
-    receiver_name = serializers.SerializerMethodField(
-        help_text="Who collected a shared item. Only its sharer sees the name."
+    receiver_name = serializers.CharField(
+        read_only=True,
+        allow_null=True,
+        help_text="Who collected a shared item. Only its sharer sees the name.",
     )
 
     class Meta:
         model = Ingredient
         fields = (*IngredientSerializer.Meta.fields, "receiver_name")
         read_only_fields = fields
-
-    def get_receiver_name(self, item: Ingredient) -> str | None:
-        receiver_names: dict[UUID, str] = self.context["receiver_names"]
-        return receiver_names.get(item.id)
 
 
 class HistoryCountsSerializer(CamelCaseSerializer):
@@ -53,3 +52,9 @@ class HistorySummarySerializer(CamelCaseSerializer):
     )
     weeks = HistoryWeekSerializer(many=True)
     most_discarded = DiscardedFoodSerializer(many=True)
+
+
+def serialize_history_item(record: Any, receiver_names: dict[UUID, str]) -> dict[str, Any]:
+    """Return the output of HistoryItemSerializer for a named record of an ingredient."""
+    item = INGREDIENT_FORMAT.serialize_record(record)
+    return item | {"receiverName": receiver_names.get(item["id"])}

@@ -9,6 +9,7 @@ from crispin.households.serializers import (
     QUANTITY_OPTIONS,
     ROW_METADATA_FIELDS,
     TIMESTAMP_VALIDATOR,
+    RowFormat,
     SyncedRowSerializer,
 )
 from crispin.inventory.models import Ingredient
@@ -72,6 +73,9 @@ class IngredientSerializer(SyncedRowSerializer):
         model = Ingredient
         fields = (*ROW_METADATA_FIELDS, *IngredientFieldsSerializer.Meta.fields)
         read_only_fields = fields
+
+
+INGREDIENT_FORMAT = RowFormat(IngredientSerializer)
 
 
 class PastEntrySerializer(CamelCaseModelSerializer):

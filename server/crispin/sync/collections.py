@@ -1,14 +1,14 @@
 """The kinds of rows that sync. Everything else in this app is generic over them."""
 
-from collections.abc import Sequence
 from typing import Any
 
 from django.db.models import Q
 from rest_framework.serializers import Serializer
 
 from crispin.households.models import SyncedRow
+from crispin.households.serializers import RowFormat
 from crispin.inventory.models import IS_ACTIVE_INGREDIENT, Ingredient
-from crispin.inventory.serializers import IngredientFieldsSerializer, IngredientSerializer
+from crispin.inventory.serializers import INGREDIENT_FORMAT, IngredientFieldsSerializer
 from crispin.shopping.models import IS_ACTIVE_SHOPPING_ITEM, ShoppingItem
 from crispin.shopping.serializers import ShoppingItemFieldsSerializer, ShoppingItemSerializer
 
@@ -21,7 +21,7 @@ class Collection:
         model: type[SyncedRow],
         active_condition: Q,
         input_serializer_class: type[Serializer[Any]],
-        output_serializer_class: type[Serializer[Any]],
+        row_format: RowFormat,
     ) -> None:
         self.name = name
         self.model = model
@@ -33,19 +33,7 @@ class Collection:
             for json_name, field in self.input_serializer.fields.items()
             if field.required
         }
-        self.output_columns = {
-            json_name: str(field.source)
-            for json_name, field in output_serializer_class().fields.items()
-        }
-
-    def get_values(self, row: SyncedRow) -> tuple[Any, ...]:
-        return tuple(getattr(row, column) for column in self.output_columns.values())
-
-    def serialize_row(self, values: Sequence[Any]) -> dict[str, Any]:
-        """Name the `values` of `output_columns`. The output serializer is far slower per row."""
-        row = dict(zip(self.output_columns, values, strict=True))
-        row["quantity"] = str(row["quantity"])
-        return row
+        self.row_format = row_format
 
 
 INGREDIENTS = Collection(
@@ -53,13 +41,13 @@ INGREDIENTS = Collection(
     model=Ingredient,
     active_condition=IS_ACTIVE_INGREDIENT,
     input_serializer_class=IngredientFieldsSerializer,
-    output_serializer_class=IngredientSerializer,
+    row_format=INGREDIENT_FORMAT,
 )
 SHOPPING_ITEMS = Collection(
     name="shoppingItems",
     model=ShoppingItem,
     active_condition=IS_ACTIVE_SHOPPING_ITEM,
     input_serializer_class=ShoppingItemFieldsSerializer,
-    output_serializer_class=ShoppingItemSerializer,
+    row_format=RowFormat(ShoppingItemSerializer),
 )
 COLLECTIONS = {collection.name: collection for collection in (INGREDIENTS, SHOPPING_ITEMS)}

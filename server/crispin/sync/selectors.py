@@ -1,9 +1,8 @@
 from collections.abc import Set
 from dataclasses import dataclass
-from datetime import datetime
 from functools import cache
-from operator import attrgetter
-from typing import Any, NamedTuple
+from itertools import chain
+from typing import Any
 from uuid import UUID
 
 from django.db.models import Q
@@ -17,16 +16,14 @@ from crispin.sync.cursors import Cursor, build_current_cursor
 
 PAGE_SIZE = 500
 
-
-class ChangedRow(NamedTuple):
-    collection: Collection
-    changed_at: datetime
-    values: tuple[Any, ...]
+# The values of a collection's `row_format.columns`, then `changed_at`.
+Record = tuple[Any, ...]
+CHANGED_AT_INDEX = -1
 
 
 @dataclass(frozen=True)
 class Page:
-    rows: list[ChangedRow]
+    records: dict[Collection, list[Record]]
     next_cursor: Cursor
     has_more: bool = False
 
@@ -38,18 +35,25 @@ def get_page(household: Household, cursor: Cursor) -> Page:
     """
     current_cursor = build_current_cursor(household)
     if cursor == current_cursor:
-        return Page([], current_cursor)
-    rows = [
-        row
+        return Page({}, current_cursor)
+    records = {
+        collection: _list_changed_records(collection, household, cursor)
         for collection in COLLECTIONS.values()
-        for row in _list_changed_rows(collection, household, cursor)
-    ]
-    if len(rows) <= PAGE_SIZE:
-        return Page(rows, current_cursor)
-    rows = sorted(rows, key=attrgetter("changed_at"))[:PAGE_SIZE]
-    changed_at = rows[-1].changed_at
-    next_cursor = Cursor(household.id, changed_at, max(changed_at, cursor.inactive_since))
-    return Page(rows, next_cursor, has_more=True)
+    }
+    timestamps = sorted(record[CHANGED_AT_INDEX] for record in chain(*records.values()))
+    if len(timestamps) <= PAGE_SIZE:
+        return Page(records, current_cursor)
+    page_end = timestamps[PAGE_SIZE - 1]
+    page_records = {
+        collection: [record for record in candidates if record[CHANGED_AT_INDEX] <= page_end]
+        for collection, candidates in records.items()
+    }
+    next_cursor = Cursor(household.id, page_end, max(page_end, cursor.inactive_since))
+    return Page(page_records, next_cursor, has_more=True)
+
+
+def build_record(collection: Collection, row: SyncedRow) -> Record:
+    return (*(getattr(row, column) for column in collection.row_format.columns), row.changed_at)
 
 
 def get_rows_by_id(collection: Collection, row_ids: Set[UUID]) -> dict[UUID, SyncedRow]:
@@ -67,20 +71,19 @@ def list_attachable_photo_keys(user: User, keys: Set[UUID]) -> set[UUID]:
     return set(photos.values_list("key", flat=True))
 
 
-def _list_changed_rows(
+def _list_changed_records(
     collection: Collection, household: Household, cursor: Cursor
-) -> list[ChangedRow]:
+) -> list[Record]:
     # Omitting the inactive rows lets a first sync use the index of the active rows.
     query = _get_page_query(
         collection, has_inactive_rows=cursor.inactive_since < household.changed_at
     )
-    records = query.fetch_rows(
+    return query.fetch_rows(
         household_id=household.id,
         active_since=cursor.active_since,
         inactive_since=cursor.inactive_since,
         until=household.changed_at,
     )
-    return [ChangedRow(collection, record[0], record[1:]) for record in records]
 
 
 @cache
@@ -99,7 +102,5 @@ def _get_page_query(collection: Collection, *, has_inactive_rows: bool) -> Prepa
         changed_at__gt=Parameter("active_since"),
         changed_at__lte=Parameter("until"),
     )
-    records = rows.order_by("changed_at").values_list(
-        "changed_at", *collection.output_columns.values()
-    )
+    records = rows.order_by("changed_at").values_list(*collection.row_format.columns, "changed_at")
     return PreparedQuery(records[: PAGE_SIZE + 1])

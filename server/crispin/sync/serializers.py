@@ -82,7 +82,8 @@ def serialize_result(result: ChangeResult) -> dict[str, Any]:
 
 
 def serialize_page(page: Page) -> dict[str, Any]:
-    rows: dict[str, list[dict[str, Any]]] = {name: [] for name in COLLECTIONS}
-    for collection, _, values in page.rows:
-        rows[collection.name].append(collection.serialize_row(values))
+    rows = {
+        name: list(map(collection.row_format.serialize_record, page.records.get(collection, [])))
+        for name, collection in COLLECTIONS.items()
+    }
     return {**rows, "since": encode_cursor(page.next_cursor), "hasMore": page.has_more}

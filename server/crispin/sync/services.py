@@ -8,14 +8,15 @@ from crispin.households.models import Household
 from crispin.households.services import lock_household, save_rows
 from crispin.inventory.models import Ingredient
 from crispin.realtime.events import Topic, publish_to_household
-from crispin.sharing.services import refresh_listings_for_ingredients
+from crispin.sharing.services.ingredients import refresh_listings_for_ingredients
 from crispin.sync.changes import Change, ChangeResult, Outcome
 from crispin.sync.collections import COLLECTIONS, Collection
 from crispin.sync.cursors import Cursor, build_current_cursor, resolve_cursor
 from crispin.sync.merging import merge_changes
 from crispin.sync.selectors import (
-    ChangedRow,
     Page,
+    Record,
+    build_record,
     get_page,
     get_rows_by_id,
     list_attachable_photo_keys,
@@ -37,7 +38,7 @@ class Upload:
     household: Household
     previous_cursor: Cursor
     results: dict[Change, ChangeResult] = field(default_factory=dict)
-    saved_rows: list[ChangedRow] = field(default_factory=list)
+    saved_records: dict[Collection, list[Record]] = field(default_factory=dict)
 
 
 def sync_device(*, user: User, since: str | None, changes: Sequence[Change]) -> SyncResult:
@@ -47,7 +48,7 @@ def sync_device(*, user: User, since: str | None, changes: Sequence[Change]) -> 
     cursor = resolve_cursor(since, household)
     if cursor == upload.previous_cursor:
         # The usual case needs no query: the device lacks only what this request saved.
-        page = Page(upload.saved_rows, build_current_cursor(household))
+        page = Page(upload.saved_records, build_current_cursor(household))
     else:
         page = get_page(household, cursor)
     return SyncResult(household, cursor.is_initial, page, upload.results)
@@ -65,7 +66,7 @@ def _upload_changes(user: User, changes: Sequence[Change]) -> Upload:
     for collection in COLLECTIONS.values():
         if collection_changes := [change for change in changes if change.collection is collection]:
             _add_to_upload(upload, user, collection, collection_changes)
-    if upload.saved_rows:
+    if Outcome.APPLIED in upload.results.values():
         publish_to_household(household.id, Topic.SYNC)
     return upload
 
@@ -84,9 +85,7 @@ def _add_to_upload(
     if edited_ingredients := [row for row in stored_ingredients if row.id in changed_ids]:
         refresh_listings_for_ingredients(ingredients=edited_ingredients)
     upload.results |= results
-    upload.saved_rows += [
-        ChangedRow(collection, row.changed_at, collection.get_values(row)) for row in changed_rows
-    ]
+    upload.saved_records[collection] = [build_record(collection, row) for row in changed_rows]
 
 
 def _drop_inaccessible_crops(user: User, changes: Sequence[Change]) -> None:

@@ -4,8 +4,8 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from crispin.accounts.authentication import AuthenticatedRequest
+from crispin.common.renderers import OrjsonRenderer
 from crispin.sync.changes import Change
-from crispin.sync.renderers import OrjsonRenderer
 from crispin.sync.serializers import (
     SyncResponseSerializer,
     SyncSerializer,
