@@ -13,13 +13,16 @@ from tests.clients import create_client, get_error
 from tests.images import build_image_bytes, post_photo, upload_photo
 
 
+def fetch_stored_image(client, content):
+    return Image.open(io.BytesIO(client.get(f"/media/{upload_photo(client, content)}").content))
+
+
 @pytest.fixture
 def stored_sideways_photo(client):
     exif = Image.Exif()
     exif[ExifTags.Base.Orientation] = 6
     exif[ExifTags.IFD.GPSInfo] = {ExifTags.GPS.GPSLatitude: (51.0, 30.0, 26.0)}
-    key = upload_photo(client, build_image_bytes((4032, 3024), exif=exif, comment="kitchen"))
-    return Image.open(io.BytesIO(client.get(f"/media/{key}").content))
+    return fetch_stored_image(client, build_image_bytes((4032, 3024), exif=exif, comment="kitchen"))
 
 
 def test_sideways_photo_is_stored_upright_and_resized(stored_sideways_photo):
@@ -30,9 +33,37 @@ def test_stored_photo_has_no_metadata(stored_sideways_photo):
     assert all(key.startswith("jfif") for key in stored_sideways_photo.info)
 
 
-@pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP"])
-def test_supported_format_is_accepted(client, image_format):
-    assert post_photo(client, build_image_bytes(image_format=image_format)).status_code == 201
+def test_photo_with_a_malformed_exif_tag_is_stored_upright(client):
+    exif = Image.Exif()
+    exif.update({ExifTags.Base.Orientation: 6, ExifTags.Base.Make: "Phone"})
+    # Gives the text of Make (0x010F) to XResolution (0x011A), which must be a number.
+    malformed_exif = exif.tobytes().replace(b"\x01\x0f", b"\x01\x1a")
+
+    image = fetch_stored_image(client, build_image_bytes((64, 48), exif=malformed_exif))
+
+    assert image.size == (48, 64)
+
+
+@pytest.mark.parametrize(
+    ("image_format", "mode", "color", "expected_color"),
+    [
+        ("JPEG", "L", 128, (128, 128, 128)),
+        ("JPEG", "CMYK", (0, 255, 255, 0), (255, 0, 0)),
+        ("PNG", "P", (255, 0, 0), (255, 0, 0)),
+        ("PNG", "I;16", 128 * 256, (128, 128, 128)),
+        ("PNG", "RGBA", (0, 0, 0, 0), (255, 255, 255)),
+        ("WEBP", "RGB", (255, 0, 0), (255, 0, 0)),
+    ],
+)
+def test_stored_photo_has_the_visible_color_of_the_upload(
+    client, image_format, mode, color, expected_color
+):
+    buffer = io.BytesIO()
+    Image.new(mode, (16, 16), color).save(buffer, image_format)
+
+    image = fetch_stored_image(client, buffer.getvalue())
+
+    assert image.getpixel((0, 0)) == pytest.approx(expected_color, abs=3)
 
 
 @pytest.mark.parametrize(
