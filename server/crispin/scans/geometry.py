@@ -37,6 +37,10 @@ class Box(NamedTuple):
         """Return the fraction of the smaller box that lies inside the larger one."""
         return self.intersect(other).area / max(1, min(self.area, other.area))
 
+    def measure_coverage(self, others: Iterable["Box"]) -> float:
+        """Return the fraction of this box that lies inside `others`, summed over them."""
+        return sum(self.intersect(other).area for other in others) / max(1, self.area)
+
     def measure_gap(self, other: "Box") -> float:
         """Return the distance between the nearest edges, or 0 if the boxes overlap."""
         left, top, right, bottom = self.intersect(other)

@@ -3,14 +3,16 @@ import json
 import subprocess
 import sys
 from datetime import date
+from unittest.mock import Mock
 
 import pytest
 from django.core.management import call_command
 from django.utils import timezone
-from PIL import Image, ImageEnhance, ImageFilter, ImageOps
+from PIL import Image, ImageDraw, ImageEnhance, ImageFilter, ImageOps
 
 from crispin.scans.recognizers.built_in import BuiltInRecognizer
 from crispin.scans.recognizers.interface import PrintedDate, ScanContext
+from crispin.scans.text import date_retries
 from dev.recognition import SAMPLE_DIRECTORY
 from tests.scans.builders import TODAY, describe_items
 
@@ -20,6 +22,7 @@ DEGRADATIONS = {
     "dark": lambda image: ImageEnhance.Brightness(image).enhance(0.08),
     "blurred": lambda image: image.filter(ImageFilter.GaussianBlur(1.5)),
     "sideways": lambda image: image.rotate(-90, expand=True),
+    "upside down": lambda image: image.rotate(180),
     "panoramic": lambda image: ImageOps.pad(image, (2048, 480)),
 }
 
@@ -62,6 +65,17 @@ def test_sideways_receipt_gives_its_foods_and_its_date():
         "Avocados 3 pcs",
         "Mature cheddar 350 g",
     ]
+
+
+def test_search_for_a_missed_date_does_not_read_titles_again(monkeypatch):
+    read_lines = Mock(wraps=date_retries.read_lines)
+    monkeypatch.setattr(date_retries, "read_lines", read_lines)
+    image = Image.new("RGB", (400, 200), "white")
+    ImageDraw.Draw(image).text((40, 70), "Whole milk", "black", font_size=48)
+
+    BuiltInRecognizer().read_date(image, CONTEXT)
+
+    read_lines.assert_called_once_with(image, [])
 
 
 def test_date_scan_reads_the_use_by_date():

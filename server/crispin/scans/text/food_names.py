@@ -27,7 +27,7 @@ NEGATION_PATTERN = re.compile(
     r"|\b(?:never|not|previously) frozen"
 )
 # "Tuna in olive oil" is tuna.
-ACCOMPANIMENT_PATTERN = re.compile(r"\b(?:with|w|in|for)\b| (?:avec|met|mit) ")
+ACCOMPANIMENT_PATTERN = re.compile(r"\b(?:with|w|in(?! the)|for)\b| (?:avec|met|mit) ")
 
 
 @dataclass(frozen=True)
@@ -93,9 +93,14 @@ def correct_spelling(text: str) -> str:
 
 
 @cache
+def list_food_names() -> tuple[str, ...]:
+    foods = load_foods().values()
+    return tuple(normalize_name(name) for food in foods for name in (food.name, *food.synonyms))
+
+
+@cache
 def list_food_words() -> tuple[str, ...]:
-    names = (name for food in load_foods().values() for name in (food.name, *food.synonyms))
-    return tuple(sorted({word for name in names for word in normalize_name(name).split()}))
+    return tuple(sorted({word for name in list_food_names() for word in name.split()}))
 
 
 def _get_lineage(food_id: str) -> set[str]:

@@ -10,6 +10,8 @@ from crispin.scans.geometry import Box
 MAX_PARALLEL_ANGLE_RADIANS = 0.35
 # Two parts of one row may be offset vertically by this fraction of their height.
 MAX_ROW_OFFSET = 0.55
+MAX_OVERLAP_HEIGHTS = 1.5
+NEIGHBOUR_COUNT = 12
 
 
 @dataclass(frozen=True)
@@ -25,6 +27,14 @@ class TextLine:
     @cached_property
     def box(self) -> Box:
         return self.get_aligned_box(1)
+
+    @cached_property
+    def center(self) -> complex:
+        return complex(*self.box.center)
+
+    @cached_property
+    def width(self) -> float:
+        return self.get_aligned_box(self.direction).width
 
     @cached_property
     def height(self) -> float:
@@ -78,7 +88,7 @@ def join_rows(lines: Sequence[TextLine], max_gap_heights: float) -> list[TextLin
     for line in sorted(lines, key=lambda line: line.get_aligned_box(main_direction).left):
         direction = _get_local_direction(line, lines)
         offsets = [_measure_row_offset(row[-1], line, direction, max_gap_heights) for row in rows]
-        if offsets and min(offsets) <= MAX_ROW_OFFSET:
+        if offsets and min(offsets) < cmath.inf:
             rows[offsets.index(min(offsets))].append(line)
         else:
             rows.append([line])
@@ -88,16 +98,24 @@ def join_rows(lines: Sequence[TextLine], max_gap_heights: float) -> list[TextLin
 def _get_local_direction(line: TextLine, lines: Sequence[TextLine]) -> complex:
     """Paper curls and perspective tilts, so the direction of rows varies across a photo."""
     parallel_lines = filter(line.is_parallel_to, lines)
-    nearest_first = sorted(parallel_lines, key=lambda other: line.measure_gaps(other)[1])
-    return get_main_direction(nearest_first[:12])
+    nearest_first = sorted(
+        parallel_lines, key=lambda other: _measure_offset(line, other, line.direction)
+    )
+    return get_main_direction(nearest_first[:NEIGHBOUR_COUNT])
+
+
+def _measure_offset(line: TextLine, other: TextLine, direction: complex) -> float:
+    """Return the distance between the centres of the lines, across `direction`."""
+    return abs(((other.center - line.center) / direction).imag)
 
 
 def _measure_row_offset(
     previous: TextLine, line: TextLine, direction: complex, max_gap_heights: float
 ) -> float:
-    previous_box, box = previous.get_aligned_box(direction), line.get_aligned_box(direction)
+    """Return the offset in line heights, or infinity if `line` cannot continue `previous`."""
     height = max(1, min(previous.height, line.height))
-    gap_heights = (box.left - previous_box.right) / height
-    if not (line.is_parallel_to(previous) and -1.5 <= gap_heights <= max_gap_heights):
+    offset = _measure_offset(previous, line, direction) / height
+    if offset > MAX_ROW_OFFSET or not line.is_parallel_to(previous):
         return cmath.inf
-    return abs(box.center[1] - previous_box.center[1]) / height
+    gap = line.get_aligned_box(direction).left - previous.get_aligned_box(direction).right
+    return offset if -MAX_OVERLAP_HEIGHTS <= gap / height <= max_gap_heights else cmath.inf

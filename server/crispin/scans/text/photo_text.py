@@ -15,17 +15,17 @@ from crispin.scans.text.barcodes import read_barcodes
 from crispin.scans.text.date_resolution import get_date_conventions
 from crispin.scans.text.date_retries import add_missed_dates
 from crispin.scans.text.lines import TextLine, join_rows
-from crispin.scans.text.ocr import read_lines
+from crispin.scans.text.ocr import read_all_lines
 from crispin.scans.text.pack_items import build_pack_item
 from crispin.scans.text.packs import group_packs
 from crispin.scans.text.printed_dates import find_printed_date
-from crispin.scans.text.receipt_rows import is_receipt
+from crispin.scans.text.receipt_layout import is_receipt
 from crispin.scans.text.receipts import parse_receipt
 
 
 class PhotoText:
     def __init__(self, image: Image.Image, context: ScanContext) -> None:
-        self.lines = read_lines(image)
+        self.lines = read_all_lines(image)
         self._image = image
         self._conventions = get_date_conventions(context.today, context.region_code)
 

@@ -51,22 +51,36 @@ AMOUNT_PATTERNS = {
     re.compile(rf"{NUMBER} ?(?:{spellings})E?(?![A-Z])", re.ASCII): amount
     for spellings, amount in PRINTED_UNITS.items()
 }
+# Sizes that lack a number or a unit, as in "MILK GALLON", "ONIONS 3#" and "EGGS X12".
+SIZE_REWRITES = (
+    (re.compile(r"\b(?:1/2|HALF) ?GAL(?:LON)?\b"), "0.5 GAL"),
+    (re.compile(r"(?<!\d )\bGAL(?:LON)?\b"), "1 GAL"),
+    (re.compile(r"(?<=\d)#"), " LB"),
+    (re.compile(r"(?<=[A-Z] )X ?(\d\d?)$"), r"\1 PK"),
+)
 THOUSANDS_PATTERN = re.compile(r"[1-9][.,]\d{3}")
 
 
 def parse_amount(text: str) -> Amount | None:
-    folded_text = fold_text(text)
+    text = _normalize_sizes(text)
     for pattern, unit_amount in AMOUNT_PATTERNS.items():
-        if match := pattern.search(folded_text):
+        if match := pattern.search(text):
             amount = unit_amount.scale(int(match[1] or 1) * _parse_number(match[2], unit_amount))
             return amount if amount.is_plausible else None
     return None
 
 
 def remove_amounts(text: str) -> str:
-    text = fold_text(text)
+    text = _normalize_sizes(text)
     for pattern in AMOUNT_PATTERNS:
         text = pattern.sub(" ", text)
+    return text
+
+
+def _normalize_sizes(text: str) -> str:
+    text = fold_text(text)
+    for pattern, replacement in SIZE_REWRITES:
+        text = pattern.sub(replacement, text)
     return text
 
 

@@ -1,25 +1,31 @@
 """Turns the rows of a grocery receipt into foods and a purchase date."""
 
+import re
 from collections.abc import Sequence
 from dataclasses import replace
-from datetime import date
+from datetime import date, timedelta
 from decimal import Decimal
 
 from crispin.catalog.choices import Category, Unit
-from crispin.catalog.foods import Food
+from crispin.catalog.foods import Food, load_foods
+from crispin.catalog.names import normalize_name
 from crispin.scans.recognizers.interface import Recognition, RecognizedItem
 from crispin.scans.recognizers.items import build_item
 from crispin.scans.text.abbreviations import expand_abbreviations
 from crispin.scans.text.date_parser import TIME_PATTERN, parse_dates
 from crispin.scans.text.date_resolution import DateConventions
-from crispin.scans.text.food_names import correct_spelling, find_title_food, is_non_food
+from crispin.scans.text.food_names import NamedFood, find_title_food, is_non_food
 from crispin.scans.text.quantities import Amount, parse_amount, remove_amounts
 from crispin.scans.text.receipt_rows import Purchase, parse_purchases
+from crispin.scans.text.vocabulary import BRAND_FOOD_IDS, Department
 
 EXACT_NAME_CONFIDENCE = 0.9
 EXPANDED_NAME_CONFIDENCE = 0.7
-# "MEAT" can be a department's heading, and "VEGGIE BAGS" are not food.
-GENERIC_NAME_CONFIDENCE = 0.4
+# "VEGGIE BAGS" are not food, and a brand sells more than its best-known product.
+UNCERTAIN_NAME_CONFIDENCE = 0.4
+# An earlier date is more likely misread than real, and would make every estimate expire.
+MAX_RECEIPT_AGE = timedelta(days=90)
+SOLD_SINGLY_PATTERN = re.compile(r"\b(?:EACH|EA|SINGLE|LOOSE)\b")
 
 
 def parse_receipt(rows: Sequence[str], conventions: DateConventions) -> Recognition:
@@ -37,33 +43,51 @@ def find_purchase_date(rows: Sequence[str], conventions: DateConventions) -> dat
     dates = (
         parsed.value
         for row in sorted(rows, key=lambda row: not TIME_PATTERN.search(row))
-        for parsed in parse_dates(row, conventions)
+        # The phone's region is not always the shop's.
+        for order in dict.fromkeys([conventions.order, "DMY", "MDY"])
+        for parsed in parse_dates(row, replace(conventions, order=order))
     )
-    return next((value for value in dates if value <= conventions.today), None)
+    earliest_date = conventions.today - MAX_RECEIPT_AGE
+    return next((value for value in dates if earliest_date <= value <= conventions.today), None)
 
 
 def _build_receipt_item(purchase: Purchase) -> RecognizedItem | None:
-    words = remove_amounts(purchase.description)
-    expanded_words = correct_spelling(expand_abbreviations(words))
-    named = find_title_food(expanded_words)
-    if named is None or is_non_food(expanded_words):
+    prefix = "FROZEN " if purchase.department == Department.FROZEN else ""
+    printed_text = prefix + remove_amounts(purchase.description)
+    expanded_text = expand_abbreviations(printed_text)
+    named = find_title_food(expanded_text)
+    if named is None or named.is_generic:
+        named, confidence = _find_brand_food(printed_text) or named, UNCERTAIN_NAME_CONFIDENCE
+    else:
+        is_exact = find_title_food(printed_text) == named
+        confidence = EXACT_NAME_CONFIDENCE if is_exact else EXPANDED_NAME_CONFIDENCE
+    if named is None or is_non_food(expanded_text):
         return None
-    is_exact = find_title_food(words) == named
-    confidence = EXACT_NAME_CONFIDENCE if is_exact else EXPANDED_NAME_CONFIDENCE
-    return build_item(
-        name=named.name,
-        food=named.food,
-        amount=_get_amount(purchase, named.food),
-        confidence=GENERIC_NAME_CONFIDENCE if named.is_generic else confidence,
-    )
+    # Shops also file cereal bars and baby food under "Pharmacy".
+    if purchase.department == Department.NON_FOOD:
+        confidence = UNCERTAIN_NAME_CONFIDENCE
+    amount = _get_amount(purchase, named.food)
+    return build_item(name=named.name, food=named.food, amount=amount, confidence=confidence)
+
+
+def _find_brand_food(text: str) -> NamedFood | None:
+    words = f" {normalize_name(text)} "
+    food_ids = (food_id for brand, food_id in BRAND_FOOD_IDS.items() if f" {brand} " in words)
+    food = load_foods().get(next(food_ids, ""))
+    return NamedFood(food.name, food) if food else None
 
 
 def _get_amount(purchase: Purchase, food: Food) -> Amount:
     if purchase.weight:
         return purchase.weight
+    piece_amount = Amount(Decimal(purchase.count), Unit.PIECES)
+    is_produce = food.category == Category.PRODUCE
+    # Checked before the size, because the "40 CT" of "AVOCADO EACH 40 CT" is a grade.
+    if is_produce and SOLD_SINGLY_PATTERN.search(purchase.description):
+        return piece_amount
     if size := parse_amount(purchase.description):
         return size.scale(purchase.count)
-    is_sold_singly = food.category == Category.PRODUCE or purchase.count >= food.quantity
-    if purchase.count > 1 and food.unit == Unit.PIECES and is_sold_singly:
-        return Amount(Decimal(purchase.count), Unit.PIECES)
+    counts_pieces = is_produce or purchase.count >= food.quantity
+    if purchase.count > 1 and food.unit == Unit.PIECES and counts_pieces:
+        return piece_amount
     return Amount(food.quantity, food.unit).scale(purchase.count)

@@ -8,7 +8,7 @@ ignored_names: >-
 
 # Names that count only if the text names no other food.
 generic_names: >-
-  dessert, drink, fruit, greens, herbs, loaf, meat, salt, seed, snack, spice, veg,
+  chop, dessert, drink, fruit, greens, herbs, loaf, meat, salt, seed, snack, spice, sweet, veg,
   vegetable, veggies, water
 
 # Staples in French, German, Spanish, Italian, Dutch, Portuguese and Swedish, by catalog ID.
@@ -42,71 +42,11 @@ translations:
   tinned-tuna: thon, thunfisch, atún, tonno, tonijn, atum, tonfisk
   yoghurt: yaourt, joghurt, yogur, iogurte
 
-# Receipt abbreviations that are too short or too ambiguous to expand by rule.
-abbreviations:
-  appl: apple
-  bbq: barbecue
-  bcn: bacon
-  bf: beef
-  bkd: baked
-  blk: black
-  bns: beans
-  br: breast
-  brd: bread
-  broc: broccoli
-  brst: breast
-  btr: butter
-  bttr: butter
-  ched: cheddar
-  chee: cheese
-  chix: chicken
-  chk: chicken
-  chkn: chicken
-  choc: chocolate
-  chp: chips
-  chs: cheese
-  chse: cheese
-  ckn: chicken
-  crm: cream
-  crn: corn
-  frz: frozen
-  frzn: frozen
-  grk: greek
-  grn: green
-  grnd: ground
-  hny: honey
-  jce: juice
-  mac: macaroni
-  mlk: milk
-  mozz: mozzarella
-  mush: mushroom
-  pb: peanut butter
-  pnt: peanut
-  pot: potato
-  pots: potato
-  prk: pork
-  saus: sausage
-  sce: sauce
-  skim: skimmed
-  skmd: skimmed
-  sld: salad
-  smk: smoked
-  smkd: smoked
-  spag: spaghetti
-  stk: steak
-  straw: strawberry
-  swt: sweet
-  tom: tomato
-  toms: tomato
-  whl: whole
-  wht: white
-  wmeal: wholemeal
-  wtr: water
-  ygt: yoghurt
-  yog: yoghurt
-
-# Words that make a product non-food even if it names one, as in "lemon washing liquid".
+# Words and brands that make a product non-food even if it names one: "lemon washing liquid".
 non_food_words: >-
-  bath, body, candle, cat, cleaner, conditioner, detergent, dish, dog, face, freshener, gel, hair,
-  hand, handwash, kitten, lip, lotion, plate, puppy, scented, shampoo, shaving, soap, wash,
-  washing, wipes
+  andrex, aveeno, balm, bath, bleach, body, candle, cat, cesar, clorox, colgate, cleaner,
+  conditioner, detergent, dettol, dish, dog, face, febreze, felix, freshener, friskies, garnier,
+  gel, gillette, glade, hair, hand, handwash, iams, kitten, lip, listerine, lotion, lysol, maker,
+  neutrogena, nivea, olay, opener, palmolive, pantene, pedigree, plate, puppy, purina, radox,
+  savlon, scent, scented, scrub, sensodyne, shampoo, shave, shaving, sheba, shower, soap, suave,
+  towel, toy, vaseline, wash, washing, whiskas, wipes
