@@ -4,6 +4,7 @@ from PIL import Image
 
 from crispin.catalog.foods import load_foods
 from crispin.scans.geometry import Box
+from crispin.scans.vision import loose_food
 from crispin.scans.vision.classifier import load_classifier
 from crispin.scans.vision.detection import classify_tiles
 from crispin.scans.vision.labeler import LabelerOutput
@@ -14,7 +15,7 @@ from crispin.scans.vision.loose_food import (
     find_loose_food,
     is_part_of_pack,
 )
-from crispin.scans.vision.tiles import merge_tiles
+from crispin.scans.vision.tiles import Detection, merge_tiles
 from crispin.scans.vision.white_balance import correct_white_balance
 from tests.scans.builders import build_row
 
@@ -22,10 +23,13 @@ APPLE, TOMATO = [0.9, 0.05], [0.05, 0.8]
 
 
 class NoFoodLabeler:
-    labels = ("Food", "Fruit", "Vegetable", "Apple")
+    labels = ("Food", "Fruit", "Vegetable", "Apple", "Spice rack")
+
+    def __init__(self, container_logit=-20):
+        self._logits = np.array([-20, -20, -20, -20, container_logit], np.float32)
 
     def label_pixels(self, pixels):
-        return LabelerOutput(np.zeros(1280, np.uint8), np.full(4, -20, np.float32))
+        return LabelerOutput(np.zeros(1280, np.uint8), self._logits)
 
 
 def merge_tiles_at(probabilities_by_left):
@@ -60,6 +64,27 @@ def test_photo_in_which_the_labeler_sees_no_food_gives_no_detection(size):
     tiles = classify_tiles(NoFoodLabeler(), Image.new("RGB", size), SHELF_SENSITIVITY)
 
     assert merge_tiles(*tiles) == []
+
+
+@pytest.mark.parametrize(
+    ("container_logit", "stripe_contrast", "is_checked"),
+    [
+        pytest.param(-7, 0, True, id="sparse shelves"),
+        pytest.param(-13, 14, True, id="pile of one food"),
+        pytest.param(-7, 14, False, id="crowded shelves"),
+    ],
+)
+def test_best_detection_starts_unchecked_only_on_crowded_shelves(
+    monkeypatch, container_logit, stripe_contrast, is_checked
+):
+    labeler, detection = NoFoodLabeler(container_logit), Detection(0, 1, Box(0, 0, 50, 50))
+    monkeypatch.setattr(loose_food, "load_downloaded_labeler", lambda: labeler)
+    monkeypatch.setattr(loose_food, "merge_tiles", lambda *tiles: [detection])
+    stripes = np.tile(np.uint8([0, 0, stripe_contrast, stripe_contrast]), (256, 64))
+
+    [item] = find_loose_food(Image.fromarray(stripes).convert("RGB"), [], [])
+
+    assert (item.confidence >= 0.6) == is_checked
 
 
 def test_legible_barcode_marks_a_close_up_of_a_pack():

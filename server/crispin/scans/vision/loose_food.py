@@ -15,8 +15,9 @@ from crispin.scans.geometry import Box
 from crispin.scans.recognizers.interface import RecognizedItem
 from crispin.scans.recognizers.items import build_item, is_same_food
 from crispin.scans.vision.classifier import load_classifier
+from crispin.scans.vision.clutter import is_cluttered
 from crispin.scans.vision.detection import Sensitivity, classify_tiles
-from crispin.scans.vision.labeler import load_labeler
+from crispin.scans.vision.labeler import ObjectLabeler, load_labeler
 from crispin.scans.vision.labeler_file import get_labeler_path
 from crispin.scans.vision.tiles import Detection, merge_tiles
 from crispin.scans.vision.white_balance import correct_white_balance
@@ -25,7 +26,9 @@ logger = logging.getLogger(__name__)
 
 # Maps a detection's score to the measured share of correct rows; see docs/recognition.md.
 # A detection under the first score is not listed.
-CONFIDENCES = {0.14: 0.15, 0.55: 0.6, 1.0: 0.98}
+CONFIDENCES = {0.14: 0.15, 0.6: 0.6, 1.0: 0.98}
+# On crowded shelves most guesses are wrong at any score, so none may start checked.
+CLUTTER_FACTOR = 0.5
 # Fractions of a detection's box. Above either, it is a picture on a pack.
 MAX_TEXT_COVERAGE = 0.08
 MAX_PACK_COVERAGE = 0.7
@@ -38,15 +41,25 @@ MIN_CLOSE_UP_TEXT_SHARE = 0.04
 def find_loose_food(
     image: Image.Image, packs: Sequence[RecognizedItem], text_boxes: Sequence[Box]
 ) -> list[RecognizedItem]:
+    labeler = load_downloaded_labeler()
+    if labeler is None:
+        return []
+    image = correct_white_balance(image)
+    tiles = classify_tiles(labeler, image, choose_sensitivity(image, packs, text_boxes))
+    detections = (found for found in merge_tiles(*tiles) if found.score >= min(CONFIDENCES))
+    candidates = map(_build_loose_item, detections)
+    items = [item for item in candidates if not is_part_of_pack(item, packs, text_boxes)]
+    if items and is_cluttered(labeler, image):
+        return [replace(item, confidence=CLUTTER_FACTOR * item.confidence) for item in items]
+    return items
+
+
+def load_downloaded_labeler() -> ObjectLabeler | None:
     path = get_labeler_path()
     if not path.exists():
         _log_missing_labeler_once(path)
-        return []
-    sensitivity = choose_sensitivity(image, packs, text_boxes)
-    tiles = classify_tiles(load_labeler(path), correct_white_balance(image), sensitivity)
-    detections = (found for found in merge_tiles(*tiles) if found.score >= min(CONFIDENCES))
-    items = map(_build_loose_item, detections)
-    return [item for item in items if not is_part_of_pack(item, packs, text_boxes)]
+        return None
+    return load_labeler(path)
 
 
 def choose_sensitivity(
@@ -62,18 +75,15 @@ def is_part_of_pack(
     item: RecognizedItem, packs: Sequence[RecognizedItem], text_boxes: Sequence[Box]
 ) -> bool:
     """Return whether the loose `item` is a pack that has its own row, or a picture on one."""
-    name = f" {normalize_name(item.name)} "
-    return sum(_measure_coverage(item.box, box) for box in text_boxes) > MAX_TEXT_COVERAGE or any(
-        is_same_food(item, pack)
-        or _measure_coverage(item.box, pack.box) > MAX_PACK_COVERAGE
-        or (_measure_coverage(item.box, pack.box) > 0 and name in f" {normalize_name(pack.name)} ")
-        for pack in packs
-        if pack.name
-    )
+    if item.box and item.box.measure_coverage(text_boxes) > MAX_TEXT_COVERAGE:
+        return True
+    return any(_belongs_to_pack(item, pack) for pack in packs if pack.name)
 
 
-def _measure_coverage(box: Box | None, other: Box | None) -> float:
-    return box.intersect(other).area / box.area if box and other else 0
+def _belongs_to_pack(item: RecognizedItem, pack: RecognizedItem) -> bool:
+    coverage = item.box.measure_coverage([pack.box]) if item.box and pack.box else 0
+    is_flavour = f" {normalize_name(item.name)} " in f" {normalize_name(pack.name)} "
+    return is_same_food(item, pack) or coverage > MAX_PACK_COVERAGE or (is_flavour and coverage > 0)
 
 
 def _build_loose_item(detection: Detection) -> RecognizedItem:
