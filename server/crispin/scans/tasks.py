@@ -5,11 +5,12 @@ from typing import Any
 from uuid import UUID
 
 from celery import current_app, shared_task
-from celery.signals import worker_ready
+from celery.signals import worker_process_init, worker_ready
 from django.utils import timezone
 from kombu.exceptions import OperationalError
 
 from crispin.scans.models import SCAN_TIMEOUT, ScanErrorCode, ScanJob, ScanState
+from crispin.scans.recognizers.interface import create_recognizer
 from crispin.scans.services import enforce_deadline, fail_scan, run_scan
 from crispin.scans.vision.labeler_file import download_labeler
 
@@ -21,8 +22,19 @@ SCAN_LIFETIME = timedelta(hours=24)
 @worker_ready.connect
 def start_labeler_download(**kwargs: Any) -> None:
     """Download in the background, so that a slow or failing download delays no scan."""
-    if "scans" in current_app.amqp.queues.consume_from:
+    if _is_scan_worker():
         Thread(target=download_labeler, daemon=True).start()
+
+
+@worker_process_init.connect
+def load_recognizer_models(**kwargs: Any) -> None:
+    """Loading takes seconds, for which the first scan would otherwise wait."""
+    if _is_scan_worker():
+        create_recognizer().load_models()
+
+
+def _is_scan_worker() -> bool:
+    return "scans" in current_app.amqp.queues.consume_from
 
 
 def queue_scan(scan_id: UUID) -> None:

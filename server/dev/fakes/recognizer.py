@@ -16,6 +16,9 @@ from crispin.scans.recognizers.interface import (
 class FixedRecognizer:
     """Finds milk and eggs, or a date in 10 days, in every photo that is not a single colour."""
 
+    def load_models(self) -> None:
+        pass
+
     def recognize_foods(self, image: Image.Image, context: ScanContext) -> Recognition:
         if _is_single_colour(image):
             return Recognition()

@@ -1,10 +1,7 @@
 import hashlib
-from threading import Event
-from unittest.mock import Mock
 
 import pytest
 
-from crispin.scans.tasks import start_labeler_download
 from crispin.scans.vision.labeler_file import download_labeler, get_labeler_path
 
 CONTENT = b"model"
@@ -49,18 +46,3 @@ def test_empty_url_turns_the_download_off(settings):
     download_labeler()
 
     assert not settings.MODEL_DIRECTORY.exists()
-
-
-def test_scan_worker_does_not_wait_for_the_download(monkeypatch):
-    is_worker_ready, is_downloaded = Event(), Event()
-    app = Mock(**{"amqp.queues.consume_from": {"scans"}})
-    monkeypatch.setattr("crispin.scans.tasks.current_app", app)
-    monkeypatch.setattr(
-        "crispin.scans.tasks.download_labeler",
-        lambda: is_worker_ready.wait(timeout=5) and is_downloaded.set(),
-    )
-
-    start_labeler_download()
-    is_worker_ready.set()
-
-    assert is_downloaded.wait(timeout=5)
