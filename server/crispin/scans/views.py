@@ -6,6 +6,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from crispin.accounts.authentication import AuthenticatedRequest
+from crispin.common.background import run_in_background
 from crispin.common.serializers import validate_input
 from crispin.scans.models import ScanErrorCode
 from crispin.scans.selectors import get_scan, get_scan_quota
@@ -26,8 +27,7 @@ class ScanListView(APIView):
     def post(self, request: AuthenticatedRequest) -> Response:
         """Start recognizing an uploaded photo. Repeating `id` returns the existing scan."""
         scan = create_scan(user=request.user, **validate_input(NewScanSerializer, request.data))
-        queue_scan(scan.id)
-        scan.refresh_from_db()
+        run_in_background(lambda: queue_scan(scan.id))
         return Response(ScanSerializer(scan).data, status=201)
 
 

@@ -8,7 +8,7 @@ from crispin.scans.recognizers.model_output import parse_model_output
 from crispin.scans.recognizers.model_server import merge_pack_details
 from dev.recognition import SAMPLE_DIRECTORY
 from tests.images import build_image_bytes
-from tests.scans.api import get_remaining_count, post_scan
+from tests.scans.api import get_remaining_count, scan_photo
 from tests.scans.builders import build_row, describe_items
 
 MILK = {"name": "milk", "category": "dairy", "quantity": 2, "unit": "l", "certainty": "high"}
@@ -26,13 +26,13 @@ def parse_entries(*entries):
 
 
 def get_failure(client):
-    return post_scan(client, TINY_PHOTO).json()["error"], get_remaining_count(client)
+    return scan_photo(client, TINY_PHOTO)["error"], get_remaining_count(client)
 
 
 def test_model_names_the_food_and_the_reader_supplies_date_and_barcode(client, model_server):
     model_server.respond_with_json({"items": [{"name": "Greek yoghurt", "date": "2027-11-28"}]})
 
-    [item] = post_scan(client, (SAMPLE_DIRECTORY / "pack.jpg").read_bytes()).json()["items"]
+    [item] = scan_photo(client, (SAMPLE_DIRECTORY / "pack.jpg").read_bytes())["items"]
 
     expected = ("Greek yoghurt", "2027-01-28", "02012345000018")
     assert (item["name"], item["printedDate"], item["barcode"]) == expected

@@ -15,7 +15,7 @@ from dev.factories.inventory import IngredientFactory
 from dev.factories.scans import ScanJobFactory
 from tests.clients import create_client, get_error
 from tests.images import build_image_bytes, upload_photo
-from tests.scans.api import get_scan, post_scan
+from tests.scans.api import post_scan, scan_photo
 
 BLANK_PHOTO = build_image_bytes(size=(1, 1))
 
@@ -27,7 +27,7 @@ def purge_after(time_machine, **duration):
 
 
 def test_ready_scan_lists_every_field_of_a_row(client):
-    scan = get_scan(client, post_scan(client).json())
+    scan = scan_photo(client)
 
     assert scan["state"] == "ready"
     assert scan["items"][1] == {
@@ -47,7 +47,7 @@ def test_ready_scan_lists_every_field_of_a_row(client):
 
 
 def test_date_scan_returns_the_date_and_its_kind(client):
-    scan = post_scan(client, purpose="date").json()
+    scan = scan_photo(client, purpose="date")
 
     expected_date = ScanJob.objects.get().local_date + timedelta(days=10)
     assert (scan["printedDate"], scan["dateKind"]) == (expected_date.isoformat(), "use_by")
@@ -55,7 +55,7 @@ def test_date_scan_returns_the_date_and_its_kind(client):
 
 @pytest.mark.parametrize(("purpose", "error"), [("foods", "no_food"), ("date", "no_date")])
 def test_scan_of_a_blank_photo_fails_with_its_own_code(client, purpose, error):
-    scan = post_scan(client, BLANK_PHOTO, purpose=purpose).json()
+    scan = scan_photo(client, BLANK_PHOTO, purpose=purpose)
 
     assert (scan["state"], scan["error"], scan["items"]) == ("failed", error, [])
 
@@ -86,7 +86,7 @@ def test_reusing_the_scan_id_of_another_account_does_not_reveal_its_scan(client)
 
 
 def test_household_member_sees_the_photo_and_its_crops(client, user):
-    scan = post_scan(client).json()
+    scan = scan_photo(client)
     member = create_client(UserFactory(household=user.household))
 
     keys = [scan["photoKey"], scan["items"][0]["cropKey"]]
@@ -94,7 +94,7 @@ def test_household_member_sees_the_photo_and_its_crops(client, user):
 
 
 def test_another_household_sees_neither_the_photo_nor_its_crops(client):
-    scan = post_scan(client).json()
+    scan = scan_photo(client)
     other_client = create_client(UserFactory())
 
     keys = [scan["photoKey"], scan["items"][0]["cropKey"]]
@@ -118,7 +118,7 @@ def test_result_photo_and_crops_are_purged_after_24_hours(client, time_machine, 
 
 
 def test_crop_of_a_saved_row_outlives_its_scan(client, user, time_machine):
-    crop_key = post_scan(client).json()["items"][0]["cropKey"]
+    crop_key = scan_photo(client)["items"][0]["cropKey"]
     IngredientFactory(owner=user, crop_id=crop_key)
 
     purge_after(time_machine, hours=25)
@@ -127,7 +127,7 @@ def test_crop_of_a_saved_row_outlives_its_scan(client, user, time_machine):
 
 
 def test_export_holds_only_the_scans_of_the_account(client, user):
-    scan = post_scan(client).json()
+    scan = scan_photo(client)
     ScanJobFactory()
 
     assert json.loads(json.dumps(export_user_data(user))) == {"scans": [scan]}

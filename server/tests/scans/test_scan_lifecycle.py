@@ -8,12 +8,12 @@ from crispin.realtime.events import Topic
 from crispin.scans.models import ScanJob
 from crispin.scans.tasks import fail_overdue_scans, process_scan
 from dev.fakes.recognizer import FixedRecognizer
-from tests.scans.api import get_remaining_count, get_scan, post_scan
+from tests.scans.api import get_remaining_count, get_scan, post_scan, scan_photo
 
 
 @pytest.fixture
 def queued_scan(client, stopped_worker):
-    return post_scan(client).json()
+    return scan_photo(client)
 
 
 @pytest.fixture
@@ -65,7 +65,7 @@ def test_worker_skips_a_scan_that_is_already_overdue(queued_scan, set_scan_age, 
 def test_result_that_arrives_after_the_deadline_is_discarded(client, set_scan_age, monkeypatch):
     run_during_recognition(monkeypatch, lambda: set_scan_age(61))
 
-    scan = post_scan(client).json()
+    scan = scan_photo(client)
 
     assert (scan["error"], scan["items"]) == ("scan_timeout", [])
 
@@ -83,7 +83,7 @@ def test_redelivered_task_does_not_recognize_the_photo_again(queued_scan, monkey
 def test_broker_outage_fails_and_refunds_the_scan_at_once(client, monkeypatch):
     monkeypatch.setattr(process_scan, "delay", Mock(side_effect=OperationalError))
 
-    scan = post_scan(client).json()
+    scan = scan_photo(client)
 
     assert (scan["error"], get_remaining_count(client)) == ("scan_failed", 20)
 
@@ -91,7 +91,7 @@ def test_broker_outage_fails_and_refunds_the_scan_at_once(client, monkeypatch):
 def test_recognizer_exception_fails_and_refunds_the_scan(client, monkeypatch):
     run_during_recognition(monkeypatch, Mock(side_effect=MemoryError))
 
-    scan = post_scan(client).json()
+    scan = scan_photo(client)
 
     assert (scan["error"], get_remaining_count(client)) == ("scan_failed", 20)
 
@@ -111,7 +111,7 @@ def test_scan_cancelled_during_recognition_stays_cancelled(client, queued_scan, 
 
 
 def test_cancelling_a_ready_scan_changes_nothing(client):
-    scan = post_scan(client).json()
+    scan = scan_photo(client)
 
     client.delete(f"/scans/{scan['id']}")
 

@@ -9,7 +9,7 @@ from dev.factories.accounts import UserFactory
 from tests.clients import create_client, get_error
 from tests.concurrency import run_concurrently
 from tests.images import build_image_bytes, upload_photo
-from tests.scans.api import get_remaining_count, post_scan
+from tests.scans.api import get_remaining_count, post_scan, scan_photo
 
 SEOUL_23_50 = datetime(2027, 3, 9, 14, 50, tzinfo=UTC)
 
@@ -61,14 +61,14 @@ def test_photo_without_food_counts(client):
 
 def test_repeating_the_last_scan_of_the_day_returns_it(client, user):
     consume_scans(user, 19)
-    scan = post_scan(client).json()
+    scan = scan_photo(client)
 
     assert post_scan(client, id=scan["id"], photoKey=scan["photoKey"]).json() == scan
 
 
 def test_cancelling_twice_refunds_once(client, user, stopped_worker):
     consume_scans(user, 5)
-    scan = post_scan(client).json()
+    scan = scan_photo(client)
 
     client.delete(f"/scans/{scan['id']}")
     client.delete(f"/scans/{scan['id']}")
