@@ -45,7 +45,7 @@ test("a review keeps its corrections after the app is closed", async ({ scanPhot
   const { account, page } = await scanPhoto(SHELF_PHOTO);
   const purchasedOn = getDateInDays(-2);
   await getCheckbox(page, "Milk").click();
-  await pickDate(page, "Purchased", purchasedOn);
+  await pickDate(page, "All purchased on", purchasedOn);
   await getButton(page, /^Edit Eggs/).click();
   await page.getByLabel("Quantity").fill("4");
   await getButton(page, "Keep this item").click();
@@ -57,6 +57,18 @@ test("a review keeps its corrections after the app is closed", async ({ scanPhot
   await expect(getButton(page, /^Eggs, 4 pcs/)).toBeVisible();
   await expect(getVisibleText(page, "Finish your scan")).toBeHidden();
   await expect.poll(() => listIngredients(account)).toMatchObject([{ purchasedOn }]);
+});
+
+test("a review that Undo brought back can be saved again", async ({ scanPhoto }) => {
+  const { account, page } = await scanPhoto(SHELF_PHOTO);
+  await getButton(page, "Save 2 items").click();
+  await getButton(page, "Undo").click();
+
+  await getButton(page, /^Finish your scan/).click();
+  await getCheckbox(page, "Eggs").click();
+  await getButton(page, "Save 1 item").click();
+
+  await expect.poll(() => listIngredients(account)).toMatchObject([{ name: "Milk" }]);
 });
 
 test("a missed food takes one name", async ({ scanPhoto }) => {

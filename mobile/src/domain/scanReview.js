@@ -1,14 +1,9 @@
-// A draft is `{ scanId, photoKey, purchasedOn, rows }`. A row is `{ id, mark, isChecked, cropKey,
-// values }`, where `values` are those of the entry form. All of it is JSON, as it is stored.
+// A draft is `{ scanId, photoKey, purchasedOn, isMostlyUnsure?, rows }`. A row is `{ id, mark,
+// isChecked, cropKey, values }`, where `values` are those of the entry form. It is stored as JSON.
 import { v5 as deriveUuid } from "uuid";
 
 import { buildEntryIngredients } from "./entryIngredients";
-import {
-  EMPTY_ENTRY_VALUES,
-  getBarcodeValues,
-  parseEntryName,
-  restoreInvalidValues,
-} from "./entryValues";
+import { EMPTY_ENTRY_VALUES, getBarcodeValues, parseEntryName } from "./entryValues";
 import { normalizeName } from "./foodNames";
 import { buildIngredientCreation } from "./ingredientChanges";
 import { quoteName } from "./quickEntry";
@@ -24,18 +19,20 @@ const MIN_CHECKED_CONFIDENCE = 0.6;
  * @param {(barcode: string) => object | null} context.findKnownProduct
  */
 export function createScanDraft(scan, { today, stock, findKnownProduct }) {
+  const isSure = (item) =>
+    item.confidence >= MIN_CHECKED_CONFIDENCE || (item.barcode && findKnownProduct(item.barcode));
   const emptyDraft = {
     scanId: scan.id,
     photoKey: scan.photoKey,
     purchasedOn: scan.purchasedOn ?? today,
+    isMostlyUnsure: scan.items.filter(isSure).length < scan.items.length / 2,
     rows: [],
   };
   const stockKeys = new Set(stock.flatMap(listIdentityKeys));
   const rows = scan.items.map((item) => {
     const product = item.barcode && findKnownProduct(item.barcode);
     const values = buildItemValues(item, product);
-    const isSure = Boolean(product) || item.confidence >= MIN_CHECKED_CONFIDENCE;
-    const confidenceMark = isSure ? "sure" : "unsure";
+    const confidenceMark = isSure(item) ? "sure" : "unsure";
     const itemKeys = listIdentityKeys({ ...item, name: values.name });
     const mark = itemKeys.some((key) => stockKeys.has(key)) ? "inStock" : confidenceMark;
     return { mark, isChecked: mark === "sure", cropKey: item.cropKey, values };
@@ -48,9 +45,9 @@ export function reduceScanDraft(draft, action) {
     case "toggleRow":
       return updateRow(draft, action.rowId, (row) => ({ isChecked: !row.isChecked }));
     case "editRow":
-      return updateRow(draft, action.rowId, (row) => ({
+      return updateRow(draft, action.rowId, () => ({
         isChecked: action.isChecked,
-        values: restoreInvalidValues(action.values, row.values),
+        values: action.values,
       }));
     case "addRows":
       return appendRows(

@@ -1,3 +1,4 @@
+import isEmpty from "lodash/isEmpty";
 import { FormProvider } from "react-hook-form";
 
 import { FoodTile } from "@/components/artwork/FoodTile";
@@ -6,16 +7,19 @@ import { NameField } from "@/components/ingredientForm/NameField";
 import { Sheet } from "@/components/overlays/Sheet";
 import { Button } from "@/components/themed/Button";
 import { translate } from "@/constants/i18n";
+import { useToday } from "@/contexts/TodayContext";
+import { validateEntry } from "@/domain/entryValues";
 import { useEntryForm } from "@/hooks/ingredientForm/useEntryForm";
 
 import { ReviewBadge } from "./ReviewMark";
 
 const SHEET_MARGIN = 20;
 
-/** `review` is the result of `useScanReview`. Dismissing the sheet keeps the corrections too. */
+/** `review` is the result of `useScanReview`. Dismissing the sheet keeps valid corrections too. */
 export function EditRowSheet({ review, row, onClose }) {
   const { form, values } = useEntryForm(row.values);
   const ingredient = review.buildIngredient({ ...row, values });
+  const isValid = isEmpty(validateEntry(values, useToday()));
 
   function finishEditing(isChecked) {
     review.editRow(row.id, form.getValues(), isChecked);
@@ -29,7 +33,8 @@ export function EditRowSheet({ review, row, onClose }) {
       leading={<FoodTile food={ingredient} photoKey={row.cropKey} size={52} />}
       trailing={<ReviewBadge mark={row.mark} />}
       onOpen={() => values.name === "" && form.setFocus("name")}
-      onClose={() => finishEditing(row.isChecked)}
+      hasChanges={form.formState.isDirty && !isValid}
+      onClose={() => (isValid ? finishEditing(row.isChecked) : onClose())}
     >
       <FormProvider {...form}>
         <NameField margin={SHEET_MARGIN} onSubmit={keepRow} />

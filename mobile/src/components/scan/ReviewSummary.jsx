@@ -1,71 +1,36 @@
-import { parseISO } from "date-fns";
-import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { ButlerAvatar } from "@/components/artwork/Butler";
 import { RemotePhoto } from "@/components/artwork/RemotePhoto";
-import { RowCard } from "@/components/themed/Card";
-import { ListRow } from "@/components/themed/ListRow";
+import { Notice } from "@/components/themed/Notice";
 import { Text } from "@/components/themed/Text";
 import { translate } from "@/constants/i18n";
-import { useServices } from "@/contexts/ServicesContext";
-import { useToday } from "@/contexts/TodayContext";
-import { toCalendarDate } from "@/domain/dates";
-import { formatDay } from "@/domain/dateText";
 import { useButlerLine } from "@/hooks/useButler";
 
-export function ReviewSummary({ draft }) {
+export function ReviewSummary({ draft: { rows, photoKey, isMostlyUnsure } }) {
   const hint = useButlerLine("scanReview.hint");
-  const foundCount = draft.rows.filter((row) => row.mark !== "added").length;
-  return (
-    <View style={styles.summary}>
-      <ButlerAvatar pose="happy" size={52} />
-      <View style={styles.texts}>
-        <Text role="heading" variant="titleLarge">
-          {translate("scanReview.found", { count: foundCount })}
-        </Text>
-        <Text color="onSurfaceVariant">{hint}</Text>
-      </View>
-      <RemotePhoto
-        photoKey={draft.photoKey}
-        label={translate("scanReview.photo")}
-        style={styles.photo}
-      />
-    </View>
-  );
-}
-
-/** Sets the purchase date of every row. */
-export function PurchaseDateRow({ purchasedOn, onChange }) {
-  const { DateTimePicker } = useServices();
-  const today = useToday();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const title = translate("ingredientForm.purchasedOn");
-
-  function handleConfirm(date) {
-    setIsPickerOpen(false);
-    onChange(toCalendarDate(date));
-  }
-
+  const foundCount = rows.filter((row) => row.mark !== "added").length;
   return (
     <>
-      <RowCard>
-        <ListRow
-          icon="calendar-blank-outline"
-          title={title}
-          subtitle={translate("scanReview.purchaseHint")}
-          value={formatDay(purchasedOn, today)}
-          onPress={() => setIsPickerOpen(true)}
+      <View style={styles.summary}>
+        <ButlerAvatar pose={isMostlyUnsure ? "searching" : "happy"} size={52} />
+        <View style={styles.texts}>
+          <Text role="heading" variant="titleLarge">
+            {translate("scanReview.found", { count: foundCount })}
+          </Text>
+          <Text color="onSurfaceVariant">{hint}</Text>
+        </View>
+        <RemotePhoto
+          photoKey={photoKey}
+          label={translate("scanReview.photo")}
+          style={styles.photo}
         />
-      </RowCard>
-      {isPickerOpen && (
-        <DateTimePicker
-          title={title}
-          mode="date"
-          value={parseISO(purchasedOn)}
-          maximumDate={parseISO(today)}
-          onConfirm={handleConfirm}
-          onCancel={() => setIsPickerOpen(false)}
+      </View>
+      {isMostlyUnsure && (
+        <Notice
+          icon="lightbulb-on-outline"
+          title={translate("scanReview.mostlyUnsure.title")}
+          message={translate("scanReview.mostlyUnsure.message")}
         />
       )}
     </>

@@ -3,9 +3,10 @@ import { useState } from "react";
 import { Screen, ScreenScrollView } from "@/components/layout/Screen";
 import { StackHeader } from "@/components/layout/StackHeader";
 import { ConfirmDialog } from "@/components/overlays/ConfirmDialog";
+import { PurchaseDateCard } from "@/components/scan/PurchaseDateCard";
 import { ReviewSections } from "@/components/scan/ReviewSections";
 import { AddRowSheet, EditRowSheet } from "@/components/scan/ReviewSheets";
-import { PurchaseDateRow, ReviewSummary } from "@/components/scan/ReviewSummary";
+import { ReviewSummary } from "@/components/scan/ReviewSummary";
 import { Button } from "@/components/themed/Button";
 import { TextButton } from "@/components/themed/TextButton";
 import { translate } from "@/constants/i18n";
@@ -61,7 +62,7 @@ export function ScanReviewScreen({ navigation }) {
     >
       <ScreenScrollView>
         <ReviewSummary draft={draft} />
-        <PurchaseDateRow purchasedOn={draft.purchasedOn} onChange={review.setPurchaseDate} />
+        <PurchaseDateCard purchasedOn={draft.purchasedOn} onChange={review.setPurchaseDate} />
         <ReviewSections review={review} onEditRow={(row) => setOverlay({ type: "edit", row })} />
         <Button
           isSmall

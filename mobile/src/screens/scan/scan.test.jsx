@@ -131,3 +131,19 @@ test("a missed food's name stays when its sheet is dismissed and reopened", asyn
 
   expect(screen.getByLabelText("Name")).toHaveDisplayValue("spinach, 4 eg");
 });
+
+test("dismissing an invalid correction asks first", async () => {
+  const { pressButton } = await takePhoto([{}]);
+  await pressButton(/^Edit Milk/);
+  fireEvent.changeText(screen.getByLabelText("Quantity"), "1,2,3");
+
+  await pressButton("Close");
+
+  expect(screen.getByText("Discard your changes?")).toBeOnTheScreen();
+});
+
+test("a review of mostly unsure rows says which photos work better", async () => {
+  await takePhoto([{ items: [buildScanItem({ confidence: 0.4 })] }]);
+
+  expect(await screen.findByText(/one shelf up close/)).toBeOnTheScreen();
+});
