@@ -6,7 +6,11 @@ export const FONT_FAMILIES = {
   extraBold: "Figtree_800ExtraBold",
 };
 
+/** Above this font scale, layouts give text more room. */
+export const LARGE_FONT_SCALE = 1.3;
 export const MAX_FONT_SCALE = 2;
+/** Headings stop growing at this size, so they scale less than body text, as on iOS and Android. */
+export const MAX_FONT_SIZE = 38;
 
 // The family selects the weight: with `fontWeight`, Android would use the system font instead.
 function buildVariant(fontSize, lineHeight, weight, letterSpacing = 0) {

@@ -1,15 +1,16 @@
+import clamp from "lodash/clamp";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { clamp } from "react-native-reanimated";
 
 import { Box } from "@/components/themed/Box";
 import { Icon } from "@/components/themed/Icon";
+import { useFontScale } from "@/hooks/useFontScale";
 
 import { Butler } from "./Butler";
 
 /** The butler on a disc, for full-screen states. `children` are further positioned Stickers. */
 export function ButlerScene({ butlerId, pose, icon, children }) {
-  // On a short screen the scene gives way to the text and the buttons below it.
-  const size = clamp((useWindowDimensions().height - 360) * 0.46, 96, 220);
+  // On a short screen, or with large text, the scene gives way to the text and the buttons.
+  const size = clamp((useWindowDimensions().height - 360 * useFontScale()) * 0.46, 96, 220);
   return (
     <View style={{ width: size, height: size * 1.05 }}>
       <Box background="primaryContainer" style={[styles.disc, { width: size, height: size }]} />

@@ -6,8 +6,11 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Box } from "@/components/themed/Box";
 import { Divider } from "@/components/themed/Divider";
+import { MaxFontScaleContext } from "@/components/themed/Text";
 
 import { Snackbar } from "./Snackbar";
+
+const FIXED_REGION_FONT_SCALE = 1.4;
 
 const FooterHeightContext = createContext(0);
 
@@ -35,7 +38,7 @@ export function Screen({
       background={background}
       style={[styles.fill, { paddingTop: isFullBleed ? 0 : insets.top }]}
     >
-      {header}
+      <MaxFontScaleContext value={FIXED_REGION_FONT_SCALE}>{header}</MaxFontScaleContext>
       <View style={[styles.fill, !footer && { marginBottom: bottomInset }]}>
         <FooterHeightContext value={footerHeight}>{children}</FooterHeightContext>
         <KeyboardStickyView
@@ -55,7 +58,7 @@ export function Screen({
               onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
               style={styles.footer}
             >
-              {footer}
+              <MaxFontScaleContext value={FIXED_REGION_FONT_SCALE}>{footer}</MaxFontScaleContext>
             </View>
           </Box>
         </KeyboardStickyView>

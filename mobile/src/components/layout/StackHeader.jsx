@@ -13,13 +13,7 @@ export function StackHeader({ title, isModal, trailing, onBack }) {
         <BackButton isModal={isModal} onPress={onBack} />
       </View>
       {title && (
-        <Text
-          role="heading"
-          variant="titleLarge"
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.5}
-          style={styles.title}
-        >
+        <Text role="heading" variant="titleLarge" numberOfLines={1} style={styles.title}>
           {title}
         </Text>
       )}

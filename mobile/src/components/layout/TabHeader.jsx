@@ -7,13 +7,7 @@ import { Text } from "@/components/themed/Text";
 export function TabHeader({ title }) {
   return (
     <View style={styles.header}>
-      <Text
-        role="heading"
-        variant="headlineMedium"
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.5}
-        style={styles.title}
-      >
+      <Text role="heading" variant="headlineMedium" numberOfLines={1} style={styles.title}>
         {title}
       </Text>
       <AlertsButton />

@@ -1,4 +1,5 @@
 import { ScrollView, StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { ErrorNotice } from "@/components/states/ErrorNotice";
 import { Box } from "@/components/themed/Box";
@@ -22,8 +23,10 @@ export function ConfirmDialog({
   onConfirm,
   onCancel,
 }) {
+  const insets = useSafeAreaInsets();
+  const safeAreaStyle = { marginTop: insets.top, marginBottom: insets.bottom };
   return (
-    <Overlay label={title} onClose={onCancel} style={styles.layer}>
+    <Overlay label={title} onClose={onCancel} style={[styles.layer, safeAreaStyle]}>
       <Box background="surface" border="outlineVariant" style={styles.dialog}>
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           <Box style={styles.icon}>
@@ -51,7 +54,7 @@ export function ConfirmDialog({
 
 const styles = StyleSheet.create({
   layer: { alignItems: "center", justifyContent: "center", padding: 24 },
-  dialog: { width: "100%", maxWidth: 400, maxHeight: "90%", borderRadius: 28 },
+  dialog: { width: "100%", maxWidth: 400, flexShrink: 1, borderRadius: 28, overflow: "hidden" },
   content: { gap: 8, padding: 22 },
   icon: { alignItems: "center", marginBottom: 8 },
   message: { marginBottom: 10 },

@@ -3,8 +3,10 @@ import { Keyboard, Pressable, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView, KeyboardController } from "react-native-keyboard-controller";
 
 import { FadeInView } from "@/components/themed/Motion";
+import { MaxFontScaleContext } from "@/components/themed/Text";
 import { BACKDROP_COLOR } from "@/constants/colors";
 import { translate } from "@/constants/i18n";
+import { MAX_FONT_SCALE } from "@/constants/typography";
 
 import { StackedModal } from "./StackedModal";
 
@@ -45,7 +47,7 @@ export function Overlay({ label, avoidsKeyboard = true, onClose, style, children
             pointerEvents="box-none"
             style={[styles.layer, style]}
           >
-            {children}
+            <MaxFontScaleContext value={MAX_FONT_SCALE}>{children}</MaxFontScaleContext>
           </View>
         </KeyboardAvoidingView>
       </FadeInView>

@@ -1,14 +1,17 @@
 import { StyleSheet, View } from "react-native";
 
-import { Icon } from "@/components/themed/Icon";
-import { Text } from "@/components/themed/Text";
+import { useFontScale } from "@/hooks/useFontScale";
+
+import { Icon } from "./Icon";
+import { Text } from "./Text";
 
 /** A line of text after an icon. Other props go to Text. */
 export function IconText({ icon, text, color = "onSurfaceVariant", iconColor = color, ...props }) {
+  const iconSize = 16 * useFontScale();
   return (
     <View style={styles.row}>
       <View style={styles.icon}>
-        <Icon name={icon} size={16} color={iconColor} />
+        <Icon name={icon} size={iconSize} color={iconColor} />
       </View>
       <Text variant="bodySmall" color={color} style={styles.text} {...props}>
         {text}

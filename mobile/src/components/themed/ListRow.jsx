@@ -1,6 +1,9 @@
 import { StyleSheet, View } from "react-native";
 import { ActivityIndicator } from "react-native-paper";
 
+import { LARGE_FONT_SCALE } from "@/constants/typography";
+import { useFontScale } from "@/hooks/useFontScale";
+
 import { Icon } from "./Icon";
 import { IconTile } from "./IconTile";
 import { Text } from "./Text";
@@ -22,11 +25,18 @@ export function ListRow({
   trailing = onPress && !isDestructive && <Icon name="chevron-right" />,
   ...props
 }) {
+  const isTextLarge = useFontScale() > LARGE_FONT_SCALE;
+  const rowStyle = [styles.row, isTextLarge && styles.wrappingRow];
+  const valueText = Boolean(value) && (
+    <Text color="onSurfaceVariant" numberOfLines={1}>
+      {value}
+    </Text>
+  );
   const content = (
     <>
       {icon && <IconTile icon={icon} tone={isDestructive ? "error" : "primary"} />}
       {leading}
-      <View style={styles.texts}>
+      <View style={isTextLarge ? styles.wideTexts : styles.texts}>
         <Text variant="titleMedium" color={isDestructive ? "error" : "onSurface"} numberOfLines={2}>
           {title}
         </Text>
@@ -35,25 +45,24 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
+        {isTextLarge && valueText}
       </View>
-      {Boolean(value) && (
-        <Text color="onSurfaceVariant" numberOfLines={1} style={styles.value}>
-          {value}
-        </Text>
+      {!isTextLarge && valueText && (
+        <View style={[styles.value, trailing && styles.valueBeforeTrailing]}>{valueText}</View>
       )}
       {isLoading ? <ActivityIndicator size={20} /> : trailing}
     </>
   );
 
   if (!onPress) {
-    return <View style={styles.row}>{content}</View>;
+    return <View style={rowStyle}>{content}</View>;
   }
   return (
     <Touchable
       label={[title, subtitle, value].filter(Boolean).join(", ")}
       disabled={isLoading}
       onPress={onPress}
-      style={styles.row}
+      style={rowStyle}
       {...props}
     >
       {content}
@@ -83,7 +92,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 8,
   },
+  wrappingRow: { flexWrap: "wrap", alignContent: "center", justifyContent: "flex-end" },
   factRow: { minHeight: 46 },
   texts: { flex: 1 },
-  value: { maxWidth: "40%", marginRight: -8 },
+  wideTexts: { flexGrow: 1, flexBasis: 164 },
+  value: { maxWidth: "40%" },
+  valueBeforeTrailing: { marginRight: -8 },
 });

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 
+import { LARGE_FONT_SCALE } from "@/constants/typography";
 import { useServices } from "@/contexts/ServicesContext";
 
 import { Box } from "./Box";
@@ -69,6 +70,8 @@ function Segment({ option, isSelected, onPress }) {
       role="radio"
       aria-checked={isSelected}
       label={option.accessibilityLabel ?? option.label}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={option.label}
       hitSlop={{ top: 5, bottom: 5 }}
       onPress={onPress}
       style={styles.segment}
@@ -79,6 +82,7 @@ function Segment({ option, isSelected, onPress }) {
         weight={isSelected ? "bold" : "semiBold"}
         color={textColor}
         align="center"
+        maxFontSizeMultiplier={LARGE_FONT_SCALE}
         style={styles.label}
       >
         {option.label}
