@@ -91,3 +91,13 @@ test("a change of live text is announced on iOS, which has no live regions", asy
   const expectedCalls = Platform.select({ ios: [["3 days"]], android: [] });
   expect(services.screenReader.announceText.mock.calls).toEqual(expectedCalls);
 });
+
+test("a screen reader identifies a tab by its role, or on iOS by its value", async () => {
+  await renderApp();
+
+  const [role, options] = Platform.select({
+    ios: ["button", { value: { text: "tab, 2 of 4" } }],
+    android: ["tab"],
+  });
+  expect(screen.getByRole(role, { name: "Recipes", ...options })).toBeOnTheScreen();
+});

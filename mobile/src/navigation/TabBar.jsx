@@ -1,6 +1,6 @@
 import { BottomTabBarHeightCallbackContext } from "@react-navigation/bottom-tabs";
 import { useContext } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 
 import { Box } from "@/components/themed/Box";
 import { CountBadge } from "@/components/themed/CountBadge";
@@ -10,6 +10,7 @@ import { TransitionView } from "@/components/themed/Motion";
 import { Text } from "@/components/themed/Text";
 import { Touchable } from "@/components/themed/Touchable";
 import { translate } from "@/constants/i18n";
+import { LARGE_FONT_SCALE } from "@/constants/typography";
 import { useServices } from "@/contexts/ServicesContext";
 import { useSharingUnreadCount } from "@/hooks/queries/sharingUnread";
 
@@ -20,7 +21,8 @@ const TABS = {
   Share: { icon: "hand-heart", hasAdBanner: true },
 };
 
-export const TAB_ROLE = "tab";
+/** iOS has no trait for a tab, so there a tab is a button whose value names its position. */
+export const TAB_ROLE = Platform.select({ ios: "button", default: "tab" });
 
 export function TabBar({ state, navigation, insets }) {
   const { AdBanner, haptics } = useServices();
@@ -46,10 +48,14 @@ export function TabBar({ state, navigation, insets }) {
       {TABS[selectedRoute.name].hasAdBanner && <AdBanner />}
       <Divider />
       <View role="tablist" style={styles.tabs}>
-        {state.routes.map((route) => (
+        {state.routes.map((route, index) => (
           <Tab
             key={route.key}
             name={route.name}
+            positionText={translate("common.tabPosition", {
+              position: index + 1,
+              total: state.routes.length,
+            })}
             unreadCount={route.name === "Share" ? sharingUnreadCount : 0}
             isSelected={route === selectedRoute}
             onPress={() => selectRoute(route)}
@@ -60,7 +66,7 @@ export function TabBar({ state, navigation, insets }) {
   );
 }
 
-function Tab({ name, unreadCount, isSelected, onPress }) {
+function Tab({ name, positionText, unreadCount, isSelected, onPress }) {
   const { icon } = TABS[name];
   const label = translate(`tabs.${name}`);
   const color = isSelected ? "primary" : "onSurfaceVariant";
@@ -71,6 +77,9 @@ function Tab({ name, unreadCount, isSelected, onPress }) {
       role={TAB_ROLE}
       label={translate("common.withUnreadCount", { label, count: unreadCount })}
       aria-selected={isSelected}
+      aria-valuetext={Platform.select({ ios: positionText })}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
       onPress={onPress}
       style={styles.tab}
     >
@@ -85,7 +94,7 @@ function Tab({ name, unreadCount, isSelected, onPress }) {
         variant="labelMedium"
         weight={isSelected ? "bold" : "medium"}
         color={color}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={LARGE_FONT_SCALE}
       >
         {label}
       </Text>
