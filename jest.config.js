@@ -6,18 +6,22 @@ const sharedOptions = {
   moduleNameMapper: {
     "^@/(.*)$": "<rootDir>/mobile/src/$1",
     "^@tests/(.*)$": "<rootDir>/tests/$1",
-    // The CommonJS builds of these components raise worklet errors.
-    "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src",
+    // Metro bundles these from source. Their CommonJS builds load slowly or raise worklet errors.
+    "^(@gorhom/bottom-sheet|react-native-gesture-handler|react-native-paper)$": "$1/src",
     "^(react-native-gesture-handler)/(ReanimatedSwipeable)$": "$1/src/components/$2",
   },
-  transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
-    pattern.replace("(?!(", "(?!(uuid|@gorhom|"),
-  ),
+  transformIgnorePatterns: [
+    ...expoPreset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace("(?!(", "(?!(uuid|@gorhom|"),
+    ),
+    "/lib/commonjs/",
+  ],
 };
 
 // `*.test.js` files render nothing and run once. `*.test.jsx` files run under both phone presets.
 module.exports = {
-  testTimeout: 60_000,
+  // With a cold cache, the first test also compiles the libraries that it renders.
+  testTimeout: 180_000,
   projects: [
     {
       ...sharedOptions,
