@@ -10,7 +10,7 @@ suspended   is the authorized account after its suspension
 import pytest
 
 from crispin.accounts.models import AccountStatus, User
-from crispin.sharing.services import block_user
+from crispin.sharing.services.users import block_user
 from dev.factories.accounts import UserFactory
 from dev.factories.sharing import HOME_CELL
 from tests.api.operations import OPERATIONS, call_operation, roll_back_changes
@@ -66,6 +66,7 @@ EXPECTED_STATUS_CODES = {
     "setRecipeSaved":         (200, 401, 404, 200, 200),
     # Sharer
     "listOwnListings":        (200, 401, 200, 200, 200),
+    "listHouseholdListings":  (200, 401, 200, 200, 200),
     "createListing":          (201, 401, 409, 201, 403),
     "updateListing":          (200, 401, 404, 200, 403),
     "relistListing":          (200, 401, 404, 200, 403),
