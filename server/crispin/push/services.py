@@ -1,13 +1,23 @@
-from typing import Any
+from collections.abc import Iterable
+from typing import Any, NamedTuple
 from uuid import UUID, uuid4
 
 from django.db import transaction
 
 from crispin.accounts.models import DeviceSession
+from crispin.common.durable_tasks import queue_tasks
 from crispin.common.errors import UnauthorizedError
 from crispin.push.models import Device
 from crispin.push.selectors import list_enabled_platforms
 from crispin.push.tasks import send_push
+
+
+class UserMessage(NamedTuple):
+    user_id: UUID
+    title: str
+    body: str
+    # Names the screen that a tap opens, as `{"route": ..., "params": {...}}`.
+    data: dict[str, Any]
 
 
 @transaction.atomic
@@ -22,14 +32,15 @@ def register_device(*, session: DeviceSession, token: str, platform: str) -> Non
     )
 
 
+def notify_users(messages: Iterable[UserMessage]) -> None:
+    """Queue a push for each message, with one INSERT in the caller's transaction."""
+    if list_enabled_platforms():
+        argument_sets = [
+            message._asdict() | {"user_id": str(message.user_id), "push_id": str(uuid4())}
+            for message in messages
+        ]
+        queue_tasks(send_push.name, argument_sets)
+
+
 def notify_user(*, user_id: UUID, title: str, body: str, data: dict[str, Any]) -> None:
-    """Queue a push once the transaction commits. A broker failure is logged, not raised.
-
-    A tap opens the screen that `data` names as `{"route": ..., "params": {...}}`.
-    """
-
-    def queue_push() -> None:
-        if list_enabled_platforms():
-            send_push.delay(push_id=uuid4(), user_id=user_id, title=title, body=body, data=data)
-
-    transaction.on_commit(queue_push, robust=True)
+    notify_users([UserMessage(user_id, title, body, data)])
