@@ -1,11 +1,10 @@
 import io
-from collections.abc import AsyncIterator, Iterable
+from collections.abc import Iterable, Iterator
 from importlib import import_module
 from typing import Any
 from zipfile import ZIP_DEFLATED, ZipFile
 
 import orjson
-from asgiref.sync import sync_to_async
 from django.apps import apps
 from django.utils.module_loading import module_has_submodule
 
@@ -41,17 +40,16 @@ def export_json(user: User) -> bytes:
     return orjson.dumps(sections, default=str, option=orjson.OPT_INDENT_2 | orjson.OPT_UTC_Z)
 
 
-def export_archive(user: User) -> AsyncIterator[bytes]:
+def export_archive(user: User) -> Iterator[bytes]:
     """Return the chunks of a ZIP file with the JSON export and the photos."""
     return _stream_archive(export_json(user), list(list_exported_photos(user)))
 
 
-async def _stream_archive(json_bytes: bytes, photos: Iterable[Photo]) -> AsyncIterator[bytes]:
-    """Asynchronous, because Django under ASGI would read a synchronous iterator into memory."""
+def _stream_archive(json_bytes: bytes, photos: Iterable[Photo]) -> Iterator[bytes]:
     buffer = ChunkBuffer()
     with ZipFile(buffer, "w", ZIP_DEFLATED, compresslevel=0) as archive:
         archive.writestr(JSON_FILE_NAME, json_bytes)
         for photo in photos:
-            archive.writestr(build_archive_path(photo), await sync_to_async(read_photo)(photo))
+            archive.writestr(build_archive_path(photo), read_photo(photo))
             yield buffer.take_bytes()
     yield buffer.take_bytes()

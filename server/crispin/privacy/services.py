@@ -13,7 +13,7 @@ from crispin.media.models import Photo
 from crispin.media.services import delete_photos
 from crispin.memberships.services import detach_user
 from crispin.realtime.events import disconnect_user
-from crispin.sharing.services import close_user_activity
+from crispin.sharing.services.users import close_user_activity
 
 logger = logging.getLogger(__name__)
 

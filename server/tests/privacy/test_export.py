@@ -5,7 +5,6 @@ import re
 from zipfile import ZipFile
 
 import pytest
-from asgiref.sync import async_to_sync
 from django.utils.module_loading import module_has_submodule
 
 from crispin.inventory.serializers import IngredientSerializer
@@ -23,13 +22,8 @@ def read_csv_names(client):
     return [row["name"] for row in csv.DictReader(io.StringIO(text))]
 
 
-@async_to_sync
-async def read_stream(response):
-    return b"".join([chunk async for chunk in response])
-
-
 def download_archive(client):
-    return ZipFile(io.BytesIO(read_stream(client.get("/me/export/archive"))))
+    return ZipFile(io.BytesIO(client.get("/me/export/archive").getvalue()))
 
 
 def test_every_app_with_personal_data_has_an_export_module():
