@@ -62,7 +62,7 @@ test("a user joins with a code, and both then share food and the shopping list l
   await expect(getVisibleText(alexPage, "Lemons")).toBeVisible();
 });
 
-test("a removed member's phone drops the food at once and says why", async ({
+test("a removed member's phone drops the others' food at once and says why", async ({
   createAccount,
   openApp,
 }) => {
@@ -72,7 +72,8 @@ test("a removed member's phone drops the food at once and says why", async ({
   await getButton(alexPage.getByRole("dialog"), "Remove Sam").click();
 
   await expect(samPage.getByText("You were removed from the household")).toBeVisible();
-  await expect(samPage.getByText("Your fridge is empty")).toBeVisible();
+  await expect(getFoodRow(samPage, "Milk")).toBeHidden();
+  await expect(getFoodRow(samPage, "Tofu")).toBeVisible();
   await expect(alexPage.getByText("A fridge to yourself")).toBeVisible();
 });
 

@@ -30,7 +30,7 @@ export async function joinHousehold(request) {
 }
 
 /**
- * @param {import("./schema").LeaveHouseholdRequest} request
+ * @param {import("./schema").DepartureRequest} request
  * @returns {HouseholdPromise}
  */
 export async function leaveHousehold(request) {
@@ -39,7 +39,9 @@ export async function leaveHousehold(request) {
 }
 
 /** @returns {HouseholdPromise} */
-export async function removeMember(memberId) {
-  const response = await apiClient.delete(`/household/members/${memberId}`);
+export async function removeMember({ memberId, takeOwnFood }) {
+  const response = await apiClient.delete(`/household/members/${memberId}`, {
+    params: { takeOwnFood },
+  });
   return response.data;
 }

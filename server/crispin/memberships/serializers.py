@@ -31,7 +31,7 @@ class JoinHouseholdSerializer(CamelCaseSerializer):
     code = serializers.CharField(max_length=40, help_text="In any case, with any separators.")
 
 
-class LeaveHouseholdSerializer(CamelCaseSerializer):
+class DepartureSerializer(CamelCaseSerializer):
     take_own_food = serializers.BooleanField(
-        default=False, help_text="Also move the rows that the account added."
+        default=False, help_text="Also move the rows that the departing member added."
     )

@@ -64,15 +64,15 @@ def leave_household(*, user: User, take_own_food: bool) -> None:
 
 
 @transaction.atomic
-def remove_member(*, user: User, member_id: UUID) -> None:
-    """Move `member_id` to a new, empty household. Do nothing if it is not another member."""
+def remove_member(*, user: User, member_id: UUID, take_own_food: bool) -> None:
+    """Move `member_id` to a new household. Do nothing if it is not another member."""
     source = _lock_own_household(user)
     owner, *other_members = list_members(source.id)
     if owner.id != user.id:
         raise ForbiddenError("household_owner_required", "Only the owner can remove a member.")
     if member := next((member for member in other_members if member.id == member_id), None):
         target = Household.objects.create(created_by_removal=True)
-        transfer_member(user=member, source=source, target=target, include_own_rows=False)
+        transfer_member(user=member, source=source, target=target, include_own_rows=take_own_food)
 
 
 @transaction.atomic

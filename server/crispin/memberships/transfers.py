@@ -11,7 +11,7 @@ from crispin.memberships.models import Invite
 from crispin.memberships.selectors import has_other_members
 from crispin.realtime.events import Topic, disconnect_user, publish_to_household
 from crispin.sharing.models import LIVE_LISTING_STATES, ShareListing
-from crispin.sharing.services import cancel_listings_for_ingredients
+from crispin.sharing.services.ingredients import cancel_listings_for_ingredients
 from crispin.sync.collections import COLLECTIONS
 from crispin.sync.cursors import EPOCH
 

@@ -10,9 +10,9 @@ from crispin.common.addresses import get_client_network
 from crispin.common.serializers import validate_input
 from crispin.memberships.selectors import get_household_details
 from crispin.memberships.serializers import (
+    DepartureSerializer,
     HouseholdSerializer,
     JoinHouseholdSerializer,
-    LeaveHouseholdSerializer,
 )
 from crispin.memberships.services import (
     create_invite,
@@ -60,18 +60,19 @@ class JoinView(APIView):
 
 
 class LeaveView(APIView):
-    @extend_schema(
-        operation_id="leaveHousehold", request=LeaveHouseholdSerializer, responses=RESPONSES
-    )
+    @extend_schema(operation_id="leaveHousehold", request=DepartureSerializer, responses=RESPONSES)
     def post(self, request: AuthenticatedRequest) -> Response:
         """Move to a new household. Does nothing if the account is the only member."""
-        leave_household(user=request.user, **validate_input(LeaveHouseholdSerializer, request.data))
+        leave_household(user=request.user, **validate_input(DepartureSerializer, request.data))
         return build_household_response(request.user)
 
 
 class MemberView(APIView):
-    @extend_schema(operation_id="removeMember", responses=RESPONSES)
+    @extend_schema(
+        operation_id="removeMember", parameters=[DepartureSerializer], responses=RESPONSES
+    )
     def delete(self, request: AuthenticatedRequest, member_id: UUID) -> Response:
         """Remove another member. Only the owner may."""
-        remove_member(user=request.user, member_id=member_id)
+        values = validate_input(DepartureSerializer, request.query_params)
+        remove_member(user=request.user, member_id=member_id, **values)
         return build_household_response(request.user)

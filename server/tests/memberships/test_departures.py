@@ -86,6 +86,15 @@ def test_next_sync_of_a_removed_member_drops_the_rows_and_says_why(client, membe
     assert (body["ingredients"], body["isReset"], body["wasRemoved"]) == ([], True, True)
 
 
+def test_removed_member_can_be_given_its_own_food(client, user, member, member_client):
+    IngredientFactory(owner=user, name="Milk")
+    IngredientFactory(owner=member, name="Tofu")
+
+    client.delete(f"/household/members/{member.id}?takeOwnFood=true")
+
+    assert list_names(post_sync(member_client)) == ["Tofu"]
+
+
 def test_leaving_is_not_reported_as_removal(member_client):
     member_client.post("/household/leave", {})
 

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
-import { useDisplayNameGuard } from "@/components/sharing/useDisplayNameGuard";
+import { DisplayNameSheet } from "@/components/settings/DisplayNameSheet";
 import { Box } from "@/components/themed/Box";
 import { Button } from "@/components/themed/Button";
 import { Card } from "@/components/themed/Card";
@@ -14,6 +14,7 @@ import { useSnackbar } from "@/contexts/SnackbarContext";
 import { useToday } from "@/contexts/TodayContext";
 import { formatDayAndTime } from "@/domain/dateText";
 import { useCreateInviteMutation, useRevokeInviteMutation } from "@/hooks/queries/household";
+import { useDisplayNameGuard } from "@/hooks/sharing/useDisplayNameGuard";
 
 export function InviteCard({ household: { members, maxMemberCount, invite }, isDisabled }) {
   if (members.length >= maxMemberCount) {
@@ -39,7 +40,7 @@ export function InviteCard({ household: { members, maxMemberCount, invite }, isD
 function InvitePrompt({ isDisabled }) {
   const createInvite = useCreateInviteMutation();
   const { showError } = useSnackbar();
-  const { runWithDisplayName, displayNameSheet } = useDisplayNameGuard();
+  const { runWithDisplayName, nameSheetProps } = useDisplayNameGuard();
   const requestCode = () => createInvite.mutate(undefined, { onError: showError });
   return (
     <>
@@ -51,7 +52,7 @@ function InvitePrompt({ isDisabled }) {
         isLoading={createInvite.isPending}
         onPress={() => runWithDisplayName(requestCode)}
       />
-      {displayNameSheet}
+      {nameSheetProps && <DisplayNameSheet {...nameSheetProps} />}
     </>
   );
 }

@@ -1,7 +1,6 @@
 import { format } from "date-fns";
 import { useState } from "react";
 
-import { ConfirmDialog } from "@/components/overlays/ConfirmDialog";
 import { Badge } from "@/components/themed/Badge";
 import { RowCard } from "@/components/themed/Card";
 import { InitialAvatar } from "@/components/themed/InitialAvatar";
@@ -9,8 +8,8 @@ import { ListRow } from "@/components/themed/ListRow";
 import { TextButton } from "@/components/themed/TextButton";
 import { translate } from "@/constants/i18n";
 import { useProfile } from "@/contexts/ProfileContext";
-import { useSnackbar } from "@/contexts/SnackbarContext";
-import { useRemoveMemberMutation } from "@/hooks/queries/household";
+
+import { RemoveMemberSheet } from "./DepartureSheets";
 
 export function MemberList({ household, isDisabled }) {
   const profile = useProfile();
@@ -47,33 +46,9 @@ export function MemberList({ household, isDisabled }) {
         ))}
       </RowCard>
       {memberToRemove && (
-        <RemoveMemberDialog member={memberToRemove} onClose={() => setMemberToRemove(null)} />
+        <RemoveMemberSheet member={memberToRemove} onClose={() => setMemberToRemove(null)} />
       )}
     </>
-  );
-}
-
-function RemoveMemberDialog({ member, onClose }) {
-  const removeMember = useRemoveMemberMutation();
-  const { showSuccess } = useSnackbar();
-  const name = member.displayName;
-
-  function handleSuccess() {
-    onClose();
-    showSuccess(translate("household.remove.success", { name }));
-  }
-
-  return (
-    <ConfirmDialog
-      icon="account-remove-outline"
-      title={translate("household.remove.title", { name })}
-      message={translate("household.remove.message")}
-      confirmLabel={translate("household.remove.confirm", { name })}
-      isLoading={removeMember.isPending}
-      error={removeMember.error}
-      onConfirm={() => removeMember.mutate(member.id, { onSuccess: handleSuccess })}
-      onCancel={onClose}
-    />
   );
 }
 

@@ -1,16 +1,17 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 
-import { useDisplayNameGuard } from "@/components/sharing/useDisplayNameGuard";
+import { DisplayNameSheet } from "@/components/settings/DisplayNameSheet";
 import { RowCard } from "@/components/themed/Card";
 import { ListRow } from "@/components/themed/ListRow";
 import { translate } from "@/constants/i18n";
+import { useDisplayNameGuard } from "@/hooks/sharing/useDisplayNameGuard";
 
+import { LeaveHouseholdSheet } from "./DepartureSheets";
 import { JoinHouseholdSheet } from "./JoinHouseholdSheet";
-import { LeaveHouseholdSheet } from "./LeaveHouseholdSheet";
 
 export function MembershipActions({ household }) {
-  const { runWithDisplayName, displayNameSheet } = useDisplayNameGuard();
+  const { runWithDisplayName, nameSheetProps } = useDisplayNameGuard();
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
 
@@ -31,7 +32,7 @@ export function MembershipActions({ household }) {
           />
         )}
       </RowCard>
-      {displayNameSheet}
+      {nameSheetProps && <DisplayNameSheet {...nameSheetProps} />}
       {openSheet === "join" && <JoinHouseholdSheet household={household} onClose={closeSheet} />}
       {openSheet === "leave" && <LeaveHouseholdSheet household={household} onClose={closeSheet} />}
     </>
