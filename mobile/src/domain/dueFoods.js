@@ -1,6 +1,7 @@
 import sortBy from "lodash/sortBy";
 
 import { getExpiryStatus, isExpiringSoon } from "./expiry";
+import { canLinkToRecipes } from "./recipeMatching";
 
 const STATUSES_BY_URGENCY = ["expired", "today", "soon", "check_before_use"];
 
@@ -21,7 +22,17 @@ export function listDueFoods(ingredients, today, leadDays) {
 export function summarizeDueFoods(dueFoods) {
   const expiringFoods = dueFoods.filter((food) => isExpiringSoon(food.expiryStatus));
   if (expiringFoods.length > 0) {
-    return { variant: "expiring", foods: expiringFoods };
+    const isBestBefore = (food) => food.dateKind === "best_before";
+    return { variant: "expiring", foods: sortBy(expiringFoods, ["dateValue", isBestBefore]) };
   }
   return { variant: dueFoods.length > 0 ? "pastDate" : "fresh", foods: dueFoods };
+}
+
+/** Returns the params with which the Recipes tab uses `dueFoods`, or undefined if it cannot. */
+export function buildRecipeParams(dueFoods, today) {
+  const [firstFood, secondFood] = dueFoods.filter((food) => canLinkToRecipes(food, today));
+  if (secondFood) {
+    return { isForExpiringFood: true };
+  }
+  return firstFood && { ingredientId: firstFood.id };
 }

@@ -9,8 +9,7 @@ import { translate } from "@/constants/i18n";
 import { useProfile } from "@/contexts/ProfileContext";
 import { useToday } from "@/contexts/TodayContext";
 import { formatInlineName } from "@/domain/digestText";
-import { listDueFoods, summarizeDueFoods } from "@/domain/dueFoods";
-import { canLinkToRecipes } from "@/domain/recipeMatching";
+import { buildRecipeParams, listDueFoods, summarizeDueFoods } from "@/domain/dueFoods";
 import { useIngredients } from "@/hooks/sync/rows";
 import { useButlerLine } from "@/hooks/useButler";
 
@@ -41,8 +40,7 @@ export function ButlerSummaryCard() {
     if (variant === "pastDate") {
       navigation.navigate("Digest", { ingredientIds: foods.map((food) => food.id) });
     } else {
-      const ingredient = foods.find((food) => canLinkToRecipes(food, today));
-      navigation.navigate("Recipes", { ingredientId: ingredient?.id });
+      navigation.navigate("Recipes", buildRecipeParams(foods, today));
     }
   }
 

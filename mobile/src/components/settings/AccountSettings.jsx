@@ -6,6 +6,7 @@ import { ListRow } from "@/components/themed/ListRow";
 import { translate } from "@/constants/i18n";
 import { useProfile } from "@/contexts/ProfileContext";
 import { useExportMutation, useSignOutMutation } from "@/hooks/queries/account";
+import { useIsSuspended } from "@/hooks/sharing/useIsSuspended";
 import { useSyncStatus } from "@/hooks/sync/useSyncStatus";
 
 import { DisplayNameSheet } from "./DisplayNameSheet";
@@ -13,7 +14,7 @@ import { ExportSheet } from "./ExportSheet";
 
 export function AccountSettings() {
   const { displayName } = useProfile();
-  const { pendingCount } = useSyncStatus();
+  const signOutWarning = useSignOutWarning();
   const exportData = useExportMutation();
   const signOut = useSignOutMutation();
   const [openOverlay, setOpenOverlay] = useState(null);
@@ -26,7 +27,7 @@ export function AccountSettings() {
   }
 
   function requestSignOut() {
-    if (pendingCount > 0) {
+    if (signOutWarning) {
       setOpenOverlay("signOut");
     } else {
       signOut.mutate();
@@ -62,9 +63,7 @@ export function AccountSettings() {
       {openOverlay === "export" && <ExportSheet onSelect={startExport} onClose={closeOverlay} />}
       {openOverlay === "signOut" && (
         <ConfirmDialog
-          icon="cloud-alert-outline"
-          title={translate("signOut.title", { count: pendingCount })}
-          message={translate("signOut.message")}
+          {...signOutWarning}
           confirmLabel={translate("signOut.confirm")}
           cancelLabel={translate("signOut.cancel")}
           isLoading={signOut.isPending}
@@ -74,4 +73,25 @@ export function AccountSettings() {
       )}
     </>
   );
+}
+
+/** Returns the icon, title and message of the question to ask before signing out, or null. */
+function useSignOutWarning() {
+  const { pendingCount } = useSyncStatus();
+  const isSuspended = useIsSuspended();
+  if (isSuspended) {
+    return {
+      icon: "account-lock-outline",
+      title: translate("signOut.suspendedTitle"),
+      message: translate("signOut.suspendedMessage"),
+    };
+  }
+  if (pendingCount > 0) {
+    return {
+      icon: "cloud-alert-outline",
+      title: translate("signOut.title", { count: pendingCount }),
+      message: translate("signOut.message"),
+    };
+  }
+  return null;
 }

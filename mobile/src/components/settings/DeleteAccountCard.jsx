@@ -4,20 +4,13 @@ import { ConfirmDialog } from "@/components/overlays/ConfirmDialog";
 import { RowCard } from "@/components/themed/Card";
 import { ListRow } from "@/components/themed/ListRow";
 import { translate } from "@/constants/i18n";
-import { useProfile } from "@/contexts/ProfileContext";
 import { useDeleteAccountMutation } from "@/hooks/queries/account";
+import { useHouseholdQuery } from "@/hooks/queries/household";
+import { useIsSuspended } from "@/hooks/sharing/useIsSuspended";
 
 export function DeleteAccountCard({ style }) {
-  const deleteAccount = useDeleteAccountMutation();
   const [isConfirming, setIsConfirming] = useState(false);
-  const isSuspended = useProfile().status === "suspended";
-  const message = translate("deleteAccount.message");
-
-  function closeDialog() {
-    setIsConfirming(false);
-    deleteAccount.reset();
-  }
-
+  const message = useDeletionMessage();
   return (
     <>
       <RowCard style={style}>
@@ -28,19 +21,35 @@ export function DeleteAccountCard({ style }) {
           onPress={() => setIsConfirming(true)}
         />
       </RowCard>
-      {isConfirming && (
-        <ConfirmDialog
-          icon="trash-can-outline"
-          title={translate("deleteAccount.title")}
-          message={isSuspended ? translate("deleteAccount.suspendedMessage", { message }) : message}
-          confirmLabel={translate("deleteAccount.action")}
-          cancelLabel={translate("deleteAccount.cancel")}
-          isLoading={deleteAccount.isPending}
-          error={deleteAccount.error}
-          onConfirm={() => deleteAccount.mutate()}
-          onCancel={closeDialog}
-        />
-      )}
+      {isConfirming && <DeletionDialog message={message} onCancel={() => setIsConfirming(false)} />}
     </>
   );
+}
+
+function DeletionDialog({ message, onCancel }) {
+  const deleteAccount = useDeleteAccountMutation();
+  return (
+    <ConfirmDialog
+      icon="trash-can-outline"
+      title={translate("deleteAccount.title")}
+      message={message}
+      confirmLabel={translate("deleteAccount.action")}
+      cancelLabel={translate("deleteAccount.cancel")}
+      isLoading={deleteAccount.isPending}
+      error={deleteAccount.error}
+      onConfirm={() => deleteAccount.mutate()}
+      onCancel={onCancel}
+    />
+  );
+}
+
+function useDeletionMessage() {
+  const hasOtherMembers = useHouseholdQuery().data?.members.length > 1;
+  const isSuspended = useIsSuspended();
+  const sentences = [
+    translate("deleteAccount.message"),
+    hasOtherMembers && translate("deleteAccount.householdNote"),
+    isSuspended && translate("deleteAccount.suspensionNote"),
+  ];
+  return sentences.filter(Boolean).join(" ");
 }

@@ -13,8 +13,7 @@ import { translate } from "@/constants/i18n";
 import { useProfile } from "@/contexts/ProfileContext";
 import { useToday } from "@/contexts/TodayContext";
 import { buildDigestText } from "@/domain/digestText";
-import { listDueFoods } from "@/domain/dueFoods";
-import { canLinkToRecipes } from "@/domain/recipeMatching";
+import { buildRecipeParams, listDueFoods } from "@/domain/dueFoods";
 import { useDigestFoods } from "@/hooks/notifications/useDigestFoods";
 import { useSyncStatus } from "@/hooks/sync/useSyncStatus";
 import { useButlerLine } from "@/hooks/useButler";
@@ -26,7 +25,7 @@ export function DigestScreen({ navigation, route }) {
   const { isSyncing } = useSyncStatus();
   const { foods, activeFoods, query } = useDigestFoods(route.params);
   const dueFoods = listDueFoods(activeFoods, today, leadDays);
-  const ingredientId = dueFoods.find((food) => canLinkToRecipes(food, today))?.id;
+  const recipeParams = buildRecipeParams(dueFoods, today);
   const header = <StackHeader title={translate("alerts.foods.title")} />;
 
   if (dueFoods.length === 0) {
@@ -43,11 +42,11 @@ export function DigestScreen({ navigation, route }) {
     );
   }
 
-  const recipeButton = ingredientId && (
+  const recipeButton = recipeParams && (
     <Button
       label={translate("alerts.findRecipe")}
       icon="pot-steam-outline"
-      onPress={() => navigation.popTo("Tabs", { screen: "Recipes", params: { ingredientId } })}
+      onPress={() => navigation.popTo("Tabs", { screen: "Recipes", params: recipeParams })}
     />
   );
   return (

@@ -16,7 +16,7 @@ function getReminders({ notifications }) {
 }
 
 describe("summary card", () => {
-  test("it opens recipes for the first food that is still usable", async () => {
+  test("it opens recipes for all the expiring food", async () => {
     const { user } = await renderApp({ ingredients: [spinach, chicken, milk] });
 
     await user.press(
@@ -25,8 +25,16 @@ describe("summary card", () => {
 
     expect(navigationRef.getCurrentRoute()).toMatchObject({
       name: "Recipes",
-      params: { ingredientId: milk.id },
+      params: { isForExpiringFood: true },
     });
+  });
+
+  test("it names a use-by food before a best-before food of the same date", async () => {
+    const bananas = buildIngredient({ name: "Bananas", dateKind: "best_before", daysLeft: 0 });
+
+    await renderApp({ ingredients: [bananas, milk] });
+
+    expect(screen.getByText(/^The milk first/)).toBeVisible();
   });
 
   test("it asks for no recipe that uses a finished meal", async () => {

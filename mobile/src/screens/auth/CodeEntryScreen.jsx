@@ -69,7 +69,7 @@ export function CodeEntryScreen({ navigation, route }) {
         {!isOnline && <OfflineNotice message={translate("signIn.offline")} />}
         <CodeInput
           code={code}
-          error={verifyCode.error && getErrorMessage(verifyCode.error)}
+          error={verifyCode.error && getSignInErrorMessage(verifyCode.error)}
           onChange={handleCodeChange}
         />
         <View style={styles.links}>
@@ -82,6 +82,12 @@ export function CodeEntryScreen({ navigation, route }) {
       </ScreenScrollView>
     </Screen>
   );
+}
+
+function getSignInErrorMessage(error) {
+  return error.code === "account_suspended"
+    ? translate("signIn.suspended")
+    : getErrorMessage(error);
 }
 
 const styles = StyleSheet.create({

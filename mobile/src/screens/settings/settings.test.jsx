@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, screen, waitFor } from "@testing-library/react-native";
+import { buildMember } from "@tests/builders/household";
 import { buildIngredient } from "@tests/builders/ingredient";
 import { advanceTime, listRequestBodies, renderApp } from "@tests/renderApp";
 
@@ -113,6 +114,22 @@ test("signing out with an unsent edit asks first", async () => {
   await user.press(getButton("Sign out"));
 
   expect(screen.getByText("1 change hasn’t synced")).toBeOnTheScreen();
+});
+
+test("signing out of a suspended account asks first", async () => {
+  const { user } = await renderApp({ ...SETTINGS, profile: { status: "suspended" } });
+
+  await user.press(getButton("Sign out"));
+
+  expect(screen.getByText("You won’t be able to sign back in")).toBeOnTheScreen();
+});
+
+test("the deletion dialog says that a shared household keeps the food", async () => {
+  const { user } = await renderApp({ ...SETTINGS, household: { otherMembers: [buildMember()] } });
+
+  await user.press(getButton("Delete my account and data"));
+
+  expect(screen.getByText(/stays with the other members/)).toBeOnTheScreen();
 });
 
 test("the export goes to the share sheet", async () => {
