@@ -5,7 +5,7 @@ from uuid import UUID
 from django.db.models import QuerySet
 
 from crispin.accounts.models import User
-from crispin.catalog.choices import Storage
+from crispin.catalog.choices import DateKind, Storage
 from crispin.common.quotas import Quota
 from crispin.inventory.expiry import ExpiryStatus, get_expiry_status
 from crispin.inventory.selectors import list_active_ingredients
@@ -73,6 +73,7 @@ def list_stock_items(user: User) -> list[StockItem]:
             unit=row["unit"],
             is_in_freezer=row["storage"] == Storage.FREEZER,
             days_left=(row["date_value"] - today).days if status else None,
+            has_use_by_date=row["date_kind"] == DateKind.USE_BY,
         )
         items.append(item)
     return items

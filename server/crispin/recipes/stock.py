@@ -26,6 +26,7 @@ class StockItem:
     is_in_freezer: bool
     # None without a date; negative past a best-before date.
     days_left: int | None
+    has_use_by_date: bool
 
     @property
     def food_id(self) -> str | None:

@@ -16,6 +16,7 @@ def build_item(name, **overrides):
         "unit": "kg",
         "is_in_freezer": False,
         "days_left": 10,
+        "has_use_by_date": True,
     }
     return StockItem(name=name, **(values | overrides))
 

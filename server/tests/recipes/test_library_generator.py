@@ -86,6 +86,28 @@ def test_expiring_food_is_in_the_first_dish():
     assert aubergine in generate_drafts(aubergine, *BASICS)[0].used_items
 
 
+def test_use_by_food_comes_before_best_before_food():
+    salmon = build_item("salmon", days_left=1)
+    bananas = build_item("bananas", days_left=0, has_use_by_date=False)
+    request = GenerationRequest([salmon, bananas])
+
+    assert request.get_urgency(salmon) > request.get_urgency(bananas)
+
+
+def test_second_dish_uses_another_expiring_food():
+    mince, leeks = build_item("beef mince", days_left=0), build_item("leeks", days_left=2)
+
+    drafts = generate_drafts(mince, leeks, "bread", "cheddar", "pasta", "passata", "eggs", "garlic")
+
+    assert leeks in drafts[1].used_items
+
+
+def test_one_dish_needs_no_shopping_even_if_others_use_more_expiring_food():
+    expiring_items = [build_item(name, days_left=0) for name in ("lamb mince", "steak", "salmon")]
+
+    assert generate_drafts(*expiring_items, "eggs")[-1].missing_names == []
+
+
 def test_dates_do_not_rank_dishes_unless_prioritised():
     aubergine = build_item("aubergine", days_left=0)
 
@@ -99,7 +121,17 @@ def test_dishes_with_nothing_missing_come_first():
 
 
 @pytest.mark.parametrize(
-    "stock", [["eggs"], ["potatoes"], ["pasta", "pasta sauce"], ["crumpets", "cheddar"]]
+    "stock",
+    [
+        ["eggs"],
+        ["potatoes"],
+        ["pasta", "pasta sauce"],
+        ["crumpets", "cheddar"],
+        ["cooked rice", "eggs"],
+        ["cod", "potatoes"],
+        ["tomatoes", "cucumber"],
+        ["bananas", "strawberries"],
+    ],
 )
 def test_nearly_empty_stock_has_a_dish_with_nothing_missing(stock):
     assert generate_drafts(*stock)[0].missing_names == []

@@ -69,7 +69,7 @@ preparations:
   "drained {}":
     [beans, black beans, kidney beans, pinto beans, white beans, chickpeas, tinned sweetcorn,
      tinned peas, tinned green beans, tinned vegetables, tinned pineapple, tinned tuna,
-     tinned salmon, tinned fish, tinned chicken, sardines, sauerkraut]
+     tinned salmon, tinned fish, tinned chicken, sardines, sauerkraut, tinned lentils]
   "grated {}":
     [cheese, grated cheese, cheddar, Edam, Emmental, Gouda, Gruyère, Manchego, Monterey Jack,
      provolone, Red Leicester, parmesan, pecorino, vegan cheese, ginger]
@@ -78,7 +78,7 @@ preparations:
   "segmented {}": [oranges, mandarins]
   "shredded {}":
     [cabbage, red cabbage, Savoy cabbage, Chinese leaf, kale, chard, spring greens, cooked chicken,
-     string cheese]
+     cooked turkey, string cheese]
   "sliced {}":
     [mushrooms, chestnut mushrooms, portobello mushrooms, oyster mushrooms, shiitake mushrooms,
      bell peppers, green peppers, red peppers, yellow peppers, chillies, jalapeños, spring onions,

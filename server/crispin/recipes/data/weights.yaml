@@ -29,7 +29,7 @@
 - grams: { pcs: 200, pack: 1500 }
   foods: [potatoes, sweet potatoes]
 - grams: { pcs: 200, pack: 500 }
-  foods: [courgettes]
+  foods: [courgettes, plantains]
 - grams: { pcs: 300 }
   foods: [aubergine, cucumber, fennel, mangoes, grapefruit, kohlrabi, lettuce]
 - grams: { pcs: 350 }
@@ -73,7 +73,7 @@
 
 # Dairy and eggs
 - grams: { pcs: 55, pack: 330 }
-  foods: [eggs]
+  foods: [eggs, boiled eggs]
 - grams: { slices: 20, pack: 200 }
   foods: [cheese, vegan cheese]
 - grams: { pcs: 20 }
@@ -103,7 +103,7 @@
 - grams: { pcs: 28, pack: 336 }
   foods: [meatballs, fish fingers, chicken nuggets]
 - grams: { pcs: 60, pack: 360 }
-  foods: [sausages, hot dogs]
+  foods: [sausages, hot dogs, vegetarian sausages]
 - grams: { pcs: 100, pack: 800 }
   foods: [chicken drumsticks, chicken wings]
 - grams: { pcs: 110, pack: 440 }

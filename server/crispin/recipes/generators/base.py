@@ -8,6 +8,8 @@ from crispin.recipes.stock import StockItem
 
 RECIPE_COUNT = 3
 MAX_MISSING_COUNT = 3
+# Food can still be eaten after a best-before date, but not after a use-by date.
+BEST_BEFORE_URGENCY_FACTOR = 0.7
 
 
 @dataclass(frozen=True)
@@ -27,7 +29,8 @@ class GenerationRequest:
             return 0
         if not 0 <= item.days_left <= self.lead_days:
             return 0
-        return 1 - item.days_left / 10
+        urgency = 1 - item.days_left / 10
+        return urgency if item.has_use_by_date else urgency * BEST_BEFORE_URGENCY_FACTOR
 
 
 @dataclass(frozen=True)

@@ -46,12 +46,17 @@ class TemplateMatch:
     selections: list[Selection]
 
     @cached_property
-    def owned_essential_ids(self) -> set[str]:
+    def essential_stock(self) -> dict[str, FoodStock]:
+        """The stock that fills the slots other than the extras, by food ID."""
         return {
-            option.food_id
+            option.food_id: stock
             for slot, option, stock in self.selections
             if stock and not slot.is_optional
         }
+
+    @cached_property
+    def missing_count(self) -> int:
+        return sum(selection.is_missing for selection in self.selections)
 
 
 class StockMatcher:
@@ -90,8 +95,7 @@ class StockMatcher:
         stocks = (selection.stock for selection in match.selections if selection.stock)
         if self._has_required_item and not any(stock.is_required for stock in stocks):
             return False
-        missing_count = sum(selection.is_missing for selection in match.selections)
-        return bool(match.owned_essential_ids) and missing_count <= MAX_MISSING_COUNT
+        return bool(match.essential_stock) and match.missing_count <= MAX_MISSING_COUNT
 
 
 def _group_stock_by_food(request: GenerationRequest) -> dict[str, FoodStock]:

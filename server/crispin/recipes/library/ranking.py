@@ -8,7 +8,7 @@ from crispin.recipes.library.templates import Course
 EXPIRING_BONUS = 20
 MISSING_PENALTY = 9
 MISSING_WEIGHT_PENALTY = 12
-MISSING_MAIN_PENALTY = 6
+MISSING_MAIN_PENALTY = 9
 SHORTAGE_PENALTY = 8
 THAWING_PENALTY = 2
 OWNED_BONUS = 1.5
@@ -22,6 +22,8 @@ EXTRA_MINUTE_PENALTY = 0.05
 SAME_DISH_TYPE_PENALTY = 5
 SHARED_FOOD_PENALTY = 3
 SECOND_SWEET_PENALTY = 12
+# Lets the next dish use another expiring food.
+SHARED_EXPIRING_PENALTY = 6
 
 
 def select_best_matches(
@@ -32,8 +34,16 @@ def select_best_matches(
     scores = {match: _score_match(match) for match in matches}
     selected_matches: list[TemplateMatch] = []
     while scores and len(selected_matches) < RECIPE_COUNT:
+        # The last dish needs no shopping if all the others do.
+        incomplete_count = sum(match.missing_count > 0 for match in selected_matches)
+        needs_complete_dish = incomplete_count == RECIPE_COUNT - 1
         best_match = max(
-            scores, key=lambda match: (-last_indexes.get(match.template.key, -1), scores[match])
+            scores,
+            key=lambda match: (
+                -last_indexes.get(match.template.key, -1),
+                needs_complete_dish and match.missing_count == 0,
+                scores[match],
+            ),
         )
         selected_matches.append(best_match)
         del scores[best_match]
@@ -75,8 +85,11 @@ def _score_selection(selection: Selection, total_grams: float) -> float:
 def _get_similarity_penalty(match: TemplateMatch, other: TemplateMatch) -> float:
     is_same_dish_type = match.template.dish_type == other.template.dish_type
     are_both_sweet = match.template.course == other.template.course == Course.SWEET
+    shared_ids = match.essential_stock.keys() & other.essential_stock.keys()
+    shared_urgency = sum(match.essential_stock[food_id].urgency for food_id in shared_ids)
     return (
         SAME_DISH_TYPE_PENALTY * is_same_dish_type
-        + SHARED_FOOD_PENALTY * len(match.owned_essential_ids & other.owned_essential_ids)
+        + SHARED_FOOD_PENALTY * len(shared_ids)
+        + SHARED_EXPIRING_PENALTY * shared_urgency
         + SECOND_SWEET_PENALTY * are_both_sweet
     )

@@ -6,7 +6,7 @@ from typing import Any
 
 from django.core.management.base import BaseCommand
 
-from crispin.catalog.choices import Unit
+from crispin.catalog.choices import DateKind, Unit
 from crispin.recipes.drafts import RecipeDraft
 from crispin.recipes.generation import run_generator
 from crispin.recipes.generators.base import GenerationRequest
@@ -27,7 +27,7 @@ class Command(BaseCommand):
 
 
 def build_stock_item(entry: dict[str, Any]) -> StockItem:
-    """The input has no amounts, so each food gets the one that the app would fill in."""
+    """The input has no amount or date kind, so each food gets the catalog's defaults."""
     food = identify_food(name=entry["name"], food_id=entry["foodId"], category=entry["category"])
     return StockItem(
         id=uuid.uuid4(),
@@ -37,6 +37,7 @@ def build_stock_item(entry: dict[str, Any]) -> StockItem:
         unit=food.unit if food else Unit.PIECES,
         is_in_freezer=False,
         days_left=entry["daysLeft"],
+        has_use_by_date=food is not None and food.date_kind == DateKind.USE_BY,
     )
 
 

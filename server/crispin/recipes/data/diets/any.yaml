@@ -13,7 +13,7 @@
   foods:
     [ham, deli chicken, deli turkey, roast beef, pastrami, corned beef, turkey bacon,
      cooked chicken, tinned chicken, tinned meat, pulled pork, chorizo, pepperoni, tinned chilli,
-     chilli con carne, bolognese]
+     chilli con carne, bolognese, cooked turkey]
 
 - allergens: [celery, eggs, gluten, milk, mustard, soya, sulphites]
   foods:

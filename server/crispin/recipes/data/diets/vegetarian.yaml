@@ -14,7 +14,7 @@
      halloumi, mascarpone, paneer, ricotta, tzatziki, flavoured yoghurt]
 
 - allergens: [milk, sulphites]
-  foods: [guacamole, mashed potato, instant mash]
+  foods: [guacamole, mashed potato, cooked potatoes, instant mash]
 
 - allergens: [milk, soya]
   foods: [margarine, cheese slices]
@@ -23,7 +23,7 @@
   foods: [eggs, duck eggs, quail eggs, boiled eggs, egg whites, egg yolks, liquid egg, meringues]
 
 - allergens: [eggs, gluten]
-  foods: [tagliatelle, fresh pasta, lasagne sheets, noodles, egg noodles]
+  foods: [tagliatelle, fresh pasta, cooked pasta, lasagne sheets, noodles, egg noodles]
 
 - allergens: [eggs, mustard, soya, sulphites]
   foods: [mayonnaise, aioli, tartare sauce]

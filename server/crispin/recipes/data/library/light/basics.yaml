@@ -76,3 +76,34 @@ jar-sauce-pasta:
     - Boil the {pasta} in salted water for 2 minutes less than the pack says. Keep a mugful of the water when you drain it.
     - Meanwhile, simmer the {sauce} with the {oil} in a wide pan for 5 minutes, until darker and thicker.[ Stir in the {vegetable:prepared}.]
     - Tip in the pasta with a good splash of its water and stir over a high heat for 2 minutes, until tender and coated.[ Serve with the {cheese:prepared}.]
+
+garlic-greens:
+  title: Quick-fried {greens:plural} with {aromatic}
+  picture: leafy-green
+  minutes: 10
+  servings: 2
+  ingredients:
+    greens: 220 g @greens | spinach | pak choi | Chinese leaf | cabbage | Tenderstem broccoli
+    aromatic: 3 cloves garlic | 15 g ginger | 1 pcs any chillies | leeks
+    oil: 1.5 tbsp oil
+  extras:
+    sauce: 1 tbsp soy sauce | oyster sauce
+  steps:
+    - Soften the {aromatic:prepared} in the {oil} over a medium heat, without letting it brown.
+    - Turn the heat to high and add the {greens:prepared}, still wet from washing. Toss for 2–5 minutes, until tender but bright.
+    - Season with[ the {sauce},] salt and pepper.
+
+fried-plantain:
+  title: Fried plantain[ with {eggs:plural}]
+  picture: banana
+  minutes: 12
+  servings: 2
+  ingredients:
+    plantains: 2 pcs plantains
+    oil: 4 tbsp oil
+  extras:
+    eggs: 2 pcs eggs
+  steps:
+    - Peel the {plantains} and cut on the slant into 1 cm slices. The blacker the skin, the sweeter they are.
+    - Shallow-fry in the {oil} over a medium heat for 3–4 minutes a side, until deep gold and soft inside. Drain and salt.
+    - "[Pour off most of the oil and fry the {eggs} until the whites are firm.]"

@@ -248,3 +248,40 @@ melon-salad:
     - Cut the chilled {melon} away from its rind, remove the seeds and slice thinly.
     - Arrange on a plate and dot with small pieces of the {partner}.
     - Finish with the {oil}[, the juice of the {lime}] and pepper.[ Tear over the {mint}.]
+
+garden-salad:
+  title: Tossed {leaves:plural} with {vegetable:plural}
+  picture: green-salad
+  minutes: 10
+  servings: 2
+  ingredients:
+    leaves: 150 g @salad
+    vegetable: 200 g any tomatoes | cucumber | avocados | any bell peppers | radishes
+    sharp: 2 tsp any vinegar | 2 tbsp vinaigrette | salad dressing | 0.5 pcs lemons | limes
+    oil: 1.5 tbsp olive oil
+  extras:
+    crunch: 100 g cucumber | radishes | any bell peppers | carrots | celery
+    topping: 25 g croutons | pumpkin seeds | sunflower seeds | walnuts
+  steps:
+    - Salt the {vegetable:prepared} in a large bowl, add the {oil} and sharpen with the {sharp}. Leave for 5 minutes.
+    - Wash the {leaves} and dry very well, or the dressing will slide off.
+    - Toss everything together[ with the {crunch:prepared}] just before eating.[ Scatter with the {topping}.]
+
+chopped-salad:
+  title: Chopped tomato and cucumber salad[ with toasted {bread}]
+  picture: cucumber
+  minutes: 10
+  servings: 2
+  ingredients:
+    tomatoes: 300 g any tomatoes
+    cucumber: 1 pcs cucumber
+    oil: 2 tbsp olive oil
+  extras:
+    lemon: 0.5 pcs lemons | limes
+    onion: 2 pcs spring onions | 0.5 pcs red onions
+    herbs: 15 g parsley | mint | dill
+    bread: 1 pcs pitta bread | flatbreads
+  steps:
+    - Cut the {tomatoes} and {cucumber} into small, even dice, keeping all the juice.
+    - Stir in the {oil}[, the juice of the {lemon}][, the {onion:prepared}][, the {herbs:prepared}] and a generous pinch of salt.
+    - "[Toast the {bread} until brittle and break it over the top.]"

@@ -13,7 +13,7 @@ scrambled-eggs:
   steps:
     - Beat the {eggs} with a pinch of salt.[ Toast the {bread}.]
     - Warm the {oil} in a non-stick pan over a low heat. Add the eggs and stir slowly for 2 minutes.
-    - Stir in the {dairy} and cook for 1–2 minutes more, until softly set. Add pepper[ and the {chives:prepared}] and serve at once.
+    - Stir in the {dairy} and cook for 1–2 minutes more, until softly set. Add pepper[ and the {chives:prepared}] and serve at once[ on the toasted {bread}].
 
 beans-on-toast:
   title: Beans on toast[ with {cheese}]

@@ -250,3 +250,19 @@ chicken-divan:
     - Heat the oven to 220°C (425°F). Boil the {vegetable:prepared} for 3 minutes and drain.
     - In the same pan, warm the {sauce} with the {milk}[ and {mustard}] until smooth. Season well and fold in the {vegetable} and {chicken:prepared}.
     - Tip into a baking dish[, cover with the {topping:prepared}] and bake for 15 minutes, until browned and piping hot.
+
+crisp-chicken-thighs:
+  title: Slow-fried chicken thighs[ with {side:plural}]
+  picture: poultry-leg
+  minutes: 35
+  servings: 2
+  ingredients:
+    chicken: 4 pcs chicken thighs
+    oil: 1 tbsp oil
+  extras:
+    side: 200 g any tomatoes | @mushrooms | any onion | leeks | cabbage
+    lemon: 0.5 pcs lemons
+  steps:
+    - Dry the {chicken} and season generously. Lay skin or smooth side down in the {oil} and cook over a medium-low heat for 15 minutes without moving, until deep gold.
+    - Turn over[, tuck the {side:prepared} around them] and half cover. Cook for 12–15 minutes more, until the juices run clear and the thickest part has no pink.
+    - Rest for 3 minutes[, then squeeze over the {lemon}].

@@ -264,3 +264,36 @@ liver-and-onions:
     - Slice the {onions} and fry in half the {oil}[ with the {bacon:prepared}] over a medium heat for 12 minutes, until brown. Lift out.
     - Cut the {liver} into 1 cm slices, season and dust with the {flour}. Fry in the remaining oil over a high heat for 2 minutes a side.
     - Return the onions, add the {liquid} and simmer for 3 minutes, until no pink remains inside the liver.
+
+steak-with-vegetables:
+  title: Seared steak with pan-fried {vegetable:plural}
+  picture: cut-of-meat
+  minutes: 15
+  servings: 2
+  ingredients:
+    steak: 2 pcs steak
+    vegetable: 250 g @mushrooms | any onion | any tomatoes | any bell peppers | courgettes | asparagus
+    oil: 1 tbsp oil
+  extras:
+    butter: 20 g butter | garlic butter
+    mustard: 2 tsp any mustard | horseradish
+  steps:
+    - Heat a heavy pan until it almost smokes. Coat the {steak} with the {oil}, salt and plenty of pepper.
+    - Cook for 2–4 minutes a side, then hold the edges against the pan until browned on every side. Rest on a warm plate.
+    - Fry the {vegetable:prepared} in the juices[ and the {butter}] over a medium heat for 5 minutes. Serve beside the meat[, with the {mustard}].
+
+pork-chop-traybake:
+  title: Oven pork chops with {vegetable:plural}
+  picture: cut-of-meat
+  minutes: 40
+  servings: 2
+  ingredients:
+    chops: 2 pcs pork chops
+    vegetable: 450 g any potatoes | sweet potatoes | any carrots | parsnips | any squash | Brussels sprouts
+    oil: 2 tbsp oil
+  extras:
+    glaze: 1 tbsp any mustard | honey | barbecue sauce
+  steps:
+    - Heat the oven to 220°C (425°F). Cut the {vegetable} into 2 cm pieces, toss with most of the {oil}, season and roast for 15 minutes.
+    - Rub the {chops} with the remaining oil, salt and pepper[, and spread with the {glaze}]. Clear a space for them on the tray.
+    - Roast for 18–20 minutes more, turning the meat once, until no pink remains next to the bone.

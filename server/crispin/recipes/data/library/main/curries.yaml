@@ -212,3 +212,42 @@ jar-curry:
     - Heat the oven to 220°C (425°F). Toss the {vegetable:prepared} with the {oil} and salt and roast for 20 minutes, until charred at the edges.
     - Boil the {rice} for the time on the pack.
     - Bring the {sauce} to a simmer, fold in the roasted vegetables and cook for 3 minutes. Serve on the rice[, topped with the {nuts:prepared}].
+
+paneer-masala:
+  title: "{protein} and tomato masala[ with {vegetable:plural}]"
+  picture: curry-rice
+  minutes: 25
+  servings: 2
+  ingredients:
+    protein: 225 g paneer | tofu
+    tomatoes: 300 g any tomatoes | tinned tomatoes | passata
+    onion: 1 pcs any onion
+    spice: 2 tsp garam masala | curry powder | cumin | 1 tbsp curry paste
+    fat: 2 tbsp oil | ghee
+  extras:
+    ginger: 10 g ginger | 2 cloves garlic
+    vegetable: 120 g @peas | any bell peppers
+    coriander: 2 tbsp coriander
+  steps:
+    - Cook the {onion:prepared} in the {fat} over a medium heat for 8 minutes, until golden, then stir in the {spice}[ and {ginger:prepared}].
+    - Add the {tomatoes:prepared} and salt. Cook down for 8 minutes, until the fat shows at the edges.
+    - Loosen with a splash of water, add the {protein} in cubes[ and the {vegetable:prepared}], and simmer gently for 5 minutes.[ Finish with the {coriander:prepared}.]
+
+dry-sabzi:
+  title: Dry-fried {vegetable:plural} with onion and {spice}
+  picture: shallow-pan-of-food
+  minutes: 20
+  servings: 2
+  ingredients:
+    vegetable: 350 g okra | cabbage | green beans | aubergine | cauliflower | courgettes
+    onion: 1 pcs any onion
+    spice: 1.5 tsp cumin | garam masala | curry powder | mustard seeds
+    oil: 3 tbsp oil
+  extras:
+    turmeric: 0.5 tsp turmeric
+    chilli: 1 pcs any chillies
+    bread: 2 pcs flatbreads | naan
+  steps:
+    - Dry the {vegetable} thoroughly and cut into 1 cm pieces. Slice the {onion}.
+    - Sizzle the {spice}[ and {chilli:prepared}] in the {oil} for 20 seconds, then add the vegetables[ and {turmeric}].
+    - Fry uncovered over a medium heat for 12–15 minutes, stirring now and then, until tender and browned. Salt only at the end.[ Eat with the warmed {bread}.]

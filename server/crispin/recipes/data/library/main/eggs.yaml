@@ -4,7 +4,7 @@ folded-omelette:
   minutes: 10
   servings: 1
   ingredients:
-    eggs: 3 pcs eggs | 150 ml liquid egg
+    eggs: 3 pcs eggs | 150 ml liquid egg | egg whites
     cheese: 40 g @melting-cheese | feta | goat’s cheese
     fat: 2 tsp oil | 10 g @butter
   extras:
@@ -244,3 +244,22 @@ egg-and-chips:
     - "[Warm the {beans} gently in a saucepan.]"
     - Fry the {eggs} in the {oil} over a medium heat for 3 minutes, spooning the hot oil over them until the whites are firm.
     - Salt the chips and serve with the eggs on top[ and the {ham} beside them].
+
+menemen:
+  title: Turkish eggs with tomatoes and peppers
+  picture: shallow-pan-of-food
+  minutes: 20
+  servings: 2
+  ingredients:
+    eggs: 4 pcs eggs
+    tomatoes: 300 g any tomatoes | tinned tomatoes
+    pepper: 1 pcs green peppers | any bell peppers
+    oil: 2 tbsp olive oil
+  extras:
+    yoghurt: 100 g @yoghurt | 50 g feta
+    parsley: 1 tbsp parsley
+    bread: 2 slices @bread | 2 pcs pitta bread | flatbreads
+  steps:
+    - Dice the {pepper} and soften in the {oil} over a medium heat for 6 minutes. Add the {tomatoes:prepared} and salt, and cook for 8 minutes, until jammy.
+    - Crack in the {eggs} and drag a spoon through them now and then for 3–4 minutes, until they set in streaks.[ Scatter with the {parsley:prepared}.]
+    - Eat from the pan[ with the {bread}].[ Serve the {yoghurt} on the side.]

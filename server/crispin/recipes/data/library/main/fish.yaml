@@ -196,3 +196,55 @@ tuna-patties:
     - Mix the {fish:prepared} with the {crumbs:prepared}, the {binder}[, the {mustard}] and pepper. Leave for 5 minutes to firm up.
     - Shape into small patties 1.5 cm thick.
     - Fry in the {oil} over a medium heat for 3–4 minutes a side, until golden and piping hot.[ Serve on the {salad}.]
+
+fish-with-potatoes:
+  title: Pan-fried {fish} with crushed potatoes[ and {vegetable:plural}]
+  picture: fish
+  minutes: 25
+  servings: 2
+  ingredients:
+    fish: 2 pcs any white fish | salmon | trout | mackerel | fish | catfish | herring
+    potatoes: 400 g any potatoes
+    oil: 3 tbsp olive oil
+  extras:
+    vegetable: 150 g @peas | green beans | asparagus | any broccoli
+    lemon: 0.5 pcs lemons
+  steps:
+    - Boil the {potatoes} in chunks for 15 minutes, until soft[, adding the {vegetable:prepared} for the last 4]. Drain, then crush the potato with half the {oil}, salt and pepper.
+    - Pat the {fish} fillets dry, season and lay skin down in the remaining oil over a medium-high heat. Leave for 4 minutes.
+    - Turn and cook for 2–3 minutes more, until opaque in the thickest part. Serve on the potatoes[ with the {lemon} to squeeze over].
+
+fish-rice-bowl:
+  title: Seared {fish} with rice and {greens:plural}
+  picture: fish
+  minutes: 20
+  servings: 2
+  ingredients:
+    fish: 2 pcs salmon | trout | mackerel | tuna steaks | any white fish | fish
+    rice: 150 g @white-rice
+    greens: 180 g spinach | pak choi | @peas | any broccoli | green beans | mangetout | @greens
+    oil: 1 tbsp oil
+  extras:
+    sauce: 1 tbsp soy sauce | sweet chilli sauce | 15 g butter
+    citrus: 0.5 pcs lemons | limes
+  steps:
+    - Put the {rice} on to boil for 10–12 minutes.
+    - Salt the {fish} and sear in the {oil} over a medium-high heat for 3–4 minutes a side, until it is opaque and flakes. Lift out.
+    - Drop the {greens:prepared} into the same pan with a splash of water, cover and steam for 2–4 minutes.[ Toss with the {sauce}.]
+    - Drain the rice and serve in bowls under the fish and greens[, with the juice of the {citrus}].
+
+freezer-tea:
+  title: "{main:plural} with chips[ and {side:plural}]"
+  picture: french-fries
+  minutes: 25
+  servings: 2
+  ingredients:
+    main: 250 g fish fingers | breaded fish | fishcakes | chicken nuggets
+    chips: 350 g oven chips
+  extras:
+    side: 160 g @peas | @sweetcorn | 400 g baked beans
+    sauce: 2 tbsp ketchup | tartare sauce | mayonnaise
+  steps:
+    - Heat the oven to 220°C (425°F) with a large tray inside, as a hot tray crisps the undersides.
+    - Spread the {chips} on it with room to spare. Add the {main} so that both get the time on their packs, and turn everything halfway.
+    - "[Heat the {side} in a small pan for 4 minutes. ]Check that the centres are piping hot, salt the chips and serve[ with the {sauce}]."

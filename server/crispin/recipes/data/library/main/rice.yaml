@@ -267,3 +267,44 @@ stuffed-peppers:
     - Heat the oven to 200°C (400°F). Halve and deseed the {peppers}, rub with the {oil} and roast for 18 minutes.
     - Boil the {rice} for 10 minutes. Drain and mix with the {sauce}[, the {olives:prepared}] and half the {cheese:prepared}.
     - Fill the peppers, top with the rest of the cheese and bake for 15 minutes, until browned.
+
+jollof-rice:
+  title: Jollof-style tomato rice[ with fried {plantain}]
+  picture: curry-rice
+  minutes: 45
+  servings: 2
+  ingredients:
+    rice: 160 g @white-rice
+    tomatoes: 300 g any tomatoes | tinned tomatoes
+    pepper: 1 pcs red peppers | bell peppers
+    onion: 1 pcs any onion
+    liquid: 220 ml water | @stock
+    oil: 3 tbsp oil
+  extras:
+    chilli: 0.5 pcs any chillies
+    spice: 1 tsp curry powder | dried thyme
+    plantain: 1 pcs plantains
+  steps:
+    - Blend the {tomatoes}, the deseeded {pepper}[, the {chilli}] and the {onion} to a purée.
+    - Fry the purée in the {oil}[ with the {spice}] over a medium heat for 12 minutes, until thick and dark. It spits, so half cover the pan.
+    - Stir in the rinsed {rice}, the {liquid} and salt. Cover tightly and cook over the lowest heat for 25 minutes, until tender.
+    - "[Peel and slice the {plantain}, and fry in a film of oil for 3 minutes a side to go on top.]"
+
+prawn-fried-rice:
+  title: "{protein} and {vegetable} fried rice"
+  picture: cooked-rice
+  minutes: 25
+  servings: 2
+  ingredients:
+    protein: 180 g any prawns | 250 g tofu
+    rice: 150 g @white-rice
+    vegetable: 180 g @peas | frozen vegetables | any bell peppers | @sweetcorn | any carrots | bean sprouts
+    aromatic: 2 cloves garlic | 15 g ginger | 3 pcs spring onions | 1 pcs any onion
+    oil: 2 tbsp oil
+  extras:
+    sauce: 1.5 tbsp soy sauce | fish sauce | oyster sauce
+  steps:
+    - Boil the {rice} for 10 minutes, rinse under the cold tap and shake dry.
+    - Stir-fry the {protein:prepared} in half the {oil} over a high heat for 4–5 minutes, until opaque and lightly browned. Set aside.
+    - Fry the {aromatic:prepared} and {vegetable:prepared} in the remaining oil for 3 minutes.
+    - Add the rice and the {protein}, and toss for 4 minutes, until steaming hot. Season with[ the {sauce},] salt and pepper.

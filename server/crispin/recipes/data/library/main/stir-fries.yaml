@@ -244,3 +244,42 @@ miso-aubergine:
     - Fry the {aubergine:prepared} in the {oil} over a medium-high heat for 5 minutes. Add a splash of water, cover and cook for 5 more, until silky.
     - Loosen the {miso} with the {sweetener} and a little water. Stir into the pan for 1 minute, watching that it does not burn.
     - Serve on the rice[, sprinkled with the {sesame}].
+
+tofu-stir-fry:
+  title: "{protein} stir-fried with {vegetable:plural}"
+  picture: takeout-box
+  minutes: 20
+  servings: 2
+  ingredients:
+    protein: 280 g tofu | tempeh | seitan | meat substitute
+    vegetable: 300 g @stir-fry-vegetables | 150 g spinach | kale
+    sauce: 3 tbsp soy sauce | stir-fry sauce | oyster sauce | teriyaki sauce | hoisin sauce | 1.5 tbsp gochujang
+    oil: 2 tbsp oil
+  extras:
+    aromatic: 2 cloves garlic | 10 g ginger
+    rice: 150 g @white-rice
+  steps:
+    - "[Start the {rice} boiling; it takes 10–12 minutes. ]Blot the {protein} dry and cut into bite-sized pieces."
+    - Brown it in the {oil} over a medium-high heat for 8 minutes, turning only when it comes away from the pan.
+    - Add the {vegetable:prepared}[ and {aromatic:prepared}] and toss for 3–5 minutes, until just tender.
+    - Thin the {sauce} with a splash of water, pour in and bubble for 1 minute.[ Spoon over the drained {rice}.]
+
+mince-and-tofu:
+  title: Tofu braised with {mince:plural}
+  picture: steaming-bowl
+  minutes: 20
+  servings: 2
+  ingredients:
+    tofu: 300 g tofu
+    mince: 150 g pork mince | beef mince | chicken mince | turkey mince
+    sauce: 2 tbsp black bean sauce | oyster sauce | soy sauce | gochujang | miso
+    water: 150 ml water
+    oil: 1 tbsp oil
+  extras:
+    aromatic: 10 g ginger | 2 cloves garlic
+    rice: 150 g @white-rice
+  steps:
+    - Fry the {mince} in the {oil} over a high heat for 5 minutes, until crumbly with no pink left.[ Stir in the {aromatic:prepared}.]
+    - Add the {sauce} and {water}, then slide in the {tofu:prepared}.
+    - Simmer for 8 minutes, shaking the pan instead of stirring so that the cubes stay whole, until the sauce has halved.
+    - "[Meanwhile, boil the {rice} for 10–12 minutes to go underneath.]"

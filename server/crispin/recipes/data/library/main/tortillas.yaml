@@ -213,3 +213,22 @@ taco-salad:
     - Fry the {mince} with[ the {spice},] salt and pepper over a high heat for 8 minutes, until crisp with no pink left. Cool for 2 minutes.
     - Divide the {lettuce:prepared}[ and {tomatoes:prepared}] between bowls and add the meat[ and {cheese:prepared}].
     - Crush the {chips} over the top and spoon on the {dressing}.
+
+bean-tacos:
+  title: Crushed {beans} tacos with {topping:plural}
+  picture: taco
+  minutes: 15
+  servings: 2
+  ingredients:
+    beans: 400 g black beans | pinto beans | kidney beans | beans
+    tortillas: 6 pcs corn tortillas | 4 pcs tortillas
+    topping: 1 pcs avocados | 120 g any salsa | guacamole | any tomatoes
+    oil: 1 tbsp oil
+  extras:
+    onion: 0.5 pcs any onion
+    cheese: 50 g feta | any cheese
+    lime: 1 pcs limes
+  steps:
+    - Warm the {oil} over a medium heat[ and brown the {onion:prepared} for 5 minutes]. Add the {beans} with a little of their liquid, season and crush for 5 minutes, until thick.
+    - Blister the {tortillas} in a hot dry pan and keep them soft in a folded towel.
+    - Spread with the beans and add the {topping:prepared}[ and {cheese:prepared}].[ Squeeze over the {lime}.]

@@ -246,3 +246,21 @@ haluski:
     - Cook the {cabbage:prepared}[ and {onion:prepared}] in the {butter} with salt over a medium heat for 20 minutes, until sweet and browned.
     - Boil the {pasta} for the time on the pack and drain.
     - Toss together with a great deal of pepper.[ Spoon the {cream} on top.]
+
+meat-free-ragu:
+  title: "{pasta} with {protein} ragù"
+  picture: spaghetti
+  minutes: 20
+  servings: 2
+  ingredients:
+    protein: 200 g vegetarian mince | 400 g tinned lentils
+    pasta: 180 g @pasta
+    tomatoes: 400 g tinned tomatoes | passata | pasta sauce
+    oil: 2 tbsp olive oil
+  extras:
+    vegetable: 150 g any onion | @mushrooms
+    savoury: 2 tsp soy sauce | tomato purée | 0.5 tsp yeast extract
+  steps:
+    - Heat the {oil} over a medium-high heat[ and brown the {vegetable:prepared} for 5 minutes]. Add the {protein:prepared} and stir for 3 minutes.
+    - Pour in the {tomatoes}[, add the {savoury}] and season. Let it bubble gently for 12 minutes, until rich and piping hot.
+    - Cook the {pasta} meanwhile as its pack directs, and ladle the ragù over it.

@@ -90,7 +90,7 @@ potato-gratin:
   ingredients:
     potatoes: 500 g potatoes | celeriac | Jerusalem artichokes
     milk: 300 ml any milk | any cream | half-and-half
-    cheese: 80 g Gruyère | any cheese
+    cheese: 80 g Gruyère | any cheese | blue cheese
   extras:
     garlic: 1 cloves garlic
     nutmeg: 0.25 tsp nutmeg
@@ -266,3 +266,55 @@ cheesy-polenta:
     - Boil the {liquid} with a pinch of salt and whisk in the {grain} in a thin stream. Stir over a low heat for the time on the pack.
     - "[Meanwhile, fry the {topping:prepared} in a little of the {fat} for 7 minutes to go on top.]"
     - Beat in the {cheese:prepared} and the {fat}, loosen with hot water if stiff, and serve with plenty of pepper.
+
+roast-vegetable-tray:
+  title: Tray of roast {first:plural} and {second:plural}
+  picture: carrot
+  minutes: 40
+  servings: 2
+  ingredients:
+    first: 400 g any carrots | any potatoes | sweet potatoes | parsnips | any squash | swede | beetroot | celeriac | turnips
+    second: 300 g cauliflower | broccoli | Brussels sprouts | any bell peppers | courgettes | fennel | leeks | any onion
+    oil: 3 tbsp oil
+  extras:
+    spice: 2 tsp cumin | paprika | @woody-herbs
+    sauce: 4 tbsp hummus | @yoghurt | 2 tbsp tahini | pesto
+  steps:
+    - Heat the oven to 220°C (425°F). Peel the {first}, cut into 2 cm pieces and roast with half the {oil} and some salt for 12 minutes.
+    - Cut the {second} a little larger, toss with the remaining oil[ and the {spice}] and add to the tray in one layer.
+    - Roast for 22 minutes more, until soft inside and dark at the edges.[ Dot with the {sauce}.]
+
+meat-free-sausage-pan:
+  title: Vegetarian sausages with fried {vegetable:plural}
+  picture: shallow-pan-of-food
+  minutes: 25
+  servings: 2
+  ingredients:
+    sausages: 4 pcs vegetarian sausages
+    vegetable: 400 g any potatoes | sweet potatoes | any squash | any carrots
+    oil: 3 tbsp oil
+  extras:
+    onion: 1 pcs any onion | any bell peppers
+    beans: 400 g baked beans
+  steps:
+    - Dice the {vegetable} small. Cook in most of the {oil} in a covered frying pan over a medium heat for 12 minutes, shaking it often.
+    - Uncover, push to one side and add the {sausages}[ and {onion:prepared}] with the remaining oil.
+    - Fry for 10 minutes, or as long as the pack says, until browned and piping hot. Season.[ Serve with the warmed {beans}.]
+
+grain-bowl:
+  title: Warm {grain} with {vegetable:plural}[ and {beans:plural}]
+  picture: bowl-with-spoon
+  minutes: 30
+  servings: 2
+  ingredients:
+    grain: 130 g quinoa | bulgur wheat | brown rice | buckwheat | farro | pearl barley | millet
+    vegetable: 300 g @mushrooms | courgettes | aubergine | any bell peppers | any broccoli | cherry tomatoes
+    oil: 3 tbsp olive oil
+  extras:
+    beans: 400 g chickpeas | any beans | tinned lentils
+    greens: 80 g spinach | kale | rocket
+    dressing: 2 tbsp tahini | pesto | hummus | vinaigrette
+  steps:
+    - Simmer the {grain} in salted water for the time on the pack, and drain.
+    - While it cooks, brown the {vegetable:prepared} in most of the {oil} over a medium-high heat for 8–10 minutes.[ Heat the {beans:prepared} through in the same pan.][ Wilt in the {greens:prepared}.]
+    - Fold the two together with the remaining oil and plenty of pepper.[ Thin the {dressing} with a little water and spoon it over.]

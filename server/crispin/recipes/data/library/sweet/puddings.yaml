@@ -184,3 +184,17 @@ puff-pastry-tart:
     - Heat the oven to 200°C (400°F). Lay the rolled {pastry} on a lined tray and score a border 1 cm from the edge.
     - Slice the {fruit} thinly and overlap inside the border.
     - Bake for 20–22 minutes, until crisp underneath. Warm the {glaze} and brush over the fruit.
+
+orchard-fruit-bowl:
+  title: Bowl of {first:plural} and {second:plural}
+  picture: strawberry
+  minutes: 5
+  servings: 2
+  ingredients:
+    first: 200 g any berries | grapes | peaches | nectarines | plums | cherries | kiwi fruit
+    second: 200 g bananas | any apples | pears
+  extras:
+    topping: 100 g @yoghurt | flavoured yoghurt | ice cream | 30 g granola
+  steps:
+    - Press a handful of the {first:prepared} with a fork to release some juice.
+    - Turn the {second:prepared} in that juice at once, which slows browning, then add the rest.[ Serve with the {topping}.]
