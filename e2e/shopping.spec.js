@@ -89,3 +89,21 @@ test("a whole shop done offline reaches the server on reconnecting", async ({
     .toMatchObject([{ name: "Spinach", dateValue: getDateInDays(5), dateEstimated: true }]);
   await expect.poll(() => listShoppingItems(account)).toMatchObject([{ name: "Lemons" }]);
 });
+
+test("an item that an offline phone and another phone both add is one item", async ({
+  createAccount,
+  openApp,
+}) => {
+  const account = await createAccount();
+  const page = await openApp(account, SHOPPING_TAB);
+  await expect(page.getByText("Nothing to buy")).toBeVisible();
+  await page.context().setOffline(true);
+  await addItems(page, "lemon");
+  await addShoppingItems(account, [{ name: "Lemons", quantity: "9" }]);
+  await page.context().setOffline(false);
+
+  await getItem(page, "Lemons, 9 pcs").click();
+
+  await expect(getItem(page, "Lemon")).toHaveCount(1);
+  await expect.poll(() => listShoppingItems(account)).toMatchObject([{ checked: true }]);
+});

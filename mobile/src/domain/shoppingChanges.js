@@ -1,6 +1,5 @@
 import { getFood } from "./catalog";
-import { findFood } from "./foodIndex";
-import { normalizeName } from "./foodNames";
+import { getNameKey } from "./foodNames";
 import { buildIngredientCreation } from "./ingredientChanges";
 import { buildNewIngredient, getPurchaseAmount, resolveEntry } from "./newIngredient";
 import {
@@ -10,14 +9,19 @@ import {
   convertQuantity,
   parseQuantity,
 } from "./quantity";
+import { listItemsToBuy } from "./shoppingList";
 import { capitalizeText } from "./text";
 
-export function buildShoppingChange({ id }, fields) {
-  return { collection: "shoppingItems", id, fields };
+/** Writes `fields` to an item of the list, and deletes the duplicates that it stands for. */
+export function buildShoppingChanges({ id, note, duplicateIds = [] }, fields) {
+  return [
+    buildChange(id, duplicateIds.length > 0 ? { note, ...fields } : fields),
+    ...duplicateIds.map((duplicateId) => buildChange(duplicateId, { deleted: true })),
+  ];
 }
 
 export function buildShoppingRemovals(items) {
-  return items.map((item) => buildShoppingChange(item, { deleted: true }));
+  return items.flatMap((item) => buildShoppingChanges(item, { deleted: true }));
 }
 
 /**
@@ -25,9 +29,7 @@ export function buildShoppingRemovals(items) {
  * there is one. An entry is `{ name, foodId?, category?, quantity?, unit?, note?, previousEntry? }`.
  */
 export function buildShoppingAdditions(entries, shoppingItems) {
-  const drafts = shoppingItems
-    .filter(({ checked }) => !checked)
-    .map((item) => ({ item, fields: {} }));
+  const drafts = listItemsToBuy(shoppingItems).map((item) => ({ item, fields: {} }));
   for (const entry of entries) {
     const draft = drafts.find(({ item }) => isDuplicate(entry, item));
     if (draft) {
@@ -39,7 +41,7 @@ export function buildShoppingAdditions(entries, shoppingItems) {
   }
   return drafts
     .filter(({ fields }) => Object.keys(fields).length > 0)
-    .map(({ item, fields }) => buildShoppingChange(item, fields));
+    .map(({ item, fields }) => buildChange(item.id, fields));
 }
 
 /** Returns the entry for "Buy again". */
@@ -77,21 +79,23 @@ export function buildPutAwayChanges(items, today, findEntryByName) {
   return [...creations, ...buildShoppingRemovals(items)];
 }
 
+function buildChange(id, fields) {
+  return { collection: "shoppingItems", id, fields };
+}
+
 function buildNewItem({ note = null, ...entry }) {
   const { name, foodId, category, quantity, unit } = resolveEntry(entry);
   return { name: capitalizeText(name), foodId, category, quantity, unit, note, checked: false };
 }
 
-/** Amounts that cannot be added, such as 2 pcs and 500 g, stay separate items. */
+/**
+ * Compares names, because one catalog food covers several products, such as cat and dog food.
+ * Amounts that cannot be added, such as 2 pcs and 500 g, stay separate items.
+ */
 function isDuplicate(entry, item) {
   const canAddAmounts =
     !entry.quantity || convertQuantity(entry.quantity, entry.unit, item.unit) !== null;
   return canAddAmounts && getNameKey(entry.name) === getNameKey(item.name);
-}
-
-/** Synonyms share a key. `foodId` would be too coarse: red and green apples share one. */
-function getNameKey(name) {
-  return normalizeName(findFood(name)?.name ?? name);
 }
 
 /** An entry without an amount adds none: two people who type "milk" need it once. */

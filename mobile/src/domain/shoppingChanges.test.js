@@ -9,7 +9,9 @@ import {
   buildPutAwayChanges,
   buildRepeatEntry,
   buildShoppingAdditions,
+  buildShoppingChanges,
 } from "./shoppingChanges";
+import { listItemsToBuy } from "./shoppingList";
 
 function buildItem(name, overrides) {
   return buildShoppingItem({ ...resolveEntry({ name }), ...overrides });
@@ -20,7 +22,7 @@ describe("buildShoppingAdditions", () => {
   const addText = (text, items = [courgettes]) =>
     buildShoppingAdditions(parseQuickEntryList(text), items);
 
-  test.each(["500 g COURGETTE", "0,5 kg zucchini"])("%s merges in the listed unit", (text) => {
+  test.each(["500 g COURGETTE", "0,5 kg courgettes"])("%s merges in the listed unit", (text) => {
     expect(addText(text)).toEqual([
       { collection: "shoppingItems", id: courgettes.id, fields: { quantity: "1.5" } },
     ]);
@@ -42,8 +44,8 @@ describe("buildShoppingAdditions", () => {
     ]);
   });
 
-  test("varieties of one food stay separate", () => {
-    expect(addText("2 red apples, 2 green apples")).toHaveLength(2);
+  test.each(["2 red apples, 2 green apples", "cat food, dog food"])("%s stay separate", (text) => {
+    expect(addText(text)).toHaveLength(2);
   });
 
   test("a merged quantity stays within the server's limit", () => {
@@ -79,6 +81,16 @@ describe("buildShoppingAdditions", () => {
       }),
     );
   });
+});
+
+test("checking an item deletes its duplicate and takes over the note", () => {
+  const duplicate = buildShoppingItem({ note: "Unwaxed" });
+  const [item] = listItemsToBuy([duplicate, buildShoppingItem({ quantity: "2" })]);
+
+  expect(buildShoppingChanges(item, { checked: true })).toMatchObject([
+    { id: item.id, fields: { checked: true, note: "Unwaxed" } },
+    { id: duplicate.id, fields: { deleted: true } },
+  ]);
 });
 
 test.each([

@@ -4,6 +4,7 @@ import { TODAY } from "@tests/builders/time";
 import {
   buildHomeStock,
   describeHomeStock,
+  listItemsToBuy,
   sortShoppingItems,
   suggestRepeatPurchases,
 } from "./shoppingList";
@@ -16,6 +17,12 @@ test("the stock at home totals every pack of the food", () => {
   expect(describeHomeStock(MILK, buildHomeStock(ingredients, TODAY))).toBe("1.5 litres at home");
 });
 
+test("a kind of the food counts as at home", () => {
+  const ingredients = [buildIngredient({ name: "Whole milk", foodId: "whole-milk" })];
+
+  expect(describeHomeStock(MILK, buildHomeStock(ingredients, TODAY))).toBe("1 litre at home");
+});
+
 test("food past its use-by date does not count as at home", () => {
   const ingredients = [buildIngredient({ ...MILK, daysLeft: -1 })];
 
@@ -26,6 +33,28 @@ test("the newest item is listed first", () => {
   const [olderItem, newerItem] = [buildShoppingItem(), buildShoppingItem()];
 
   expect(sortShoppingItems([olderItem, newerItem])).toEqual([newerItem, olderItem]);
+});
+
+test("an item that two phones added is listed once, with the larger amount", () => {
+  const items = [
+    buildShoppingItem({ name: "Milk", quantity: "500", unit: "ml" }),
+    buildShoppingItem({ name: "MILK", quantity: "2", unit: "l" }),
+  ];
+
+  expect(listItemsToBuy(items)).toMatchObject([{ quantity: "2", unit: "l" }]);
+});
+
+test("every phone keeps the same one of two equal items", () => {
+  const [first, second] = [buildShoppingItem(), buildShoppingItem()];
+
+  expect(listItemsToBuy([first, second])).toEqual(listItemsToBuy([second, first]));
+});
+
+test.each([
+  ["different notes", { note: "Unwaxed" }, { note: "For the tart" }],
+  ["amounts that cannot be compared", { unit: "pcs" }, { unit: "g" }],
+])("items with %s stay apart", (_, ...fieldSets) => {
+  expect(listItemsToBuy(fieldSets.map(buildShoppingItem))).toHaveLength(2);
 });
 
 test("a finished food is suggested once", () => {

@@ -25,6 +25,8 @@ export function QuickEntryBar() {
               value={text}
               onChangeText={changeText}
               enterKeyHint="done"
+              // A single-line input would turn the line breaks of a pasted list into spaces.
+              multiline
               submitBehavior={hasText ? "submit" : "blurAndSubmit"}
               onSubmitEditing={hasText ? () => submitText(text) : undefined}
             />

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import isEmpty from "lodash/isEmpty";
 import { useController } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
@@ -10,28 +10,27 @@ import { Sheet } from "@/components/overlays/Sheet";
 import { Button } from "@/components/themed/Button";
 import { Segments } from "@/components/themed/Segments";
 import { translate } from "@/constants/i18n";
-import { restoreInvalidValues } from "@/domain/entryValues";
+import { validateEntry } from "@/domain/entryValues";
 import { formatAmount } from "@/domain/quantity";
 import { buildEditedFields } from "@/domain/shoppingChanges";
 import { useEntryForm } from "@/hooks/ingredientForm/useEntryForm";
 
-/** Dismissing the sheet also saves valid edits, so that a stray tap outside it loses nothing. */
+/** Dismissing the sheet saves valid edits, and asks before it discards invalid ones. */
 export function ShoppingItemSheet({ item, actions, onClose }) {
-  // Edits are compared with this, so that they do not revert what another device changes meanwhile.
-  const [initialItem] = useState(item);
-  const initialValues = {
-    name: initialItem.name,
+  const { form, values, submitEntry } = useEntryForm({
+    name: item.name,
     nameFormat: "literal",
-    quantity: formatAmount(initialItem.quantity),
-    unit: initialItem.unit,
-    note: initialItem.note ?? "",
-  };
-  const { control, getValues, handleSubmit } = useEntryForm(initialValues).form;
+    quantity: formatAmount(item.quantity),
+    unit: item.unit,
+    note: item.note ?? "",
+  });
+  const { control } = form;
+  const isValid = isEmpty(validateEntry(values));
 
-  function saveValues(values) {
-    const fields = buildEditedFields(initialItem, values);
+  function saveValues() {
+    const fields = buildEditedFields(item, values);
     onClose();
-    if (Object.keys(fields).length > 0) {
+    if (!isEmpty(fields)) {
       actions.updateItem(item, fields);
     }
   }
@@ -45,7 +44,8 @@ export function ShoppingItemSheet({ item, actions, onClose }) {
     <Sheet
       title={translate("shopping.editTitle")}
       leading={<FoodTile food={item} size={52} />}
-      onClose={() => saveValues(restoreInvalidValues(getValues(), initialValues))}
+      hasChanges={!isValid}
+      onClose={isValid ? saveValues : onClose}
     >
       <FormTextField control={control} name="name" label={translate("ingredientForm.name")} />
       <AmountStepper control={control} />
@@ -59,7 +59,7 @@ export function ShoppingItemSheet({ item, actions, onClose }) {
         />
         <Button
           label={translate("common.save")}
-          onPress={handleSubmit(saveValues)}
+          onPress={() => submitEntry(saveValues)}
           style={styles.button}
         />
       </View>

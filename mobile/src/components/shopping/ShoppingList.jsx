@@ -5,7 +5,12 @@ import { GroupedList } from "@/components/lists/GroupedList";
 import { SyncNotices } from "@/components/sync/SyncNotices";
 import { translate } from "@/constants/i18n";
 import { useToday } from "@/contexts/TodayContext";
-import { buildHomeStock, describeHomeStock, sortShoppingItems } from "@/domain/shoppingList";
+import {
+  buildHomeStock,
+  describeHomeStock,
+  listItemsToBuy,
+  sortShoppingItems,
+} from "@/domain/shoppingList";
 import { useShoppingActions } from "@/hooks/shopping/useShoppingActions";
 import { useIngredients } from "@/hooks/sync/rows";
 import { useKeySet } from "@/hooks/useKeySet";
@@ -19,8 +24,8 @@ export function ShoppingList({ items }) {
   const ingredients = useIngredients();
   const actions = useShoppingActions();
   const collapsedGroups = useKeySet();
-  const [editedItemId, setEditedItemId] = useState(null);
-  const editedItem = items.find(({ id }) => id === editedItemId);
+  // A snapshot, so that a change from another device neither closes the sheet nor gets reverted.
+  const [editedItem, setEditedItem] = useState(null);
   const homeStock = useMemo(() => buildHomeStock(ingredients, today), [ingredients, today]);
   const groups = useMemo(() => buildGroups(items, actions), [items, actions]);
 
@@ -35,7 +40,7 @@ export function ShoppingList({ items }) {
             item={item}
             homeStockText={describeHomeStock(item, homeStock)}
             actions={actions}
-            onEdit={setEditedItemId}
+            onEdit={setEditedItem}
           />
         )}
       />
@@ -43,7 +48,7 @@ export function ShoppingList({ items }) {
         <ShoppingItemSheet
           item={editedItem}
           actions={actions}
-          onClose={() => setEditedItemId(null)}
+          onClose={() => setEditedItem(null)}
         />
       )}
     </>
@@ -51,14 +56,13 @@ export function ShoppingList({ items }) {
 }
 
 function buildGroups(items, actions) {
-  const sortedItems = sortShoppingItems(items);
-  const checkedItems = sortedItems.filter(({ checked }) => checked);
+  const checkedItems = sortShoppingItems(items.filter(({ checked }) => checked));
   return [
     {
       key: "toBuy",
       title: translate("shopping.toBuy"),
       icon: "format-list-checks",
-      rows: sortedItems.filter(({ checked }) => !checked),
+      rows: sortShoppingItems(listItemsToBuy(items)),
     },
     {
       key: "basket",

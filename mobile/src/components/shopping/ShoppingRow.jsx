@@ -34,7 +34,7 @@ export const ShoppingRow = memo(function ShoppingRow({ item, homeStockText, acti
     {
       label: translate("shopping.actions.edit"),
       icon: "pencil-outline",
-      onPress: () => onEdit(id),
+      onPress: () => onEdit(item),
     },
     {
       label: translate("shopping.actions.remove"),
@@ -54,7 +54,7 @@ export const ShoppingRow = memo(function ShoppingRow({ item, homeStockText, acti
             .filter(Boolean)
             .join(", ")}
           onPress={toggle.onPress}
-          onLongPress={() => onEdit(id)}
+          onLongPress={() => onEdit(item)}
           style={styles.checkbox}
           {...buildAccessibilityActions(trailingActions)}
         >
@@ -74,7 +74,7 @@ export const ShoppingRow = memo(function ShoppingRow({ item, homeStockText, acti
         </Touchable>
         <Touchable
           label={translate("shopping.editLabel", { name, quantity })}
-          onPress={() => onEdit(id)}
+          onPress={() => onEdit(item)}
           style={styles.quantity}
         >
           <Text variant="labelLarge" color="primary">

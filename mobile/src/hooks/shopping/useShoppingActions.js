@@ -4,7 +4,7 @@ import { translate } from "@/constants/i18n";
 import { useServices } from "@/contexts/ServicesContext";
 import { useSnackbar } from "@/contexts/SnackbarContext";
 import { describeRows } from "@/domain/ingredientText";
-import { buildShoppingChange, buildShoppingRemovals } from "@/domain/shoppingChanges";
+import { buildShoppingChanges, buildShoppingRemovals } from "@/domain/shoppingChanges";
 import { useApplyWithUndo } from "@/hooks/sync/useApplyWithUndo";
 import { useSyncActions } from "@/hooks/sync/useSyncActions";
 
@@ -20,13 +20,13 @@ export function useShoppingActions() {
       // A second tap reverses this, so it shows no Undo.
       toggleItem(item) {
         haptics.signalSelection();
-        applyChanges([buildShoppingChange(item, { checked: !item.checked })]).catch(showError);
+        applyChanges(buildShoppingChanges(item, { checked: !item.checked })).catch(showError);
       },
       updateItem(item, fields) {
         const message = translate("shopping.messages.updated", {
           subject: fields.name ?? item.name,
         });
-        return applyWithUndo([buildShoppingChange(item, fields)], message);
+        return applyWithUndo(buildShoppingChanges(item, fields), message);
       },
       removeItems(items) {
         const message = translate("shopping.messages.removed", { subject: describeRows(items) });
