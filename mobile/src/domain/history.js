@@ -25,11 +25,14 @@ export function describePastItem(item) {
 
 /**
  * Compares the last two complete weeks with the two before them.
- * @returns {"inactive" | "noWaste" | "improving" | "steady"}
+ * @returns {"inactive" | "nothingSaved" | "noWaste" | "improving" | "steady"}
  */
 export function getWasteTrend({ savedPercent, counts, weeks }) {
   if (savedPercent === null) {
     return "inactive";
+  }
+  if (savedPercent === 0) {
+    return "nothingSaved";
   }
   if (counts.discarded === 0) {
     return "noWaste";

@@ -36,3 +36,9 @@ test.each([
 
   expect(getWasteTrend({ savedPercent: 80, counts: { discarded: 10 }, weeks })).toBe(expectedTrend);
 });
+
+test("there is no praise while everything was discarded", () => {
+  const summary = { savedPercent: 0, counts: { discarded: 1 }, weeks: [] };
+
+  expect(getWasteTrend(summary)).toBe("nothingSaved");
+});

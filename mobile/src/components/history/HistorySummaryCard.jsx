@@ -13,7 +13,13 @@ import { useButlerLine } from "@/hooks/useButler";
 import { OUTCOME_APPEARANCES } from "./OutcomeBadge";
 import { WeeklyChart } from "./WeeklyChart";
 
-const POSES = { inactive: "searching", noWaste: "happy", improving: "happy", steady: "neutral" };
+const POSES = {
+  inactive: "searching",
+  nothingSaved: "neutral",
+  noWaste: "happy",
+  improving: "happy",
+  steady: "neutral",
+};
 
 /** @param {{ summary: import("@/api/schema").HistorySummary }} props */
 export function HistorySummaryCard({ summary }) {

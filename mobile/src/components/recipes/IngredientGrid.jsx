@@ -5,13 +5,15 @@ import { Text } from "@/components/themed/Text";
 import { translate } from "@/constants/i18n";
 import { formatLineAmount, hasEnoughStock } from "@/domain/recipeAmounts";
 import { capitalizeText } from "@/domain/text";
+import { useFontScale } from "@/hooks/useFontScale";
 
 // The screen width that one column needs for a word such as "Mushrooms".
 const MIN_COLUMN_WIDTH = 96;
 
 /** The ingredients that the user has, with the amount that the recipe needs. */
 export function IngredientGrid({ ownedLines }) {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const columnCount = Math.max(2, Math.floor(width / (MIN_COLUMN_WIDTH * fontScale)));
 
   return (

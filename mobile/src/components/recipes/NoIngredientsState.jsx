@@ -41,7 +41,8 @@ export function NoIngredientsState() {
   );
 }
 
+// Anchored by their inner edges, so that they stay clear of the butler when the scene shrinks.
 const styles = StyleSheet.create({
-  leftSticker: { top: "12%", left: -38 },
-  rightSticker: { top: "6%", right: -30 },
+  leftSticker: { top: "12%", right: "94%" },
+  rightSticker: { top: "6%", left: "92%" },
 });

@@ -1,12 +1,15 @@
 import { StyleSheet, View } from "react-native";
 
+import { Badge } from "@/components/themed/Badge";
 import { RowCard } from "@/components/themed/Card";
 import { Text } from "@/components/themed/Text";
 import { TextButton } from "@/components/themed/TextButton";
 import { translate } from "@/constants/i18n";
 import { buildShoppingEntry } from "@/domain/recipeChanges";
 import { describeLineAmounts, joinNames } from "@/domain/recipeText";
+import { isListed } from "@/domain/shoppingList";
 import { useAddToShoppingList } from "@/hooks/shopping/useAddToShoppingList";
+import { useShoppingItems } from "@/hooks/sync/rows";
 
 import { IngredientGrid } from "./IngredientGrid";
 import { PortionStepper } from "./PortionStepper";
@@ -46,24 +49,32 @@ export function RecipeIngredients({ recipe, match, onChangeServings }) {
 
 function MissingRow({ recipe, lines }) {
   const addToShoppingList = useAddToShoppingList();
-  const entries = lines.map((line) => buildShoppingEntry(line, recipe));
+  const shoppingItems = useShoppingItems();
+  const entries = lines
+    .map((line) => buildShoppingEntry(line, recipe))
+    .filter((entry) => !isListed(entry, shoppingItems));
   return (
     <View style={styles.missingRow}>
       <Text color="onSurfaceVariant" style={styles.missingText}>
         {translate("recipes.detail.missing")}
         <Text weight="bold">{describeLineAmounts(lines)}</Text>
       </Text>
-      <TextButton
-        label={translate("recipes.detail.addToList")}
-        icon="basket-plus-outline"
-        onPress={() => addToShoppingList(entries)}
-      />
+      {entries.length > 0 ? (
+        <TextButton
+          label={translate("recipes.detail.addToList")}
+          icon="basket-plus-outline"
+          onPress={() => addToShoppingList(entries)}
+        />
+      ) : (
+        <Badge label={translate("recipes.detail.listed")} icon="basket-check" tone="success" />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   missingRow: {
+    minHeight: 48,
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",

@@ -22,6 +22,7 @@ export function useCookingForm(recipe, ownedLines) {
   const [editedTexts, setEditedTexts] = useState({});
   const [shouldRestock, setShouldRestock] = useState(true);
   const [leftoverPortionCount, setLeftoverPortionCount] = useState(0);
+  const [isCooked, setIsCooked] = useState(false);
 
   const packs = listPacks(ownedLines);
   const texts = { ...calculateRemainders(ownedLines), ...editedTexts };
@@ -51,7 +52,9 @@ export function useCookingForm(recipe, ownedLines) {
   }
 
   async function submitForm() {
-    if (await applyWithUndo(buildChanges(), translate("recipes.cooked.done"))) {
+    const message = translate("recipes.cooked.done");
+    if (await applyWithUndo(buildChanges(), message, () => setIsCooked(false))) {
+      setIsCooked(true);
       setEditedTexts({});
       setLeftoverPortionCount(0);
     }
@@ -67,5 +70,6 @@ export function useCookingForm(recipe, ownedLines) {
     leftoverPortionCount,
     setLeftoverPortionCount,
     submitForm,
+    isCooked,
   };
 }

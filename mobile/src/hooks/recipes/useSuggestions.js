@@ -5,7 +5,10 @@ import { useToday } from "@/contexts/TodayContext";
 import { useLatestSuggestionQuery, useSuggestMutation } from "@/hooks/queries/recipes";
 import { useIsOnline } from "@/hooks/useIsOnline";
 
-/** The state of the Recipes tab. Its `ingredientId` parameter asks for dishes that use that food. */
+/**
+ * The state of the Recipes tab. It suggests on arrival with one of two route parameters:
+ * `ingredientId`, for dishes that all use that food, or `isForExpiringFood`.
+ */
 export function useSuggestions(usableIngredients) {
   const navigation = useNavigation();
   const { params } = useRoute();
@@ -20,27 +23,26 @@ export function useSuggestions(usableIngredients) {
   const ingredientId = requiredIngredient?.id ?? null;
   const canSuggest = isOnline && overview?.remainingCount !== 0;
 
-  function requestSuggestion() {
-    mutation.mutate({ prioritiseExpiring, ingredientId });
-  }
-
-  const suggestForLinkedIngredient = useEffectEvent(() => {
+  const suggestForLink = useEffectEvent(() => {
     const { suggestion, recipes } = overview ?? {};
     const hasCurrentSuggestion =
       suggestion?.ingredientId === ingredientId &&
       suggestion.localDate === today &&
       recipes.length > 0;
     if (canSuggest && !hasCurrentSuggestion) {
-      requestSuggestion();
+      setPrioritiseExpiring(true);
+      mutation.mutate({ prioritiseExpiring: true, ingredientId });
     }
   });
-  const isLinkReady = ingredientId !== null && !latestQuery.isLoading;
+  const hasLink = ingredientId !== null || Boolean(params?.isForExpiringFood);
+  // A stored overview can still have yesterday's quota.
+  const isLinkReady = hasLink && !latestQuery.isFetching;
   const handledParamsRef = useRef(null);
   useEffect(() => {
     // Each navigation makes a new `params` object, and may use the quota once.
     if (isLinkReady && handledParamsRef.current !== params) {
       handledParamsRef.current = params;
-      suggestForLinkedIngredient();
+      suggestForLink();
     }
   }, [isLinkReady, params]);
 
@@ -54,7 +56,7 @@ export function useSuggestions(usableIngredients) {
     isSuggesting: mutation.isPending,
     error: mutation.error,
     canSuggest,
-    requestSuggestion,
+    requestSuggestion: () => mutation.mutate({ prioritiseExpiring, ingredientId }),
     prioritiseExpiring,
     setPrioritiseExpiring,
     requiredIngredient,

@@ -37,6 +37,7 @@ export function RecipeDetailScreen({ route }) {
         <RecipeActions
           recipe={recipe}
           isSaved={isSaved}
+          isCooked={cookingForm.isCooked}
           onMarkCooked={() => setIsSheetOpen(true)}
         />
       }
@@ -72,7 +73,7 @@ function AllergenNote({ allergens }) {
   );
 }
 
-function RecipeActions({ recipe, isSaved, onMarkCooked }) {
+function RecipeActions({ recipe, isSaved, isCooked, onMarkCooked }) {
   const { setSaved, isSaving } = useRecipeSaving();
   return (
     <View style={styles.actions}>
@@ -84,8 +85,9 @@ function RecipeActions({ recipe, isSaved, onMarkCooked }) {
         onPress={() => setSaved(recipe.id, !isSaved)}
       />
       <Button
-        label={translate("recipes.detail.markCooked")}
-        icon="check"
+        label={translate(isCooked ? "recipes.detail.cookAgain" : "recipes.detail.markCooked")}
+        icon={isCooked ? "repeat" : "check"}
+        variant={isCooked ? "tonal" : "filled"}
         onPress={onMarkCooked}
         style={styles.mainAction}
       />

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { buildIngredient } from "@tests/builders/ingredient";
+import { buildIngredient, buildShoppingItem } from "@tests/builders/ingredient";
 import { buildOverview, buildRecipe } from "@tests/builders/recipe";
 import { listSyncedRows } from "@tests/fakes/sync";
 import { advanceTime, listRequestBodies, renderApp } from "@tests/renderApp";
@@ -73,6 +73,15 @@ test("a link for an ingredient does not repeat today's suggestion for it", async
   expect(listSuggestRequests(api)).toEqual([]);
 });
 
+test("a link for expiring food suggests from the whole stock", async () => {
+  const { api } = await renderRecipesTab({ params: { isForExpiringFood: true } });
+  await screen.findByText("Egg fried rice");
+
+  expect(listSuggestRequests(api)).toMatchObject([
+    { prioritiseExpiring: true, ingredientId: null },
+  ]);
+});
+
 test("fewer than three dishes come with the reason", async () => {
   await renderRecipesTab({ recipeOverview: buildOverview({ shortfallReason: "restrictions" }) });
 
@@ -90,6 +99,12 @@ test("a saved recipe warns about an allergen that the user now avoids", async ()
   await renderRecipeDetail({ profile: { avoidedAllergens: ["eggs"] } });
 
   expect(screen.getByText(/may not suit the diet and allergens/)).toBeOnTheScreen();
+});
+
+test("a missing ingredient that is on the shopping list says so", async () => {
+  await renderRecipeDetail({ shoppingItems: [buildShoppingItem({ name: "Rice" })] });
+
+  expect(screen.getByText("On your list")).toBeOnTheScreen();
 });
 
 test("Mark cooked is prefilled for the chosen servings", async () => {
@@ -135,6 +150,15 @@ test("used-up food stays off the shopping list when the switch is off", async ()
 
   expect(listSyncedRows("ingredients")).toMatchObject([{ status: "used" }]);
   expect(listSyncedRows("shoppingItems")).toEqual([]);
+});
+
+test("a dish that was just cooked offers Cook again", async () => {
+  const { user } = await renderRecipeDetail();
+
+  await user.press(screen.getByLabelText("Mark cooked"));
+  await user.press(await screen.findByLabelText("Update my fridge"));
+
+  expect(await screen.findByLabelText("Cook again")).toBeOnTheScreen();
 });
 
 test("one Undo reverses the amounts and the leftovers of Mark cooked", async () => {
