@@ -1,11 +1,6 @@
-/** The server counts code points, whereas `text.length` counts UTF-16 code units. */
-export function countCodePoints(text) {
-  return Array.from(text).length;
-}
-
-/** The length that the server validates: the code points of the trimmed `text`. */
+/** The length that the server validates. `text.length` would count UTF-16 units, not code points. */
 export function getTrimmedLength(text) {
-  return countCodePoints(text.trim());
+  return Array.from(text.trim()).length;
 }
 
 /** @returns {"required" | "min_length" | "max_length" | null} A code for `getFieldErrorMessage`. */
