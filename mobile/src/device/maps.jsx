@@ -1,6 +1,6 @@
 import Constants from "expo-constants";
 import { useEffect, useMemo, useRef } from "react";
-import { Platform, StyleSheet } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import MapView, { Circle, Marker } from "react-native-maps";
 import { useTheme } from "react-native-paper";
 
@@ -69,7 +69,8 @@ export function MapMarker({ coordinate, label, zIndex, onPress, children }) {
       zIndex={zIndex}
       onPress={onPress}
     >
-      {children}
+      {/* Android crops a marker to its first native child, so that view must not be flattened. */}
+      <View collapsable={false}>{children}</View>
     </Marker>
   );
 }
