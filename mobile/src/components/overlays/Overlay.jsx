@@ -43,6 +43,8 @@ export function Overlay({ label, avoidsKeyboard = true, onClose, style, children
           style={styles.layer}
         >
           <View
+            // A flattened view would not receive VoiceOver's escape gesture.
+            collapsable={false}
             onAccessibilityEscape={onClose}
             pointerEvents="box-none"
             style={[styles.layer, style]}
