@@ -1,7 +1,13 @@
 import * as Haptics from "expo-haptics";
+import { Platform } from "react-native";
 
 export function signalSelection() {
-  Haptics.selectionAsync();
+  // On Android, `selectionAsync` is a 50 ms vibration instead of the system's touch feedback.
+  if (Platform.OS === "android") {
+    Haptics.performAndroidHapticsAsync(Haptics.AndroidHaptics.Clock_Tick);
+  } else {
+    Haptics.selectionAsync();
+  }
 }
 
 export function signalImpact() {
