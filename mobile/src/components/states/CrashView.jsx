@@ -1,5 +1,6 @@
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { StyleSheet } from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
 
 import { Box } from "@/components/themed/Box";
 import { Button } from "@/components/themed/Button";
@@ -11,13 +12,14 @@ import { StateView } from "./StateView";
 export function CrashView({ resetErrorBoundary }) {
   return (
     <Box background="background" onLayout={() => hideSplashScreen()} style={styles.container}>
-      <StateView
+<SafeAreaView style={styles.container}>
+<StateView
         pose="concerned"
         title={translate("states.crashTitle")}
         message={translate("states.crashMessage")}
       >
         <Button label={translate("states.crashAction")} onPress={resetErrorBoundary} />
-      </StateView>
+      </StateView></SafeAreaView>
     </Box>
   );
 }

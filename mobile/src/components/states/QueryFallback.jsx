@@ -15,7 +15,7 @@ export function QueryFallback({ query, offlineMessage, placeholder = <ListPlaceh
   return query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : placeholder;
 }
 
-export function ErrorState({ error, onRetry }) {
+function ErrorState({ error, onRetry }) {
   return (
     <StateView
       pose="concerned"
