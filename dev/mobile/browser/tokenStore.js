@@ -10,4 +10,6 @@ export async function writeTokens(tokens) {
 
 export async function deleteTokens() {
   localStorage.removeItem(STORAGE_KEY);
+  // The address would otherwise act as a link after the next sign-in.
+  window.history.replaceState(null, "", "/");
 }
