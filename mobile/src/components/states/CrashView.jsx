@@ -12,14 +12,15 @@ import { StateView } from "./StateView";
 export function CrashView({ resetErrorBoundary }) {
   return (
     <Box background="background" onLayout={() => hideSplashScreen()} style={styles.container}>
-<SafeAreaView style={styles.container}>
-<StateView
-        pose="concerned"
-        title={translate("states.crashTitle")}
-        message={translate("states.crashMessage")}
-      >
-        <Button label={translate("states.crashAction")} onPress={resetErrorBoundary} />
-      </StateView></SafeAreaView>
+      <SafeAreaView style={styles.container}>
+        <StateView
+          pose="concerned"
+          title={translate("states.crashTitle")}
+          message={translate("states.crashMessage")}
+        >
+          <Button label={translate("states.crashAction")} onPress={resetErrorBoundary} />
+        </StateView>
+      </SafeAreaView>
     </Box>
   );
 }
