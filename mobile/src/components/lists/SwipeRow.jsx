@@ -93,7 +93,7 @@ export function SwipeRow({ rowId, leadingAction, trailingActions, isEnabled = tr
       }}
       onSwipeableClose={() => clearSwipedRow(rowId)}
     >
-      <Box background="surface" style={styles.content}>
+      <Box background="surface" style={[styles.content, isSwiped && styles.swipedContent]}>
         <Animated.View style={contentStyle}>{children}</Animated.View>
       </Box>
     </Swipeable>
@@ -127,4 +127,5 @@ function SwipeEffects({ translation, contentOffset }) {
 const styles = StyleSheet.create({
   actions: { flexDirection: "row" },
   content: { overflow: "hidden" },
+  swipedContent: { borderTopLeftRadius: 14, borderBottomLeftRadius: 14 },
 });
