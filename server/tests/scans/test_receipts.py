@@ -69,6 +69,12 @@ def test_misread_letter_is_corrected(description, food_id):
     assert read_product(description).food_id == food_id
 
 
+def test_word_with_any_other_wrong_letter_starts_unchecked():
+    item = read_product("PLAIN MUFFIRS")
+
+    assert (item.food_id, item.confidence) == ("muffin", 0.4)
+
+
 def test_brand_alone_gives_its_usual_food_unchecked():
     item = read_product("HOVIS MEDIUM")
 
@@ -88,6 +94,7 @@ def test_every_brand_names_a_catalog_food():
         (["LEMONS 1.50", "5 qty @ 0.30 EACH"], "Lemons 5 pcs"),
         (["BANANAS", "2.00 1b 0$0.49 /1b $0.98 F", "Tare Weight 0.01 1b"], "Bananas 907 g"),
         (["LEMONS 1.50", "5 0 $0.30 ea"], "Lemons 5 pcs"),
+        (["LEMONS", "5 0 £0.30 1.50"], "Lemons 5 pcs"),
         (["4 @ 2/1.00", "LEMONS 2.00 F"], "Lemons 4 pcs"),
         (["LEMONS", "4 AT 2 FOR 1.00 2.00 t F"], "Lemons 4 pcs"),
         (["LEMON EACH 95 CT 0.49"], "Lemons 1 pcs"),
@@ -124,6 +131,7 @@ def test_product_rung_up_twice_is_one_row():
         "CHEESE -£0.50",
         "CHEESE ANY 2 FOR £4.00",
         "NIVEA CREAM 3.00",
+        "LOOSE SCREWS 3.00",
         "CHEESE 0.50-",
         "TOILET ROLL 3.00",
         "CAT FOOD CHICKEN 0.80",

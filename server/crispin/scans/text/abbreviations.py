@@ -5,25 +5,29 @@ from collections import defaultdict
 from functools import cache
 from itertools import permutations
 
+from rapidfuzz.distance import Hamming
+
 from crispin.catalog.names import find_food, normalize_name
 from crispin.scans.text.food_names import correct_spelling, list_food_names, list_food_words
-from crispin.scans.text.vocabulary import ABBREVIATIONS, NON_FOOD_WORDS
+from crispin.scans.text.vocabulary import ABBREVIATIONS, NON_FOOD_WORDS, ORDINARY_WORDS
 
 MIN_WORD_LENGTH = 4
 MIN_AFFIX_LENGTH = 5
+MIN_GUESSED_LENGTH = 5
 # "CHDDR" is a contraction, and "BATTER" is not one: it has a word's usual share of vowels.
 MAX_CONTRACTION_VOWEL_SHARE = 0.2
 # Maps letters that look alike in a till's font to one of them.
 LETTER_SHAPES = str.maketrans("hndfv", "mmopu")
 ABBREVIATION_PATTERN = re.compile(rf"\b(?:{'|'.join(sorted(ABBREVIATIONS, key=len)[::-1])})\b")
-ZERO_IN_WORD_PATTERN = re.compile(r"(?<=[a-z])0+(?!\d)|(?<!\d)0(?=[a-z]{2})")
+DIGIT_SHAPES = str.maketrans("01", "ol")
+WORD_WITH_DIGITS_PATTERN = re.compile(r"\b0?[a-z][a-z01]+\b")
 PHRASE_WORD_COUNTS = (3, 2)
 MIN_PHRASE_WORD_LENGTH = 3
 
 
 def expand_abbreviations(text: str) -> str:
     """Return `text` in the form of `normalize_name`, without digits."""
-    text = ZERO_IN_WORD_PATTERN.sub(lambda match: "o" * len(match[0]), text.lower())
+    text = WORD_WITH_DIGITS_PATTERN.sub(lambda word: word[0].translate(DIGIT_SHAPES), text.lower())
     # The apostrophe of "M'MILK" separates a shop's initial from the product.
     text = normalize_name(re.sub(r"\d+|'(?!s\b)", " ", text))
     text = ABBREVIATION_PATTERN.sub(lambda match: ABBREVIATIONS[match[0]], text)
@@ -32,6 +36,19 @@ def expand_abbreviations(text: str) -> str:
     last_index = max((index for index, word in enumerate(words) if find_food(word)), default=0)
     words[last_index:] = map(_complete_word, words[last_index:])
     return _restore_name(words)
+
+
+def guess_misread_words(expanded_text: str) -> str:
+    """Correct any one letter of each word. This also turns "money" into "honey"."""
+    return " ".join(map(_guess_word, expanded_text.split()))
+
+
+def _guess_word(word: str) -> str:
+    if len(word) < MIN_GUESSED_LENGTH or _is_known(word):
+        return word
+    same_length = (other for other in list_food_words() if len(other) == len(word))
+    similar_words = [other for other in same_length if Hamming.distance(word, other) == 1]
+    return _choose_unambiguous_word(similar_words) or word
 
 
 def _restore_name(words: list[str]) -> str:
@@ -55,7 +72,7 @@ def _complete_word(word: str) -> str:
 
 
 def _is_known(word: str) -> bool:
-    return word in list_food_words() or word in NON_FOOD_WORDS
+    return word in list_food_words() or word in NON_FOOD_WORDS or word in ORDINARY_WORDS
 
 
 def _choose_unambiguous_word(words: list[str]) -> str | None:

@@ -12,13 +12,13 @@ TAX_FLAGS = r"(?: ?[A-Z*+€↓][A-Z\d]?| \d){0,2}"
 ROW_PRICE_PATTERN = re.compile(rf"(?<![\d.,])({PRICE})(?! ?M?G\b)-?{TAX_FLAGS}$")
 ANY_PRICE_PATTERN = re.compile(rf"(?<![\d.,]){PRICE}(?![.,/-]?\d| ?[AP]M)")
 NEGATIVE_PRICE_PATTERN = re.compile(rf"(?:^|[ $£€])-[$£€]?{PRICE}|{PRICE} ?-")
-# "2 @ 0.49", "3EA @ 0.29/EA", "4 @ 2/5.00" and "4 AT 2 FOR 5.00". The OCR often misreads or drops
-# the "@" of "3 @ $1.99 EA".
+# "2 @ 0.49", "3EA @ 0.29/EA", "4 @ 2/5.00" and "4 AT 2 FOR 5.00". The OCR often drops the "@" or
+# reads it as "0".
 COUNT_PATTERN = re.compile(
     r"(?<![\d.,])(?P<count>[1-9]\d?) ?(?:(?:EA|QTY) ?)?"
-    r"(?:@|X|AT|(?<=QTY )|(?<= )0?(?= ?\$\S+ EA))"
+    r"(?:@|X|AT|(?<=QTY )|(?<= )0?(?= ?\$\S+ EA)|(?<=^\d )0)"
     r" *(?:(?P<offer_count>[1-9]\d?) ?(?:/|FOR) ?)?"
-    rf"[$£€]? ?(?P<price>{PRICE})(?!\d| ?(?:L|KG|OZ)\b)"
+    rf"(?:[$£€]|EUR)? ?(?P<price>{PRICE})(?!\d| ?(?:L|KG|OZ)\b)"
 )
 # "0.596 KG @ 15.99/KG" and "0.41 LB @ 1 LB /0.49". The OCR reads "lb" as "1b" or "Ib". A weight
 # without a rate, as in "FLOUR 1.5KG 0.70", is a pack size.

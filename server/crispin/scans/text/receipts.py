@@ -11,7 +11,7 @@ from crispin.catalog.foods import Food, load_foods
 from crispin.catalog.names import normalize_name
 from crispin.scans.recognizers.interface import Recognition, RecognizedItem
 from crispin.scans.recognizers.items import build_item
-from crispin.scans.text.abbreviations import expand_abbreviations
+from crispin.scans.text.abbreviations import expand_abbreviations, guess_misread_words
 from crispin.scans.text.date_parser import TIME_PATTERN, parse_dates
 from crispin.scans.text.date_resolution import DateConventions
 from crispin.scans.text.food_names import NamedFood, find_title_food, is_non_food
@@ -55,19 +55,24 @@ def _build_receipt_item(purchase: Purchase) -> RecognizedItem | None:
     prefix = "FROZEN " if purchase.department == Department.FROZEN else ""
     printed_text = prefix + remove_amounts(purchase.description)
     expanded_text = expand_abbreviations(printed_text)
-    named = find_title_food(expanded_text)
-    if named is None or named.is_generic:
-        named, confidence = _find_brand_food(printed_text) or named, UNCERTAIN_NAME_CONFIDENCE
-    else:
-        is_exact = find_title_food(printed_text) == named
-        confidence = EXACT_NAME_CONFIDENCE if is_exact else EXPANDED_NAME_CONFIDENCE
-    if named is None or is_non_food(expanded_text):
+    named, confidence = _identify_food(printed_text, expanded_text)
+    if named is None or not named.food.is_food or is_non_food(expanded_text):
         return None
     # Shops also file cereal bars and baby food under "Pharmacy".
     if purchase.department == Department.NON_FOOD:
         confidence = UNCERTAIN_NAME_CONFIDENCE
     amount = _get_amount(purchase, named.food)
     return build_item(name=named.name, food=named.food, amount=amount, confidence=confidence)
+
+
+def _identify_food(printed_text: str, expanded_text: str) -> tuple[NamedFood | None, float]:
+    """Return the food and the confidence in it."""
+    named = find_title_food(expanded_text)
+    if named and not named.is_generic:
+        is_exact = find_title_food(printed_text) == named
+        return named, EXACT_NAME_CONFIDENCE if is_exact else EXPANDED_NAME_CONFIDENCE
+    guess = _find_brand_food(printed_text) or named
+    return guess or find_title_food(guess_misread_words(expanded_text)), UNCERTAIN_NAME_CONFIDENCE
 
 
 def _find_brand_food(text: str) -> NamedFood | None:

@@ -30,6 +30,7 @@ IGNORED_NAMES = _parse_names(_NAME_LISTS["ignored_names"])
 GENERIC_NAMES = _parse_names(_NAME_LISTS["generic_names"])
 NON_FOOD_WORDS = _parse_names(_NAME_LISTS["non_food_words"])
 TRANSLATED_FOOD_IDS = _index_keys_by_name(_NAME_LISTS["translations"])
+ORDINARY_WORDS = _parse_names(_RECEIPT_LISTS["ordinary_words"])
 BRAND_FOOD_IDS = _index_keys_by_name(_RECEIPT_LISTS["brands"])
 ABBREVIATIONS = {
     abbreviation: normalize_name(expansion)

@@ -111,6 +111,9 @@ abbreviations:
   yellow: yel, ylw
   yoghurt: ygt, yog, yogh, yogu
 
+# Words that resemble a food and are not a misreading of it.
+ordinary_words: basic, batter, better, cutter, liner, loose
+
 # Brands by the catalog ID of their best-known product. They count only if the row names no food.
 brands:
   beer: bud light, budweiser, carling, coors, corona, guinness, heineken, peroni, stella
