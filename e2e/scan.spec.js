@@ -45,7 +45,7 @@ test("a review keeps its corrections after the app is closed", async ({ scanPhot
   const { account, page } = await scanPhoto(SHELF_PHOTO);
   const purchasedOn = getDateInDays(-2);
   await getCheckbox(page, "Milk").click();
-  await pickDate(page, "All purchased on", purchasedOn);
+  await pickDate(page, "Purchase date for all", purchasedOn);
   await getButton(page, /^Edit Eggs/).click();
   await page.getByLabel("Quantity").fill("4");
   await getButton(page, "Keep this item").click();
@@ -80,6 +80,17 @@ test("a missed food takes one name", async ({ scanPhoto }) => {
 
   await expect(getButton(page, /^Edit Spinach.*Produce · Fridge.*estimated/)).toBeVisible();
   await expect(getCheckbox(page, "Spinach")).toBeChecked();
+});
+
+test("a double tap on a sheet's button does not save the review", async ({ scanPhoto }) => {
+  const { page } = await scanPhoto(SHELF_PHOTO);
+  await getButton(page, "Add something I missed").click();
+  await expect(getNameField(page)).toBeFocused();
+  await page.keyboard.type("spinach");
+
+  await getButton(page, "Add to the list").dblclick();
+
+  await expect(getButton(page, "Save 3 items")).toBeEnabled();
 });
 
 test("a second scan marks stocked food and leaves it unchecked", async ({ scanPhoto }) => {

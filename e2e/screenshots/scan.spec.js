@@ -24,7 +24,9 @@ const UNSURE_ITEMS = [
 ];
 
 async function captureState(page, name, expectedText) {
-  await getVisibleText(page, expectedText).scrollIntoViewIfNeeded();
+  await getVisibleText(page, expectedText).evaluate((element) =>
+    element.scrollIntoView({ block: "center" }),
+  );
   await captureScreen(page, `scan/${name}`);
 }
 

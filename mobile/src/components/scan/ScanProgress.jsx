@@ -52,7 +52,7 @@ export function ScanProgress({ photo, uploadProgress, onCancel }) {
             label={translate(isUploaded ? "scan.progress.finding" : "scan.progress.uploading")}
             progress={isUploaded ? undefined : uploadProgress}
           />
-          <View aria-live="polite" style={styles.steps}>
+          <View style={styles.steps}>
             <Step
               name={isUploaded ? "uploaded" : "uploading"}
               status={isUploaded ? "done" : "active"}
@@ -71,7 +71,12 @@ function Step({ name, status }) {
   return (
     <View style={styles.step}>
       <Icon name={icon} size={16} color={color} />
-      <Text variant="bodySmall" weight={status === "active" ? "bold" : "medium"} color={color}>
+      <Text
+        aria-live="polite"
+        variant="bodySmall"
+        weight={status === "active" ? "bold" : "medium"}
+        color={color}
+      >
         {translate(`scan.progress.${name}`)}
       </Text>
     </View>

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { ScreenScrollView } from "@/components/layout/Screen";
 import { Button } from "@/components/themed/Button";
@@ -13,9 +13,10 @@ import { CameraDeniedState, DailyLimitState, GalleryButton } from "./ScanStates"
 
 // The built-in recognizer reads a shelf, packs or a receipt, but not a whole, cluttered fridge.
 const TIPS_BY_RECOGNIZER = {
-  built_in: ["oneShelf", "receipt", "review"],
-  model_server: ["openDoor", "labels", "review"],
+  built_in: ["oneShelf", "receipt"],
+  model_server: ["openDoor", "labels"],
 };
+const MIN_HEIGHT_FOR_THIRD_TIP = 640;
 const TIP_ICONS = {
   oneShelf: "tag-outline",
   receipt: "receipt-text-outline",
@@ -28,6 +29,7 @@ const TIP_ICONS = {
 export function ScanStart({ picker }) {
   // The server enforces the limit, so the buttons do not wait for this query.
   const { data: quota } = useScanQuotaQuery();
+  const windowHeight = useWindowDimensions().height;
   if (quota?.remaining === 0) {
     return <DailyLimitState />;
   }
@@ -59,6 +61,7 @@ export function ScanStart({ picker }) {
         {TIPS_BY_RECOGNIZER[quota?.recognizer ?? "built_in"].map((name) => (
           <Tip key={name} name={name} />
         ))}
+        {windowHeight >= MIN_HEIGHT_FOR_THIRD_TIP && <Tip name="review" />}
       </ScreenScrollView>
     </ScanLayout>
   );

@@ -7,6 +7,7 @@ import { PurchaseDateCard } from "@/components/scan/PurchaseDateCard";
 import { ReviewSections } from "@/components/scan/ReviewSections";
 import { AddRowSheet, EditRowSheet } from "@/components/scan/ReviewSheets";
 import { ReviewSummary } from "@/components/scan/ReviewSummary";
+import { SaveReviewButton } from "@/components/scan/SaveReviewButton";
 import { Button } from "@/components/themed/Button";
 import { TextButton } from "@/components/themed/TextButton";
 import { translate } from "@/constants/i18n";
@@ -39,26 +40,17 @@ export function ScanReviewScreen({ navigation }) {
     }
   }
 
-  const checkedCount = draft.rows.filter((row) => row.isChecked).length;
   const retakeButton = (
     <TextButton
       label={translate("scanReview.retake")}
       onPress={() => setOverlay({ type: "retake" })}
     />
   );
-  const saveButton = (
-    <Button
-      label={translate("scanReview.save", { count: checkedCount })}
-      disabled={checkedCount === 0}
-      isLoading={review.isSaving}
-      onPress={review.saveDraft}
-    />
-  );
 
   return (
     <Screen
       header={<StackHeader title={translate("scanReview.title")} trailing={retakeButton} />}
-      footer={saveButton}
+      footer={<SaveReviewButton review={review} isCovered={overlay !== null} />}
     >
       <ScreenScrollView>
         <ReviewSummary draft={draft} />

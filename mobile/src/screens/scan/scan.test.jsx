@@ -79,6 +79,7 @@ test("ticking an unknown barcode asks for its name, which is saved with it", asy
   await pressButton("Unknown product");
   fireEvent.changeText(screen.getByLabelText("Name"), "Kefir");
   await pressButton("Keep this item");
+  await waitFor(() => expect(screen.getByLabelText("Save 1 item")).toBeEnabled());
   await pressButton("Save 1 item");
 
   await waitFor(() =>
