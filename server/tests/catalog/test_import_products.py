@@ -131,10 +131,11 @@ def test_a_batch_is_saved_before_the_next_is_read():
         ("", "products.csv", "lacks the columns"),
         (HEADER.replace("\t", ","), "products.csv", "tab-separated"),
         (HEADER, "products.csv", "no valid product row"),
+        ((HEADER + build_line()).replace("\n", "\tend\r"), "products.csv", "LF or CRLF"),
         (HEADER, "products.csv.gz", "not a complete gzip file"),
         (gzip.compress(HEADER.encode())[:-9], "products.csv.gz", "not a complete gzip file"),
     ],
-    ids=["empty", "comma-separated", "header only", "not compressed", "truncated"],
+    ids=["empty", "comma-separated", "header only", "CR", "not compressed", "truncated"],
 )
 def test_an_unusable_file_is_refused_with_the_cause(run_import, content, file_name, expected):
     with pytest.raises(CommandError, match=expected):

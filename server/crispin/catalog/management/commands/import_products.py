@@ -29,7 +29,10 @@ class Command(BaseCommand):
             raise CommandError(f"Cannot import {path}: {error}") from error
         self.write_summary(summary)
         if summary.imported_count == 0:
-            raise CommandError(f"{path} has no valid product row.")
+            raise CommandError(
+                f"{path} has no valid product row. Expected one product per line below the "
+                "header, with LF or CRLF line ends."
+            )
 
     def write_summary(self, summary: ImportSummary) -> None:
         self.stdout.write(f"Imported rows: {summary.imported_count:,}")
