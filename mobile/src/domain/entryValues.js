@@ -44,7 +44,7 @@ export function parseEntryName({ name, nameFormat, detected, barcode }) {
   }
   // A product's name, such as "Salt, pepper crisps 6", is neither a list nor an amount.
   if (nameFormat === "literal" || text === detected?.name) {
-    return [{ name: text.trim() }];
+    return [{ name: text.trim().replace(/\s+/g, " ") }];
   }
   const entries = isList ? parseQuickEntryList(text) : [parseQuickEntry(text)];
   return entries.length > 0 ? entries : [{ name: "" }];

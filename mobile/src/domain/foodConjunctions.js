@@ -3,7 +3,7 @@ import range from "lodash/range";
 
 import { belongsToAny } from "./catalog";
 import { findFood } from "./foodIndex";
-import { matchFood } from "./foodMatching";
+import { matchFood, mentionsFood } from "./foodMatching";
 import { normalizeName, normalizeText } from "./foodNames";
 
 const RAW_CATEGORIES = ["produce", "meat", "seafood", "eggs"];
@@ -25,8 +25,8 @@ const LEFTOVERS_PATTERN = /^left[ -]?over/i;
 
 /** True if "`leftName` and `rightName`" names two foods. With an unknown name, it is one. */
 export function areSeparateFoods(leftName, rightName) {
-  const left = !ADJECTIVE_PATTERN.test(leftName) && matchFood(leftName).food;
-  const right = matchFood(rightName).food;
+  const left = findCertainFood(leftName);
+  const right = findCertainFood(rightName);
   if (!left || !right || findFood(`${leftName} and ${rightName}`)) {
     return false;
   }
@@ -42,6 +42,11 @@ export function areSeparateFoods(leftName, rightName) {
   const isCompleteName = findFood(rightName) !== null && right.category !== "cooked";
   const isBlend = right.category === "drink" || belongsToAny(right, BLEND_IDS);
   return isCompleteName && !(isBlend && left.category === flavour.category);
+}
+
+/** Accepts no typo, because "ripe and ready avocados" would then list rice. */
+function findCertainFood(name) {
+  return mentionsFood(name) && !ADJECTIVE_PATTERN.test(name) ? matchFood(name).food : null;
 }
 
 /** Returns the other food with which `name` starts: vinegar in "vinegar crisps". */

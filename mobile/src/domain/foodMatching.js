@@ -25,6 +25,11 @@ export function matchFood(text) {
   return { food, category, storage: getCatalogRule({ foodId: food?.id, category }).storage };
 }
 
+/** True if `text` contains a catalog name without a typo. */
+export function mentionsFood(text) {
+  return findHeadFood(normalizeName(text.slice(0, MAX_TEXT_LENGTH)).split(" ")) !== null;
+}
+
 /** Returns up to `limit` foods with a word that starts with `prefix`, the likeliest first. */
 export function suggestFoods(prefix, limit) {
   const query = normalizeText(prefix.slice(0, MAX_TEXT_LENGTH));

@@ -1,4 +1,4 @@
-import { getChosenFields } from "./entryValues";
+import { getChosenFields, parseEntryName } from "./entryValues";
 import { matchFood } from "./foodMatching";
 import { estimateDate, moveIngredient } from "./ingredientDates";
 import { compareQuantities } from "./quantity";
@@ -13,7 +13,7 @@ const ESTIMATE_INPUTS = ["foodId", "category", "purchasedOn"];
  */
 export function applyEdits(stored, values, today) {
   const { storage = stored.storage, ...chosenFields } = getChosenFields(values);
-  const described = { ...stored, ...getRenamedFields(stored, values.name), ...chosenFields };
+  const described = { ...stored, ...getRenamedFields(stored, values), ...chosenFields };
   // The date is settled in the original storage first, so that the rules of a move apply to it.
   const dated = { ...described, ...getDateFields(stored, described, values) };
   const { fields, offeredFields } = moveIngredient(dated, storage, today);
@@ -39,8 +39,8 @@ export function getChangedFields(stored, edited) {
   return Object.fromEntries(Object.entries(edited).filter(isChanged));
 }
 
-function getRenamedFields(stored, nameText) {
-  const name = nameText?.trim() ?? stored.name;
+function getRenamedFields(stored, values) {
+  const name = values.name === null ? stored.name : parseEntryName(values)[0].name;
   if (name === stored.name) {
     return {};
   }

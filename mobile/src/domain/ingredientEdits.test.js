@@ -16,7 +16,7 @@ function buildEstimated(overrides) {
 function editIngredient(stored, values) {
   const { ingredient, offeredDate } = applyEdits(
     stored,
-    { ...EMPTY_ENTRY_VALUES, ...values },
+    { ...EMPTY_ENTRY_VALUES, nameFormat: "literal", ...values },
     TODAY,
   );
   return { fields: getChangedFields(stored, ingredient), offeredDate };
@@ -26,6 +26,10 @@ test("only edited fields are changes", () => {
   const values = { name: "Mince ", quantity: "500", storage: "fridge", note: " Top shelf " };
 
   expect(editIngredient(buildEstimated(MINCE), values).fields).toEqual({ note: "Top shelf" });
+});
+
+test("a line break pasted into the name becomes a space", () => {
+  expect(editIngredient(buildIngredient(), { name: "Oat\r\nmilk" }).fields.name).toBe("Oat milk");
 });
 
 test("an emptied note becomes null", () => {

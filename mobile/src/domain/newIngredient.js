@@ -66,11 +66,13 @@ function resolveFood(name, { foodId, category }) {
   return { food, category: category ?? (food === match.food ? match.category : food.category) };
 }
 
-/** A default quantity holds only in its own unit: 500 g of mince must not become 500 packs. */
+/** A default quantity holds only in a convertible unit: 500 g of mince must not become 500 packs. */
 function chooseAmount(givenUnit, defaults) {
   const amounts = defaults.filter((amount) => amount?.unit);
   const unit = givenUnit ?? amounts[0]?.unit ?? "pcs";
-  const quantity = amounts.find((amount) => amount.unit === unit && amount.quantity)?.quantity;
+  const quantity = amounts
+    .map((amount) => convertQuantity(amount.quantity, amount.unit, unit))
+    .find(Boolean);
   return { quantity: formatAmount(quantity ?? "1"), unit };
 }
 

@@ -101,6 +101,10 @@ test("the default quantity does not carry over to another unit", () => {
   expect(buildNewIngredient({ name: "Mince", unit: "pack", today }).quantity).toBe("1");
 });
 
+test("the default quantity is converted to a unit of the same dimension", () => {
+  expect(buildNewIngredient({ name: "Rice", unit: "g", today }).quantity).toBe("1000");
+});
+
 test("a given foodId supplies the defaults for an unknown name", () => {
   const butter = buildNewIngredient({ name: "Zorblax", foodId: "butter", today });
 

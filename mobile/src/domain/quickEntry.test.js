@@ -176,6 +176,7 @@ test.each([
   "fish and chips",
   "leftover chicken and rice",
   "sweet and sour chicken",
+  "ripe and ready avocados",
   "coffee and walnut cake",
 ])("'%s' is one food", (text) => {
   expect(parseQuickEntryList(text)).toEqual([{ name: text }]);
@@ -184,7 +185,6 @@ test.each([
 test.each([
   "milk and eggs",
   "organic milk and large eggs",
-  "milk and chiken",
   "milk and pizza",
   "leftover curry and hummus",
   "milk and tomato soup",

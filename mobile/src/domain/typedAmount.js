@@ -1,7 +1,7 @@
 // An amount is a series of terms that multiply: "2 x 400 g", "half a dozen", "2 packs of 6".
 import { MEASURE, MEASURES, NUMBER_WORD, NUMBER_WORDS, NUMERAL, PORTION } from "./amountWords";
 import { findFood } from "./foodIndex";
-import { matchFood } from "./foodMatching";
+import { matchFood, mentionsFood } from "./foodMatching";
 import { addQuantities, getBaseUnit, parseQuantity } from "./quantity";
 
 const NUMBER = `(?<number>${NUMERAL}|${NUMBER_WORD})(?<extraHalf> and (?:a half|1/2))?`;
@@ -106,7 +106,7 @@ function readTrailingTerms(text) {
     const amountText = text.slice(index + gap.length);
     const { terms, rest } = readTerms(gap.endsWith("(") ? amountText.replace(")", "") : amountText);
     const isAmount = terms.some(isSize)
-      ? !matchFood(rest).food && !rest.includes('"')
+      ? !mentionsFood(rest) && !rest.includes('"')
       : hasUnreadNumber(text) && isTrailingCount(terms, rest);
     if (isAmount) {
       return { name: `${text.slice(0, index)} ${rest}`.trim(), terms };
