@@ -44,6 +44,17 @@ test("a typed list and the return key add three rows", async ({ openForm }) => {
   await expect(getButton(page, /^Mince, 500 g.*estimated/)).toBeVisible();
 });
 
+test("a pasted list adds a row for each line", async ({ openForm }) => {
+  const { page } = await openForm();
+  await getNameField(page).click();
+
+  await page.keyboard.insertText("bread\r\nham use by Friday");
+  await getButton(page, "Save").click();
+
+  await expect(getButton(page, /^Bread,/)).toBeVisible();
+  await expect(getButton(page, /^Ham,.*4 days left/)).toBeVisible();
+});
+
 for (const [timezoneId, time] of [
   ["America/Los_Angeles", "2027-03-05T20:00-08:00"],
   ["Asia/Seoul", "2027-03-05T08:00+09:00"],

@@ -80,6 +80,9 @@ test("Fridge tab", async ({ createAccount, openApp }) => {
   await page.context().setOffline(false);
   await page.getByLabel("Search your food").fill("sauce");
   await captureScreen(page, "fridge/long-name");
+
+  await page.getByRole("radio", { name: /^Expiring soon/ }).click();
+  await captureScreen(page, "fridge/no-filter-results");
 });
 
 test("Ingredient detail", async ({ createAccount, openApp }) => {
@@ -110,6 +113,10 @@ test("Ingredient detail", async ({ createAccount, openApp }) => {
   await captureScreen(page, "ingredient/estimate-offer");
   await getButton(page, "Use estimate").click();
   await captureScreen(page, "ingredient/both-dates");
+
+  await openDetail("Honey");
+  await page.context().setOffline(true);
+  await captureScreen(page, "ingredient/no-date-offline");
 });
 
 test("Ingredient detail of scanned food", async ({ createAccount, openApp }) => {

@@ -1,11 +1,22 @@
-import { StyleSheet, View } from "react-native";
+import throttle from "lodash/throttle";
+import { useState } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Icon } from "@/components/themed/Icon";
 import { Text } from "@/components/themed/Text";
 import { Touchable } from "@/components/themed/Touchable";
 
+const MIN_TILE_WIDTH = 64;
+const DOUBLE_TAP_INTERVAL_MS = 400;
+
 /** A row of `actions`, each `{ label, icon, onPress, disabled? }`. It wraps rather than clips. */
 export function ActionTiles({ actions }) {
+  const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
+  // Thaw replaces Freeze at once, so a double tap would do both.
+  const [runAction] = useState(() =>
+    throttle((action) => action(), DOUBLE_TAP_INTERVAL_MS, { trailing: false }),
+  );
+
   return (
     <View style={styles.row}>
       {actions.map(({ label, icon, disabled, onPress }) => (
@@ -15,13 +26,14 @@ export function ActionTiles({ actions }) {
           disabled={disabled}
           background={disabled ? "surfaceVariant" : "surface"}
           border={disabled ? "surfaceVariant" : "outlineVariant"}
-          onPress={onPress}
-          style={styles.tile}
+          onPress={() => runAction(onPress)}
+          style={[styles.tile, { flexBasis }]}
         >
           {disabled ? <Icon name="lock-outline" /> : <Icon name={icon} color="primary" />}
           <Text
-            variant="bodySmall"
+            variant="labelMedium"
             weight="semiBold"
+            align="center"
             color={disabled ? "onSurfaceVariant" : "onSurface"}
           >
             {label}
@@ -35,13 +47,12 @@ export function ActionTiles({ actions }) {
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
   tile: {
-    minWidth: "22%",
     minHeight: 66,
     flexGrow: 1,
     alignItems: "center",
     justifyContent: "center",
     gap: 2,
-    padding: 1,
+    paddingVertical: 6,
     borderRadius: 16,
   },
 });

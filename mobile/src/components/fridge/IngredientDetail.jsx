@@ -5,7 +5,9 @@ import { StyleSheet, View } from "react-native";
 import { FoodHero } from "@/components/artwork/FoodHero";
 import { ExpiryBadge } from "@/components/ingredients/ExpiryBadge";
 import { DetailScreen } from "@/components/layout/DetailScreen";
+import { ConfirmDialog } from "@/components/overlays/ConfirmDialog";
 import { RecipePrompt } from "@/components/recipes/RecipePrompt";
+import { LiveListingRow } from "@/components/sharing/LiveListingRow";
 import { Button } from "@/components/themed/Button";
 import { IconButton } from "@/components/themed/IconButton";
 import { Text } from "@/components/themed/Text";
@@ -18,6 +20,7 @@ import { getListingRestriction } from "@/domain/listingEligibility";
 import { formatQuantity } from "@/domain/quantity";
 import { useEstimateOffers } from "@/hooks/fridge/useEstimateOffers";
 import { useIngredientActions } from "@/hooks/fridge/useIngredientActions";
+import { useListedFoodGuard } from "@/hooks/sharing/useListedFoodGuard";
 import { useIsOnline } from "@/hooks/useIsOnline";
 
 import { ActionTiles } from "./ActionTiles";
@@ -35,7 +38,8 @@ export function IngredientDetail({ ingredient, onRemove }) {
   const restriction = getListingRestriction(ingredient, today);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { offers, setOffers } = useEstimateOffers();
-  const actions = useIngredientActions(setOffers);
+  const { confirmRemoval, dialogProps } = useListedFoodGuard();
+  const actions = useIngredientActions({ setOffers, confirmRemoval });
   const controls = useControls({ ingredient, restriction, actions, onRemove });
   const { share, move, buyAgain, usedUp, discard } = controls;
   const usedSome = buildAction("usedSome", () => setIsSheetOpen(true));
@@ -88,6 +92,7 @@ export function IngredientDetail({ ingredient, onRemove }) {
       <ActionTiles
         actions={isExpired ? [share, usedSome, usedUp, buyAgain] : [share, move, buyAgain, discard]}
       />
+      <LiveListingRow ingredient={ingredient} />
       <IngredientNotices ingredient={ingredient} status={status} restriction={restriction} />
       <IngredientFacts
         ingredient={ingredient}
@@ -101,6 +106,7 @@ export function IngredientDetail({ ingredient, onRemove }) {
           onClose={() => setIsSheetOpen(false)}
         />
       )}
+      {dialogProps && <ConfirmDialog {...dialogProps} />}
     </DetailScreen>
   );
 }
@@ -133,33 +139,31 @@ function useControls({ ingredient, restriction, actions, onRemove }) {
 function IngredientHeading({ ingredient, status }) {
   return (
     <View style={styles.heading}>
-      <View style={styles.headingTexts}>
-        <Text role="heading" variant="headlineMedium">
-          {ingredient.name}
-        </Text>
+      <Text role="heading" variant="headlineMedium">
+        {ingredient.name}
+      </Text>
+      <View style={styles.subheading}>
         <Text variant="bodyLarge" color="onSurfaceVariant">
           {joinDetails(
             formatQuantity(ingredient.quantity, ingredient.unit),
             translate(`category.${ingredient.category}`),
           )}
         </Text>
+        <ExpiryBadge status={status} />
       </View>
-      <ExpiryBadge status={status} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: {
+  heading: { paddingHorizontal: 4, paddingBottom: 4 },
+  subheading: {
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
     justifyContent: "space-between",
-    gap: 8,
-    paddingHorizontal: 4,
-    paddingBottom: 4,
+    gap: 4,
   },
-  headingTexts: { flexShrink: 1 },
   footerButtons: { flexDirection: "row", gap: 10 },
   footerButton: { minWidth: "44%", flexGrow: 1, flexShrink: 1 },
 });

@@ -17,6 +17,9 @@ import { useIsPending } from "@/hooks/sync/rows";
 
 import { buildAction } from "./ingredientActions";
 
+// What fits in two lines beside a badge.
+const MAX_SHORT_NAME_LENGTH = 32;
+
 /** The callbacks and `actions` must be stable, so that an edit re-renders only its own row. */
 export const IngredientRow = memo(function IngredientRow({
   ingredient,
@@ -63,7 +66,9 @@ export const IngredientRow = memo(function IngredientRow({
           {isSelecting ? <CheckMark isChecked={isSelected} /> : <FoodTile food={ingredient} />}
         </View>
         <View style={styles.content}>
-          <View style={styles.texts}>
+          <View
+            style={ingredient.name.length > MAX_SHORT_NAME_LENGTH ? styles.wideTexts : styles.texts}
+          >
             <Text variant="titleMedium" numberOfLines={2}>
               {ingredient.name}
             </Text>
@@ -96,4 +101,5 @@ const styles = StyleSheet.create({
     rowGap: 4,
   },
   texts: { flexGrow: 1, flexBasis: 112 },
+  wideTexts: { width: "100%" },
 });

@@ -1,3 +1,4 @@
+import stubTrue from "lodash/stubTrue";
 import { useMemo } from "react";
 
 import { translate } from "@/constants/i18n";
@@ -16,9 +17,10 @@ import { useApplyWithUndo } from "@/hooks/sync/useApplyWithUndo";
 
 /**
  * Each action offers Undo and resolves to whether it was saved. `setOffers` receives the estimates
- * that moving or opening proposes for printed dates; see `useEstimateOffers`.
+ * that moving or opening proposes for printed dates; see `useEstimateOffers`. `confirmRemoval` can
+ * stop a removal; see `useListedFoodGuard`.
  */
-export function useIngredientActions(setOffers) {
+export function useIngredientActions({ setOffers, confirmRemoval = stubTrue } = {}) {
   const applyWithUndo = useApplyWithUndo();
   const addToShoppingList = useAddToShoppingList();
   const today = useToday();
@@ -42,18 +44,20 @@ export function useIngredientActions(setOffers) {
     }
 
     return {
-      setStatus(ingredients, status) {
+      async setStatus(ingredients, status) {
         const changes = ingredients.map((ingredient) => buildStatusChange(ingredient, status));
-        return applyChanges(changes, status, ingredients);
+        return (await confirmRemoval(ingredients)) && applyChanges(changes, status, ingredients);
       },
       setRemainder(ingredient, remainder) {
         const change = buildRemainderChange(ingredient, remainder);
         const quantity = formatQuantity(remainder, ingredient.unit);
         return applyChanges([change], "remainder", [ingredient], { quantity });
       },
-      deleteIngredient(ingredient) {
+      async deleteIngredient(ingredient) {
         const change = buildIngredientChange(ingredient, { deleted: true });
-        return applyChanges([change], "deleted", [ingredient]);
+        return (
+          (await confirmRemoval([ingredient])) && applyChanges([change], "deleted", [ingredient])
+        );
       },
       moveToStorage: (ingredients, storage) =>
         applyDateRule(ingredients, `moved.${storage}`, (row) =>

@@ -9,6 +9,7 @@ import { SelectionFooter, SelectionHeader } from "@/components/fridge/SelectionB
 import { Screen } from "@/components/layout/Screen";
 import { TabHeader } from "@/components/layout/TabHeader";
 import { EmptyListState } from "@/components/lists/EmptyListState";
+import { ConfirmDialog } from "@/components/overlays/ConfirmDialog";
 import { ScanDraftNotice } from "@/components/scan/ScanDraftNotice";
 import { Button } from "@/components/themed/Button";
 import { translate } from "@/constants/i18n";
@@ -16,6 +17,7 @@ import { useEstimateOffers } from "@/hooks/fridge/useEstimateOffers";
 import { useFridgeView } from "@/hooks/fridge/useFridgeView";
 import { useIngredientActions } from "@/hooks/fridge/useIngredientActions";
 import { useSelection } from "@/hooks/fridge/useSelection";
+import { useListedFoodGuard } from "@/hooks/sharing/useListedFoodGuard";
 import { useIngredients } from "@/hooks/sync/rows";
 import { useSyncStatus } from "@/hooks/sync/useSyncStatus";
 import { useIsOnline } from "@/hooks/useIsOnline";
@@ -33,7 +35,8 @@ function StockedFridgeScreen({ ingredients }) {
   const view = useFridgeView(ingredients);
   const selection = useSelection(ingredients);
   const { offers, setOffers } = useEstimateOffers();
-  const actions = useIngredientActions(setOffers);
+  const { confirmRemoval, dialogProps } = useListedFoodGuard();
+  const actions = useIngredientActions({ setOffers, confirmRemoval });
 
   const frame = selection.isSelecting
     ? {
@@ -57,6 +60,7 @@ function StockedFridgeScreen({ ingredients }) {
   return (
     <Screen {...frame}>
       <IngredientList view={view} selection={selection} actions={actions} />
+      {dialogProps && <ConfirmDialog {...dialogProps} />}
     </Screen>
   );
 }

@@ -58,6 +58,15 @@ test("a search without results offers to clear it", async () => {
   expect(listRowNames()).toHaveLength(3);
 });
 
+test("a search without results offers to add that food", async () => {
+  const { user } = await renderApp({ ingredients });
+  fireEvent.changeText(screen.getByLabelText("Search your food"), "durian");
+
+  await user.press(getButton("Add it to my food"));
+
+  expect(screen.getByLabelText("Name")).toHaveDisplayValue("durian");
+});
+
 test("a collapsed group counts the food that needs attention", async () => {
   const { user } = await renderApp({ ingredients });
 

@@ -65,6 +65,15 @@ test("freezing leaves a printed date unchanged", async () => {
   expect(getSyncedRow()).toMatchObject({ storage: "freezer", dateValue: ingredient.dateValue });
 });
 
+test("a double tap on Freeze does not thaw the food again", async () => {
+  const { pressButton } = await openDetail(MINCE);
+
+  await pressButton("Freeze");
+  await pressButton("Thaw");
+
+  expect(getSyncedRow().storage).toBe("freezer");
+});
+
 test("accepting the offered estimate shows both dates", async () => {
   const { pressButton } = await openDetail(MINCE);
   await pressButton("Freeze");
