@@ -79,6 +79,7 @@ test.each([
   "omega 3",
   "Kronenbourg 1664",
   "28 day aged steak",
+  "parmesan 24 months",
   "half fat crème fraîche",
   "A2 milk",
   "Capri Sun",

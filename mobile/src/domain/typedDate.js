@@ -1,5 +1,11 @@
 // A date at the end of an entry: "milk use by Friday", "curry from yesterday", "ham 12 March".
-import { add, addYears, closestTo, endOfMonth, isValid, parse, parseISO } from "date-fns";
+import { add } from "date-fns/add";
+import { addYears } from "date-fns/addYears";
+import { closestTo } from "date-fns/closestTo";
+import { endOfMonth } from "date-fns/endOfMonth";
+import { isValid } from "date-fns/isValid";
+import { parse } from "date-fns/parse";
+import { parseISO } from "date-fns/parseISO";
 import range from "lodash/range";
 import uniq from "lodash/uniq";
 
@@ -29,19 +35,21 @@ const MONTH =
   "(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|" +
   "sep(?:t(?:ember)?)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)";
 const DAY = "\\d\\d?(?:st|nd|rd|th)?";
-const DURATION = "(?:in )?(\\d{1,3}|a) (day|week|month|year)s?(?: left| ago)?";
+const PERIOD = "(\\d\\d?|a) (day|week|month|year)s?";
+const DURATION = `(?:in )?${PERIOD}(?: left| ago)?`;
 const DATE = [
   ...Object.keys(DAY_OFFSETS),
   `(?:${WEEKDAY} )?(?:${DAY} ?(?:of )?${MONTH}|${MONTH} ${DAY})(?: \\d{4}| \\d\\d)?`,
   `(?:${MONTH} |\\d\\d?/)\\d{4}`,
   "\\d+[-./]\\d+[-./]\\d+",
-  DURATION,
+  `in ${PERIOD}|${PERIOD} left`,
 ].join("|");
 
 const joinLabels = (labels) => labels.map(({ pattern }) => pattern).join("|");
 const EXPLICIT_DATE = `(?:${joinLabels(LABELS.filter(({ isExplicit }) => isExplicit))})\\b.*?`;
-// A weekday needs a label, because "curry Monday" could be when it was made or when it is due.
-const LABELLED_DATE = `(?:${joinLabels(LABELS)}) (?:on |this |next |last )?(?:${DATE}|${WEEKDAY})`;
+// A weekday or a period needs a label: "curry Monday" and "steak 28 days" can also give an age.
+const LABEL = `(?:${joinLabels(LABELS)}) (?:on |this |next |last )?`;
+const LABELLED_DATE = `${LABEL}(?:${DATE}|${WEEKDAY}|${DURATION})`;
 const DATE_START = "(?:^|(?<! (?:for|frozen|on|since))[ ,:–-]* \\(?)";
 const DATE_SUFFIX_PATTERN = new RegExp(
   `${DATE_START}(${EXPLICIT_DATE}|${LABELLED_DATE}|${DATE})\\)?$`,
