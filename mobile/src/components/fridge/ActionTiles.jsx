@@ -1,17 +1,18 @@
 import throttle from "lodash/throttle";
 import { useState } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Icon } from "@/components/themed/Icon";
 import { Text } from "@/components/themed/Text";
 import { Touchable } from "@/components/themed/Touchable";
+import { useFontScale } from "@/hooks/useFontScale";
 
 const MIN_TILE_WIDTH = 64;
 const DOUBLE_TAP_INTERVAL_MS = 400;
 
 /** A row of `actions`, each `{ label, icon, onPress, disabled? }`. It wraps rather than clips. */
 export function ActionTiles({ actions }) {
-  const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
+  const flexBasis = MIN_TILE_WIDTH * useFontScale();
   // Thaw replaces Freeze at once, so a double tap would do both.
   const [runAction] = useState(() =>
     throttle((action) => action(), DOUBLE_TAP_INTERVAL_MS, { trailing: false }),

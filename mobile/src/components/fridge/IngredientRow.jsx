@@ -14,11 +14,13 @@ import { useToday } from "@/contexts/TodayContext";
 import { getExpiryStatus } from "@/domain/expiry";
 import { describeStock } from "@/domain/ingredientText";
 import { useIsPending } from "@/hooks/sync/rows";
+import { useFontScale } from "@/hooks/useFontScale";
 
 import { buildAction } from "./ingredientActions";
 
 // What fits in two lines beside a badge.
 const MAX_SHORT_NAME_LENGTH = 32;
+const MIN_TEXT_WIDTH = 112;
 
 /** The callbacks and `actions` must be stable, so that an edit re-renders only its own row. */
 export const IngredientRow = memo(function IngredientRow({
@@ -33,6 +35,8 @@ export const IngredientRow = memo(function IngredientRow({
   const status = getExpiryStatus(ingredient, today, useProfile().leadDays);
   const isPending = useIsPending(ingredient.id);
   const stock = describeStock(ingredient, today);
+  const minTextWidth = MIN_TEXT_WIDTH * useFontScale();
+  const flexBasis = ingredient.name.length > MAX_SHORT_NAME_LENGTH ? "100%" : minTextWidth;
   const labelParts = [
     ingredient.name,
     stock,
@@ -66,9 +70,7 @@ export const IngredientRow = memo(function IngredientRow({
           {isSelecting ? <CheckMark isChecked={isSelected} /> : <FoodTile food={ingredient} />}
         </View>
         <View style={styles.content}>
-          <View
-            style={ingredient.name.length > MAX_SHORT_NAME_LENGTH ? styles.wideTexts : styles.texts}
-          >
+          <View style={[styles.texts, { flexBasis }]}>
             <Text variant="titleMedium" numberOfLines={2}>
               {ingredient.name}
             </Text>
@@ -100,6 +102,5 @@ const styles = StyleSheet.create({
     columnGap: 8,
     rowGap: 4,
   },
-  texts: { flexGrow: 1, flexBasis: 112 },
-  wideTexts: { width: "100%" },
+  texts: { flexGrow: 1, flexShrink: 1 },
 });

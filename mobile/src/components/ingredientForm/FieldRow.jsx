@@ -1,11 +1,13 @@
 import { Children } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
+
+import { useFontScale } from "@/hooks/useFontScale";
 
 const MIN_FIELD_WIDTH = 130;
 
 /** Fields of equal width side by side. With large text they stack. */
 export function FieldRow({ children }) {
-  const flexBasis = MIN_FIELD_WIDTH * useWindowDimensions().fontScale;
+  const flexBasis = MIN_FIELD_WIDTH * useFontScale();
   return (
     <View style={styles.row}>
       {Children.toArray(children).map((field) => (

@@ -9,6 +9,9 @@ import { translate } from "@/constants/i18n";
 import { suggestNames } from "@/domain/nameSuggestions";
 import { getPictureName } from "@/domain/pictures";
 import { useEntryHistory } from "@/hooks/sync/useEntryHistory";
+import { useFontScale } from "@/hooks/useFontScale";
+
+const MAX_NAME_WIDTH = 200;
 
 /** `onSelect` receives the whole of `text` with its last name completed. */
 export function NameSuggestions({ text, margin, onSelect }) {
@@ -37,10 +40,11 @@ export function NameSuggestions({ text, margin, onSelect }) {
 }
 
 function HighlightedName({ name, query }) {
+  const maxWidth = MAX_NAME_WIDTH * useFontScale();
   const matchIndex = name.toLowerCase().indexOf(query.toLowerCase());
   const [start, end] = matchIndex < 0 ? [0, 0] : [matchIndex, matchIndex + query.length];
   return (
-    <Text weight="medium" numberOfLines={1} style={styles.name}>
+    <Text weight="medium" numberOfLines={1} style={{ maxWidth }}>
       {name.slice(0, start)}
       <Text weight="extraBold">{name.slice(start, end)}</Text>
       {name.slice(end)}
@@ -58,5 +62,4 @@ const styles = StyleSheet.create({
     paddingRight: 12,
     borderRadius: 12,
   },
-  name: { maxWidth: 200 },
 });

@@ -74,5 +74,5 @@ export function useIngredientActions({ setOffers, confirmRemoval = stubTrue } = 
       },
       buyAgain: (ingredients) => addToShoppingList(ingredients.map(buildRepeatEntry)),
     };
-  }, [applyWithUndo, addToShoppingList, setOffers, today]);
+  }, [applyWithUndo, addToShoppingList, setOffers, confirmRemoval, today]);
 }
