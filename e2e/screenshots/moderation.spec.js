@@ -3,10 +3,12 @@ import { captureScreen } from "../support/captureScreen";
 import { expect, test } from "../support/fixtures";
 import { createModerator, reportListing } from "../support/moderation";
 import { createNeighbourhood, postListing, postMessage, reserveListing } from "../support/sharing";
+import { LONG_DISPLAY_NAME, LONG_OFFER } from "../support/sharingScreens";
 
 async function fileReports(createNeighbour) {
   const prawns = await postListing(await createNeighbour("Dan"), {
     title: "King prawns",
+    foodId: "prawn",
     category: "seafood",
     description: "Defrosted at the weekend, probably still fine.",
   });
@@ -15,13 +17,15 @@ async function fileReports(createNeighbour) {
   }
 
   const sharer = await createNeighbour("Hana");
-  const receiver = await createNeighbour("Martin");
-  const requestId = await reserveListing({ sharer, receiver, listing: await postListing(sharer) });
+  const receiver = await createNeighbour(LONG_DISPLAY_NAME);
+  const listing = await postListing(sharer, LONG_OFFER);
+  await reportListing(receiver, listing, { reason: "spam" });
+  const requestId = await reserveListing({ sharer, receiver, listing });
   await postMessage(receiver, requestId, "I’ll be there at six.");
+  await postMessage(sharer, requestId, "Are you still coming?");
   await sharer.api.post("/reports", {
     data: {
       targetType: "user",
-      targetId: receiver.profile.id,
       requestId,
       reason: "no_show",
       comment: "I waited for an hour.",
@@ -36,7 +40,7 @@ test("moderation", async ({ createAccount, runCommand, openApp }) => {
   await expect(page.getByText("King prawns")).toBeVisible();
   await captureScreen(page, "moderation/cases");
 
-  await getButton(page, "Read the reports about Martin").click();
+  await getButton(page, `Read the reports about ${LONG_DISPLAY_NAME}`).click();
   await captureScreen(page, "moderation/report-details");
   await page.keyboard.press("Escape");
 
@@ -49,4 +53,17 @@ test("moderation", async ({ createAccount, runCommand, openApp }) => {
 
   await page.getByRole("radio", { name: "Suspended" }).click();
   await captureScreen(page, "moderation/suspended");
+
+  await page.route("**/moderation/cases", () => {});
+  await page.reload();
+  await expect(page.getByRole("progressbar")).toBeVisible();
+  await captureScreen(page, "moderation/loading");
+
+  await page.route("**/moderation/cases", (route) => route.fulfill({ status: 500 }));
+  await page.reload();
+  await expect(page.getByText("That didn’t work")).toBeVisible();
+  await captureScreen(page, "moderation/error");
+
+  await page.context().setOffline(true);
+  await captureScreen(page, "moderation/offline");
 });

@@ -1,16 +1,17 @@
 import { getButton, getVisibleText } from "../support/actions";
 import { captureScreen } from "../support/captureScreen";
 import { expect, test } from "../support/fixtures";
-import { addIngredients, getDateInDays } from "../support/ingredients";
+import { getDateInDays } from "../support/ingredients";
 import {
   createNeighbourhood,
+  getTimeInHours,
   postListing,
   postMessage,
   postRequest,
   reserveListing,
 } from "../support/sharing";
+import { captureState, LONG_DISPLAY_NAME, LONG_OFFER } from "../support/sharingScreens";
 
-const LONG_NAME = "Maximiliana Wolfgang";
 const APPLES = {
   title: "Braeburn apples",
   quantityText: "About 2 kg",
@@ -21,17 +22,6 @@ const APPLES = {
   dateValue: getDateInDays(5),
 };
 const LEMONS = { ...APPLES, title: "Unwaxed lemons", quantityText: "5 pcs", foodId: "lemon" };
-const CHEDDAR = {
-  title: "Extra mature farmhouse Cheddar from the Saturday town market",
-  quantityText: "350 g, unopened and kept in the fridge",
-  foodId: "cheddar",
-  category: "dairy",
-};
-
-async function captureState(page, name, expectedText) {
-  await expect(getVisibleText(page, expectedText).first()).toBeVisible();
-  await captureScreen(page, `sharing/${name}`);
-}
 
 function selectOption(page, name) {
   return page.getByRole("radio", { name }).click();
@@ -53,6 +43,9 @@ test("area and empty states", async ({ createAccount, openApp, apiUrl }) => {
   await captureState(page, "area-pin", "Location is off");
   await getButton(page, "Use this area").click();
   await captureState(page, "nearby-empty", "Nothing within 3 km");
+  await getButton(page, "Map").click();
+  await captureState(page, "map-empty", "Nothing within 3 km");
+  await getButton(page, "List").click();
   await page.route("**/listings/nearby?radiusKm=5", () => {});
   await selectOption(page, "5 km");
   await captureScreen(page, "sharing/nearby-loading");
@@ -68,6 +61,8 @@ test("area and empty states", async ({ createAccount, openApp, apiUrl }) => {
   await page.context().setOffline(false);
   await reloadWithFields(page, `${apiUrl}/me`, { status: "suspended" });
   await captureState(page, "suspended", "Your account is suspended");
+  await page.goto("/blocked");
+  await captureState(page, "blocked-empty", "Nobody is blocked");
 });
 
 test("receiver", async ({ createAccount, openApp }) => {
@@ -76,7 +71,10 @@ test("receiver", async ({ createAccount, openApp }) => {
   await postListing(priya, LEMONS);
   const listing = await postListing(priya, APPLES);
   await postListing(await createNeighbour("Tom", { northKm: 0.5, eastKm: -1.5 }));
-  await postListing(await createNeighbour(LONG_NAME, { northKm: 2, eastKm: -1 }), CHEDDAR);
+  await postListing(
+    await createNeighbour(LONG_DISPLAY_NAME, { northKm: 2, eastKm: -1 }),
+    LONG_OFFER,
+  );
   const page = await openApp(await createNeighbour("Alex"), { path: "/share" });
   await captureState(page, "nearby", APPLES.title);
   await getButton(page, "Map").click();
@@ -107,14 +105,42 @@ test("receiver", async ({ createAccount, openApp }) => {
   await captureState(page, "blocked", "Unblock");
 });
 
+test("queued receiver", async ({ createAccount, openApp, apiUrl }) => {
+  const createNeighbour = createNeighbourhood(createAccount);
+  const sharer = await createNeighbour(LONG_DISPLAY_NAME);
+  const receiver = await createNeighbour("Alex");
+  const listing = await postListing(sharer, LONG_OFFER);
+  const requestId = await postRequest(receiver, listing);
+  await reserveListing({ sharer, receiver: await createNeighbour("Tom"), listing });
+  const page = await openApp(receiver, { path: `/listings/${listing.id}` });
+  await captureState(page, "receiver-queued", "Your request stands");
+  await sharer.api.post(`/requests/${requestId}/decline`);
+  await getButton(page, "Report").scrollIntoViewIfNeeded();
+  await captureState(page, "receiver-declined", "can’t give this to you");
+  await getButton(page, "Report").click();
+  await selectOption(page, "The food is spoiled");
+  await captureState(page, "report", "Send report");
+  await page.keyboard.press("Escape");
+  await page.context().setOffline(true);
+  await captureState(page, "listing-offline", "You’re offline");
+  await page.context().setOffline(false);
+  await page.route(`${apiUrl}/listings/*`, () => {});
+  await page.reload();
+  await expect(page.getByRole("progressbar")).toBeVisible();
+  await captureScreen(page, "sharing/listing-loading");
+  await page.route(`${apiUrl}/listings/*`, (route) => route.fulfill({ status: 500 }));
+  await page.reload();
+  await captureState(page, "listing-error", "That didn’t work");
+});
+
 test("sharer", async ({ createAccount, openApp, apiUrl }) => {
   const createNeighbour = createNeighbourhood(createAccount);
   const [sharer, receiver] = [await createNeighbour("Alex"), await createNeighbour("Priya")];
-  const otherReceiver = await createNeighbour(LONG_NAME);
+  const otherReceiver = await createNeighbour(LONG_DISPLAY_NAME);
   const listing = await postListing(sharer, { description: "Bought one too many at the market." });
   await postRequest(receiver, listing, "I’d love this! I can pop by just after six.");
   await postRequest(otherReceiver, listing);
-  const cheddar = await postListing(sharer, CHEDDAR);
+  const cheddar = await postListing(sharer, LONG_OFFER);
   await reserveListing({ sharer, receiver: otherReceiver, listing: cheddar });
   const lemons = await postListing(sharer, LEMONS);
   await sharer.api.post(`/listings/${lemons.id}/cancel`);
@@ -124,70 +150,12 @@ test("sharer", async ({ createAccount, openApp, apiUrl }) => {
   await captureState(page, "sharer-open", "Accepting opens a chat");
   await page.goto(`/listings/${cheddar.id}`);
   await captureState(page, "sharer-reserved", "Cancel reservation");
+  const pastWindow = { pickupFrom: getTimeInHours(-3), pickupTo: getTimeInHours(-1) };
+  await reloadWithFields(page, `${apiUrl}/listings/*`, pastWindow);
+  await captureState(page, "sharer-overdue", "Set a new time");
   await page.goto(`/listings/${lemons.id}`);
   await reloadWithFields(page, `${apiUrl}/listings/*`, { state: "hidden", isLive: true });
   await captureState(page, "sharer-hidden", "Hidden");
   await reloadWithFields(page, `${apiUrl}/listings/*`, { state: "expired" });
   await captureState(page, "sharer-expired", "Relist");
-});
-
-test("listing form", async ({ createAccount, openApp }) => {
-  const account = await createNeighbourhood(createAccount)("Alex");
-  await addIngredients(account, [
-    { name: "Sourdough loaf", category: "bakery", storage: "pantry", dateKind: "best_before" },
-    { name: "Onions", foodId: "onion", category: "produce", quantity: "6" },
-  ]);
-  const page = await openApp(account, { path: "/share" });
-  await getButton(page, "Offer food").click();
-  await captureState(page, "form-blank", "What can you spare?");
-  await getButton(page, "Post listing").click();
-  await captureState(page, "form-errors", "Please fill this in.");
-  await getButton(page, "Sourdough loaf").click();
-  await page.getByLabel("Description").fill("Unsliced and still in its paper bag.");
-  await captureState(page, "form", "From your pantry");
-  await getButton(page, "Change").click();
-  const map = page.getByTestId("map").last();
-  await map.dragTo(map, { targetPosition: { x: 20, y: 20 } });
-  await getButton(page, "Use this area").click();
-  const fileChooser = page.waitForEvent("filechooser");
-  await getButton(page, "Choose from gallery").click();
-  await (await fileChooser).setFiles("mobile/assets/icon.png");
-  await expect(getButton(page, "Remove photo")).toBeVisible();
-  await page.route("**/media", (route) =>
-    route.fulfill({ status: 503, json: { code: "storage_unavailable" } }),
-  );
-  await getButton(page, "Post listing").click();
-  await captureState(page, "form-upload-failed", "The photo couldn’t be saved");
-  await page.unroute("**/media");
-  await getButton(page, "Post listing").click();
-  await getButton(page, "Edit listing").click();
-  await page.getByLabel("Title").fill("Seeded sourdough");
-  await getButton(page, "Save changes").click();
-  await captureState(page, "sharer-posted", "Listing updated");
-  await Promise.all(Array.from({ length: 9 }, () => postListing(account)));
-  await getButton(page, "Back").click();
-  await getButton(page, "Offer food").click();
-  await captureState(page, "form-limit", "10 active listings");
-});
-
-test("chat", async ({ createAccount, openApp }) => {
-  const createNeighbour = createNeighbourhood(createAccount);
-  const [sharer, receiver] = [await createNeighbour("Alex"), await createNeighbour("Priya")];
-  const listing = await postListing(sharer);
-  const message = "I’d love this, thank you! I can pop by on my way home, just after six.";
-  const requestId = await reserveListing({ sharer, receiver, listing, message });
-  await postMessage(sharer, requestId, "It’s yours. Shall we meet outside the library?");
-  await postMessage(receiver, requestId, "Perfect. Is 18:15 all right?");
-  await postMessage(receiver, requestId, "I’ll be the one with the yellow bike.");
-  const page = await openApp(sharer, { path: `/chats/${requestId}` });
-  await captureState(page, "chat", "yellow bike");
-  await page.route("**/messages", (route) => route.fulfill({ status: 500 }));
-  await page.getByLabel("Message Priya").fill("Lovely, see you then!");
-  await getButton(page, "Send").click();
-  await captureState(page, "chat-failed", "Not sent");
-  await page.context().setOffline(true);
-  await captureState(page, "chat-offline", "You’re offline");
-  await page.context().setOffline(false);
-  await receiver.api.post(`/requests/${requestId}/withdraw`);
-  await captureState(page, "chat-closed", "This chat is closed.");
 });

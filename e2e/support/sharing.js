@@ -29,7 +29,7 @@ export function createNeighbourhood(createAccount) {
   };
 }
 
-function getTimeInHours(hours) {
+export function getTimeInHours(hours) {
   return new Date(Date.now() + hours * HOUR_MS).toISOString();
 }
 
