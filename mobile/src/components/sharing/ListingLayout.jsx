@@ -47,5 +47,5 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     gap: 6,
   },
-  title: { flexShrink: 1 },
+  title: { maxWidth: "100%" },
 });

@@ -64,7 +64,11 @@ function AnswerButtons({ request, canAccept }) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const acceptRequest = useSharingAction("acceptRequest", {
-    onSuccess: () => navigation.navigate("Chat", { requestId: request.id }),
+    onSuccess() {
+      if (navigation.isFocused()) {
+        navigation.navigate("Chat", { requestId: request.id });
+      }
+    },
   });
   return (
     <ButtonRow>

@@ -5,7 +5,7 @@ import { Segments } from "@/components/themed/Segments";
 import { translate } from "@/constants/i18n";
 import { useUnreadCounts } from "@/hooks/queries/sharingUnread";
 
-const SEGMENTS = ["nearby", "listings", "requests"];
+export const SEGMENTS = ["nearby", "listings", "requests"];
 
 export function ShareSegments(props) {
   const unreadCounts = useUnreadCounts();

@@ -11,7 +11,7 @@ import { NearbyMap } from "@/components/sharing/NearbyMap";
 import { NearbyToolbar } from "@/components/sharing/NearbyToolbar";
 import { OwnListings } from "@/components/sharing/OwnListings";
 import { SentRequests } from "@/components/sharing/SentRequests";
-import { ShareSegments } from "@/components/sharing/ShareSegments";
+import { SEGMENTS, ShareSegments } from "@/components/sharing/ShareSegments";
 import { SuspendedState } from "@/components/sharing/SuspendedState";
 import { OfflineState } from "@/components/states/OfflineState";
 import { translate } from "@/constants/i18n";
@@ -37,7 +37,7 @@ export function ShareScreen({ navigation, route }) {
   const ownQuery = useOwnListingsQuery();
   useRefetchOnFocus();
 
-  const segment = route.params?.segment ?? "nearby";
+  const segment = SEGMENTS.find((name) => name === route.params?.segment) ?? "nearby";
   const selectSegment = (newSegment) => navigation.setParams({ segment: newSegment });
   const openForm = () => navigation.navigate("ListingForm");
   const header = <TabHeader title={translate("tabs.Share")} />;

@@ -11,6 +11,7 @@ import {
 import { advanceTime, listRequestBodies, renderApp } from "@tests/renderApp";
 
 import { getAreaCell } from "@/domain/areaCell";
+import { navigationRef } from "@/navigation/RootStack";
 
 const SHARE_TAB = ["Tabs", { screen: "Share" }];
 const LISTING_DETAIL = ["ListingDetail", { listingId: "listing" }];
@@ -134,6 +135,24 @@ test("accepting a withdrawn request explains and refreshes the screen", async ()
 
   expect(screen.getByText(/That request has just changed/)).toBeOnTheScreen();
   expect(screen.getByText(/^Withdrawn/)).toBeOnTheScreen();
+});
+
+test("an acceptance that completes after going back does not open the chat", async () => {
+  const listings = [{ ...OWN_LISTING, requests: [buildRequest({ receiver: PRIYA })] }];
+  const { api } = await renderApp({ route: LISTING_DETAIL, listings });
+  api.onPost("/requests/request/accept").withDelayInMs(500).reply(204);
+  await pressButton("Accept");
+
+  await pressButton("Back");
+  await advanceTime(500);
+
+  expect(navigationRef.getCurrentRoute().name).toBe("Fridge");
+});
+
+test("a link to an unknown segment opens Nearby", async () => {
+  await renderApp({ route: ["Tabs", { screen: "Share", params: { segment: "unknown" } }] });
+
+  expect(screen.getByRole("radio", { name: "Nearby" })).toBeChecked();
 });
 
 test("the sharer of a hidden listing is told why", async () => {
