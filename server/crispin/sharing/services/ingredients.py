@@ -4,6 +4,7 @@ from collections.abc import Iterable
 from typing import cast
 from uuid import UUID
 
+from crispin.common.prepared_queries import ListParameter, PreparedQuery
 from crispin.inventory.models import Ingredient, IngredientStatus
 from crispin.sharing import state_machine
 from crispin.sharing.locks import (
@@ -20,6 +21,11 @@ from crispin.sharing.selectors import (
     list_unclosed_listings,
 )
 
+# Few edited ingredients are listed, and this check is much cheaper than building the locking query.
+LISTED_QUERY = PreparedQuery(
+    list_unclosed_listings().filter(ingredient__in=ListParameter("ingredient_ids")).values("id")
+)
+
 
 def cancel_listings_for_ingredients(*, ingredient_ids: Iterable[UUID]) -> None:
     listings = list_unclosed_listings().filter(ingredient__in=ingredient_ids)
@@ -29,6 +35,8 @@ def cancel_listings_for_ingredients(*, ingredient_ids: Iterable[UUID]) -> None:
 def refresh_listings_for_ingredients(*, ingredients: Iterable[Ingredient]) -> None:
     """Update or cancel the listings of edited `ingredients`, in a constant number of queries."""
     ingredients_by_id = {ingredient.id: ingredient for ingredient in ingredients}
+    if not LISTED_QUERY.fetch_rows(ingredient_ids=list(ingredients_by_id)):
+        return
     listings = list_unclosed_listings().filter(ingredient__in=ingredients_by_id)
     shareable_listings, unshareable_listings, changed_listings = [], [], []
     for listing in lock_listings(listings.select_related("sharer")):
