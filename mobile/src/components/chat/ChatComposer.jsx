@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
 import { BareInput } from "@/components/inputs/BareInput";
@@ -13,6 +13,7 @@ import { useProfile } from "@/contexts/ProfileContext";
 import { MAX_MESSAGE_LENGTH } from "@/domain/chatMessages";
 import { getOtherParty } from "@/domain/listings";
 import { getLengthError } from "@/domain/text";
+import { useFontScale } from "@/hooks/useFontScale";
 import { useIsOnline } from "@/hooks/useIsOnline";
 
 const INPUT_PADDING = 14;
@@ -28,7 +29,7 @@ export function ChatComposer({ request, outbox, error, onSend }) {
   const canSend = isOnline && errorCode === null;
   // Keeps the empty input at one line, even if a long name makes the placeholder wrap.
   const emptyStyle = {
-    maxHeight: 2 * INPUT_PADDING + LINE_HEIGHT * useWindowDimensions().fontScale,
+    maxHeight: 2 * INPUT_PADDING + LINE_HEIGHT * useFontScale(),
   };
   const { foreground, background } = TONES[canSend ? "accent" : "neutral"];
 

@@ -55,6 +55,7 @@ export function MessageList({ chat, outgoing }) {
         inverted
         data={buildChatRows(chat, outgoing.messages).reverse()}
         renderItem={({ item }) => <ChatRow row={item} chat={chat} outgoing={outgoing} />}
+        keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         onEndReached={loadOlderMessages}
         ListFooterComponent={hasOlderMessages(messages) ? olderButton : null}

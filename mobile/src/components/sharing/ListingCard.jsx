@@ -10,6 +10,7 @@ import { translate } from "@/constants/i18n";
 import { useToday } from "@/contexts/TodayContext";
 import { describeEntry } from "@/domain/listingEntries";
 import { formatPickupWindow } from "@/domain/listingText";
+import { useFontScale } from "@/hooks/useFontScale";
 
 import { ListingBadge } from "./ListingBadge";
 
@@ -18,6 +19,7 @@ export function ListingCard({ entry, style }) {
   const navigation = useNavigation();
   const { listing, subtitle, highlight, distance, status, unreadCount, route } = entry;
   const pickupWindow = formatPickupWindow(listing, useToday());
+  const minTitleWidth = 110 * useFontScale();
 
   return (
     <Touchable
@@ -33,7 +35,12 @@ export function ListingCard({ entry, style }) {
       </View>
       <View style={styles.texts}>
         <View style={styles.titleRow}>
-          <Text variant="titleMedium" weight="bold" numberOfLines={2} style={styles.title}>
+          <Text
+            variant="titleMedium"
+            weight="bold"
+            numberOfLines={2}
+            style={[styles.title, { flexBasis: minTitleWidth }]}
+          >
             {listing.title}
           </Text>
           {status && <ListingBadge status={status} />}
@@ -68,6 +75,6 @@ const styles = StyleSheet.create({
   unreadCount: { position: "absolute", top: -4, right: -6 },
   texts: { flex: 1, gap: 2 },
   titleRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 4 },
-  title: { flexGrow: 1, flexBasis: 110 },
+  title: { flexGrow: 1, maxWidth: "100%" },
   facts: { flexDirection: "row", flexWrap: "wrap", columnGap: 10, marginTop: 3 },
 });

@@ -6,8 +6,10 @@ import { FlatList, StyleSheet, useWindowDimensions, View } from "react-native";
 import { ErrorNotice } from "@/components/states/ErrorNotice";
 import { IconButton } from "@/components/themed/IconButton";
 import { Notice } from "@/components/themed/Notice";
+import { MaxFontScaleContext } from "@/components/themed/Text";
 import { FLOATING_SHADOW } from "@/constants/colors";
 import { translate } from "@/constants/i18n";
+import { LARGE_FONT_SCALE } from "@/constants/typography";
 import { useProfile } from "@/contexts/ProfileContext";
 import { useServices } from "@/contexts/ServicesContext";
 import { getCellCenter, KM_PER_LATITUDE_DEGREE } from "@/domain/areaCell";
@@ -103,22 +105,24 @@ function CellCarousel({ listings }) {
   // With several cards, the edge of the next one shows that the row scrolls.
   const cardWidth = useWindowDimensions().width - (listings.length > 1 ? 56 : 32);
   return (
-    <FlatList
-      horizontal
-      data={listings}
-      renderItem={({ item }) => (
-        <ListingCard entry={buildNearbyEntry(item)} style={[styles.card, { width: cardWidth }]} />
-      )}
-      snapToInterval={cardWidth + styles.carousel.gap}
-      decelerationRate="fast"
-      showsHorizontalScrollIndicator={false}
-      contentContainerStyle={styles.carousel}
-    />
+    <MaxFontScaleContext value={LARGE_FONT_SCALE}>
+      <FlatList
+        horizontal
+        data={listings}
+        renderItem={({ item }) => (
+          <ListingCard entry={buildNearbyEntry(item)} style={[styles.card, { width: cardWidth }]} />
+        )}
+        snapToInterval={cardWidth + styles.carousel.gap}
+        decelerationRate="fast"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.carousel}
+      />
+    </MaxFontScaleContext>
   );
 }
 
 const styles = StyleSheet.create({
-  map: { flex: 1 },
+  map: { flex: 1, overflow: "hidden" },
   areaButton: { position: "absolute", top: 12, right: 16, boxShadow: FLOATING_SHADOW },
   overlay: { position: "absolute", left: 0, right: 0, bottom: 0 },
   notice: { marginHorizontal: 16, marginBottom: 12 },

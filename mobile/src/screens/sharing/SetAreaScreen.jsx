@@ -79,8 +79,8 @@ function Explanation({ isLocationOff }) {
   return (
     <View style={styles.explanation}>
       <ButlerAvatar pose="searching" size={52} />
-      <View aria-live="polite" style={styles.texts}>
-        <Text variant="titleLarge">
+      <View style={styles.texts}>
+        <Text aria-live="polite" variant="titleLarge">
           {translate(isLocationOff ? "sharing.area.locationOff" : "sharing.area.question")}
         </Text>
         <Text color="onSurfaceVariant">{translate("sharing.area.privacy")}</Text>
