@@ -9,7 +9,7 @@ from crispin.chat.models import ChatMessage
 from crispin.chat.selectors import list_chat_requests
 from crispin.common.errors import ConflictError
 from crispin.common.quotas import build_hourly_quota
-from crispin.push.services import notify_user
+from crispin.push.services import UserMessage, notify_users
 from crispin.realtime.events import Topic, publish_to_users
 from crispin.sharing.locks import lock_request
 from crispin.sharing.notifications import build_chat_link
@@ -47,11 +47,7 @@ def _notify_recipient(message: ChatMessage) -> None:
     is_from_receiver = message.sender_id == request.receiver_id
     recipient_id = request.listing.sharer_id if is_from_receiver else request.receiver_id
     request.unread_markers.create(user_id=recipient_id, message_sequence=message.sequence)
-    notify_user(
-        user_id=recipient_id,
-        title=f"{message.sender.display_name} · {request.listing.title}",
-        body=message.body,
-        data=build_chat_link(request),
-    )
+    title = f"{message.sender.display_name} · {request.listing.title}"
+    notify_users([UserMessage(recipient_id, title, message.body, build_chat_link(request))])
     publish_to_users([recipient_id], Topic.CHAT)
     publish_to_users([recipient_id], Topic.SHARING)

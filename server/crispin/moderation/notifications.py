@@ -1,7 +1,7 @@
 """Tells a user what moderation did to their listing or account."""
 
 from crispin.accounts.models import User
-from crispin.push.services import notify_user
+from crispin.push.services import UserMessage, notify_users
 from crispin.sharing.notifications import Notification
 
 SHARE_TAB_LINK = {"route": "Tabs", "params": {"screen": "Share"}}
@@ -21,5 +21,4 @@ SUSPENSION_LIFTED = Notification(
 
 
 def notify_about_account(user: User, notification: Notification) -> None:
-    title, body = notification
-    notify_user(user_id=user.id, title=title, body=body, data=SHARE_TAB_LINK)
+    notify_users([UserMessage(user.id, notification.title, notification.body, SHARE_TAB_LINK)])

@@ -40,7 +40,3 @@ def notify_users(messages: Iterable[UserMessage]) -> None:
             for message in messages
         ]
         queue_tasks(send_push.name, argument_sets)
-
-
-def notify_user(*, user_id: UUID, title: str, body: str, data: dict[str, Any]) -> None:
-    notify_users([UserMessage(user_id, title, body, data)])

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from typing import Any, NamedTuple
 
 from crispin.accounts.models import User
-from crispin.push.services import notify_user
+from crispin.push.services import UserMessage, notify_users
 from crispin.realtime.events import Topic, publish_to_household, publish_to_users
 from crispin.sharing.models import LIVE_REQUEST_STATES, ShareListing, ShareRequest, UnreadMarker
 
@@ -29,30 +29,19 @@ EXPIRED = Notification("Listing expired: {title}", "If the food is still good, y
 
 
 def notify_sharer(request: ShareRequest, notification: Notification) -> None:
-    sharer = request.listing.sharer
-    _replace_change_markers([UnreadMarker(request=request, user=sharer)])
-    _send_notification(request, notification, recipient=sharer, sender=request.receiver)
+    _notify_parties([UnreadMarker(request=request, user=request.listing.sharer)], notification)
 
 
 def notify_receivers(requests: Sequence[ShareRequest], notification: Notification) -> None:
     """Make a constant number of queries if `receiver` and `listing.sharer` are loaded."""
-    _replace_change_markers(
-        [UnreadMarker(request=request, user=request.receiver) for request in requests]
-    )
-    for request in requests:
-        _send_notification(
-            request, notification, recipient=request.receiver, sender=request.listing.sharer
-        )
+    markers = [UnreadMarker(request=request, user=request.receiver) for request in requests]
+    _notify_parties(markers, notification)
 
 
 def notify_about_listing(listing: ShareListing, notification: Notification) -> None:
     """Send the sharer a push that concerns no single request."""
-    notify_user(
-        user_id=listing.sharer_id,
-        title=notification.title.format(title=listing.title),
-        body=notification.body,
-        data=_build_listing_link(listing),
-    )
+    title, link = notification.title.format(title=listing.title), _build_listing_link(listing)
+    notify_users([UserMessage(listing.sharer_id, title, notification.body, link)])
 
 
 def clear_change_markers(requests: Sequence[ShareRequest]) -> None:
@@ -75,21 +64,25 @@ def _build_listing_link(listing: ShareListing) -> dict[str, Any]:
     return {"route": "ListingDetail", "params": {"listingId": str(listing.id)}}
 
 
-def _replace_change_markers(markers: Sequence[UnreadMarker]) -> None:
-    """Only the latest change of a request counts as unread."""
-    clear_change_markers([marker.request for marker in markers])
+def _notify_parties(markers: Sequence[UnreadMarker], notification: Notification) -> None:
+    """Notify the user of each of the unsaved `markers`, which replace those of earlier changes."""
+    requests = [marker.request for marker in markers]
+    clear_change_markers(requests)
     UnreadMarker.objects.bulk_create(markers)
+    notify_users([_build_message(marker.request, marker.user, notification) for marker in markers])
+    for request in requests:
+        publish_to_users([request.receiver_id, request.listing.sharer_id], Topic.SHARING)
 
 
-def _send_notification(
-    request: ShareRequest, notification: Notification, *, recipient: User, sender: User
-) -> None:
-    values = {"name": sender.display_name, "title": request.listing.title}
-    is_acceptance = notification == ACCEPTED
-    notify_user(
+def _build_message(
+    request: ShareRequest, recipient: User, notification: Notification
+) -> UserMessage:
+    listing = request.listing
+    sender = listing.sharer if recipient == request.receiver else request.receiver
+    values = {"name": sender.display_name, "title": listing.title}
+    return UserMessage(
         user_id=recipient.id,
         title=notification.title.format(**values),
         body=notification.body.format(**values),
-        data=build_chat_link(request) if is_acceptance else _build_listing_link(request.listing),
+        data=build_chat_link(request) if notification == ACCEPTED else _build_listing_link(listing),
     )
-    publish_to_users([recipient.id, sender.id], Topic.SHARING)
