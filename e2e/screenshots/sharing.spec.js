@@ -118,6 +118,7 @@ test("queued receiver", async ({ createAccount, openApp, apiUrl }) => {
   await getButton(page, "Report").scrollIntoViewIfNeeded();
   await captureState(page, "receiver-declined", "can’t give this to you");
   await getButton(page, "Report").click();
+  await expect(getButton(page, "Send report")).toBeInViewport({ ratio: 1 });
   await selectOption(page, "The food is spoiled");
   await captureState(page, "report", "Send report");
   await page.keyboard.press("Escape");

@@ -22,6 +22,7 @@ const TARGET_ACTIONS = {
 export function CaseCard({ reportCase }) {
   const { targetType, subject, isHidden, reports } = reportCase;
   const [areDetailsOpen, setAreDetailsOpen] = useState(false);
+  const closeDetails = () => setAreDetailsOpen(false);
   const { snapshot, photoKey, comment, createdAt } = reports.at(-1);
   const isListing = targetType === "listing";
   const title = isListing ? snapshot.listing.title : subject.displayName;
@@ -63,15 +64,16 @@ export function CaseCard({ reportCase }) {
           title={title}
           subtitle={kind}
           reports={reports}
-          actions={<CaseActions reportCase={reportCase} />}
-          onClose={() => setAreDetailsOpen(false)}
+          // The sheet would cover the snackbar that shows the result.
+          actions={<CaseActions reportCase={reportCase} onConfirmed={closeDetails} />}
+          onClose={closeDetails}
         />
       )}
     </Card>
   );
 }
 
-function CaseActions({ reportCase: { targetType, targetId, subject } }) {
+function CaseActions({ reportCase: { targetType, targetId, subject }, onConfirmed }) {
   return (
     <View style={styles.buttons}>
       {TARGET_ACTIONS[targetType].map((action) => (
@@ -80,6 +82,7 @@ function CaseActions({ reportCase: { targetType, targetId, subject } }) {
           action={action}
           target={{ targetType, targetId }}
           name={subject.displayName}
+          onConfirmed={onConfirmed}
           style={styles.button}
         />
       ))}

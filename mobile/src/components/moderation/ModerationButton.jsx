@@ -13,7 +13,7 @@ const APPEARANCES = {
 };
 
 /** Applies `action` to `{ targetType, targetId }` after asking. `name` is the affected user's. */
-export function ModerationButton({ action, target, name, ...props }) {
+export function ModerationButton({ action, target, name, onConfirmed, ...props }) {
   const mutation = useModerationActionMutation();
   const [isConfirming, setIsConfirming] = useState(false);
   const { variant, ...dialogProps } = APPEARANCES[action];
@@ -22,6 +22,7 @@ export function ModerationButton({ action, target, name, ...props }) {
   function applyAction() {
     setIsConfirming(false);
     mutation.mutate({ action, ...target });
+    onConfirmed?.();
   }
 
   return (

@@ -125,8 +125,8 @@ const styles = StyleSheet.create({
   map: { flex: 1, overflow: "hidden" },
   areaButton: { position: "absolute", top: 12, right: 16, boxShadow: FLOATING_SHADOW },
   overlay: { position: "absolute", left: 0, right: 0, bottom: 0 },
-  notice: { marginHorizontal: 16, marginBottom: 12 },
   carousel: { gap: 10, paddingHorizontal: 16, paddingTop: 10 },
-  // The margin leaves the map provider's logo and legal link visible.
+  // These bottom margins leave the map provider's logo and legal link visible.
+  notice: { marginHorizontal: 16, marginBottom: 28 },
   card: { marginBottom: 28, boxShadow: FLOATING_SHADOW },
 });

@@ -83,10 +83,10 @@ function Facts({ listing }) {
   const { distanceKm, storage } = listing;
   const facts = [
     { name: "quantity", icon: "package-variant-closed", value: listing.quantityText },
-    { name: "category", icon: "shape-outline", value: translate(`category.${listing.category}`) },
-    { name: "storage", icon: "fridge-outline", value: storage && translate(`storage.${storage}`) },
     { name: "date", icon: "calendar-blank-outline", value: describeFoodDate(listing, today) },
     { name: "pickup", icon: "clock-outline", value: formatPickupWindow(listing, today) },
+    { name: "category", icon: "shape-outline", value: translate(`category.${listing.category}`) },
+    { name: "storage", icon: "fridge-outline", value: storage && translate(`storage.${storage}`) },
     {
       name: "distance",
       icon: "map-marker-outline",
