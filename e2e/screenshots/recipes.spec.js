@@ -3,7 +3,8 @@ import { randomUUID } from "node:crypto";
 import { getButton, getVisibleText } from "../support/actions";
 import { captureScreen } from "../support/captureScreen";
 import { expect, test } from "../support/fixtures";
-import { addIngredients } from "../support/ingredients";
+import { addIngredients, getFoodRow } from "../support/ingredients";
+import { captureQueryStates } from "../support/queryStates";
 import { BASIC_STOCK, getRecipeCards, openRecipesTab } from "../support/recipes";
 
 test.use({ models: "builtIn" });
@@ -80,16 +81,18 @@ test("limit, offline and saved", async ({ createAccount, openApp }) => {
   await captureScreen(page, "recipes/offline");
 
   await getButton(page, "See all 10").click();
-  await captureScreen(page, "recipes/saved");
+  await captureScreen(page, "recipes/saved/list");
 });
 
 test("one ingredient with a long name", async ({ createAccount, openApp }) => {
   const account = await createAccount();
-  const [meringues] = await addIngredients(account, [
+  await addIngredients(account, [
     { name: LONG_NAME, foodId: "meringue", dateKind: "best_before", daysLeft: -2 },
     { name: "Raspberries", foodId: "raspberry", quantity: "80", unit: "g", storage: "freezer" },
   ]);
-  const page = await openApp(account, { path: `/recipes?ingredientId=${meringues.id}` });
+  const page = await openApp(account);
+  await getFoodRow(page, LONG_NAME).click();
+  await getButton(page, "Recipes").click();
   await expect(page.getByText("Only one dish this time")).toBeVisible();
   await captureScreen(page, "recipes/shortfall");
 
@@ -97,12 +100,35 @@ test("one ingredient with a long name", async ({ createAccount, openApp }) => {
   await captureScreen(page, "recipes/detail-warnings");
   await getButton(page, "Mark cooked").click();
   await captureScreen(page, "recipes/mark-cooked-long-name");
+  await getButton(page, "Update my fridge").click();
+  await expect(getButton(page, "Cook again")).toBeVisible();
+  await captureScreen(page, "recipes/detail-cooked");
 });
 
 test("empty", async ({ createAccount, openApp }) => {
   const page = await openApp(await createAccount(), { path: "/recipes" });
   await expect(page.getByText("Add ingredients first")).toBeVisible();
   await captureScreen(page, "recipes/empty");
+
+  await page.goto("/recipes/saved");
+  await expect(page.getByText("Nothing saved yet")).toBeVisible();
+  await captureScreen(page, "recipes/saved/empty");
+});
+
+test("saved recipes before they arrive", async ({ createAccount, openApp, apiUrl }) => {
+  const account = await createAccount();
+  await captureQueryStates({ account, openApp, apiUrl, name: "recipes/saved" });
+});
+
+test("a saved recipe with an avoided allergen", async ({ createAccount, openApp }) => {
+  const account = await createAccount();
+  await addIngredients(account, STOCK);
+  await saveSuggestions(account, 1);
+  await account.api.patch("/me", { data: { avoidedAllergens: ["eggs"] } });
+  const page = await openApp(account, { path: "/recipes/saved" });
+  await getButton(page, /May not suit your diet/).click();
+  await getButton(page, "Add to list").click();
+  await captureScreen(page, "recipes/detail-conflict");
 });
 
 test("allergens", async ({ createAccount, openApp }) => {

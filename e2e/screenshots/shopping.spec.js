@@ -43,3 +43,17 @@ test("Shopping tab", async ({ createAccount, openApp }) => {
   await getButton(page, /^Edit Feta/).click();
   await captureScreen(page, "shopping/edit-sheet");
 });
+
+test("Shopping tab before the first sync", async ({ createAccount, openApp, apiUrl }) => {
+  const page = await openApp(await createAccount(), {
+    path: "/shopping",
+    beforeLoad: (newPage) => newPage.route(`${apiUrl}/sync`, () => {}),
+  });
+  await expect(page.getByRole("progressbar")).toBeVisible();
+  await captureScreen(page, "shopping/loading");
+
+  await page.route(`${apiUrl}/sync`, (route) => route.fulfill({ status: 500 }));
+  await page.reload();
+  await expect(getButton(page, "Try again")).toBeVisible();
+  await captureScreen(page, "shopping/error");
+});
