@@ -20,6 +20,13 @@ async function addItems(page, text) {
   await page.getByLabel("Add an item").press("Enter");
 }
 
+async function openEmptyListOffline(openApp, account) {
+  const page = await openApp(account, SHOPPING_TAB);
+  await expect(page.getByText("Nothing to buy")).toBeVisible();
+  await page.context().setOffline(true);
+  return page;
+}
+
 test("one line adds several items and merges a duplicate", async ({ createAccount, openApp }) => {
   const account = await createAccount();
   await addShoppingItems(account, [{ name: "Mince", quantity: "1", unit: "kg" }]);
@@ -72,9 +79,7 @@ test("a whole shop done offline reaches the server on reconnecting", async ({
   openApp,
 }) => {
   const account = await createAccount();
-  const page = await openApp(account, SHOPPING_TAB);
-  await expect(page.getByText("Nothing to buy")).toBeVisible();
-  await page.context().setOffline(true);
+  const page = await openEmptyListOffline(openApp, account);
 
   await addItems(page, "200 g Spinach, Toilet roll, Lemons");
   await getItem(page, "Spinach").click();
@@ -95,9 +100,7 @@ test("an item that an offline phone and another phone both add is one item", asy
   openApp,
 }) => {
   const account = await createAccount();
-  const page = await openApp(account, SHOPPING_TAB);
-  await expect(page.getByText("Nothing to buy")).toBeVisible();
-  await page.context().setOffline(true);
+  const page = await openEmptyListOffline(openApp, account);
   await addItems(page, "lemon");
   await addShoppingItems(account, [{ name: "Lemons", quantity: "9" }]);
   await page.context().setOffline(false);

@@ -40,6 +40,13 @@ export function formatAllergens(allergens) {
   return formatList(allergens.map((allergen) => translate(`recipes.allergen.${allergen}`)));
 }
 
+export function describeDietConflict(recipe, { avoidedAllergens }) {
+  const allergens = recipe.allergens.filter((allergen) => avoidedAllergens.includes(allergen));
+  return allergens.length > 0
+    ? translate("recipes.diet.allergenConflict", { names: formatAllergens(allergens) })
+    : translate("recipes.diet.conflictDetail");
+}
+
 function joinLineNames(lines) {
   return joinNames(lines.map((line) => line.name));
 }

@@ -4,9 +4,11 @@ import { FoodTile } from "@/components/artwork/FoodTile";
 import { Icon } from "@/components/themed/Icon";
 import { Text } from "@/components/themed/Text";
 import { Touchable } from "@/components/themed/Touchable";
+import { useFontScale } from "@/hooks/useFontScale";
 
 /** A food with a `badge`, whose `statusText` is part of the row's accessible name. */
 export function FoodRow({ food, details, badge, statusText, isCompact, onPress }) {
+  const minTextWidth = (isCompact ? 84 : 104) * useFontScale();
   return (
     <Touchable
       label={[food.name, details, statusText].filter(Boolean).join(", ")}
@@ -15,7 +17,7 @@ export function FoodRow({ food, details, badge, statusText, isCompact, onPress }
     >
       <FoodTile food={food} size={isCompact ? 32 : 40} />
       <View style={[styles.content, isCompact && styles.compactContent]}>
-        <View style={[styles.texts, isCompact && styles.compactTexts]}>
+        <View style={[styles.texts, { flexBasis: minTextWidth }]}>
           <Text variant={isCompact ? "labelLarge" : "titleMedium"} numberOfLines={2}>
             {food.name}
           </Text>
@@ -35,7 +37,7 @@ export function FoodRow({ food, details, badge, statusText, isCompact, onPress }
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", paddingHorizontal: 14, paddingVertical: 8 },
   compactRow: { paddingLeft: 20, paddingRight: 10 },
-  // The badge wraps below the texts when it would leave them less than `flexBasis`.
+  // The badge wraps below the texts when it would leave them less than `minTextWidth`.
   content: {
     flex: 1,
     flexDirection: "row",
@@ -45,6 +47,5 @@ const styles = StyleSheet.create({
     marginLeft: 12,
   },
   compactContent: { marginLeft: 18, marginRight: 8 },
-  texts: { flexGrow: 1, flexBasis: 104 },
-  compactTexts: { flexBasis: 84 },
+  texts: { flexGrow: 1 },
 });

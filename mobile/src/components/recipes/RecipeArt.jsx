@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { FoodPicture } from "@/components/artwork/Artwork";
 import { PictureHero } from "@/components/artwork/FoodHero";
@@ -27,7 +27,9 @@ export function describeRecipeArt(recipe) {
 }
 
 /** Fills its parent with a dish and up to four foods. */
-export function DishArt({ dishPicture, background, foodIds, foodSize = 42, foodStyle }) {
+export function DishArt({ dishPicture, background, foodIds, maxFoodSize = 42, foodStyle }) {
+  // The header of the detail screen shrinks with the screen's height.
+  const foodSize = Math.min(maxFoodSize, useWindowDimensions().height / 18);
   const foodPictures = [...new Set(foodIds.map((foodId) => getFood(foodId)?.picture))]
     .filter((picture) => picture && picture !== dishPicture)
     .slice(0, FOOD_POSITIONS.length);
@@ -51,7 +53,7 @@ export function CardArt(props) {
   return (
     <View style={styles.cardFrame}>
       <View style={styles.cardContent}>
-        <DishArt {...props} foodSize={34} foodStyle={styles.cardFood} />
+        <DishArt {...props} maxFoodSize={34} foodStyle={styles.cardFood} />
       </View>
     </View>
   );

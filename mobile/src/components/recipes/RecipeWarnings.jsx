@@ -5,6 +5,7 @@ import { useToday } from "@/contexts/TodayContext";
 import { hasDietConflict } from "@/domain/dietFacts";
 import { getExpiryStatus, isPastDate } from "@/domain/expiry";
 import { needsThawing } from "@/domain/recipeMatching";
+import { describeDietConflict } from "@/domain/recipeText";
 
 /** What to know before cooking `recipe` from the first pack of each of `ownedLines`. */
 export function RecipeWarnings({ recipe, ownedLines }) {
@@ -18,7 +19,7 @@ export function RecipeWarnings({ recipe, ownedLines }) {
   return (
     <>
       {hasDietConflict(recipe, profile) && (
-        <Notice tone="error" icon="alert" message={translate("recipes.diet.conflictDetail")} />
+        <Notice tone="error" icon="alert" message={describeDietConflict(recipe, profile)} />
       )}
       {pastDateNames.length > 0 && (
         <Notice

@@ -7,14 +7,17 @@ import { Text } from "@/components/themed/Text";
 import { translate } from "@/constants/i18n";
 import { useToday } from "@/contexts/TodayContext";
 import { getFieldErrorMessage } from "@/domain/errorText";
-import { describeDate } from "@/domain/ingredientText";
+import { describeDate, markIfEstimated } from "@/domain/ingredientText";
 import { formatQuantity } from "@/domain/quantity";
+import { useFontScale } from "@/hooks/useFontScale";
 
 const MIN_WIDTH_FOR_TILE = 360;
+const MIN_TEXT_WIDTH = 96;
 
 /** Edits what is left of one pack. `row` is an entry of `useCookingForm().rows`. */
 export function RemainderRow({ row, onChangeText }) {
   const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const today = useToday();
   const { pack, hasOtherPacks, text, quantity, errorCode } = row;
   // A no-break space keeps the unit with its number on a narrow screen.
@@ -24,7 +27,7 @@ export function RemainderRow({ row, onChangeText }) {
     <FieldError message={errorCode && getFieldErrorMessage(errorCode)}>
       <View style={styles.row}>
         {width >= MIN_WIDTH_FOR_TILE && <FoodTile food={pack} />}
-        <View accessible style={styles.texts}>
+        <View accessible style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <Text variant="titleMedium" numberOfLines={2}>
             {pack.name}
           </Text>
@@ -42,7 +45,7 @@ export function RemainderRow({ row, onChangeText }) {
           )}
           {hasOtherPacks && pack.dateValue !== null && (
             <Text variant="bodySmall" color="onSurfaceVariant">
-              {describeDate(pack, today)}
+              {markIfEstimated(describeDate(pack, today), pack)}
             </Text>
           )}
         </View>
@@ -68,5 +71,5 @@ const styles = StyleSheet.create({
     columnGap: 10,
     rowGap: 4,
   },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+  texts: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { ButlerAvatar } from "@/components/artwork/Butler";
 import { FoodTile } from "@/components/artwork/FoodTile";
@@ -11,6 +11,8 @@ import { SwitchRow } from "@/components/themed/SwitchRow";
 import { Text } from "@/components/themed/Text";
 import { translate } from "@/constants/i18n";
 import { useButlerLine } from "@/hooks/useButler";
+
+const MIN_WIDTH_FOR_AVATAR = 360;
 
 /** `suggestions` is the result of `useSuggestions`. */
 export function SuggestCard({ suggestions }) {
@@ -44,9 +46,10 @@ export function SuggestCard({ suggestions }) {
 
 function QuestionRow({ suggestions }) {
   const { latestQuery, canSuggest, error, requestSuggestion } = suggestions;
+  const hasAvatar = useWindowDimensions().width >= MIN_WIDTH_FOR_AVATAR;
   return (
     <View style={styles.row}>
-      <ButlerAvatar pose={canSuggest && !error ? "happy" : "concerned"} />
+      {hasAvatar && <ButlerAvatar pose={canSuggest && !error ? "happy" : "concerned"} />}
       <View style={styles.texts}>
         <Text variant="titleMedium" weight="bold">
           {translate("recipes.question")}
@@ -88,7 +91,7 @@ function ProgressRow() {
 }
 
 const styles = StyleSheet.create({
-  // On a narrow screen the button wraps to a line of its own, which it then fills.
+  // With large text the button wraps to a line of its own, which it then fills.
   row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 12, padding: 14 },
   texts: { flexGrow: 100, flexShrink: 1, flexBasis: 116 },
   button: { flexGrow: 1 },

@@ -32,7 +32,12 @@ export function QuickEntryBar() {
             />
           </View>
           {hasText && (
-            <Button isSmall label={translate("shopping.add")} onPress={() => submitText(text)} />
+            <Button
+              isSmall
+              label={translate("shopping.add")}
+              onPress={() => submitText(text)}
+              style={styles.button}
+            />
           )}
         </View>
       </FieldError>
@@ -43,6 +48,7 @@ export function QuickEntryBar() {
 
 const styles = StyleSheet.create({
   container: { gap: 10, paddingHorizontal: 16, paddingBottom: 10 },
-  row: { flexDirection: "row", gap: 8 },
+  row: { flexDirection: "row", alignItems: "flex-start", gap: 8 },
   input: { flex: 1 },
+  button: { minHeight: 48 },
 });

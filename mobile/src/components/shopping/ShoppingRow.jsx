@@ -8,14 +8,17 @@ import { CheckMark } from "@/components/themed/Checkbox";
 import { Text } from "@/components/themed/Text";
 import { Touchable } from "@/components/themed/Touchable";
 import { joinDetails, translate } from "@/constants/i18n";
+import { LARGE_FONT_SCALE } from "@/constants/typography";
 import { formatQuantity } from "@/domain/quantity";
 import { useMemberName } from "@/hooks/queries/household";
 import { useIsPending } from "@/hooks/sync/rows";
+import { useFontScale } from "@/hooks/useFontScale";
 
 export const ShoppingRow = memo(function ShoppingRow({ item, homeStockText, actions, onEdit }) {
   const { id, name, checked } = item;
   const isPending = useIsPending(id);
   const ownerName = useMemberName(item.ownerId);
+  const hasLargeText = useFontScale() > LARGE_FONT_SCALE;
   const quantity = formatQuantity(item.quantity, item.unit);
   const details = checked
     ? ""
@@ -59,12 +62,11 @@ export const ShoppingRow = memo(function ShoppingRow({ item, homeStockText, acti
           {...buildAccessibilityActions(trailingActions)}
         >
           <CheckMark isRound isChecked={checked} />
-          <FoodTile food={item} />
+          {!hasLargeText && <FoodTile food={item} />}
           <View style={styles.texts}>
             <Text
               variant="titleMedium"
               color={checked ? "onSurfaceVariant" : "onSurface"}
-              numberOfLines={2}
               style={checked && styles.checkedName}
             >
               {name}
@@ -77,7 +79,7 @@ export const ShoppingRow = memo(function ShoppingRow({ item, homeStockText, acti
           onPress={() => onEdit(item)}
           style={styles.quantity}
         >
-          <Text variant="labelLarge" color="primary">
+          <Text variant="labelLarge" color="primary" maxFontSizeMultiplier={LARGE_FONT_SCALE}>
             {quantity}
           </Text>
         </Touchable>

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
 import { StyleSheet } from "react-native";
 
@@ -6,6 +7,7 @@ import { StackHeader } from "@/components/layout/StackHeader";
 import { SavedRecipeRow } from "@/components/recipes/SavedRecipeRow";
 import { QueryFallback } from "@/components/states/QueryFallback";
 import { StateView } from "@/components/states/StateView";
+import { Button } from "@/components/themed/Button";
 import { CardSlice } from "@/components/themed/Card";
 import { translate } from "@/constants/i18n";
 import { useSavedRecipesQuery } from "@/hooks/queries/recipes";
@@ -15,12 +17,17 @@ export function SavedRecipesScreen() {
   const query = useSavedRecipesQuery();
   return (
     <Screen header={<StackHeader title={translate("recipes.saved.title")} />}>
-      {query.data ? <SavedRecipeList recipes={query.data} /> : <QueryFallback query={query} />}
+      {query.data ? (
+        <SavedRecipeList recipes={query.data} />
+      ) : (
+        <QueryFallback query={query} offlineMessage={translate("recipes.saved.offline")} />
+      )}
     </Screen>
   );
 }
 
 function SavedRecipeList({ recipes }) {
+  const navigation = useNavigation();
   const usableIngredients = useUsableIngredients();
 
   if (recipes.length === 0) {
@@ -29,7 +36,12 @@ function SavedRecipeList({ recipes }) {
         icon="bookmark-outline"
         title={translate("recipes.saved.emptyTitle")}
         message={translate("recipes.saved.emptyMessage")}
-      />
+      >
+        <Button
+          label={translate("recipes.saved.findRecipe")}
+          onPress={() => navigation.popTo("Tabs", { screen: "Recipes" })}
+        />
+      </StateView>
     );
   }
   return (

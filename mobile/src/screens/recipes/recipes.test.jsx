@@ -98,7 +98,16 @@ test("Suggest is disabled at the daily limit", async () => {
 test("a saved recipe warns about an allergen that the user now avoids", async () => {
   await renderRecipeDetail({ profile: { avoidedAllergens: ["eggs"] } });
 
-  expect(screen.getByText(/may not suit the diet and allergens/)).toBeOnTheScreen();
+  expect(screen.getByText("This may contain eggs, which you avoid.")).toBeOnTheScreen();
+});
+
+test("a food that the user avoids is not added to the shopping list", async () => {
+  const { user } = await renderRecipeDetail({ profile: { avoidedAllergens: ["eggs"] } });
+
+  await user.press(screen.getByLabelText("Add to list"));
+  await advanceTime(100);
+
+  expect(listSyncedRows("shoppingItems")).toMatchObject([{ name: "Rice" }]);
 });
 
 test("a missing ingredient that is on the shopping list says so", async () => {
