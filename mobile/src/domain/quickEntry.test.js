@@ -109,6 +109,8 @@ test.each([
   ["1 000 g flour", "amount_unclear"],
   ["1.000 g flour", "amount_unclear"],
   ["400 g (14 oz) tomatoes", "amount_unclear"],
+  ["400g pack of 6 sausages", "amount_unclear"],
+  ["sausages 6 pack 400g", "amount_unclear"],
   ["eggs 12/3", "amount_unclear"],
   ["2lmilk", "amount_unclear"],
   ["2 apples 3 bananas", "amount_unclear"],

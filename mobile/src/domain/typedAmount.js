@@ -2,6 +2,7 @@
 import { MEASURE, MEASURES, NUMBER_WORD, NUMBER_WORDS, NUMERAL, PORTION } from "./amountWords";
 import { findFood } from "./foodIndex";
 import { matchFood, mentionsFood } from "./foodMatching";
+import { hasUnreadNumber, startsWithNameNumber } from "./nameNumbers";
 import { addQuantities, getBaseUnit, parseQuantity } from "./quantity";
 
 const NUMBER = `(?<number>${NUMERAL}|${NUMBER_WORD})(?<extraHalf> and (?:a half|1/2))?`;
@@ -18,26 +19,9 @@ const UNSPACED_COUNT_PATTERN = /^([1-9]\d?)([a-z]{3,}\b.*)$/i;
 const OPERATOR_PATTERN = /(?:[x×*]|of) ?$/i;
 const THOUSANDS_POINT_PATTERN = /^[1-9]\d?\.\d{3} ?(?:g|ml)/i;
 const SINGULAR_PACK_PATTERN = /p(?:ac)?k\b/i;
+const PACK_CONTENT_PATTERN = /(?:[2-9]|\d\d)[ -]?(?:p(?:ac)?k|pcs|pieces|ct|count)\b|of \d+ ?$/i;
 const AFTER_COUNT_PATTERN = new RegExp(`^(?:${PORTION}|small|medium|large)?$`, "i");
 const WORD_GAP_PATTERN = /[ ,:–-]* \(?|(?<!\d)[,:]/g;
-
-// Numbers that are no amount: "12 inch pizza", "five spice", "80/20 mince", "A2 milk".
-const NAME_NUMBER = [
-  "[£$€][\\d.,]+",
-  '[\\d.,]+(?: ?%|")',
-  "\\d+[ -]?(?:inch|cm|mg|ply|percent|(?:day|week|month|year|minute)s?)\\b",
-  "\\b(?:\\d|three|four|five|seven)[ -]?(?:up|spice|grain|seed)\\b",
-  "\\b(?:[3-5]|three|four|five)[ -](?:bean|cheese) (?:salad|chill?i|soup|pizza|sauce)",
-  "\\b(?:\\d[ -](?:in|for)[ -]1|1000 island|00|0\\.0|half[ -](?:fat|baked))\\b(?![\\d.])",
-  "\\b(?:omega|size|stage|type|factor|spf|no\\.?)[ -]?\\d+\\b",
-  "\\b[5-9]\\d/\\d\\d?\\b",
-  "\\b[a-wyz]\\d+\\b",
-  "(?<= )\\d{4}$",
-].join("|");
-const LEADING_NAME_NUMBER_PATTERN = new RegExp(`^(?:${NAME_NUMBER})`, "i");
-const NAME_NUMBER_PATTERN = new RegExp(NAME_NUMBER, "gi");
-const UNREAD_NUMBER_PATTERN =
-  /[\d¼-¾⅐-⅞]|\bdozen\b|^(?:and|or|hundred|(?:twen|thir|fou?r|fif|six|seven|eigh|nine)(?:teen|ty))\b/i;
 
 const UNCLEAR_AMOUNT = { errorCode: "amount_unclear" };
 // From this number on, "500 mince" is a weight or a volume and not a count.
@@ -97,7 +81,7 @@ function readTerms(text) {
 
 function matchTerm(text) {
   const match = TERM_PATTERNS.map((pattern) => pattern.exec(text)).find(Boolean);
-  return match && !LEADING_NAME_NUMBER_PATTERN.test(text) && !findFood(text) ? match : null;
+  return match && !startsWithNameNumber(text) && !findFood(text) ? match : null;
 }
 
 /** Finds the amount after a name: "milk (2 l)", "eggs, box of 6", "cheddar 400 g mature". */
@@ -119,10 +103,6 @@ function readTrailingTerms(text) {
 function isTrailingCount(terms, rest) {
   const isFractional = terms.some((term) => isPlainNumeral(term) && /[.,/]/.test(term.number));
   return terms.length > 0 && !isFractional && AFTER_COUNT_PATTERN.test(rest);
-}
-
-function hasUnreadNumber(name) {
-  return UNREAD_NUMBER_PATTERN.test(name.replace(/^".*"/, "").replace(NAME_NUMBER_PATTERN, ""));
 }
 
 function addImplicitMeasure(terms, name) {
@@ -161,8 +141,12 @@ function parseFactor({ number = "1", extraHalf }) {
 function isAmbiguous(terms) {
   const hasUnrelatedNumber =
     terms.length > 1 && isPlainNumeral(terms.at(-1)) && !OPERATOR_PATTERN.test(terms.at(-2).text);
+  // The weight in "400 g pack of 6" could be of one or of all.
+  const amountText = terms.map(({ text }) => text).join("");
+  const hasUnclearSize = terms.some(isSize) && PACK_CONTENT_PATTERN.test(amountText);
   return (
     terms.filter(isSize).length > 1 ||
+    hasUnclearSize ||
     hasUnrelatedNumber ||
     terms.some(({ text }) => THOUSANDS_POINT_PATTERN.test(text))
   );
