@@ -16,8 +16,18 @@ export function canLinkToRecipes(ingredient, today) {
 }
 
 /** Returns the ingredients that a recipe may use, earliest date first. */
-export function listUsableIngredients(ingredients, today) {
-  return sortSoonestFirst(ingredients.filter((ingredient) => isUsableInRecipes(ingredient, today)));
+export function listUsableIngredients(ingredients, today, listings) {
+  return sortSoonestFirst(
+    ingredients.filter((row) => isUsableInRecipes(row, today) && !isReserved(row, listings)),
+  );
+}
+
+/** True if one of the household's live `listings` promises all of the ingredient to a receiver. */
+export function isReserved({ id }, listings) {
+  return listings.some(
+    ({ ingredientId, state, isPartial }) =>
+      ingredientId === id && state === "reserved" && !isPartial,
+  );
 }
 
 /**

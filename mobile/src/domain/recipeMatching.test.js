@@ -1,6 +1,7 @@
 import { buildIngredient } from "@tests/builders/ingredient";
 import { buildProfile } from "@tests/builders/profile";
 import { buildRecipe, buildRecipeLine } from "@tests/builders/recipe";
+import { buildListing } from "@tests/builders/sharing";
 import { TODAY } from "@tests/builders/time";
 
 import { buildNewIngredient } from "./newIngredient";
@@ -14,7 +15,7 @@ const WALNUT_BREAD = buildIngredient({ name: "Walnut bread", foodId: "bread" });
 const NUT_ALLERGY = { avoidedAllergens: ["tree_nuts"] };
 
 function matchLines(lines, ingredients, profileFields) {
-  const usableIngredients = listUsableIngredients(ingredients, TODAY);
+  const usableIngredients = listUsableIngredients(ingredients, TODAY, []);
   return matchRecipe(buildRecipe({ lines }), usableIngredients, buildProfile(profileFields));
 }
 
@@ -53,6 +54,17 @@ test.each([
   const eggs = buildIngredient({ foodId: "egg", ...fields });
 
   expect(matchLines([buildRecipeLine()], [eggs]).missingLines).toHaveLength(1);
+});
+
+test.each([
+  [{ state: "reserved" }, 0],
+  [{ state: "reserved", isPartial: true }, 1],
+  [{ state: "open" }, 1],
+])("a listing with %j leaves %d usable packs", (fields, expectedCount) => {
+  const milk = buildIngredient();
+  const listing = buildListing({ ingredientId: milk.id, ...fields });
+
+  expect(listUsableIngredients([milk], TODAY, [listing])).toHaveLength(expectedCount);
 });
 
 test("a pack whose name has an avoided allergen fills no line", () => {

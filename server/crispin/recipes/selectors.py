@@ -2,7 +2,7 @@ from dataclasses import dataclass
 from datetime import date
 from uuid import UUID
 
-from django.db.models import QuerySet
+from django.db.models import Exists, OuterRef, QuerySet
 
 from crispin.accounts.models import User
 from crispin.catalog.choices import DateKind, Storage
@@ -11,6 +11,8 @@ from crispin.inventory.expiry import ExpiryStatus, get_expiry_status
 from crispin.inventory.selectors import list_active_ingredients
 from crispin.recipes.models import Recipe, Suggestion
 from crispin.recipes.stock import StockItem, identify_food
+from crispin.sharing.models import ListingState
+from crispin.sharing.selectors import list_live_listings
 
 DAILY_LIMIT = 10
 
@@ -54,9 +56,16 @@ def list_previous_dish_keys(suggestion: Suggestion) -> list[str]:
 
 
 def list_stock_items(user: User) -> list[StockItem]:
-    """Return the active ingredients that are not past a use-by date, earliest date first."""
+    """Return the active ingredients, earliest date first, unless past use-by or wholly reserved."""
     today = user.get_local_date()
-    ingredients = list_active_ingredients(user.household_id).order_by("date_value", "name")
+    reservations = list_live_listings().filter(
+        ingredient=OuterRef("id"), state=ListingState.RESERVED, is_partial=False
+    )
+    ingredients = (
+        list_active_ingredients(user.household_id)
+        .filter(~Exists(reservations))
+        .order_by("date_value", "name")
+    )
     columns = ("id", "name", "food_id", "category", "quantity", "unit", "storage")
     items = []
     for row in ingredients.values(*columns, "date_kind", "date_value"):

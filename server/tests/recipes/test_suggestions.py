@@ -7,6 +7,7 @@ from crispin.recipes.generators.library import LibraryGenerator
 from crispin.recipes.models import Recipe
 from dev.factories.accounts import UserFactory
 from dev.factories.recipes import create_catalog_ingredient
+from dev.factories.sharing import ListingFactory
 from tests.clients import create_client, get_error
 from tests.concurrency import run_concurrently
 from tests.recipes.support import create_stock, get_remaining_count, list_titles, post_suggestion
@@ -95,6 +96,19 @@ def test_food_past_its_best_before_date_is_used(user, client):
     rice = create_catalog_ingredient(user, "rice", date_kind="best_before", days_left=-3)
 
     assert list_used_ids(post_suggestion(client)) == [{rice.id}] * 3
+
+
+@pytest.mark.parametrize(
+    ("state", "is_partial", "expected_count"),
+    [("reserved", False, 0), ("reserved", True, 3), ("open", False, 3)],
+)
+def test_listed_food_is_used_unless_all_of_it_is_reserved(
+    user, client, state, is_partial, expected_count
+):
+    eggs = create_catalog_ingredient(user, "eggs")
+    ListingFactory(sharer=user, ingredient=eggs, state=state, is_partial=is_partial)
+
+    assert len(list_titles(post_suggestion(client))) == expected_count
 
 
 def test_use_by_date_is_compared_with_the_local_date(db):

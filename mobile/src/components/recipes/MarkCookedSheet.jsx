@@ -1,8 +1,10 @@
 import { ButlerAvatar } from "@/components/artwork/Butler";
+import { ConfirmDialog } from "@/components/overlays/ConfirmDialog";
 import { Sheet } from "@/components/overlays/Sheet";
 import { Button } from "@/components/themed/Button";
 import { SwitchRow } from "@/components/themed/SwitchRow";
 import { formatList, translate } from "@/constants/i18n";
+import { useListedFoodGuard } from "@/hooks/sharing/useListedFoodGuard";
 import { useButlerLine } from "@/hooks/useButler";
 
 import { PortionStepper } from "./PortionStepper";
@@ -10,11 +12,14 @@ import { RemainderRow } from "./RemainderRow";
 
 /** `form` is the result of `useCookingForm`. The screen holds it, so closing loses no edit. */
 export function MarkCookedSheet({ form, onClose }) {
+  const { confirmRemoval, dialogProps } = useListedFoodGuard();
   const usedUpNames = formatList(form.usedUpLines.map((line) => line.name));
 
-  function handleSubmit() {
-    onClose();
-    form.submitForm();
+  async function handleSubmit() {
+    if (await confirmRemoval(form.usedUpPacks)) {
+      onClose();
+      form.submitForm();
+    }
   }
 
   return (
@@ -54,6 +59,7 @@ export function MarkCookedSheet({ form, onClose }) {
         disabled={!form.isValid}
         onPress={handleSubmit}
       />
+      {dialogProps && <ConfirmDialog {...dialogProps} />}
     </Sheet>
   );
 }

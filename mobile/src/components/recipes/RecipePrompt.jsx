@@ -6,16 +6,18 @@ import { Text } from "@/components/themed/Text";
 import { TextButton } from "@/components/themed/TextButton";
 import { translate } from "@/constants/i18n";
 import { useToday } from "@/contexts/TodayContext";
-import { canLinkToRecipes } from "@/domain/recipeMatching";
+import { canLinkToRecipes, isReserved } from "@/domain/recipeMatching";
+import { useHouseholdListings } from "@/hooks/queries/sharing";
 import { useButlerLine } from "@/hooks/useButler";
 
 /** Links to recipes that use `ingredient`. Renders nothing if no recipe may use it. */
 export function RecipePrompt({ ingredient }) {
   const navigation = useNavigation();
   const today = useToday();
+  const listings = useHouseholdListings();
   const butlerLine = useButlerLine("recipes.prompt");
 
-  if (!canLinkToRecipes(ingredient, today)) {
+  if (!canLinkToRecipes(ingredient, today) || isReserved(ingredient, listings)) {
     return null;
   }
   return (

@@ -64,6 +64,7 @@ export function useCookingForm(recipe, ownedLines) {
     rows,
     setRowText: (pack, text) => setEditedTexts({ ...editedTexts, [pack.id]: text }),
     isValid: rows.every((row) => !row.errorCode),
+    usedUpPacks: packs.filter(({ id }) => remainders[id] === "0"),
     usedUpLines,
     shouldRestock,
     setShouldRestock,

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { buildIngredient, buildShoppingItem } from "@tests/builders/ingredient";
 import { buildOverview, buildRecipe } from "@tests/builders/recipe";
+import { buildListing } from "@tests/builders/sharing";
 import { listSyncedRows } from "@tests/fakes/sync";
 import { advanceTime, listRequestBodies, renderApp } from "@tests/renderApp";
 
@@ -159,6 +160,18 @@ test("used-up food stays off the shopping list when the switch is off", async ()
 
   expect(listSyncedRows("ingredients")).toMatchObject([{ status: "used" }]);
   expect(listSyncedRows("shoppingItems")).toEqual([]);
+});
+
+test("Mark cooked asks before it uses up food that is on offer", async () => {
+  const { user } = await renderRecipeDetail({
+    ingredients: [{ ...EGGS, quantity: "3" }],
+    listings: [buildListing({ ingredientId: EGGS.id, title: "Eggs" })],
+  });
+
+  await user.press(screen.getByLabelText("Mark cooked"));
+  await user.press(await screen.findByLabelText("Update my fridge"));
+
+  expect(await screen.findByText("End the offer of Eggs?")).toBeOnTheScreen();
 });
 
 test("a dish that was just cooked offers Cook again", async () => {
