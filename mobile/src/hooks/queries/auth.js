@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from "@tanstack/react-query";
+import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import { useState } from "react";
 import { v4 as generateUuid } from "uuid";
 
@@ -11,7 +11,18 @@ export function useProvidersQuery() {
 }
 
 export function useRequestCodeMutation() {
-  return useMutation({ mutationFn: requestEmailCode });
+  const queryClient = useQueryClient();
+  const mutationKey = ["requestCode"];
+  const { mutate, isPending } = useMutation({ mutationKey, mutationFn: requestEmailCode });
+
+  /** A second code would invalidate the first, and a double tap can precede the next render. */
+  function mutateUnlessPending(email, callbacks) {
+    if (!queryClient.isMutating({ mutationKey })) {
+      mutate(email, callbacks);
+    }
+  }
+
+  return { mutate: mutateUnlessPending, isPending };
 }
 
 /** With `identity`, the code completes that social sign-in. */

@@ -63,7 +63,7 @@ export function SignInScreen({ navigation }) {
             autoCapitalize="none"
             autoCorrect={false}
             enterKeyHint="send"
-            onSubmitEditing={requestCode.isPending ? undefined : submitEmail}
+            onSubmitEditing={submitEmail}
           />
           <Button
             label={translate("signIn.sendCode")}
