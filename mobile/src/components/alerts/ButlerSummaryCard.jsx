@@ -12,6 +12,7 @@ import { formatInlineName } from "@/domain/digestText";
 import { buildRecipeParams, listDueFoods, summarizeDueFoods } from "@/domain/dueFoods";
 import { useIngredients } from "@/hooks/sync/rows";
 import { useButlerLine } from "@/hooks/useButler";
+import { useFontScale } from "@/hooks/useFontScale";
 
 import { ButlerOnDisc } from "./ButlerOnDisc";
 
@@ -21,8 +22,7 @@ const MIN_REGULAR_WIDTH = 380;
 export function ButlerSummaryCard() {
   const navigation = useNavigation();
   const { leadDays, displayName, displayNameConfirmed } = useProfile();
-  const { width, fontScale } = useWindowDimensions();
-  const isCompact = width / fontScale < MIN_REGULAR_WIDTH;
+  const isCompact = useWindowDimensions().width / useFontScale() < MIN_REGULAR_WIDTH;
   const today = useToday();
   const ingredients = useIngredients();
   const { variant, foods } = useMemo(

@@ -17,7 +17,9 @@ function validateCode(text) {
 export function JoinHouseholdSheet({ household, onClose }) {
   const joinHousehold = useJoinHouseholdMutation();
   const { showSuccess } = useSnackbar();
-  const { control, handleSubmit, setError, formState } = useForm({ defaultValues: { code: "" } });
+  const { control, handleSubmit, setError, setFocus, formState } = useForm({
+    defaultValues: { code: "" },
+  });
 
   function handleSuccess(joinedHousehold) {
     if (joinedHousehold.id === household.id) {
@@ -44,6 +46,7 @@ export function JoinHouseholdSheet({ household, onClose }) {
       title={translate("household.join.title")}
       subtitle={translate("household.join.hint")}
       hasChanges={formState.isDirty}
+      onOpen={() => setFocus("code")}
       onClose={onClose}
     >
       <FormTextField

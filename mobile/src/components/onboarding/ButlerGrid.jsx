@@ -1,4 +1,5 @@
-import { StyleSheet, View } from "react-native";
+import clamp from "lodash/clamp";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { ButlerIdEnum } from "@/api/enums";
 import { Butler, BUTLER_BACKGROUNDS } from "@/components/artwork/Butler";
@@ -6,6 +7,9 @@ import { CheckMark } from "@/components/themed/Checkbox";
 import { Text } from "@/components/themed/Text";
 import { Touchable } from "@/components/themed/Touchable";
 import { translate } from "@/constants/i18n";
+
+// The two rows of butlers shrink on a short screen, so that the lead time below them shows.
+const OTHER_CONTENT_HEIGHT = 520;
 
 export function ButlerGrid({ value, onChange }) {
   return (
@@ -25,6 +29,7 @@ export function ButlerGrid({ value, onChange }) {
 function ButlerCard({ butlerId, isSelected, onPress }) {
   const { name, character } = translate(`butlers.${butlerId}`);
   const background = BUTLER_BACKGROUNDS[butlerId];
+  const butlerSize = clamp((useWindowDimensions().height - OTHER_CONTENT_HEIGHT) / 2, 56, 124);
 
   return (
     <Touchable
@@ -36,7 +41,7 @@ function ButlerCard({ butlerId, isSelected, onPress }) {
       onPress={onPress}
       style={styles.card}
     >
-      <Butler butlerId={butlerId} pose={isSelected ? "happy" : "neutral"} size={124} />
+      <Butler butlerId={butlerId} pose={isSelected ? "happy" : "neutral"} size={butlerSize} />
       <Text variant="titleLarge">{name}</Text>
       <Text variant="bodySmall" color="onSurfaceVariant" align="center">
         {character}
@@ -56,8 +61,8 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexBasis: "40%",
     alignItems: "center",
-    paddingTop: 10,
-    paddingBottom: 14,
+    paddingTop: 6,
+    paddingBottom: 10,
     borderWidth: 2,
     borderRadius: 20,
   },

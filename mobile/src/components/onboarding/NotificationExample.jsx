@@ -11,14 +11,18 @@ export function NotificationExample({ time }) {
     <Card aria-hidden style={styles.card}>
       <Artwork name="app-icon" width={40} height={40} style={styles.appIcon} />
       <View style={styles.texts}>
-        <Text variant="labelLarge" weight="bold">
-          {translate("onboarding.exampleTitle")}
+        <View style={styles.titleRow}>
+          <Text variant="labelLarge" weight="bold" style={styles.texts}>
+            {translate("onboarding.exampleTitle")}
+          </Text>
+          <Text variant="labelMedium" weight="medium" color="onSurfaceVariant">
+            {time}
+          </Text>
+        </View>
+        <Text color="onSurfaceVariant" numberOfLines={1}>
+          {translate("onboarding.exampleBody")}
         </Text>
-        <Text color="onSurfaceVariant">{translate("onboarding.exampleBody")}</Text>
       </View>
-      <Text variant="labelMedium" weight="medium" color="onSurfaceVariant" style={styles.time}>
-        {time}
-      </Text>
     </Card>
   );
 }
@@ -27,5 +31,5 @@ const styles = StyleSheet.create({
   card: { alignSelf: "stretch", flexDirection: "row", gap: 8, boxShadow: FLOATING_SHADOW },
   appIcon: { alignSelf: "center", borderRadius: 10, overflow: "hidden" },
   texts: { flex: 1 },
-  time: { marginTop: 2 },
+  titleRow: { flexDirection: "row", alignItems: "baseline", gap: 8 },
 });

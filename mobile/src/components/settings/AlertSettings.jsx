@@ -7,16 +7,19 @@ import { Chip } from "@/components/themed/Chip";
 import { ListRow } from "@/components/themed/ListRow";
 import { translate } from "@/constants/i18n";
 import { formatHour } from "@/domain/dateText";
+import { useFontScale } from "@/hooks/useFontScale";
 import { useProfileSetting } from "@/hooks/useProfileSetting";
 
 import { LeadTimeStepper } from "./LeadTimeStepper";
 
 const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
+const MIN_HOUR_WIDTH = 60;
 
 export function AlertSettings() {
   const [leadDays, setLeadDays] = useProfileSetting("leadDays");
   const [alertHour, setAlertHour] = useProfileSetting("alertHour");
   const [isChoosingHour, setIsChoosingHour] = useState(false);
+  const hourWidth = MIN_HOUR_WIDTH * useFontScale();
 
   function selectHour(hour) {
     setIsChoosingHour(false);
@@ -40,14 +43,18 @@ export function AlertSettings() {
       </RowCard>
       {isChoosingHour && (
         <Sheet title={translate("settings.dailyAlert")} onClose={() => setIsChoosingHour(false)}>
-          <View role="radiogroup" style={styles.hours}>
+          <View
+            role="radiogroup"
+            aria-label={translate("settings.dailyAlert")}
+            style={styles.hours}
+          >
             {HOURS.map((hour) => (
               <Chip
                 key={hour}
                 label={formatHour(hour)}
                 isSelected={hour === alertHour}
                 onPress={() => selectHour(hour)}
-                style={styles.hour}
+                style={[styles.hour, { flexBasis: hourWidth }]}
               />
             ))}
           </View>

@@ -16,7 +16,9 @@ function validateDisplayName(text) {
 export function DisplayNameSheet({ onSaved, onClose }) {
   const { displayName } = useProfile();
   const updateProfile = useUpdateProfileMutation();
-  const { control, handleSubmit, formState } = useForm({ defaultValues: { displayName } });
+  const { control, handleSubmit, setFocus, formState } = useForm({
+    defaultValues: { displayName },
+  });
   const saveName = handleSubmit((values) =>
     updateProfile.mutate(values, { onSuccess: () => onSaved() }),
   );
@@ -26,6 +28,7 @@ export function DisplayNameSheet({ onSaved, onClose }) {
       title={translate("displayName.title")}
       subtitle={translate("displayName.hint")}
       hasChanges={formState.isDirty}
+      onOpen={() => setFocus("displayName")}
       onClose={onClose}
     >
       <FormTextField

@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { StyleSheet } from "react-native";
 
 import { RadiusKmEnum } from "@/api/enums";
 import { OptionSheet } from "@/components/overlays/OptionSheet";
@@ -10,6 +9,7 @@ import { ListRow } from "@/components/themed/ListRow";
 import { Segments } from "@/components/themed/Segments";
 import { translate } from "@/constants/i18n";
 import { useAppearanceStore } from "@/hooks/store/useAppearanceStore";
+import { useFontScale } from "@/hooks/useFontScale";
 import { useProfileSetting } from "@/hooks/useProfileSetting";
 
 const RADIUS_OPTIONS = RadiusKmEnum.map((radiusKm) => ({
@@ -30,6 +30,7 @@ const APPEARANCE_OPTIONS = Object.entries(APPEARANCE_ICONS).map(([value, icon]) 
 
 export function SharingAndDisplaySettings() {
   const navigation = useNavigation();
+  const radiusWidth = `${Math.min(100, 55 * useFontScale())}%`;
   const [radiusKm, setRadiusKm] = useProfileSetting("radiusKm");
   const { appearance, setAppearance } = useAppearanceStore();
   const [isChoosingAppearance, setIsChoosingAppearance] = useState(false);
@@ -46,7 +47,7 @@ export function SharingAndDisplaySettings() {
               options={RADIUS_OPTIONS}
               value={radiusKm}
               onChange={setRadiusKm}
-              style={styles.radius}
+              style={{ width: radiusWidth }}
             />
           }
         />
@@ -79,7 +80,3 @@ export function SharingAndDisplaySettings() {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  radius: { width: "55%" },
-});
