@@ -36,9 +36,10 @@ class Digest(models.Model):
             models.UniqueConstraint(name="one_digest_per_day", fields=["owner", "local_date"]),
         )
         indexes = (
+            # Keyed by ID, because PostgreSQL also chooses this index to dequeue a single digest.
             models.Index(
                 name="digest_pending_push",
-                fields=["push_due_at"],
+                fields=["id"],
                 condition=models.Q(push_due_at__isnull=False),
             ),
         )

@@ -1,5 +1,6 @@
 from datetime import timedelta
 from typing import Any
+from uuid import UUID
 
 from celery import shared_task
 from django.utils import timezone
@@ -17,7 +18,7 @@ PUSH_LIFETIME = timedelta(days=1)
 )
 def send_push(*, push_id: str, user_id: str, title: str, body: str, data: dict[str, Any]) -> None:
     options = DeliveryOptions(Channel.SHARING, push_id, timezone.now() + PUSH_LIFETIME)
-    devices = list(list_reachable_devices().filter(session__user=user_id))
+    devices = list(list_reachable_devices().filter(session__user=UUID(user_id)))
     failed_pushes: list[Push] = []
     deliver_pushes([Push(devices, title, body, data, options)], on_failure=failed_pushes.append)
     if failed_pushes:
