@@ -57,6 +57,10 @@ def test_ingredients_list_names_no_food():
     assert read_names(stack_lines("Ingredients:", "wheat flour", "butter", "eggs")) == []
 
 
+def test_word_is_not_corrected_to_a_generic_name():
+    assert read_names([build_line("Végétal")]) == []
+
+
 def test_non_food_is_left_out():
     assert read_names(stack_lines("Coconut milk", "Shampoo")) == []
 

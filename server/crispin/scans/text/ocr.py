@@ -24,6 +24,9 @@ DETECTION_PIXEL_COUNT = 1184 * 888
 MIN_SIDE_PIXELS = 32
 MAX_LINE_COUNT = 400
 MIN_VERTICAL_ASPECT_RATIO = 1.5
+READER_HEIGHT_PIXELS = 48
+# A shorter line is padded. The default of 320 doubles the time for a price.
+READER_MIN_WIDTH_PIXELS = 160
 MIN_SCORE = 0.5
 MIN_CERTAIN_SCORE = 0.9
 
@@ -85,7 +88,10 @@ def _read_text(image: Image.Image, line: TextLine) -> TextLine:
 
 def _crop_line(image: Image.Image, line: TextLine) -> Image.Image:
     top_left, top_right, bottom_right, bottom_left = line.corners
-    size = round(abs(top_right - top_left)), round(abs(bottom_left - top_left))
+    width, height = abs(top_right - top_left), abs(bottom_left - top_left)
+    # Enlarging small print here saves a second resampling in the reader, which would blur it.
+    scale = max(1, READER_HEIGHT_PIXELS / height)
+    size = round(scale * width), round(scale * height)
     corners = top_left, bottom_left, bottom_right, top_right
     coordinates = [value for corner in corners for value in (corner.real, corner.imag)]
     return image.transform(size, Image.Transform.QUAD, coordinates, Image.Resampling.BICUBIC)
@@ -111,8 +117,8 @@ def _load_orientation_classifier() -> Any:
 
 @cache
 def _load_reader() -> Any:
-    # A shorter line is padded to this width, which by default is 320.
-    return _create_engine({"Global.use_rec": True, "Rec.rec_img_shape": [3, 48, 160]})
+    input_shape = [3, READER_HEIGHT_PIXELS, READER_MIN_WIDTH_PIXELS]
+    return _create_engine({"Global.use_rec": True, "Rec.rec_img_shape": input_shape})
 
 
 def _create_engine(parameters: dict[str, Any]) -> Any:

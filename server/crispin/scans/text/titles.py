@@ -94,7 +94,8 @@ def _read_title(paragraph: list[TextLine]) -> Title | None:
     line = merge_lines(paragraph)
     exact = find_title_food(line.text)
     named = find_title_food(correct_spelling(line.text)) or exact
-    if named is None:
+    # "Végétal" on a carton is not a misread "vegetable".
+    if named is None or (named.is_generic and exact is None):
         return None
     return Title(named, line, max(member.height for member in paragraph), exact is None)
 

@@ -26,7 +26,7 @@ logger = logging.getLogger(__name__)
 
 # Maps a detection's score to the measured share of correct rows; see docs/recognition.md.
 # A detection under the first score is not listed.
-CONFIDENCES = {0.14: 0.15, 0.6: 0.6, 1.0: 0.98}
+CONFIDENCES = {0.13: 0.15, 0.6: 0.6, 1.0: 0.98}
 # On crowded shelves most guesses are wrong at any score, so none may start checked.
 CLUTTER_FACTOR = 0.5
 # Fractions of a detection's box. Above either, it is a picture on a pack.
