@@ -19,7 +19,7 @@ const SCAN_ITEMS = [
 ];
 const UNSURE_ITEMS = [
   buildEggsItem(TOMATOES),
-  buildEggsItem({ ...TOMATOES, name: "Lemons", foodId: "lemon" }),
+  buildEggsItem({ ...TOMATOES, name: "Salad", foodId: "lettuce", printedDate: getDateInDays(-3) }),
   buildScanItem({ name: "", foodId: null, category: "other", unit: "pcs", confidence: 0.3 }),
 ];
 

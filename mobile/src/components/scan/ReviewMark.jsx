@@ -9,6 +9,7 @@ const MARK_APPEARANCES = {
   sure: { icon: "check-decagram", tone: "success" },
   unsure: { icon: "help-circle", tone: "warning" },
   inStock: { icon: "fridge", tone: "primary" },
+  pastDate: { icon: "calendar-alert", tone: "error" },
   added: { icon: "plus-circle", tone: "primary" },
 };
 

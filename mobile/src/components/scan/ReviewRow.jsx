@@ -15,10 +15,12 @@ export function ReviewRow({ row, ingredient, onToggle, onEdit }) {
   // A pack that shows only a barcode or a date has no name, and needs one before it is kept.
   const hasName = ingredient.name !== "";
   const name = hasName ? ingredient.name : translate("scanReview.unknownProduct");
+  const isPastDate = ingredient.dateValue !== null && ingredient.dateValue < today;
+  const mark = isPastDate ? "pastDate" : row.mark;
   const details = [
     describeEntryAmount(ingredient),
     describeEntryDate(ingredient, today),
-    translate(`scanReview.marks.${row.mark}`),
+    translate(`scanReview.marks.${mark}`),
   ].join(", ");
 
   return (
@@ -31,7 +33,7 @@ export function ReviewRow({ row, ingredient, onToggle, onEdit }) {
       >
         <IngredientSummary
           ingredient={{ ...ingredient, name }}
-          mark={<ReviewMark mark={row.mark} />}
+          mark={<ReviewMark mark={mark} />}
           trailing={<Icon name="pencil-outline" size={20} />}
         />
       </Touchable>

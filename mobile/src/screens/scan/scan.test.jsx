@@ -148,3 +148,9 @@ test("a review of mostly unsure rows says which photos work better", async () =>
 
   expect(await screen.findByText(/one shelf up close/)).toBeOnTheScreen();
 });
+
+test("a row whose date has passed is marked", async () => {
+  await takePhoto([{ items: [buildScanItem({ printedDate: "2020-01-01" })] }]);
+
+  expect(await screen.findByText("Past date")).toBeOnTheScreen();
+});
