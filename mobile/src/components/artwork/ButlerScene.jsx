@@ -42,5 +42,5 @@ const styles = StyleSheet.create({
   disc: { borderRadius: 999 },
   butler: { position: "absolute", bottom: 0, alignSelf: "center" },
   sticker: { position: "absolute", padding: 10, borderRadius: 14 },
-  iconSticker: { top: "22%", left: -32 },
+  iconSticker: { top: "22%", right: "92%" },
 });
