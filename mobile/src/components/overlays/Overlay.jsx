@@ -1,4 +1,4 @@
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { Keyboard, Pressable, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView, KeyboardController } from "react-native-keyboard-controller";
 
@@ -9,6 +9,8 @@ import { translate } from "@/constants/i18n";
 import { MAX_FONT_SCALE } from "@/constants/typography";
 
 import { StackedModal } from "./StackedModal";
+
+const DOUBLE_TAP_TIMEOUT_MS = 300;
 
 /** The modal layer and backdrop of sheets and dialogs; it is open while mounted. */
 export function Overlay({ label, avoidsKeyboard = true, onClose, style, children }) {
@@ -52,9 +54,20 @@ export function Overlay({ label, avoidsKeyboard = true, onClose, style, children
             <MaxFontScaleContext value={MAX_FONT_SCALE}>{children}</MaxFontScaleContext>
           </View>
         </KeyboardAvoidingView>
+        <DoubleTapGuard />
       </FadeInView>
     </StackedModal>
   );
+}
+
+/** Intercepts the second tap of a double tap, which would close or even confirm the new overlay. */
+function DoubleTapGuard() {
+  const [isActive, setIsActive] = useState(true);
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setIsActive(false), DOUBLE_TAP_TIMEOUT_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
+  return isActive && <View collapsable={false} style={StyleSheet.absoluteFill} />;
 }
 
 const styles = StyleSheet.create({
