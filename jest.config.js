@@ -22,6 +22,9 @@ const sharedOptions = {
 module.exports = {
   // With a cold cache, the first test also compiles the libraries that it renders.
   testTimeout: 180_000,
+  // V8 keeps about 150 MB of each finished screen test file. A worker with a heap of gigabytes
+  // takes longer to exit than the 500 ms that Jest allows.
+  workerIdleMemoryLimit: "800MB",
   projects: [
     {
       ...sharedOptions,
