@@ -128,6 +128,9 @@ CELERY_BROKER_TRANSPORT_OPTIONS = {
     # These bound how long publishing a task waits for an unavailable Redis.
     "socket_connect_timeout": 1,
     "socket_timeout": 2,
+    # An acknowledgement that times out would occupy a worker's prefetch slot until its restart.
+    # None is needed, because PostgreSQL records the unfinished jobs.
+    "ack_emulation": False,
 }
 # One retry replaces a connection from before a restart of Redis.
 CELERY_TASK_PUBLISH_RETRY_POLICY = {"interval_start": 0, "max_retries": 1}
@@ -136,6 +139,7 @@ CELERY_TASK_IGNORE_RESULT = True
 CELERY_TASK_DEFAULT_QUEUE = "default"
 CELERY_TASK_ROUTES = {"crispin.scans.tasks.process_scan": {"queue": "scans"}}
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
+CELERY_WORKER_CANCEL_LONG_RUNNING_TASKS_ON_CONNECTION_LOSS = True
 CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 # A scan worker's process loads its models before it reports that it is up.
 CELERY_WORKER_PROC_ALIVE_TIMEOUT = 60

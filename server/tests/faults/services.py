@@ -184,15 +184,18 @@ class Api(Service):
 
 class Worker(Service):
     def build_command(self):
-        options = ["--queues=default,scans", "--pool=solo", "--without-mingle", "--loglevel=INFO"]
         return [
             sys.executable,
             "-m",
             "celery",
             "--app=config",
             "worker",
+            "--concurrency=1",
             f"--hostname={self.port}",
-            *options,
+            "--loglevel=INFO",
+            "--pool=solo",
+            "--queues=default,scans",
+            "--without-mingle",
         ]
 
     def is_ready(self):

@@ -4,9 +4,10 @@ import re
 from contextlib import contextmanager
 from uuid import uuid4
 
+from crispin.alerts.tasks import send_due_alerts
 from dev.processes import LOOPBACK_ADDRESS, wait_until
 from tests.faults.accounts import Account
-from tests.faults.jobs import add_due_food, queue_alert_job, wait_for_task
+from tests.faults.jobs import add_due_food, queue_job, wait_for_task
 
 PRIVATE_TEXT = "rambutan"
 
@@ -66,6 +67,6 @@ def test_exception_in_a_task_is_logged_without_its_text(account, postgres, redis
     add_due_food(account, name=PRIVATE_TEXT)
 
     with reject_new_rows(postgres, "alerts_digest"):
-        wait_for_task(worker, queue_alert_job(redis), outcome="raised unexpected")
+        wait_for_task(worker, queue_job(redis, send_due_alerts), outcome="raised unexpected")
 
     assert PRIVATE_TEXT not in worker.read_log().lower()

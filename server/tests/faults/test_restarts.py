@@ -75,3 +75,11 @@ def test_worker_reconnects_to_postgres_and_redis(account, postgres, redis, worke
     redis.restart()
 
     assert account.wait_for_scan(account.start_scan())["state"] == "ready"
+
+
+def test_only_readiness_fails_without_postgres(account, postgres):
+    with postgres.keep_stopped():
+        liveness = account.client.get("/health/live")
+        readiness = account.client.get("/health/ready")
+
+    assert (liveness.status_code, readiness.status_code) == (204, 503)

@@ -1,7 +1,9 @@
 import pytest
 
+from crispin.alerts.tasks import send_due_alerts
 from crispin.scans.selectors import SCANS_PER_DAY
-from tests.faults.jobs import add_due_food, queue_alert_job, wait_for_task
+from tests.faults.jobs import add_due_food, queue_job, wait_for_task
+from tests.faults.push import GATEWAY_RESPONSE_LOCK_QUERY
 
 
 def test_scan_of_a_killed_worker_is_refunded_and_can_be_retried(account, postgres, worker):
@@ -24,7 +26,8 @@ def test_scan_of_a_killed_worker_is_refunded_and_can_be_retried(account, postgre
     "lock_query",
     [
         pytest.param("SELECT FROM inventory_ingredient FOR UPDATE", id="while committing"),
-        pytest.param("LOCK push_device", id="while pushing"),
+        pytest.param("LOCK push_device", id="before pushing"),
+        pytest.param(GATEWAY_RESPONSE_LOCK_QUERY, id="after the gateway received the push"),
     ],
 )
 def test_alert_job_of_a_killed_worker_is_completed_once(
@@ -32,13 +35,12 @@ def test_alert_job_of_a_killed_worker_is_completed_once(
 ):
     add_due_food(account)
     with postgres.hold_lock(lock_query):
-        queue_alert_job(redis)
+        queue_job(redis, send_due_alerts)
         postgres.wait_for_blocked_query()
         worker.restart()
-    postgres.execute("UPDATE alerts_digest SET push_due_at = push_due_at - interval '15 min'")
 
     for _ in range(2):
-        wait_for_task(worker, queue_alert_job(redis))
+        wait_for_task(worker, queue_job(redis, send_due_alerts))
 
     assert len(account.get("/alerts")["results"]) == 1
     assert len(account.list_push_bodies()) == 1
