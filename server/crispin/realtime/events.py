@@ -3,6 +3,7 @@
 import asyncio
 import logging
 from collections.abc import Iterable
+from concurrent.futures import Future, wait
 from enum import StrEnum
 from functools import cache
 from threading import Thread
@@ -17,6 +18,8 @@ logger = logging.getLogger(__name__)
 
 # Lets the response leave first, because the publishing thread would compete with it for the GIL.
 PUBLISH_DELAY_SECONDS = 0.02
+
+_pending_sends: set[Future[None]] = set()
 
 
 class Topic(StrEnum):
@@ -54,13 +57,20 @@ def disconnect_user(user_id: UUID) -> None:
     _send_on_commit([get_user_group(user_id)], {"type": "close.socket"})
 
 
+def flush_events() -> None:
+    """Wait for the publishing thread. A process that is about to exit would lose its events."""
+    wait(_pending_sends.copy())
+
+
 def _send_on_commit(groups: list[str], message: dict[str, str]) -> None:
     """Send from a background thread, so that no request waits for Redis."""
-    transaction.on_commit(
-        lambda: asyncio.run_coroutine_threadsafe(
-            _send_to_groups(groups, message), _get_event_loop()
-        )
-    )
+
+    def start_send() -> None:
+        send = asyncio.run_coroutine_threadsafe(_send_to_groups(groups, message), _get_event_loop())
+        _pending_sends.add(send)
+        send.add_done_callback(_pending_sends.discard)
+
+    transaction.on_commit(start_send)
 
 
 async def _send_to_groups(groups: list[str], message: dict[str, str]) -> None:

@@ -13,12 +13,17 @@ from dev.processes import wait_until
 from tests.api.arguments import build_offer
 from tests.images import build_image_bytes
 
-TIMEOUT_SECONDS = 30
+CLOSE_FRAME_HEADER = b"\x88"
+# Less than the 20 s after which Daphne pings an idle socket, and later closes it.
+FRAME_TIMEOUT_SECONDS = 15
+REQUEST_TIMEOUT_SECONDS = 30
 
 
 class Account:
     def __init__(self, api):
-        self.client = httpx.Client(base_url=api.url, timeout=TIMEOUT_SECONDS, trust_env=False)
+        self.client = httpx.Client(
+            base_url=api.url, timeout=REQUEST_TIMEOUT_SECONDS, trust_env=False
+        )
         self.email = f"{uuid4()}@example.com"
         self.push_token = secrets.token_hex(32)
         self.access_token = self.post("/dev/login", email=self.email)["accessToken"]
@@ -79,7 +84,7 @@ class Account:
 
     @contextmanager
     def open_event_socket(self):
-        """Yield a function that returns the bytes of the next WebSocket frames."""
+        """Yield a function that returns True once the socket has received `expected_bytes`."""
         headers = {
             "Connection": "Upgrade",
             "Upgrade": "websocket",
@@ -89,4 +94,6 @@ class Account:
         }
         with self.client.stream("GET", "/events", headers=headers) as response:
             assert response.status_code == 101
-            yield lambda: response.extensions["network_stream"].read(4096, TIMEOUT_SECONDS)
+            stream = response.extensions["network_stream"]
+            chunks = iter(lambda: stream.read(4096, FRAME_TIMEOUT_SECONDS), b"")
+            yield lambda expected_bytes: any(expected_bytes in chunk for chunk in chunks)

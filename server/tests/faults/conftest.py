@@ -1,16 +1,21 @@
 """One private installation for all fault tests: PostgreSQL, Redis, an API process and a worker."""
 
 import os
-import subprocess
-import sys
 import tempfile
 from pathlib import Path
 
 import pytest
-from django.conf import settings
 
 from tests.faults.accounts import Account
-from tests.faults.services import S3_CREDENTIALS, Api, Postgres, Redis, SeaweedFs, Worker
+from tests.faults.services import (
+    S3_CREDENTIALS,
+    Api,
+    Postgres,
+    Redis,
+    SeaweedFs,
+    Worker,
+    run_management_command,
+)
 
 
 @pytest.fixture(scope="package")
@@ -60,8 +65,7 @@ def environment(directory, postgres, redis, storage_variables):
         "PYTHONUNBUFFERED": "1",
         "REDIS_URL": redis.url,
     }
-    command = [sys.executable, "manage.py", "migrate", "--skip-checks", "--verbosity=0"]
-    subprocess.run(command, cwd=settings.SERVER_DIRECTORY, env=variables, check=True)
+    run_management_command(variables, "migrate")
     return variables
 
 

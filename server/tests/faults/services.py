@@ -202,6 +202,11 @@ class Worker(Service):
         return " ready." in self.read_log()
 
 
+def run_management_command(environment, *arguments):
+    command = [sys.executable, "manage.py", *arguments, "--skip-checks", "--verbosity=0"]
+    subprocess.run(command, cwd=settings.SERVER_DIRECTORY, env=environment, check=True)
+
+
 def find_postgres_program(name):
     # Debian keeps the server programs out of PATH.
     directories = [*os.get_exec_path(), *map(str, Path("/usr/lib/postgresql").glob("*/bin"))]

@@ -6,8 +6,8 @@ import pytest
 
 from dev.processes import wait_until
 from tests.api.arguments import build_offer
-from tests.faults.accounts import Account
-from tests.faults.services import Api, Worker
+from tests.faults.accounts import CLOSE_FRAME_HEADER, Account
+from tests.faults.services import Api, Worker, run_management_command
 
 
 @pytest.fixture(scope="module", autouse=True)
@@ -74,7 +74,14 @@ def test_both_api_processes_serve_the_crops_of_the_workers(create_account):
 def test_event_reaches_a_socket_on_the_other_process(create_account):
     account = create_account()
 
-    with account.open_event_socket() as read_frames:
+    with account.open_event_socket() as receive_bytes:
         account.add_ingredient()
 
-        assert b'"sync"' in read_frames()
+        assert receive_bytes(b'"sync"')
+
+
+def test_management_command_publishes_its_events_before_it_exits(account, environment):
+    with account.open_event_socket() as receive_bytes:
+        run_management_command(environment, "delete_account", account.email)
+
+        assert receive_bytes(CLOSE_FRAME_HEADER)
