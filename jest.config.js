@@ -25,6 +25,8 @@ module.exports = {
   // V8 keeps about 150 MB of each finished screen test file. A worker with a heap of gigabytes
   // takes longer to exit than the 500 ms that Jest allows.
   workerIdleMemoryLimit: "800MB",
+  // The default leaves one core idle, which is half of a CI machine.
+  maxWorkers: "100%",
   projects: [
     {
       ...sharedOptions,

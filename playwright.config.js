@@ -32,6 +32,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   forbidOnly: Boolean(process.env.CI),
   reporter: "list",
+  workers: 2,
   projects: [
     { name: "flows", testIgnore: ["screenshots/**", "timing/**"] },
     { name: "timing", testDir: "e2e/timing", timeout: 300_000, workers: 1 },
