@@ -127,7 +127,6 @@ test("a saved recipe with an avoided allergen", async ({ createAccount, openApp 
   await account.api.patch("/me", { data: { avoidedAllergens: ["eggs"] } });
   const page = await openApp(account, { path: "/recipes/saved" });
   await getButton(page, /May not suit your diet/).click();
-  await getButton(page, "Add to list").click();
   await captureScreen(page, "recipes/detail-conflict");
 });
 

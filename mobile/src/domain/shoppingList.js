@@ -56,11 +56,14 @@ export function describeHomeStock(item, homeStock) {
   return translate("shopping.atHome", { quantity: formatList(quantities) });
 }
 
-/** Returns the most recent of `finishedIngredients` whose food is not among `ownedOrListedRows`. */
+/**
+ * Returns the most recent of `finishedIngredients` whose food is not among `ownedOrListedRows`.
+ * Cooked food is left out, because most of it is leftovers.
+ */
 export function suggestRepeatPurchases(finishedIngredients, ownedOrListedRows) {
   const excludedKeys = new Set(ownedOrListedRows.map(getStockKey));
   return uniqBy(finishedIngredients, getStockKey)
-    .filter((ingredient) => !excludedKeys.has(getStockKey(ingredient)))
+    .filter((row) => row.category !== "cooked" && !excludedKeys.has(getStockKey(row)))
     .slice(0, MAX_REPEAT_SUGGESTION_COUNT);
 }
 

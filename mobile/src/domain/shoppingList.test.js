@@ -64,3 +64,9 @@ test("a finished food is suggested once", () => {
 test("food that is at home or on the list is not suggested", () => {
   expect(suggestRepeatPurchases([MILK], [buildShoppingItem(MILK)])).toEqual([]);
 });
+
+test("leftovers are not suggested", () => {
+  const leftovers = { name: "Leftover curry", foodId: "curry", category: "cooked" };
+
+  expect(suggestRepeatPurchases([leftovers], [])).toEqual([]);
+});
