@@ -1,4 +1,4 @@
-import { subMinutes } from "date-fns";
+import { subMinutes } from "date-fns/subMinutes";
 
 import { getButton, getVisibleText } from "./support/actions";
 import { expect, test } from "./support/fixtures";

@@ -1,4 +1,4 @@
-import { subDays } from "date-fns";
+import { subDays } from "date-fns/subDays";
 
 import { getButton } from "../support/actions";
 import { captureScreen } from "../support/captureScreen";

@@ -4,7 +4,8 @@ import { Sheet } from "@/components/overlays/Sheet";
 import { Button } from "@/components/themed/Button";
 import { translate } from "@/constants/i18n";
 import { TEXT_VARIANTS } from "@/constants/typography";
-import { format, parseISO } from "date-fns";
+import { format } from "date-fns/format";
+import { parseISO } from "date-fns/parseISO";
 import { useState } from "react";
 import { useTheme } from "react-native-paper";
 

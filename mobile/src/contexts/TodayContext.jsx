@@ -1,5 +1,6 @@
 import { focusManager } from "@tanstack/react-query";
-import { differenceInMilliseconds, startOfTomorrow } from "date-fns";
+import { differenceInMilliseconds } from "date-fns/differenceInMilliseconds";
+import { startOfTomorrow } from "date-fns/startOfTomorrow";
 import { createContext, useContext, useSyncExternalStore } from "react";
 
 import { toCalendarDate } from "@/domain/dates";

@@ -1,5 +1,8 @@
-import { differenceInMinutes, format, isSameYear, parseISO } from "date-fns";
 import { minutesInDay, minutesInHour } from "date-fns/constants";
+import { differenceInMinutes } from "date-fns/differenceInMinutes";
+import { format } from "date-fns/format";
+import { isSameYear } from "date-fns/isSameYear";
+import { parseISO } from "date-fns/parseISO";
 
 import { translate } from "@/constants/i18n";
 

@@ -1,6 +1,8 @@
 // A calendar date is a "YYYY-MM-DD" string, so that no time zone can shift it.
-import { addDays, lightFormat, parseISO } from "date-fns";
+import { addDays } from "date-fns/addDays";
 import { millisecondsInDay } from "date-fns/constants";
+import { lightFormat } from "date-fns/lightFormat";
+import { parseISO } from "date-fns/parseISO";
 
 /** Returns the local calendar date of a Date or an ISO timestamp. */
 export function toCalendarDate(instant) {

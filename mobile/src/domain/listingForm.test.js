@@ -1,7 +1,9 @@
 import { buildIngredient } from "@tests/builders/ingredient";
 import { buildListing } from "@tests/builders/sharing";
 import { NOW } from "@tests/builders/time";
-import { addHours, addMinutes, startOfDay } from "date-fns";
+import { addHours } from "date-fns/addHours";
+import { addMinutes } from "date-fns/addMinutes";
+import { startOfDay } from "date-fns/startOfDay";
 import * as fc from "fast-check";
 
 import { buildDefaultValues, buildOffer, getListingFormErrors } from "./listingForm";

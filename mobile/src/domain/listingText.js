@@ -1,4 +1,5 @@
-import { isPast, isSameDay } from "date-fns";
+import { isPast } from "date-fns/isPast";
+import { isSameDay } from "date-fns/isSameDay";
 
 import { joinDetails, translate } from "@/constants/i18n";
 

@@ -1,4 +1,5 @@
-import { isBefore, isPast } from "date-fns";
+import { isBefore } from "date-fns/isBefore";
+import { isPast } from "date-fns/isPast";
 import sortBy from "lodash/sortBy";
 
 import { sortSoonestFirst } from "./fridgeList";

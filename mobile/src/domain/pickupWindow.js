@@ -1,12 +1,10 @@
-import {
-  addHours,
-  isBefore,
-  min,
-  parseISO,
-  roundToNearestMinutes,
-  subHours,
-  subMinutes,
-} from "date-fns";
+import { addHours } from "date-fns/addHours";
+import { isBefore } from "date-fns/isBefore";
+import { min } from "date-fns/min";
+import { parseISO } from "date-fns/parseISO";
+import { roundToNearestMinutes } from "date-fns/roundToNearestMinutes";
+import { subHours } from "date-fns/subHours";
+import { subMinutes } from "date-fns/subMinutes";
 
 import { addCalendarDays, toCalendarDate } from "./dates";
 import { clampToLastPickupDate } from "./listingEligibility";

@@ -1,5 +1,10 @@
 // Plans the local notifications that replace the server's daily digest when push is unavailable.
-import { addHours, addMinutes, max, parseISO, roundToNearestMinutes, setHours } from "date-fns";
+import { addHours } from "date-fns/addHours";
+import { addMinutes } from "date-fns/addMinutes";
+import { max } from "date-fns/max";
+import { parseISO } from "date-fns/parseISO";
+import { roundToNearestMinutes } from "date-fns/roundToNearestMinutes";
+import { setHours } from "date-fns/setHours";
 
 import { addCalendarDays, toCalendarDate } from "./dates";
 import { buildDigestText } from "./digestText";

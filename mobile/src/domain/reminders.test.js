@@ -1,5 +1,5 @@
 import { buildIngredient } from "@tests/builders/ingredient";
-import { addMinutes } from "date-fns";
+import { addMinutes } from "date-fns/addMinutes";
 import * as fc from "fast-check";
 
 import { planReminders } from "./reminders";

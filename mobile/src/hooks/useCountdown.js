@@ -1,4 +1,4 @@
-import { differenceInSeconds } from "date-fns";
+import { differenceInSeconds } from "date-fns/differenceInSeconds";
 import { useEffect, useState } from "react";
 
 /** Counts down from `durationSeconds` by the clock, so time in the background counts too. */

@@ -1,5 +1,5 @@
 // Each field shows the user's own value, or else that of `ingredient`: the row as it would be saved.
-import { parseISO } from "date-fns";
+import { parseISO } from "date-fns/parseISO";
 import { useController } from "react-hook-form";
 
 import { CategoryEnum, StorageEnum, UnitEnum } from "@/api/enums";

@@ -1,4 +1,4 @@
-import { parseISO } from "date-fns";
+import { parseISO } from "date-fns/parseISO";
 
 import { DateField } from "@/components/inputs/DateField";
 import { Card } from "@/components/themed/Card";

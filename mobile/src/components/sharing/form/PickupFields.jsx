@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import { min, startOfDay } from "date-fns";
+import { min } from "date-fns/min";
+import { startOfDay } from "date-fns/startOfDay";
 import { useController, useFormContext } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
