@@ -52,6 +52,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
+    alignContent: "center",
     columnGap: 12,
     paddingHorizontal: 14,
     paddingVertical: 10,
