@@ -7,7 +7,7 @@
      smoked mackerel, smoked salmon, anchovies, sardines, tinned fish, tinned salmon, tinned tuna]
 
 - allergens: [crustaceans, sulphites]
-  foods: [prawns, frozen prawns, crab, crayfish, lobster]
+  foods: [prawns, frozen prawns, cooked prawns, crab, crayfish, lobster]
 
 - allergens: [molluscs]
   foods: [clams, mussels, octopus, oysters, scallops, squid]
