@@ -90,11 +90,6 @@ export function findInvalidEntry(values, today) {
     .find(({ errorCode }) => errorCode);
 }
 
-/** A sheet can be dismissed with an invalid field, which then keeps its previous value. */
-export function restoreInvalidValues(values, previousValues) {
-  return { ...values, ...pick(previousValues, Object.keys(validateEntry(values))) };
-}
-
 /** Returns the changes to `values` for a looked-up barcode. `product` is null if it is unknown. */
 export function getBarcodeValues(values, barcode, product) {
   if (product) {

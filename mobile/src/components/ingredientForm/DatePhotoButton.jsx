@@ -48,14 +48,17 @@ export function DatePhotoButton() {
   }
   return (
     <>
-      <TextButton
-        label={translate(isOnline ? "datePhoto.action" : "datePhoto.offline")}
-        icon="camera-outline"
-        disabled={!isOnline || picker.isPicking}
-        onPress={picker.takePhoto}
-        style={styles.button}
-      />
-      {picker.isCameraDenied && <CameraDeniedNotice picker={picker} />}
+      {picker.isCameraDenied ? (
+        <CameraDeniedNotice picker={picker} />
+      ) : (
+        <TextButton
+          label={translate(isOnline ? "datePhoto.action" : "datePhoto.offline")}
+          icon="camera-outline"
+          disabled={!isOnline || picker.isPicking}
+          onPress={picker.takePhoto}
+          style={styles.button}
+        />
+      )}
       {scan.error && (
         <Notice tone="warning" icon="alert-circle-outline" message={getErrorMessage(scan.error)}>
           {canRetryWithSamePhoto(scan.error) && (
