@@ -1,5 +1,6 @@
 """Production settings. docs/configuration.md describes each environment variable."""
 
+import os
 from datetime import timedelta
 from pathlib import Path
 from typing import Any
@@ -17,7 +18,7 @@ DATA_DIRECTORY = Path(env.str("DATA_DIRECTORY", str(SERVER_DIRECTORY / "var")))
 # Core
 
 SECRET_KEY = env.str("SECRET_KEY")
-ALLOWED_HOSTS = env.list("ALLOWED_HOSTS")
+ALLOWED_HOSTS = env.list("ALLOWED_HOSTS", cast=str.strip)
 ROOT_URLCONF = "config.urls"
 ASGI_APPLICATION = "config.asgi.application"
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
@@ -180,7 +181,8 @@ PHOTO_ACCESS_RULES = [
 EMAIL_HOST = env.str("EMAIL_HOST")
 EMAIL_PORT = env.int("EMAIL_PORT", 587)
 EMAIL_HOST_USER = env.str("EMAIL_HOST_USER", "")
-EMAIL_HOST_PASSWORD = env.str("EMAIL_HOST_PASSWORD", "")
+# `env` would take a value that starts with "$" for the name of another variable.
+EMAIL_HOST_PASSWORD = os.environ.get("EMAIL_HOST_PASSWORD", "")
 EMAIL_USE_SSL = EMAIL_PORT == 465
 EMAIL_USE_TLS = not EMAIL_USE_SSL
 EMAIL_TIMEOUT = 8
@@ -196,7 +198,7 @@ APPLE_TEAM_ID = env.str("APPLE_TEAM_ID") if APPLE_CLIENT_ID else ""
 APPLE_KEY_ID = env.str("APPLE_KEY_ID") if APPLE_CLIENT_ID else ""
 APPLE_PRIVATE_KEY = env.str("APPLE_PRIVATE_KEY", multiline=True) if APPLE_CLIENT_ID else ""
 APPLE_AUTH_URL = "https://appleid.apple.com/auth"
-GOOGLE_CLIENT_IDS = env.list("GOOGLE_CLIENT_IDS", default=[])
+GOOGLE_CLIENT_IDS = env.list("GOOGLE_CLIENT_IDS", cast=str.strip, default=[])
 GOOGLE_JWKS_URL = "https://www.googleapis.com/oauth2/v3/certs"
 IDENTITY_KEY_LOADER = "crispin.accounts.identity_tokens.fetch_signing_key"
 IDENTITY_KEY_REFETCH_SECONDS = 30
@@ -224,7 +226,7 @@ else:
 
 PUSH_GATEWAY_URL = env.str("PUSH_GATEWAY_URL", "")
 PUSH_GATEWAY_TOKEN = env.str("PUSH_GATEWAY_TOKEN", "")
-PUSH_PLATFORMS = env.list("PUSH_PLATFORMS", default=["ios", "android"])
+PUSH_PLATFORMS = env.list("PUSH_PLATFORMS", cast=str.strip, default=["ios", "android"])
 PUSH_IOS_BUNDLE_ID = env.str("PUSH_IOS_BUNDLE_ID") if PUSH_GATEWAY_URL else ""
 PUSH_SENDER = "crispin.push.gorush.GorushSender" if PUSH_GATEWAY_URL else None
 

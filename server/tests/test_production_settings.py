@@ -1,7 +1,9 @@
+import runpy
 import secrets
 import subprocess
 import sys
 
+import pytest
 from django.conf import settings
 
 PRODUCTION_ENVIRONMENT = {
@@ -39,3 +41,18 @@ def test_production_settings_redirect_http_to_https():
     result = run_production_command("shell", "--no-imports", "--command", script)
 
     assert result.stdout.strip() == "https://api.example.com/me"
+
+
+@pytest.mark.parametrize(
+    ("name", "value", "expected_setting"),
+    [
+        ("PUSH_PLATFORMS", "ios, android", ["ios", "android"]),
+        ("EMAIL_HOST_PASSWORD", "$ecret", "$ecret"),
+    ],
+)
+def test_variable_is_parsed(monkeypatch, name, value, expected_setting):
+    monkeypatch.setenv(name, value)
+
+    production_settings = runpy.run_path(settings.SERVER_DIRECTORY / "config" / "settings.py")
+
+    assert production_settings[name] == expected_setting
