@@ -79,7 +79,7 @@ def _parse_completion(response: httpx.Response) -> dict[str, Any]:
     try:
         choice = response.json()["choices"][0]
         output = json.loads(choice["message"]["content"])
-    except (ValueError, LookupError, TypeError) as error:
+    except (ValueError, LookupError, RecursionError, TypeError) as error:
         raise InvalidModelOutputError("The completion holds no valid JSON.") from error
     if (finish_reason := choice.get("finish_reason")) not in ("stop", None):
         raise InvalidModelOutputError(f"The completion has finish_reason {finish_reason!r}.")

@@ -83,6 +83,13 @@ def test_content_that_is_not_a_json_object_is_invalid(model_server, content):
         send_prompt()
 
 
+def test_deeply_nested_content_is_invalid(model_server):
+    model_server.respond_with_text("[" * 100_000)
+
+    with pytest.raises(InvalidModelOutputError):
+        send_prompt()
+
+
 @pytest.mark.parametrize("body", ["<html>", "{}", '{"choices": []}', "[]"])
 def test_body_that_is_not_a_completion_is_invalid(model_server, body):
     model_server.respond_with_body(body)
