@@ -33,6 +33,11 @@ def test_sync_does_not_wait_for_redis(account, start_outage):
     assert account.list_ingredient_ids() == [ingredient_id]
 
 
+def test_readiness_succeeds_and_reports_the_outage(account, start_outage):
+    with start_outage():
+        assert account.get("/health/ready") == {"redisReachable": False}
+
+
 def test_scan_request_does_not_wait_for_redis(account, start_outage):
     photo = account.post_photo().json()
 
