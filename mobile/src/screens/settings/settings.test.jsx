@@ -121,7 +121,7 @@ test("signing out of a suspended account asks first", async () => {
 
   await user.press(getButton("Sign out"));
 
-  expect(screen.getByText("You won’t be able to sign back in")).toBeOnTheScreen();
+  expect(screen.getByText("You may not be able to sign back in")).toBeOnTheScreen();
 });
 
 test("the deletion dialog says that a shared household keeps the food", async () => {
