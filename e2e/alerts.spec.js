@@ -94,6 +94,7 @@ test("without push, the inbox fills and Mark all read clears the bell", async ({
 
   await getButton(page, "Alerts, 1 unread").click();
   await getButton(page, "Mark all read").click();
+  await expect(getButton(page, "Mark all read")).toBeHidden();
   await getButton(page, "Back").click();
 
   await expect(getButton(page, "Alerts")).toBeVisible();

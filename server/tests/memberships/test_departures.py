@@ -48,6 +48,14 @@ def test_remaining_devices_drop_the_food_that_left(client, user, member, member_
 
     body = post_sync(client, since=since)
     assert (list_names(body), body["isReset"]) == (["Milk"], True)
+
+
+def test_remaining_devices_are_reset_only_once(client, member_client):
+    since = post_sync(client)["since"]
+    member_client.post("/household/leave", {"takeOwnFood": True})
+
+    body = post_sync(client, since=since)
+
     assert post_sync(client, since=body["since"])["isReset"] is False
 
 

@@ -61,10 +61,15 @@ def test_expired_code_has_its_own_error(invitee, code, time_machine):
     assert get_error(post_code(create_client(invitee), code)) == (400, "invite_code_expired")
 
 
-def test_expired_code_is_replaced_on_request(client, code):
+def test_expired_code_is_not_shown(client, code):
     Invite.objects.update(expires_at=timezone.now())
 
     assert client.get("/household").json()["invite"] is None
+
+
+def test_expired_code_is_replaced_on_request(client, code):
+    Invite.objects.update(expires_at=timezone.now())
+
     assert client.post("/household/invite").json()["invite"]["code"] != code
 
 
