@@ -7,6 +7,14 @@ import { EMPTY_ENTRY_VALUES, getBarcodeValues, validateEntry } from "./entryValu
 import { getTrimmedLength } from "./text";
 
 const BARCODE = "05000157024671";
+const PARTLY_USED_MILK = {
+  name: "Milk",
+  foodId: "milk",
+  quantity: "0.300",
+  unit: "l",
+  initialQuantity: "2.000",
+  initialUnit: "l",
+};
 
 function buildValues(overrides) {
   return { ...EMPTY_ENTRY_VALUES, nameFormat: "list", ...overrides };
@@ -105,6 +113,18 @@ test("a product's name is not read as a list, and its size is the amount", () =>
   expect(rows).toMatchObject([
     { name: product.name, brand: "Heinz", quantity: "415", unit: "g", source: "barcode" },
   ]);
+});
+
+test("a known barcode gives the amount that was added, not the remainder", () => {
+  const values = getBarcodeValues(EMPTY_ENTRY_VALUES, BARCODE, PARTLY_USED_MILK);
+
+  expect(buildRows(values)).toMatchObject([{ quantity: "2", unit: "l" }]);
+});
+
+test("a known name gives the amount that was added, not the remainder", () => {
+  const rows = buildRows({ name: "Milk" }, PARTLY_USED_MILK);
+
+  expect(rows).toMatchObject([{ quantity: "2", unit: "l" }]);
 });
 
 test("an unknown barcode clears the product of the previous barcode", () => {

@@ -3,6 +3,7 @@
 import pick from "lodash/pick";
 import pickBy from "lodash/pickBy";
 
+import { getInitialAmount } from "./newIngredient";
 import { parseQuantity } from "./quantity";
 import { parseQuickEntry, parseQuickEntryList } from "./quickEntry";
 import { getTrimmedLength } from "./text";
@@ -103,8 +104,10 @@ export function getBarcodeValues(values, barcode, product) {
 }
 
 /** An earlier entry has `quantity` and `unit`; a product table has a `size` such as "415 g". */
-function getPackAmount({ size, quantity, unit }) {
-  const amount = size ? parseAmount(size.replace(SIZE_REMARK_PATTERN, "")) : { quantity, unit };
+function getPackAmount(product) {
+  const amount = product.size
+    ? parseAmount(product.size.replace(SIZE_REMARK_PATTERN, ""))
+    : (getInitialAmount(product) ?? product);
   return pick(amount, ["quantity", "unit"]);
 }
 

@@ -3,6 +3,8 @@ export const INGREDIENT_DEFAULTS = {
   foodId: null,
   brand: null,
   barcode: null,
+  initialQuantity: null,
+  initialUnit: null,
   initialStorage: null,
   openedOn: null,
   dateValue: null,

@@ -4,6 +4,8 @@ import { estimateDate, moveIngredient } from "./ingredientDates";
 import { compareQuantities } from "./quantity";
 
 const NO_DATE = { dateKind: "none", dateValue: null, dateEstimated: false, printedDate: null };
+// An edited amount may be a correction or a remainder, so the initial amount is no longer known.
+const NO_INITIAL_AMOUNT = { initialQuantity: null, initialUnit: null };
 const ESTIMATE_INPUTS = ["foodId", "category", "purchasedOn"];
 
 /**
@@ -13,7 +15,12 @@ const ESTIMATE_INPUTS = ["foodId", "category", "purchasedOn"];
  */
 export function applyEdits(stored, values, today) {
   const { storage = stored.storage, ...chosenFields } = getChosenFields(values);
-  const described = { ...stored, ...getRenamedFields(stored, values), ...chosenFields };
+  const described = {
+    ...stored,
+    ...getRenamedFields(stored, values),
+    ...chosenFields,
+    ...(isAmountEdited(stored, chosenFields) && NO_INITIAL_AMOUNT),
+  };
   // The date is settled in the original storage first, so that the rules of a move apply to it.
   const dated = { ...described, ...getDateFields(stored, described, values) };
   const { fields, offeredFields } = moveIngredient(dated, storage, today);
@@ -37,6 +44,10 @@ export function getChangedFields(stored, edited) {
       ? compareQuantities(value, stored.quantity) !== 0
       : value !== stored[field];
   return Object.fromEntries(Object.entries(edited).filter(isChanged));
+}
+
+function isAmountEdited(stored, { quantity = stored.quantity, unit = stored.unit }) {
+  return unit !== stored.unit || compareQuantities(quantity, stored.quantity) !== 0;
 }
 
 function getRenamedFields(stored, values) {

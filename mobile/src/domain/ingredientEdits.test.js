@@ -4,6 +4,7 @@ import { TODAY } from "@tests/builders/time";
 import { EMPTY_ENTRY_VALUES } from "./entryValues";
 import { estimateDate } from "./ingredientDates";
 import { applyEdits, getChangedFields } from "./ingredientEdits";
+import { getPurchaseAmount } from "./newIngredient";
 
 const MINCE = { name: "Mince", foodId: "beef-mince", category: "meat", quantity: "500.000" };
 const SPINACH = { name: "Spinach", foodId: "spinach", category: "produce" };
@@ -114,4 +115,13 @@ test("choosing a date kind for undated food gives it an estimate", () => {
   const { fields } = editIngredient(undated, { dateKind: "use_by" });
 
   expect(fields).toEqual({ dateKind: "use_by", dateValue: "2027-03-14", dateEstimated: true });
+});
+
+test("a corrected amount replaces the initial amount as the next default", () => {
+  const mistyped = { quantity: "5000", unit: "g", initialQuantity: "5000", initialUnit: "g" };
+  const stored = buildEstimated({ ...MINCE, ...mistyped });
+
+  const { fields } = editIngredient(stored, { quantity: "750" });
+
+  expect(getPurchaseAmount({ ...stored, ...fields })).toEqual({ quantity: "750", unit: "g" });
 });

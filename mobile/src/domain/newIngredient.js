@@ -42,13 +42,26 @@ export function buildNewIngredient({ today, previousEntry, ...overrides }) {
   };
   return {
     ...fields,
+    initialQuantity: fields.quantity,
+    initialUnit: fields.unit,
     initialStorage: fields.storage,
     ...chooseDateFields(fields, previousEntry?.dateKind),
   };
 }
 
-/** An ingredient's quantity may be a remainder, so it is raised to the food's usual pack size. */
-export function getPurchaseAmount({ foodId, quantity, unit }) {
+/** Returns the amount that was added, or null if it is not recorded. */
+export function getInitialAmount({ initialQuantity, initialUnit }) {
+  return initialQuantity && initialUnit
+    ? { quantity: formatAmount(initialQuantity), unit: initialUnit }
+    : null;
+}
+
+export function getPurchaseAmount(ingredient) {
+  return getInitialAmount(ingredient) ?? estimateInitialAmount(ingredient);
+}
+
+/** `quantity` may be a remainder, so it is raised to the food's usual pack size. */
+function estimateInitialAmount({ foodId, quantity, unit }) {
   const food = getFood(foodId);
   const packSize = food && convertQuantity(food.quantity, food.unit, unit);
   const isBelowPackSize = packSize && compareQuantities(quantity, packSize) < 0;

@@ -12,6 +12,8 @@ const ENTRY_FIELDS = [
   "category",
   "quantity",
   "unit",
+  "initialQuantity",
+  "initialUnit",
   "storage",
   "initialStorage",
   "dateKind",

@@ -22,7 +22,7 @@ class SyncedRowSerializer(CamelCaseModelSerializer):
 class RowFormat:
     """Builds the output of `serializer_class` from column values, which is far faster per row.
 
-    The result still holds UUIDs and dates, so render it with OrjsonRenderer.
+    The result still holds UUIDs, dates and decimals, so render it with OrjsonRenderer.
     """
 
     def __init__(self, serializer_class: type[SyncedRowSerializer]) -> None:
@@ -32,6 +32,4 @@ class RowFormat:
 
     def serialize_record(self, record: Iterable[Any]) -> dict[str, Any]:
         """`record` starts with the values of `columns`."""
-        row = dict(zip(self.json_names, record, strict=False))
-        row["quantity"] = str(row["quantity"])
-        return row
+        return dict(zip(self.json_names, record, strict=False))

@@ -43,6 +43,9 @@ class Ingredient(SyncedRow):
     category = models.CharField(choices=Category)
     quantity = models.DecimalField(max_digits=9, decimal_places=3)
     unit = models.CharField(choices=Unit)
+    # The amount that was added, before any was used. Null once the amount is edited in the form.
+    initial_quantity = models.DecimalField(max_digits=9, decimal_places=3, null=True)
+    initial_unit = models.CharField(choices=Unit, null=True)
     storage = models.CharField(choices=Storage)
     # Where the food was put when it was added, before any freezing or thawing.
     initial_storage = models.CharField(choices=Storage, null=True)

@@ -17,6 +17,8 @@ PAST_ENTRY_FIELDS = (
     "category",
     "quantity",
     "unit",
+    "initial_quantity",
+    "initial_unit",
     "storage",
     "initial_storage",
     "date_kind",
