@@ -27,6 +27,7 @@ export function buildEntryIngredients(values, { today, findEntryByName }) {
       previousEntry: findEntryByName(entry.name) ?? (isRecognizedFood ? detected : undefined),
       quantity: amount?.quantity,
       unit: amount?.unit,
+      storage: entry.storage,
       ...typedDate,
       dateKind: values.dateKind ?? typedDate.dateKind,
       dateValue: values.dateValue ?? (isEstimateChosen ? null : typedDate.dateValue),

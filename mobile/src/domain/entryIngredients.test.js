@@ -46,6 +46,20 @@ test("a list gives one row per food, each with its own amount", () => {
   ]);
 });
 
+test.each([
+  ["chicken in freezer", { name: "Chicken", storage: "freezer" }],
+  ["Chicken (Freezer) 500g", { name: "Chicken", storage: "freezer", quantity: "500" }],
+  ["bread, freezer", { name: "Bread", storage: "freezer" }],
+  ["6 eggs, in the cupboard", { name: "Eggs", storage: "pantry" }],
+  ["ham in my freezer use by tomorrow", { name: "Ham", storage: "freezer", dateEstimated: false }],
+])("'%s' sets the storage", (name, expected) => {
+  expect(buildRows({ name })).toMatchObject([expected]);
+});
+
+test.each(["Fridge cake", "Soup in freezer bags"])("'%s' is only a name", (name) => {
+  expect(buildRows({ name: `milk, ${name}` })).toMatchObject([{ name: "Milk" }, { name }]);
+});
+
 test("the name never overrides a field that the user set", () => {
   const choices = { category: "cooked", quantity: "2", unit: "pack", storage: "freezer" };
 

@@ -6,6 +6,7 @@ import { findFood } from "./foodIndex";
 import { matchFood } from "./foodMatching";
 import { parseAmount, splitAmount } from "./typedAmount";
 import { splitDateText } from "./typedDate";
+import { isStorageText, splitStorage } from "./typedStorage";
 
 // Room for the longest valid name with an amount and a date; bounds the work for pasted text.
 const MAX_ENTRY_LENGTH = 120;
@@ -30,12 +31,13 @@ const DESCRIPTION_PATTERN =
  * @property {string} name The whole entry if it has an `errorCode`.
  * @property {string} [quantity]
  * @property {string} [unit]
+ * @property {string} [storage]
  * @property {string} [dateText] The input of `parseDateText`.
  * @property {string} [errorCode] A key of `fieldErrors`.
  */
 
 /**
- * Separates the amount and the date from the name: "6 eggs", "mince 500g use by Friday".
+ * Separates the amount, storage and date from the name: "6 eggs", "mince 500g use by Friday".
  * @returns {QuickEntry}
  */
 export function parseQuickEntry(text) {
@@ -43,7 +45,7 @@ export function parseQuickEntry(text) {
   if (entry === "" || entry.length > MAX_ENTRY_LENGTH) {
     return { name: entry };
   }
-  const { rest, ...date } = entry.endsWith('"') ? { rest: entry } : splitDateText(entry);
+  const { rest, ...details } = entry.endsWith('"') ? { rest: entry } : splitDetails(entry);
   if (rest === "") {
     return { name: entry, errorCode: "date_unreadable" };
   }
@@ -51,7 +53,7 @@ export function parseQuickEntry(text) {
   if (errorCode) {
     return { name: entry, errorCode };
   }
-  return { name: cleanName(name), ...amount, ...date };
+  return { name: cleanName(name), ...amount, ...details };
 }
 
 /**
@@ -85,6 +87,11 @@ export function normalizeEntryText(text) {
     .replace(/(?:[^\S\n]|\0)+/g, " ");
 }
 
+function splitDetails(text) {
+  const { rest, ...storage } = splitStorage(text);
+  return { ...storage, ...splitDateText(rest) };
+}
+
 /** Removes quotation marks, and turns "tins tomatoes" into "tins of tomatoes". */
 function cleanName(name) {
   const [, portion, foodName] = PORTION_PATTERN.exec(name) ?? [];
@@ -102,10 +109,15 @@ function splitAtCommas(line) {
   return entries;
 }
 
-/** True if `text` is only an amount, a date or a description. */
+/** True if `text` is only an amount, a storage place, a date or a description. */
 function isDetail(text) {
   const { rest } = splitDateText(text);
-  return rest === "" || parseAmount(rest) !== null || DESCRIPTION_PATTERN.test(rest);
+  return (
+    rest === "" ||
+    parseAmount(rest) !== null ||
+    isStorageText(rest) ||
+    DESCRIPTION_PATTERN.test(rest)
+  );
 }
 
 function splitAtConjunctions(text) {
