@@ -128,6 +128,27 @@ test("after the receiver withdraws, the next one is accepted into a new chat", a
   await expect(sharerPage.getByText("12 Mill Lane")).toBeHidden();
 });
 
+test("using some of the listed food lowers the quantity that its receiver sees", async ({
+  createAccount,
+  openApp,
+}) => {
+  const createNeighbour = createNeighbourhood(createAccount);
+  const [sharer, receiver] = [await createNeighbour("Alex"), await createNeighbour("Priya")];
+  const [bread] = await addIngredients(sharer, [{ ...BREAD, quantity: "3" }]);
+  const listing = await postListing(sharer, { ingredientId: bread.id });
+  await reserveListing({ sharer, receiver, listing });
+  const receiverPage = await openApp(receiver, { path: `/listings/${listing.id}` });
+  await expect(getVisibleText(receiverPage, "3 pcs")).toBeVisible();
+  const sharerPage = await openApp(sharer);
+
+  await getButton(sharerPage, /^Bread/).click();
+  await getButton(sharerPage, "Used some").click();
+  await sharerPage.getByLabel("Amount used", { exact: true }).fill("1");
+  await getButton(sharerPage, "Use 1 pc").click();
+
+  await expect(getVisibleText(receiverPage, "2 pcs")).toBeVisible();
+});
+
 test("blocking from the chat hides the neighbour's listings until they are unblocked", async ({
   createAccount,
   openApp,

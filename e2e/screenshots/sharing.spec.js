@@ -1,7 +1,7 @@
 import { getButton, getVisibleText } from "../support/actions";
 import { captureScreen } from "../support/captureScreen";
 import { expect, test } from "../support/fixtures";
-import { getDateInDays } from "../support/ingredients";
+import { addIngredients, getDateInDays } from "../support/ingredients";
 import {
   createNeighbourhood,
   getTimeInHours,
@@ -159,4 +159,20 @@ test("sharer", async ({ createAccount, openApp, apiUrl }) => {
   await captureState(page, "sharer-hidden", "Hidden");
   await reloadWithFields(page, `${apiUrl}/listings/*`, { state: "expired" });
   await captureState(page, "sharer-expired", "Relist");
+});
+
+test("listed ingredient", async ({ createAccount, openApp }) => {
+  const createNeighbour = createNeighbourhood(createAccount);
+  const sharer = await createNeighbour("Alex");
+  const [onions] = await addIngredients(sharer, [
+    { name: "Onions", foodId: "onion", category: "produce", quantity: "6" },
+  ]);
+  const offer = { title: "Onions", ingredientId: onions.id, quantity: "3" };
+  const listing = await postListing(sharer, offer);
+  await reserveListing({ sharer, receiver: await createNeighbour(LONG_DISPLAY_NAME), listing });
+  const page = await openApp(sharer);
+  await getButton(page, /^Onions/).click();
+  await captureState(page, "ingredient-reserved", "See the listing");
+  await getButton(page, "Used up").click();
+  await captureState(page, "ingredient-removal", "End the offer of Onions?");
 });

@@ -226,6 +226,35 @@ test("closing a report with a comment asks first", async () => {
   expect(screen.getByText("Discard your changes?")).toBeOnTheScreen();
 });
 
+describe("Listed food", () => {
+  async function pressUsedUp() {
+    const milk = buildIngredient();
+    const { api } = await renderApp({
+      ingredients: [milk],
+      listings: [{ ...OWN_LISTING, ingredientId: milk.id }],
+      route: ["IngredientDetail", { ingredientId: milk.id }],
+    });
+    await pressButton("Used up");
+    return () => listRequestBodies(api, "post", "/sync").flatMap((body) => body.changes);
+  }
+
+  test("Not now keeps the food", async () => {
+    const listChanges = await pressUsedUp();
+
+    await pressButton("Not now");
+
+    expect(listChanges()).toEqual([]);
+  });
+
+  test("End the offer uses it up", async () => {
+    const listChanges = await pressUsedUp();
+
+    await pressButton("End the offer");
+
+    expect(listChanges()).toMatchObject([{ fields: { status: "used" } }]);
+  });
+});
+
 describe("Moderation", () => {
   function openModeration(listingCount = 1) {
     const caseList = { cases: [buildCase()], listingCount, userCount: 0 };
