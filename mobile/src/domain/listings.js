@@ -1,6 +1,6 @@
 import { isBefore } from "date-fns/isBefore";
 import { isPast } from "date-fns/isPast";
-import sortBy from "lodash/sortBy";
+import groupBy from "lodash/groupBy";
 
 import { sortSoonestFirst } from "./fridgeList";
 import { getListingRestriction } from "./listingEligibility";
@@ -9,7 +9,6 @@ export const MAX_LIVE_LISTINGS = 10;
 export const MAX_REQUEST_MESSAGE_LENGTH = 140;
 
 const MAX_SUGGESTIONS = 20;
-const REQUEST_STATE_ORDER = ["accepted", "pending", "withdrawn", "declined"];
 
 /** Saving an expired listing relists it. */
 export function isEditable(listing) {
@@ -29,9 +28,10 @@ export function listPendingRequests(listing) {
   return listing.requests.filter((request) => request.state === "pending");
 }
 
-/** The accepted request, then pending ones, then ended ones. */
-export function sortRequests(requests) {
-  return sortBy(requests, (request) => REQUEST_STATE_ORDER.indexOf(request.state));
+/** Returns the current requests, with the accepted one first, and the declined or withdrawn ones. */
+export function partitionRequests(requests) {
+  const { accepted = [], pending = [], withdrawn = [], declined = [] } = groupBy(requests, "state");
+  return { currentRequests: [...accepted, ...pending], endedRequests: [...withdrawn, ...declined] };
 }
 
 /**

@@ -21,6 +21,8 @@ import { FoodPin, HomePin } from "./MapPins";
 
 const MAX_MAPPED_LISTINGS = 300;
 const SPAN_PER_RADIUS = 2.2;
+// In a shorter window a card covers half of the map, so none shows until a marker is pressed.
+const MIN_PRESELECTION_HEIGHT = 700;
 
 export function NearbyMap({ query, radiusKm }) {
   const navigation = useNavigation();
@@ -34,7 +36,9 @@ export function NearbyMap({ query, radiusKm }) {
   };
   const listingsByCell = groupBy(query.data, "areaCell");
   const [pressedCell, setPressedCell] = useState(null);
-  const selectedCell = pressedCell in listingsByCell ? pressedCell : query.data?.[0]?.areaCell;
+  const isTallWindow = useWindowDimensions().height >= MIN_PRESELECTION_HEIGHT;
+  const defaultCell = isTallWindow ? query.data?.[0]?.areaCell : null;
+  const selectedCell = pressedCell in listingsByCell ? pressedCell : defaultCell;
   useRemainingPages(query);
 
   return (

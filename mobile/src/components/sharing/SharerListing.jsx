@@ -9,7 +9,7 @@ import { Text } from "@/components/themed/Text";
 import { TextButton } from "@/components/themed/TextButton";
 import { translate } from "@/constants/i18n";
 import { useToday } from "@/contexts/TodayContext";
-import { isPickupOverdue, listPendingRequests, sortRequests } from "@/domain/listings";
+import { isPickupOverdue, partitionRequests } from "@/domain/listings";
 import { describeFoodDate, formatDistance, formatPickupWindow } from "@/domain/listingText";
 import { useButlerLine } from "@/hooks/useButler";
 
@@ -91,23 +91,28 @@ function Summary({ listing }) {
 function Requests({ listing }) {
   const waitingMessage = useButlerLine("sharing.detail.noRequests");
   const isOpen = listing.state === "open";
-  if (listing.requests.length === 0) {
-    return isOpen && <ButlerNote pose="searching" message={waitingMessage} />;
-  }
-  const hint = isOpen && listPendingRequests(listing).length > 0 && (
+  const { currentRequests, endedRequests } = partitionRequests(listing.requests);
+  const renderRequest = (request) => (
+    <RequestCard key={request.id} request={request} listing={listing} />
+  );
+  const hint = isOpen && (
     <Text variant="bodySmall" color="onSurfaceVariant">
       {translate("sharing.detail.acceptHint")}
     </Text>
   );
   return (
     <>
-      <SectionTitle
-        title={translate("sharing.requestCount", { count: listing.requests.length })}
-        trailing={hint}
-      />
-      {sortRequests(listing.requests).map((request) => (
-        <RequestCard key={request.id} request={request} listing={listing} />
-      ))}
+      {currentRequests.length > 0 ? (
+        <SectionTitle
+          title={translate("sharing.requestCount", { count: currentRequests.length })}
+          trailing={hint}
+        />
+      ) : (
+        isOpen && <ButlerNote pose="searching" message={waitingMessage} />
+      )}
+      {currentRequests.map(renderRequest)}
+      {endedRequests.length > 0 && <SectionTitle title={translate("sharing.detail.earlier")} />}
+      {endedRequests.map(renderRequest)}
     </>
   );
 }

@@ -155,6 +155,14 @@ test("a link to an unknown segment opens Nearby", async () => {
   expect(screen.getByRole("radio", { name: "Nearby" })).toBeChecked();
 });
 
+test("the sharer's request count leaves out ended requests", async () => {
+  const requests = [buildRequest({ id: "ended", state: "declined" }), buildRequest()];
+
+  await renderApp({ route: LISTING_DETAIL, listings: [{ ...OWN_LISTING, requests }] });
+
+  expect(screen.getByText("1 request")).toBeOnTheScreen();
+});
+
 test("the sharer of a hidden listing is told why", async () => {
   await renderApp({ route: LISTING_DETAIL, listings: [{ ...OWN_LISTING, state: "hidden" }] });
 
