@@ -7,19 +7,11 @@ from uuid import UUID
 from crispin.common.prepared_queries import ListParameter, PreparedQuery
 from crispin.inventory.models import Ingredient, IngredientStatus
 from crispin.sharing import state_machine
-from crispin.sharing.locks import (
-    lock_listings,
-)
-from crispin.sharing.models import (
-    RequestState,
-    ShareListing,
-)
+from crispin.sharing.locks import lock_listings
+from crispin.sharing.models import RequestState, ShareListing
 from crispin.sharing.notifications import OFFER_CHANGED, notify_receivers, publish_listing_changes
 from crispin.sharing.offers import INGREDIENT_EDIT_FIELDS, apply_ingredient_edit, get_offer_terms
-from crispin.sharing.selectors import (
-    list_listing_requests,
-    list_unclosed_listings,
-)
+from crispin.sharing.selectors import list_listing_requests, list_unclosed_listings
 
 # Few edited ingredients are listed, and this check is much cheaper than building the locking query.
 LISTED_QUERY = PreparedQuery(
