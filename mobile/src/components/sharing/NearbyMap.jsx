@@ -29,21 +29,21 @@ export function NearbyMap({ query, radiusKm }) {
   const { MapCanvas, MapCircle, MapMarker } = useServices().maps;
   const { brand } = useColors();
   const center = getCellCenter(useProfile().homeCell);
+  const isTallWindow = useWindowDimensions().height >= MIN_PRESELECTION_HEIGHT;
   // South of the user's area, which lifts the circle clear of the cards.
-  const viewCenter = {
+  const offsetCenter = {
     ...center,
     latitude: center.latitude - radiusKm / 3 / KM_PER_LATITUDE_DEGREE,
   };
   const listingsByCell = groupBy(query.data, "areaCell");
   const [pressedCell, setPressedCell] = useState(null);
-  const isTallWindow = useWindowDimensions().height >= MIN_PRESELECTION_HEIGHT;
   const defaultCell = isTallWindow ? query.data?.[0]?.areaCell : null;
   const selectedCell = pressedCell in listingsByCell ? pressedCell : defaultCell;
   useRemainingPages(query);
 
   return (
     <View style={styles.map}>
-      <MapCanvas center={viewCenter} spanKm={radiusKm * SPAN_PER_RADIUS}>
+      <MapCanvas center={isTallWindow ? offsetCenter : center} spanKm={radiusKm * SPAN_PER_RADIUS}>
         <MapCircle
           center={center}
           radiusKm={radiusKm}
