@@ -185,3 +185,16 @@ class SuspendedIdentity(models.Model):
 
     def __str__(self) -> str:
         return self.identifier_hash
+
+
+class DeletedAccount(models.Model):
+    """Tells the devices of a deleted account to erase its data, until their tokens expire.
+
+    An absent User row is no proof of deletion: the database may have been restored from a backup.
+    """
+
+    user_id = models.UUIDField(primary_key=True)
+    expires_at = models.DateTimeField()
+
+    def __str__(self) -> str:
+        return str(self.user_id)

@@ -11,7 +11,7 @@ from rest_framework_simplejwt.exceptions import TokenError
 from rest_framework_simplejwt.tokens import AccessToken, RefreshToken, Token
 
 from crispin.accounts.hashers import compute_keyed_hash
-from crispin.accounts.models import DeviceSession, User
+from crispin.accounts.models import DeletedAccount, DeviceSession, User
 from crispin.accounts.permissions import require_not_suspended
 from crispin.accounts.suspended_identities import inherit_suspension
 from crispin.common.errors import UnauthorizedError
@@ -67,6 +67,11 @@ def refresh_session(refresh_token: str) -> Credentials:
     return issue_credentials(session)
 
 
+def end_deleted_account_sessions(user: User) -> None:
+    user.sessions.all().delete()
+    DeletedAccount(user_id=user.id, expires_at=timezone.now() + RefreshToken.lifetime).save()
+
+
 def authenticate_access_token(access_token: str) -> DeviceSession:
     return _load_session(AccessToken, access_token)
 
@@ -89,8 +94,7 @@ def _load_session(token_class: type[Token], encoded_token: str) -> DeviceSession
         message = f"The {token_class.token_type} token is invalid or expired."
         raise UnauthorizedError("invalid_token", message) from error
     except DeviceSession.DoesNotExist as error:
-        user_id = token.get(USER_ID_CLAIM)
-        if user_id and not User.objects.filter(id=user_id, deleted_at=None).exists():
+        if DeletedAccount.objects.filter(user_id=token.get(USER_ID_CLAIM)).exists():
             raise UnauthorizedError("account_deleted", "The account is deleted.") from error
         raise UnauthorizedError("invalid_token", "The session has ended.") from error
 

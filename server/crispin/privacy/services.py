@@ -8,6 +8,7 @@ from django.utils import timezone
 from crispin.accounts.apple import revoke_refresh_token
 from crispin.accounts.models import EmailCode, User
 from crispin.accounts.services import update_profile
+from crispin.accounts.sessions import end_deleted_account_sessions
 from crispin.accounts.suspended_identities import retain_suspension
 from crispin.media.models import Photo
 from crispin.media.services import delete_photos
@@ -28,7 +29,7 @@ def delete_account(*, user: User) -> None:
     close_user_activity(user=user)
     if user.is_suspended:
         retain_suspension(user)
-    user.sessions.all().delete()
+    end_deleted_account_sessions(user)
     user.social_accounts.update(subject=None)
     EmailCode.objects.filter(email=user.email or "").delete()
     update_profile(user=user, values={"email": None, "deleted_at": timezone.now()})

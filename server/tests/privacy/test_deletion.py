@@ -53,6 +53,12 @@ def test_device_learns_of_the_deletion_after_the_purge(user, client):
     assert get_error(client.get("/me")) == (401, "account_deleted")
 
 
+def test_account_that_a_restored_backup_lacks_is_not_reported_as_deleted(user, client):
+    user.delete()
+
+    assert get_error(client.get("/me")) == (401, "invalid_token")
+
+
 def test_deletion_frees_the_address_at_once(user, client):
     client.delete("/me")
 
