@@ -40,6 +40,11 @@ def read_photo(photo: Photo) -> bytes:
         return bytes(file.read())
 
 
+def has_photo_file(photo: Photo) -> bool:
+    with _access_storage():
+        return bool(photo.file.storage.exists(photo.file.name))
+
+
 def delete_photos(photos: Iterable[Photo]) -> None:
     """Delete each file before its row, so that a failure leaves a row for the next attempt."""
     for photo in photos:

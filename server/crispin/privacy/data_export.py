@@ -11,7 +11,7 @@ from django.utils.module_loading import module_has_submodule
 from crispin.accounts.models import User
 from crispin.media.export import build_archive_path, list_exported_photos
 from crispin.media.models import Photo
-from crispin.media.services import read_photo
+from crispin.media.services import has_photo_file, read_photo
 
 JSON_FILE_NAME = "crispin-data.json"
 
@@ -50,6 +50,9 @@ def _stream_archive(json_bytes: bytes, photos: Iterable[Photo]) -> Iterator[byte
     with ZipFile(buffer, "w", ZIP_DEFLATED, compresslevel=0) as archive:
         archive.writestr(JSON_FILE_NAME, json_bytes)
         for photo in photos:
-            archive.writestr(build_archive_path(photo), read_photo(photo))
+            if has_photo_file(photo):
+                archive.writestr(build_archive_path(photo), read_photo(photo))
+            else:
+                archive.writestr(f"{build_archive_path(photo)}.missing", b"")
             yield buffer.take_bytes()
     yield buffer.take_bytes()

@@ -79,6 +79,13 @@ def test_archive_omits_an_upload_that_failed(user, client):
     assert download_archive(client).namelist() == ["crispin-data.json"]
 
 
+def test_archive_marks_a_photo_whose_file_is_lost(user, client):
+    ingredient = IngredientFactory(owner=user, crop_id=upload_photo(client))
+    ingredient.crop.file.delete(save=False)
+
+    assert download_archive(client).namelist()[-1].endswith(f"{ingredient.crop_id}.jpg.missing")
+
+
 def test_csv_preserves_accents_commas_and_quotes(user, client):
     IngredientFactory(owner=user, name='Crème fraîche, "half fat"')
 
