@@ -12,7 +12,7 @@ module.exports = {
   name: "Crispin",
   slug: "crispin",
   scheme: "crispin",
-  version: "1.0.0",
+  version: "1.1.0",
   platforms: ["ios", "android"],
   orientation: "portrait",
   userInterfaceStyle: "automatic",
