@@ -4,6 +4,7 @@ from datetime import UTC, date, datetime
 from decimal import Decimal
 
 import pytest
+from django.core.management import call_command
 from django.db import connection
 from django.test.utils import CaptureQueriesContext
 
@@ -115,11 +116,26 @@ def test_quantity_added_after_listing_stays_in_stock_when_the_listing_is_given(l
     assert (listing.ingredient.status, listing.ingredient.quantity) == ("active", Decimal(2))
 
 
-@pytest.mark.parametrize(
+RENAME_CASES = pytest.mark.parametrize(
     ("title", "expected_title"), [("Milk", "Oat milk"), ("A spare carton", "A spare carton")]
 )
+
+
+@RENAME_CASES
 def test_rename_changes_only_a_title_that_was_the_name(post_milk, title, expected_title):
     listing = post_milk(title=title)
+
+    edit_ingredient(listing, {"name": "Oat milk"})
+
+    assert listing.title == expected_title
+
+
+@RENAME_CASES
+def test_rename_also_applies_to_a_migrated_listing(post_milk, title, expected_title):
+    listing = post_milk(title=title)
+    call_command("migrate", "sharing", "0003", fake=True, verbosity=0)
+    ShareListing.objects.update(is_title_copied=False)
+    call_command("migrate", "sharing", "0004", verbosity=0)
 
     edit_ingredient(listing, {"name": "Oat milk"})
 
