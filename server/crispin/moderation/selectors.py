@@ -25,8 +25,13 @@ def list_open_reports() -> QuerySet[Report]:
     return Report.objects.filter(state=ReportState.OPEN, subject__deleted_at=None)
 
 
-def list_oldest_cases(*, target_type: str | None) -> list[Case]:
-    reports = list_open_reports()
+def list_visible_reports(moderator: User) -> QuerySet[Report]:
+    """Omit the reports about `moderator`, whose comment and snapshot identify the reporter."""
+    return list_open_reports().exclude(subject=moderator)
+
+
+def list_oldest_cases(*, moderator: User, target_type: str | None = None) -> list[Case]:
+    reports = list_visible_reports(moderator)
     if target_type:
         reports = reports.filter(target_type=target_type)
     targets = (
@@ -48,8 +53,8 @@ def list_oldest_cases(*, target_type: str | None) -> list[Case]:
     return list(cases.values())
 
 
-def count_cases() -> dict[str, int]:
-    return list_open_reports().aggregate(
+def count_cases(moderator: User) -> dict[str, int]:
+    return list_visible_reports(moderator).aggregate(
         listing_count=Count("target_id", distinct=True, filter=Q(target_type=TargetType.LISTING)),
         user_count=Count("target_id", distinct=True, filter=Q(target_type=TargetType.USER)),
     )

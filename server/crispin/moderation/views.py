@@ -46,8 +46,8 @@ class CaseListView(APIView):
     def get(self, request: AuthenticatedRequest) -> Response:
         """List the open reports of the 30 targets that have waited longest."""
         filters = validate_input(CaseFilterSerializer, request.query_params)
-        cases = list_oldest_cases(target_type=filters.get("target_type"))
-        return Response(CaseListSerializer({"cases": cases, **count_cases()}).data)
+        cases = list_oldest_cases(moderator=request.user, **filters)
+        return Response(CaseListSerializer({"cases": cases, **count_cases(request.user)}).data)
 
 
 class ModerationActionView(APIView):

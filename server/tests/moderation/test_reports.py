@@ -126,6 +126,15 @@ def test_moderator_sees_the_photo_of_a_hidden_listing(user, client, moderator_cl
     assert moderator_client.get(f"/media/{listing.photo_id}").status_code == 200
 
 
+def test_moderator_does_not_see_reports_about_themselves(moderator, moderator_client):
+    request = RequestFactory(receiver=moderator)
+    report_other_party(request, request.listing.sharer)
+
+    response = moderator_client.get("/moderation/cases")
+
+    assert response.json() == {"cases": [], "listingCount": 0, "userCount": 0}
+
+
 def test_cases_can_be_filtered_by_target_type(listing, moderator_client):
     report_listing(listing)
     report_other_party(RequestFactory(listing=listing), listing.sharer)
