@@ -98,7 +98,7 @@ class User(AbstractBaseUser):
     avoided_allergens = ArrayField(models.CharField(choices=Allergen), default=list, blank=True)
     role = models.CharField(choices=Role, default=Role.USER)
     status = models.CharField(choices=AccountStatus, default=AccountStatus.ACTIVE)
-    # True if the suspension was imposed on a deleted account with the same identity.
+    # True if the latest suspension, lifted or not, came from a deleted account of this identity.
     is_suspension_inherited = models.BooleanField(default=False, db_default=False)
     onboarded = models.BooleanField(default=False)
     household = models.ForeignKey(Household, on_delete=models.PROTECT, related_name="members")

@@ -21,7 +21,8 @@ def inherit_suspension(user: User) -> None:
     match_count, _ = SuspendedIdentity.objects.filter(
         identifier_hash__in=_hash_identifiers(user), expires_at__gt=timezone.now()
     ).delete()
-    if match_count:
+    # At most once, or signing in with a second identity would undo a lifted suspension.
+    if match_count and not user.is_suspension_inherited:
         user.status = AccountStatus.SUSPENDED
         user.is_suspension_inherited = True
         user.save(update_fields=["status", "is_suspension_inherited"])

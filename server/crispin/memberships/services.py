@@ -14,6 +14,7 @@ from crispin.memberships.models import MAX_MEMBER_COUNT, Invite
 from crispin.memberships.selectors import find_valid_invite, has_other_members, list_members
 from crispin.memberships.transfers import transfer_member
 from crispin.realtime.events import Topic, publish_to_household
+from crispin.sharing.locks import lock_users
 
 INVITE_LIFETIME = timedelta(days=3)
 JOIN_ATTEMPTS_PER_USER_PER_HOUR = 10
@@ -66,6 +67,9 @@ def leave_household(*, user: User, take_own_food: bool) -> None:
 @transaction.atomic
 def remove_member(*, user: User, member_id: UUID, take_own_food: bool) -> None:
     """Move `member_id` to a new household. Do nothing if it is not another member."""
+    lock_household(household_id=user.household_id)
+    # In order of ID, as a block between the two locks them.
+    lock_users(user.id, member_id)
     source = _lock_own_household(user)
     owner, *other_members = list_members(source.id)
     if owner.id != user.id:

@@ -13,7 +13,7 @@ from crispin.moderation.models import ActionType, ModerationAction, ReportState,
 from crispin.moderation.notifications import notify_about_account
 from crispin.moderation.selectors import list_open_reports, list_suspended_users
 from crispin.realtime.events import disconnect_user
-from crispin.sharing.locks import lock_listings, lock_users
+from crispin.sharing.locks import lock_listing, lock_users
 from crispin.sharing.models import ShareListing
 from crispin.sharing.notifications import notify_about_listing
 from crispin.sharing.services.users import close_user_activity
@@ -33,8 +33,7 @@ def apply_action(*, moderator: User, action: str, target_type: str, target_id: U
         raise FieldError("action", "invalid", f"{action} requires the targetType {required_type}.")
     if action == ActionType.LIFT_SUSPENSION:
         subject = get_object_or_404(list_suspended_users(), id=target_id)
-        _set_account_status(subject, AccountStatus.ACTIVE)
-        notify_about_account(subject, notifications.SUSPENSION_LIFTED)
+        _lift_suspension(subject)
     else:
         subject = _resolve_case(action=action, target_type=target_type, target_id=target_id)
     if subject == moderator:
@@ -49,32 +48,41 @@ def apply_action(*, moderator: User, action: str, target_type: str, target_id: U
 
 
 def _resolve_case(*, action: str, target_type: str, target_id: UUID) -> User:
-    """Close the open reports about the target, apply `action` and return the affected user."""
+    """Apply `action`, close the open reports about the target and return the affected user."""
     reports = list_open_reports().filter(target_type=target_type, target_id=target_id)
+    # This lock makes a second moderator wait, and then find the case closed.
     subjects = lock_users(*reports.values_list("subject", flat=True))
-    listings = lock_listings(ShareListing.objects.filter(id=target_id, sharer__in=subjects))
-    state = ReportState.DISMISSED if action == ActionType.DISMISS else ReportState.ACTIONED
-    if not subjects or not reports.update(state=state):
+    if not subjects or not reports.exists():
         raise ConflictError("case_closed", "The target has no open reports.")
 
+    subject = subjects[0]
     if action == ActionType.SUSPEND_USER:
-        _suspend_user(subjects[0])
-    elif action == ActionType.HIDE_LISTING:
-        _hide_listing(listings[0])
-    elif target_type == TargetType.LISTING and listings[0].is_hidden:
-        _restore_listing(listings[0])
-    return subjects[0]
+        _suspend_user(subject)
+    elif target_type == TargetType.LISTING:
+        listing = lock_listing(target_id, among=subject.listings.all())
+        if action == ActionType.HIDE_LISTING:
+            _hide_listing(listing)
+        elif listing.is_hidden:
+            _restore_listing(listing)
+    # Last, because a reporter locks the listing before replacing their report.
+    reports.update(
+        state=ReportState.DISMISSED if action == ActionType.DISMISS else ReportState.ACTIONED
+    )
+    return subject
 
 
 def _suspend_user(user: User) -> None:
-    _set_account_status(user, AccountStatus.SUSPENDED)
+    values = {"status": AccountStatus.SUSPENDED, "is_suspension_inherited": False}
+    update_profile(user=user, values=values)
+    disconnect_user(user.id)
     close_user_activity(user=user)
     notify_about_account(user, notifications.SUSPENDED)
 
 
-def _set_account_status(user: User, status: AccountStatus) -> None:
-    update_profile(user=user, values={"status": status, "is_suspension_inherited": False})
+def _lift_suspension(user: User) -> None:
+    update_profile(user=user, values={"status": AccountStatus.ACTIVE})
     disconnect_user(user.id)
+    notify_about_account(user, notifications.SUSPENSION_LIFTED)
 
 
 def _hide_listing(listing: ShareListing) -> None:

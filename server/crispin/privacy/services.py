@@ -10,6 +10,7 @@ from crispin.accounts.models import EmailCode, User
 from crispin.accounts.services import update_profile
 from crispin.accounts.sessions import end_deleted_account_sessions
 from crispin.accounts.suspended_identities import retain_suspension
+from crispin.households.services import lock_household
 from crispin.media.models import Photo
 from crispin.media.services import delete_photos
 from crispin.memberships.services import detach_user
@@ -25,8 +26,11 @@ REVOCATION_RETRY_PERIOD = timedelta(days=7)
 @transaction.atomic
 def delete_account(*, user: User) -> None:
     """End all access and free the user's identities. `purge_account` later removes the data."""
-    detach_user(user=user)
+    lock_household(household_id=user.household_id, member_id=user.id)
+    user.refresh_from_db(fields=["status"])
+    # Before `detach_user`, which locks only some of the listings and so would break their order.
     close_user_activity(user=user)
+    detach_user(user=user)
     if user.is_suspended:
         retain_suspension(user)
     end_deleted_account_sessions(user)

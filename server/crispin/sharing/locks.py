@@ -1,6 +1,6 @@
 """Row locks. A transaction takes them in this order: household, users by ID, listings by ID.
 
-Requests, unread markers and chat messages change only under the lock of their listing.
+Requests and chat messages are written only under the lock of their listing.
 """
 
 from uuid import UUID

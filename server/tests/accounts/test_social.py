@@ -12,6 +12,7 @@ from django.utils import timezone
 
 from crispin.accounts.models import AccountStatus, DeviceSession, UsedIdentityToken, User
 from crispin.accounts.tasks import purge_expired_credentials
+from crispin.moderation.services import apply_action
 from dev.factories.accounts import UserFactory
 from dev.fakes.identity import build_public_jwk, sign_identity_token
 from dev.processes import LOOPBACK_ADDRESS, find_free_port
@@ -224,12 +225,28 @@ def test_suspended_account_cannot_sign_in():
     assert get_error(sign_in()) == (403, "account_suspended")
 
 
-def test_suspension_outlasts_deletion_under_a_new_address(user, client):
+@pytest.fixture
+def deleted_suspended_user(user, client):
     user.social_accounts.create(provider="google", subject=CLAIMS["sub"])
     User.objects.update(status=AccountStatus.SUSPENDED)
     client.delete("/me")
+    return user
 
+
+def test_suspension_outlasts_deletion_under_a_new_address(deleted_suspended_user):
     assert sign_in(email="renamed@gmail.com").json()["profile"]["status"] == "suspended"
+
+
+def test_lifted_suspension_is_not_inherited_again_through_another_identity(deleted_suspended_user):
+    email = deleted_suspended_user.email
+    user_id = sign_in("apple", sub="other", email=email).json()["profile"]["id"]
+    apply_action(
+        moderator=UserFactory(), action="lift_suspension", target_type="user", target_id=user_id
+    )
+
+    profile = sign_in(email=email, hd="example.com").json()["profile"]
+
+    assert (profile["id"], profile["status"]) == (user_id, "active")
 
 
 def test_unconfigured_provider_is_not_listed(anonymous_client, settings):

@@ -1,9 +1,10 @@
 from django.core.management import call_command
 from django.utils import timezone
 
-from crispin.accounts.models import User
+from crispin.accounts.models import SuspendedIdentity, User
 from crispin.accounts.services import get_or_create_user
 from crispin.households.models import Household
+from crispin.privacy.services import delete_account
 from crispin.privacy.tasks import purge_deleted_accounts
 from dev.factories.accounts import UserFactory
 from dev.factories.inventory import IngredientFactory
@@ -93,6 +94,14 @@ def test_session_that_raced_with_the_deletion_is_invalid(user, client):
     client.delete("/me")
 
     assert get_error(create_client(user).get("/me")) == (401, "account_deleted")
+
+
+def test_suspension_that_raced_with_the_deletion_is_retained(user):
+    User.objects.update(status="suspended")
+
+    delete_account(user=user)
+
+    assert SuspendedIdentity.objects.exists()
 
 
 def test_purge_keeps_a_household_that_the_account_joined_during_its_deletion(user, client):
