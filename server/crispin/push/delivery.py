@@ -83,6 +83,7 @@ def _send_push(sender: PushSender, push: Push) -> PushResult:
 
 def _handle_result(result: PushResult, on_failure: Callable[[Push], object]) -> None:
     for device in result.dead_devices:
-        device.delete()
+        # Two pushes can share the instance, whose own `delete` works only once.
+        Device.objects.filter(pk=device.pk).delete()
     if result.failed_count and not result.accepted_count:
         on_failure(result.push)

@@ -25,11 +25,11 @@ def device(user):
     return DeviceFactory(user=user)
 
 
-def push_to_all_devices():
+def push_to_all_devices(push_count=1):
     """Return the pushes to retry."""
     push = Push(list(Device.objects.all()), "Title", "Body", DATA, OPTIONS)
     failed_pushes = []
-    deliver_pushes([push], on_failure=failed_pushes.append)
+    deliver_pushes([push] * push_count, on_failure=failed_pushes.append)
     return failed_pushes
 
 
@@ -96,11 +96,19 @@ def test_request_carries_the_gateway_token(httpserver, settings, device):
         "The registration token is not a valid FCM registration token",
     ],
 )
-def test_dead_token_is_removed_and_not_retried(gateway, device, error):
+def test_dead_token_is_removed(gateway, device, error):
     gateway.errors_by_token[device.token] = error
 
-    assert push_to_all_devices() == []
+    push_to_all_devices()
+
     assert not Device.objects.exists()
+
+
+@pytest.mark.parametrize("push_count", [1, 2])
+def test_pushes_to_a_dead_token_are_not_retried(gateway, device, push_count):
+    gateway.errors_by_token[device.token] = "Unregistered"
+
+    assert push_to_all_devices(push_count) == []
 
 
 @pytest.mark.parametrize("error", ["BadDeviceToken", "ServiceUnavailable", "max capacity reached"])
