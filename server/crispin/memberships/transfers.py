@@ -1,6 +1,6 @@
 """Moves an account, and optionally its rows, between two households that the caller has locked."""
 
-from django.db.models import F, Q
+from django.db.models import Q
 from django.utils import timezone
 
 from crispin.accounts.models import User
@@ -10,8 +10,7 @@ from crispin.media.models import Photo
 from crispin.memberships.models import Invite
 from crispin.memberships.selectors import has_other_members
 from crispin.realtime.events import Topic, disconnect_user, publish_to_household
-from crispin.sharing.models import LIVE_LISTING_STATES, ShareListing
-from crispin.sharing.services.ingredients import cancel_listings_for_ingredients
+from crispin.sharing.services.ingredients import cancel_cross_household_listings
 from crispin.sync.collections import COLLECTIONS
 from crispin.sync.cursors import EPOCH
 
@@ -39,7 +38,7 @@ def transfer_member(
         source.reset_at = advance_changed_at(source)
         source.save(update_fields=["changed_at", "reset_at"])
     _revoke_access(user, source)
-    _cancel_listings_across_households(source, target)
+    cancel_cross_household_listings(household_ids=[source.id, target.id])
 
 
 def _transfer_rows(condition: Q, target: Household) -> None:
@@ -55,13 +54,3 @@ def _revoke_access(user: User, household: Household) -> None:
     """`user` has seen the invite code, and could still read the crops that it owns."""
     Invite.objects.filter(household=household).delete()
     Photo.objects.filter(owner=user, ingredient__household=household).update(owner=None)
-
-
-def _cancel_listings_across_households(*households: Household) -> None:
-    """Cancel each live listing whose food is no longer in its sharer's household."""
-    listings = ShareListing.objects.filter(
-        sharer__household__in=households, state__in=LIVE_LISTING_STATES, ingredient__isnull=False
-    ).exclude(ingredient__household=F("sharer__household"))
-    cancel_listings_for_ingredients(
-        ingredient_ids=list(listings.values_list("ingredient", flat=True))
-    )

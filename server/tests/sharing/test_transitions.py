@@ -5,7 +5,7 @@ import pytest
 
 from crispin.inventory.models import Ingredient
 from crispin.sharing.models import ShareListing, ShareRequest
-from crispin.sharing.services.ingredients import cancel_listings_for_ingredients
+from crispin.sharing.services.ingredients import cancel_cross_household_listings
 from crispin.sharing.services.users import close_user_activity
 from crispin.sharing.state_machine import MAX_PENDING_REQUESTS
 from crispin.sharing.tasks import expire_listings
@@ -202,10 +202,10 @@ def test_repeated_giving_deducts_once(client, user):
     assert (response.status_code, milk.quantity) == (204, Decimal("0.75"))
 
 
-def test_cancelling_for_an_ingredient_also_ends_the_reservation():
+def test_cancelling_for_food_in_another_household_also_ends_the_reservation():
     request = RequestFactory(is_accepted=True, listing__ingredient=IngredientFactory())
 
-    cancel_listings_for_ingredients(ingredient_ids=[request.listing.ingredient_id])
+    cancel_cross_household_listings(household_ids=[request.listing.sharer.household_id])
 
     assert get_stored_states(request.listing, request) == ("cancelled", "declined")
 

@@ -4,6 +4,8 @@ from collections.abc import Iterable
 from typing import cast
 from uuid import UUID
 
+from django.db.models import F
+
 from crispin.common.prepared_queries import ListParameter, PreparedQuery
 from crispin.inventory.models import Ingredient, IngredientStatus
 from crispin.sharing import state_machine
@@ -19,8 +21,14 @@ LISTED_QUERY = PreparedQuery(
 )
 
 
-def cancel_listings_for_ingredients(*, ingredient_ids: Iterable[UUID]) -> None:
-    listings = list_unclosed_listings().filter(ingredient__in=ingredient_ids)
+def cancel_cross_household_listings(*, household_ids: Iterable[UUID]) -> None:
+    """Cancel the listings of these households' members whose food is in another household."""
+    listings = (
+        list_unclosed_listings()
+        .filter(sharer__household__in=household_ids, ingredient__isnull=False)
+        .exclude(ingredient__household=F("sharer__household"))
+        .select_related("sharer")
+    )
     state_machine.close_listings(lock_listings(listings))
 
 
