@@ -34,10 +34,15 @@ def list_used_items(drafts):
     return [item for draft in drafts for item in draft.used_items]
 
 
-def test_title_and_steps_name_the_chosen_foods():
+def test_title_names_the_chosen_foods():
     draft = render_recipe("frittata", "eggs", "courgettes", "chard")
 
     assert draft.title == "Courgette and chard frittata"
+
+
+def test_steps_name_the_chosen_foods():
+    draft = render_recipe("frittata", "eggs", "courgettes")
+
     assert "Fry the sliced courgettes" in draft.steps[0]
 
 
@@ -48,10 +53,15 @@ def test_absent_extra_is_offered_but_neither_missing_nor_in_the_steps():
     assert "spinach" not in " ".join(draft.steps)
 
 
-def test_plural_matches_but_a_longer_word_does_not():
-    draft = render_recipe("egg-fried-rice", "Rice", "Spring onions", "Eggplant")
+def test_plural_matches_its_food():
+    draft = render_recipe("egg-fried-rice", "Rice", "Spring onions")
 
     assert [item.name for item in draft.used_items] == ["Rice", "Spring onions"]
+
+
+def test_longer_word_does_not_match_the_food_in_its_prefix():
+    draft = render_recipe("egg-fried-rice", "Rice", "Spring onions", "Eggplant")
+
     assert draft.missing_names == ["eggs"]
 
 
@@ -176,7 +186,13 @@ def test_every_line_and_extra_meets_the_restrictions(stock, restriction):
 
 @settings(max_examples=50)
 @given(stock=stocks)
-def test_every_dish_uses_the_stock_and_misses_at_most_three_foods(stock):
+def test_every_dish_uses_the_stock(stock):
     for draft in generate_drafts(*stock):
         assert draft.used_items
+
+
+@settings(max_examples=50)
+@given(stock=stocks)
+def test_every_dish_misses_at_most_three_foods(stock):
+    for draft in generate_drafts(*stock):
         assert len(draft.missing_names) <= 3

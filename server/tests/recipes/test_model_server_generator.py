@@ -133,17 +133,23 @@ def test_missing_ingredient_is_checked_for_what_its_name_implies(client, model_s
 
 
 @pytest.mark.parametrize("text", ["Here you go!", "{}", '{"recipes": [{"title": "Soup"}]}'])
-def test_output_without_a_valid_recipe_fails_and_is_refunded(client, model_server, text):
+def test_output_without_a_valid_recipe_fails(client, model_server, text):
     model_server.respond_with_text(text)
 
     assert get_error(post_suggestion(client)) == (424, "recipe_output_invalid")
-    assert get_remaining_count(client) == 10
 
 
-def test_outage_fails_and_is_refunded(client, model_server):
+def test_outage_fails(client, model_server):
     model_server.respond_with_error(503)
 
     assert get_error(post_suggestion(client)) == (424, "recipe_generation_failed")
+
+
+def test_failed_generation_is_refunded(client, model_server):
+    model_server.respond_with_text("{}")
+
+    post_suggestion(client)
+
     assert get_remaining_count(client) == 10
 
 

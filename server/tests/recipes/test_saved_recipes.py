@@ -66,6 +66,15 @@ def test_purge_keeps_only_saved_and_recent_recipes(user, time_machine):
     purge_old_suggestions()
 
     assert set(Recipe.objects.all()) == set(kept_recipes)
+
+
+def test_purge_keeps_only_recent_suggestions(user, time_machine):
+    create_recipes(user, 1, saved=True)
+    time_machine.move_to(timezone.now() + timedelta(days=3))
+    create_recipes(user, 1)
+
+    purge_old_suggestions()
+
     assert Suggestion.objects.count() == 1
 
 

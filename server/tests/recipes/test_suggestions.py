@@ -33,10 +33,13 @@ def get_shortfall(response):
     return len(response.json()["recipes"]), response.json()["suggestion"]["shortfallReason"]
 
 
-def test_three_different_dishes_each_use_the_stock(client, stock):
+def test_suggestion_has_three_different_dishes(client, stock):
+    assert len(set(list_titles(post_suggestion(client)))) == 3
+
+
+def test_each_suggested_dish_uses_the_stock(client, stock):
     response = post_suggestion(client)
 
-    assert len(set(list_titles(response))) == 3
     assert all(used_ids & {row.id for row in stock} for used_ids in list_used_ids(response))
 
 
@@ -61,10 +64,15 @@ def test_latest_suggestion_is_the_last_response(client, stock):
     assert client.get("/recipes/latest").json() == response.json()
 
 
-def test_household_members_share_stock_but_not_suggestions(user, client, stock):
+def test_household_members_share_stock(user, client, stock):
     member_client = create_client(UserFactory(household=user.household))
 
     assert len(list_titles(post_suggestion(member_client))) == 3
+
+
+def test_suggestions_are_private_within_a_household(user, client, stock):
+    post_suggestion(create_client(UserFactory(household=user.household)))
+
     assert client.get("/recipes/latest").json()["suggestion"] is None
 
 
