@@ -60,6 +60,7 @@ def load_foods() -> dict[str, Food]:
     }
 
 
+@cache
 def load_category_rules() -> list[CategoryRule]:
     return [
         CategoryRule(

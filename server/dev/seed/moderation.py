@@ -27,7 +27,6 @@ def seed_moderation(accounts: SeedAccounts) -> None:
     create_report(
         reporter=request.listing.sharer,
         target_type=TargetType.USER,
-        target_id=request.receiver_id,
         request_id=request.id,
         reason=ReportReason.NO_SHOW,
         comment="I waited for an hour.",

@@ -1,9 +1,8 @@
 from typing import Any
 
-from django.db import connection
-
 from crispin.catalog.foods import load_foods
 from crispin.catalog.names import normalize_name
+from crispin.common.database import release_connection
 from crispin.common.model_server import InvalidModelOutputError, request_json
 from crispin.recipes.amounts import Amount
 from crispin.recipes.choices import RecipeUnit
@@ -32,9 +31,7 @@ class ModelServerGenerator:
     """Asks the operator's model server, and keeps only the recipes that pass every check."""
 
     def generate_recipes(self, request: GenerationRequest) -> GenerationResult:
-        # Return the connection to the pool, which a few slow generations would otherwise exhaust.
-        if not connection.in_atomic_block:
-            connection.close()
+        release_connection()
         output = request_json(
             prompt=build_prompt(request), schema=OUTPUT_SCHEMA, timeout_seconds=TIMEOUT_SECONDS
         )

@@ -41,7 +41,7 @@ def remove_small_print(lines: Sequence[TextLine]) -> list[TextLine]:
     """Drop sentences, ingredient lists and nutrition tables, with the lines that continue them."""
     small_print: list[TextLine] = []
     for line in sort_top_to_bottom(lines):
-        if _starts_small_print(line) or any(_continues(line, other) for other in small_print):
+        if _starts_small_print(line) or any(_is_continuation(line, other) for other in small_print):
             small_print.append(line)
     return [line for line in lines if line not in small_print]
 
@@ -65,7 +65,7 @@ def _starts_small_print(line: TextLine) -> bool:
     return is_sentence or bool(SMALL_PRINT_PATTERN.search(fold_text(line.text)))
 
 
-def _continues(line: TextLine, previous: TextLine) -> bool:
+def _is_continuation(line: TextLine, previous: TextLine) -> bool:
     is_same_size = line.height <= SAME_SIZE_RATIO * previous.height
     return is_same_size and previous.is_stacked_with(line, MAX_LINE_SPACING)
 

@@ -21,8 +21,10 @@ class Command(BaseCommand):
 
     def handle(self, *args: Any, output_directory: Path, **options: Any) -> None:
         output_directory.mkdir(parents=True, exist_ok=True)
-        write_records(output_directory / "foods.json", map(to_record, load_foods().values()))
-        write_records(output_directory / "categories.json", map(to_record, load_category_rules()))
+        write_records(output_directory / "foods.json", map(build_record, load_foods().values()))
+        write_records(
+            output_directory / "categories.json", map(build_record, load_category_rules())
+        )
         write_records(output_directory / "products.json", read_bundled_products())
 
 
@@ -31,7 +33,7 @@ def read_bundled_products() -> list[dict[str, Any]]:
     return [{column: row[column] for column in PRODUCT_COLUMNS} for row in rows]
 
 
-def to_record(row: Food | CategoryRule) -> dict[str, Any]:
+def build_record(row: Food | CategoryRule) -> dict[str, Any]:
     return asdict(
         row, dict_factory=lambda items: {to_camel_case(key): value for key, value in items}
     )
