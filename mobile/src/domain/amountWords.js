@@ -47,4 +47,5 @@ export const NUMERAL = "\\d+[ -]\\d+/\\d+|(?:\\d+ ?)?[¼-¾⅐-⅞]|(?!0\\d)[.,]
 export const NUMBER_WORD = `(?:${Object.keys(NUMBER_WORDS).join("|")})\\b`;
 export const MEASURE = MEASURES.map(({ pattern }) => pattern).join("|");
 // These stay in the name, because they say what is counted or change how long a food keeps.
-export const PORTION = "(?:tin|can|jar|pot|cup|slice|fillet|rasher|bulb|clove|stick|roll)s?";
+export const PORTION =
+  "(?:tin|can|jar|pot|cup|slice|fillet|rasher|bulb|clove|stick|roll|block|bar|portion)s?";

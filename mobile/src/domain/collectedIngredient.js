@@ -2,7 +2,7 @@ import { translate } from "@/constants/i18n";
 
 import { toCalendarDate } from "./dates";
 import { buildNewIngredient } from "./newIngredient";
-import { parseQuickEntry } from "./quickEntry";
+import { parseQuickEntry, quoteName } from "./quickEntry";
 
 // The "350 g" of "About 350 g, unopened".
 const AMOUNT_PATTERN = /\d(?:[^,]|,\d)*/;
@@ -38,6 +38,6 @@ function buildCollectedNote(listing) {
 }
 
 function parseQuantityText({ quantityText, title }) {
-  const [amountText = ""] = AMOUNT_PATTERN.exec(quantityText) ?? [];
-  return parseQuickEntry(`${amountText} ${title}`);
+  const [amountText] = AMOUNT_PATTERN.exec(quantityText) ?? [];
+  return parseQuickEntry(amountText ? `${amountText} ${quoteName(title)}` : title);
 }

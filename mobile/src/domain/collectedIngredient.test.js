@@ -15,6 +15,12 @@ test.each([
   });
 });
 
+test("a number in the title does not change the collected amount", () => {
+  const listing = buildListing({ title: "Eggs x6", quantityText: "6" });
+
+  expect(buildCollectedIngredient(listing, TODAY).quantity).toBe("6");
+});
+
 test("collected food keeps the sharer's storage and date", () => {
   const food = {
     storage: "freezer",

@@ -103,6 +103,7 @@ test("rice cooked yesterday keeps as long as cooked rice, from yesterday", () =>
 test.each([
   ["14 oz (397 g)", "397"],
   ["4 x 125 g ℮", "500"],
+  ["10 oz.", "284"],
 ])("the pack size '%s' is %s g", (size, quantity) => {
   const values = getBarcodeValues(EMPTY_ENTRY_VALUES, BARCODE, { name: "Beans", size });
 

@@ -21,13 +21,15 @@ const BLEND_IDS = [
 ];
 // Without their plural ending, these words are not the foods "sweets" and "greens".
 const ADJECTIVE_PATTERN = /\b(?:sweet|green)$/i;
+// What follows describes one food: "ravioli in tomato and meat sauce", "crisps - cheese and onion".
+const DESCRIPTION_START_PATTERN = / (?:in|with|[-–]) /i;
 const LEFTOVERS_PATTERN = /^left[ -]?over/i;
 
 /** True if "`leftName` and `rightName`" names two foods. With an unknown name, it is one. */
 export function areSeparateFoods(leftName, rightName) {
   const left = findCertainFood(leftName);
   const right = findCertainFood(rightName);
-  if (!left || !right || findFood(`${leftName} and ${rightName}`)) {
+  if (!left || !right || isOnePhrase(leftName, rightName)) {
     return false;
   }
   // The rice of "leftover curry and rice" is not dry rice.
@@ -42,6 +44,14 @@ export function areSeparateFoods(leftName, rightName) {
   const isCompleteName = findFood(rightName) !== null && right.category !== "cooked";
   const isBlend = right.category === "drink" || belongsToAny(right, BLEND_IDS);
   return isCompleteName && !(isBlend && left.category === flavour.category);
+}
+
+function isOnePhrase(leftName, rightName) {
+  const innerPhrase = `${leftName.split(" ").at(-1)} and ${rightName.split(" ")[0]}`;
+  return (
+    DESCRIPTION_START_PATTERN.test(leftName) ||
+    [`${leftName} and ${rightName}`, innerPhrase].some(findFood)
+  );
 }
 
 /** Accepts no typo, because "ripe and ready avocados" would then list rice. */

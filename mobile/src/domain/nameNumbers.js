@@ -5,10 +5,11 @@ const NAME_NUMBER = [
   "\\d+[ -]?(?:inch|cm|mg|ply|percent|(?:day|week|month|year|minute)s?)\\b",
   "\\b(?:\\d|three|four|five|seven)[ -]?(?:up|spice|grain|seed)\\b",
   "\\b(?:[3-5]|three|four|five)[ -](?:bean|cheese) (?:salad|chill?i|soup|pizza|sauce)",
-  "\\b(?:\\d[ -](?:in|for)[ -]1|1000 island|00|0\\.0|half[ -](?:fat|baked))\\b(?![\\d.])",
+  "\\b(?:\\d[ -](?:in|for)[ -]1|1000 island|00|0\\.0)\\b(?![\\d.])",
+  "\\b(?:half[ -](?:fat|baked|price|eaten|used)|quarter pounders?)\\b",
   "\\b(?:omega|size|stage|type|factor|spf|no\\.?)[ -]?\\d+\\b",
-  "\\b[5-9]\\d/\\d\\d?\\b",
-  "\\b[a-wyz]\\d+\\b",
+  "\\b[5-9]\\d[/:]\\d\\d?\\b",
+  "(?:\\b[a-wyz]\\.?|#)\\d+\\b",
   "(?<= )(?:1[6-9]|20)\\d\\d$",
 ].join("|");
 const LEADING_NAME_NUMBER_PATTERN = new RegExp(`^(?:${NAME_NUMBER})`, "i");

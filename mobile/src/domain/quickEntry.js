@@ -3,7 +3,7 @@ import chunk from "lodash/chunk";
 import { PORTION } from "./amountWords";
 import { areSeparateFoods } from "./foodConjunctions";
 import { findFood } from "./foodIndex";
-import { matchFood } from "./foodMatching";
+import { matchFood, mentionsFood } from "./foodMatching";
 import { parseAmount, splitAmount } from "./typedAmount";
 import { splitDateText } from "./typedDate";
 import { isStorageText, splitStorage } from "./typedStorage";
@@ -13,14 +13,15 @@ const MAX_ENTRY_LENGTH = 120;
 
 const LINE_SEPARATOR_PATTERN = /[\n;•]/;
 const HEADING_PATTERN = /^.*: ?\n/gm;
+const ONE_LINE_DASH_LIST_PATTERN = /^[-–] .*$/;
 // A comma separates entries, except between two digits, in parentheses and in quotation marks.
 const COMMA_PART_PATTERN = /(?:\([^()]*\)|(?<![^ ,])"[^"]*"|\d,(?=\d)|[^,])+/g;
-const CONJUNCTION_PATTERN = /( and | [-–] | ?[&+] ?|(?<=[a-z]{3})(?:\. | ?\/ ?))/i;
+const CONJUNCTION_PATTERN = /( and | ?[&+] ?|(?<=[a-z]{3})\. )/i;
 // What a pasted or dictated list puts before and after an entry: "- [ ] milk", "2. eggs", "and tea."
 const LIST_MARKER_PATTERN =
   /^(?:[-–—*+&·‣⁃■-◿☐-☒✓✔✅\ufe0f]|\[[ x]?\]|\d\d?(?:[.)](?!\d)| -(?= \D))|and | )+|[.!? ]+$/gi;
 const FILLER_PATTERN =
-  /^(?:(?:buy|get|need|some|about|around|roughly|approx\.?|a (?:bit|lot) of|a little) |~ ?)+(?=.)/i;
+  /^(?:(?:buy|get|need|some|about|around|roughly|approx\.?|a (?:bit|lot) of|a little(?! gem)) |~ ?)+(?=.)/i;
 const PORTION_PATTERN = new RegExp(`^(${PORTION}) (.+)$`, "i");
 // After a comma these words describe the food before them: "2 onions, chopped".
 const DESCRIPTION_PATTERN =
@@ -61,7 +62,7 @@ export function parseQuickEntry(text) {
  * @returns {QuickEntry[]}
  */
 export function parseQuickEntryList(text) {
-  return normalizeEntryText(text)
+  return replaceInlineBullets(normalizeEntryText(text))
     .replace(HEADING_PATTERN, "")
     .split(LINE_SEPARATOR_PATTERN)
     .flatMap(splitAtCommas)
@@ -87,6 +88,11 @@ export function normalizeEntryText(text) {
     .replace(/(?:[^\S\n]|\0)+/g, " ");
 }
 
+/** A dash separates the entries of "- milk - eggs", but not "yoghurt - strawberry". */
+function replaceInlineBullets(text) {
+  return ONE_LINE_DASH_LIST_PATTERN.test(text) ? text.replace(/ [-–] /g, ", ") : text;
+}
+
 function splitDetails(text) {
   const { rest, ...storage } = splitStorage(text);
   return { ...storage, ...splitDateText(rest) };
@@ -95,7 +101,7 @@ function splitDetails(text) {
 /** Removes quotation marks, and turns "tins tomatoes" into "tins of tomatoes". */
 function cleanName(name) {
   const [, portion, foodName] = PORTION_PATTERN.exec(name) ?? [];
-  const lacksPreposition = portion && findFood(foodName) && !findFood(name);
+  const lacksPreposition = portion?.endsWith("s") && findFood(foodName) && !findFood(name);
   return lacksPreposition ? `${portion} of ${foodName}` : name.replace(/^"(.*)"$/, "$1").trim();
 }
 
@@ -103,20 +109,25 @@ function splitAtCommas(line) {
   const entries = [];
   for (const part of line.match(COMMA_PART_PATTERN) ?? []) {
     const text = part.replace(LIST_MARKER_PATTERN, "");
-    const continuesEntry = entries.length > 0 && text !== "" && isDetail(text);
+    const continuesEntry = entries.length > 0 && text !== "" && isDetailOf(entries.at(-1), text);
     entries.push(continuesEntry ? `${entries.pop()}, ${text}` : text);
   }
   return entries;
 }
 
 /** True if `text` is only an amount, a storage place, a date or a description. */
-function isDetail(text) {
+function isDetailOf(entry, text) {
   const { rest } = splitDateText(text);
   return (
-    rest === "" ||
-    parseAmount(rest) !== null ||
-    isStorageText(rest) ||
-    DESCRIPTION_PATTERN.test(rest)
+    rest === "" || isAmountOf(entry, rest) || isStorageText(rest) || DESCRIPTION_PATTERN.test(rest)
+  );
+}
+
+/** A measure can be a food too: "2 loaves" is an amount after "bread", but not after "milk". */
+function isAmountOf(entry, text) {
+  return (
+    parseAmount(text) !== null &&
+    (!mentionsFood(text) || matchFood(text).category === matchFood(entry).category)
   );
 }
 
@@ -124,14 +135,19 @@ function splitAtConjunctions(text) {
   const [firstPart, ...parts] = text.includes('"') ? [text] : text.split(CONJUNCTION_PATTERN);
   const entries = [firstPart];
   for (const [conjunction, part] of chunk(parts, 2)) {
-    const startsEntry = areSeparateEntries(parseQuickEntry(entries.at(-1)), parseQuickEntry(part));
+    const startsEntry = areSeparateEntries(entries.at(-1), part);
     entries.push(startsEntry ? part : entries.pop() + conjunction + part);
   }
   return entries;
 }
 
-function areSeparateEntries(left, right) {
-  return right.quantity
+/** An amount between the names divides them, unlike that of "tomato and basil soup 600 g". */
+function areSeparateEntries(leftText, rightText) {
+  const [left, right] = [leftText, rightText].map(parseQuickEntry);
+  const areNamesAdjacent =
+    leftText.endsWith(left.name.split(" ").at(-1)) &&
+    rightText.startsWith(right.name.split(" ")[0]);
+  return right.quantity && !areNamesAdjacent
     ? matchFood(left.name).food !== null
     : areSeparateFoods(left.name, right.name);
 }

@@ -63,6 +63,11 @@ test.each([
   ["quarter of a cabbage", "cabbage", "0.25", "pcs"],
   ["2 12 inch pizzas", "12 inch pizzas", "2", "pcs"],
   ["２\u00a0l\u00a0mi\u200blk", "milk", "2", "l"],
+  ["a loaf", "loaf", "1", "pcs"],
+  ["bag of potatoes 2.5kg", "potatoes", "2.5", "kg"],
+  ["Kronenbourg 1664 440ml", "Kronenbourg 1664", "440", "ml"],
+  ["a little gem lettuce", "little gem lettuce", "1", "pcs"],
+  ["lasagne (2 portions)", "lasagne portions", "2", "pcs"],
   ["2 “3 Musketeers”", "3 Musketeers", "2", "pcs"],
 ])("'%s' is %s, %s %s", (text, name, quantity, unit) => {
   expect(parseQuickEntry(text)).toEqual({ name, quantity, unit });
@@ -81,6 +86,10 @@ test.each([
   "28 day aged steak",
   "parmesan 24 months",
   "half fat crème fraîche",
+  "half price ham",
+  "quarter pounder burgers",
+  "penne n.73",
+  "fillet beef",
   "A2 milk",
   "Capri Sun",
   "cake for Saturday",
@@ -112,6 +121,7 @@ test.each([
   ["400g pack of 6 sausages", "amount_unclear"],
   ["sausages 6 pack 400g", "amount_unclear"],
   ["eggs 12/3", "amount_unclear"],
+  ["dark chocolate 85 100g", "amount_unclear"],
   ["2lmilk", "amount_unclear"],
   ["2 apples 3 bananas", "amount_unclear"],
 ])("'%s' keeps its text and reports %s", (text, errorCode) => {
@@ -159,7 +169,9 @@ test.each([
   ["Dairy:\n- [ ] milk\n☑ eggs", ["milk", "eggs"]],
   ["- milk - 6 eggs - bread", ["milk", "eggs", "bread"]],
   ["milk,\u00a02\u00a0l", ["milk"]],
-  ["milk/eggs", ["milk", "eggs"]],
+  ["milk, a loaf", ["milk", "loaf"]],
+  ["bread, 2 loaves", ["bread"]],
+  ["tomato and basil soup 600g", ["tomato and basil soup"]],
   ["milk, use by Friday, eggs", ["milk", "eggs"]],
   ["2 onions, chopped, milk", ["onions, chopped", "milk"]],
   ["tomatoes (red, ripe), milk", ["tomatoes (red, ripe)", "milk"]],
@@ -181,6 +193,11 @@ test.each([
   "sweet and sour chicken",
   "ripe and ready avocados",
   "coffee and walnut cake",
+  "battered fish and chips",
+  "cheddar with onion and chives",
+  "yoghurt - strawberry",
+  "crisps - cheese and onion",
+  "chicken/beef stock",
 ])("'%s' is one food", (text) => {
   expect(parseQuickEntryList(text)).toEqual([{ name: text }]);
 });
@@ -196,6 +213,8 @@ test.each([
   "garlic and tomato puree",
   "lettuce and cherry tomatoes",
   "ham and 2 cheese sandwiches",
+  "ham 200g and cheese sandwiches x2",
+  "milk and eggs x6",
 ])("'%s' is two foods", (text) => {
   expect(parseQuickEntryList(text)).toHaveLength(2);
 });

@@ -6,7 +6,7 @@ import { hasUnreadNumber, startsWithNameNumber } from "./nameNumbers";
 import { addQuantities, getBaseUnit, parseQuantity } from "./quantity";
 
 const NUMBER = `(?<number>${NUMERAL}|${NUMBER_WORD})(?<extraHalf> and (?:a half|1/2))?`;
-const TERM_END = "(?: ?[x×*] ?(?=\\d)| ?x(?: |$)| ?[×*] ?|\\.? of |\\.?,? |$)";
+const TERM_END = "(?: ?[x×*] ?(?=\\d)| ?x(?: |$)| ?[×*] ?|\\.? of |\\.?,? |\\.?$)";
 const TERM_PATTERNS = [
   `^${NUMBER}(?:[ -]?(?<measure>${MEASURE}))?${TERM_END}`,
   `^\\((?<number>${NUMERAL})[ -]?(?<measure>${MEASURE})\\.?\\)${TERM_END}`,
@@ -34,13 +34,17 @@ const MIN_IMPLICIT_MEASURE = 100;
 export function splitAmount(text) {
   const leading = readTerms(separateCount(text));
   if (leading.rest === "") {
-    return { errorCode: "name_required" };
+    // The measure of "2 loaves" is also the food.
+    const name = text.split(" ").at(-1);
+    return findFood(name)
+      ? { name, ...multiplyTerms(leading.terms) }
+      : { errorCode: "name_required" };
   }
   const trailing = readTrailingTerms(leading.rest);
   if (hasUnreadNumber(trailing.name)) {
     return UNCLEAR_AMOUNT;
   }
-  if (leading.terms.length > 0 && trailing.terms.some(({ measure }) => measure)) {
+  if (!leading.terms.every(isSingleItem) && trailing.terms.some(({ measure }) => measure)) {
     // In "6 sausages 400 g" the weight could be of one or of all, so it stays in the name.
     return leading.terms.some(isSize)
       ? UNCLEAR_AMOUNT
@@ -90,13 +94,18 @@ function readTrailingTerms(text) {
     const amountText = text.slice(index + gap.length);
     const { terms, rest } = readTerms(gap.endsWith("(") ? amountText.replace(")", "") : amountText);
     const isAmount = terms.some(isSize)
-      ? !mentionsFood(rest) && !rest.includes('"')
+      ? isTrailingSize(terms, rest)
       : hasUnreadNumber(text) && isTrailingCount(terms, rest);
     if (isAmount) {
       return { name: `${text.slice(0, index)} ${rest}`.trim(), terms };
     }
   }
   return { name: text, terms: [] };
+}
+
+/** The first number of "Rioja 2019 75 cl" is no multiplier. */
+function isTrailingSize([firstTerm], rest) {
+  return !isPlainNumeral(firstTerm) && !mentionsFood(rest) && !rest.includes('"');
 }
 
 /** The numbers of "eggs 12/3" and "milk 1.50" could also be a date or a price. */
@@ -162,6 +171,11 @@ function getCountUnit(terms) {
   const isMultiple = Number(parseFactor({ number }).quantity) > 1;
   const isMultipack = isMultiple && (terms.length > 1 || SINGULAR_PACK_PATTERN.test(text));
   return measure?.unit === "pack" && !isMultipack ? "pack" : "pcs";
+}
+
+/** True for "1", "a" and "bag of". */
+function isSingleItem(term) {
+  return !isSize(term) && multiplyTerms([term]).quantity === "1";
 }
 
 /** True for a weight or a volume. */
