@@ -11,9 +11,10 @@ import { parseDateText } from "./typedDate";
  * name, the amount on the pack, the household's last entry of that name, and the catalog.
  *
  * @param {object} values See EMPTY_ENTRY_VALUES.
- * @param {{ today: string, findEntryByName: Function }} context
+ * @param {{ today: string, findEntryByName: Function, purchasedOn?: string }} context
+ *   `purchasedOn` replaces `today` as the default purchase date.
  */
-export function buildEntryIngredients(values, { today, findEntryByName }) {
+export function buildEntryIngredients(values, { today, findEntryByName, purchasedOn }) {
   const { detected } = values;
   const isEstimateChosen = values.estimatePolicy === "always";
   return parseEntryName(values).map((entry) => {
@@ -28,6 +29,7 @@ export function buildEntryIngredients(values, { today, findEntryByName }) {
       quantity: amount?.quantity,
       unit: amount?.unit,
       storage: entry.storage,
+      purchasedOn,
       ...typedDate,
       dateKind: values.dateKind ?? typedDate.dateKind,
       dateValue: values.dateValue ?? (isEstimateChosen ? null : typedDate.dateValue),

@@ -11,7 +11,7 @@ import { parseAmount } from "./typedAmount";
 import { parseDateText } from "./typedDate";
 
 export const TEXT_LIMITS = { name: 60, brand: 60, note: 500 };
-const MAX_LIST_TEXT_LENGTH = 1000;
+export const MAX_LIST_TEXT_LENGTH = 1000;
 // What a pack prints after its size: "14 oz (397 g)", "500 g ℮".
 const SIZE_REMARK_PATTERN = / ?\(.*| ?℮$| e$/;
 
@@ -27,6 +27,7 @@ export const EMPTY_ENTRY_VALUES = {
   unit: null,
   storage: null,
   purchasedOn: null,
+  openedOn: null,
   dateKind: null,
   dateValue: null,
   /** When an estimate replaces a stored printed date: "never", "ifOffered" or "always". */
@@ -59,10 +60,10 @@ export function isListKeptAsOne(values) {
 
 /** Returns the ingredient fields that the user set, other than the name and the date. */
 export function getChosenFields(values) {
-  const { category, unit, storage, purchasedOn, barcode, brand, note } = values;
+  const { category, unit, storage, purchasedOn, openedOn, barcode, brand, note } = values;
   const { quantity } = parseQuantity(values.quantity ?? "");
   return {
-    ...pickBy({ category, quantity, unit, storage, purchasedOn, barcode }),
+    ...pickBy({ category, quantity, unit, storage, purchasedOn, openedOn, barcode }),
     ...(brand !== null && { brand: brand.trim() || null }),
     ...(note !== null && { note: note.trim() || null }),
   };

@@ -1,5 +1,6 @@
 // A draft is `{ scanId, photoKey, purchasedOn, isMostlyUnsure?, rows }`. A row is `{ id, mark,
 // isChecked, cropKey, values }`, where `values` are those of the entry form. It is stored as JSON.
+import pickBy from "lodash/pickBy";
 import { v5 as deriveUuid } from "uuid";
 
 import { buildEntryIngredients } from "./entryIngredients";
@@ -63,9 +64,9 @@ export function reduceScanDraft(draft, action) {
 
 /** Returns the ingredient that saving `row` creates. See `buildEntryIngredients` for `context`. */
 export function buildRowIngredient(draft, row, context) {
-  const values = { ...row.values, purchasedOn: draft.purchasedOn };
-  const [ingredient] = buildEntryIngredients(values, context);
-  return { ...ingredient, source: "scan", scanId: draft.scanId, cropKey: row.cropKey };
+  const { scanId, purchasedOn } = draft;
+  const [ingredient] = buildEntryIngredients(row.values, { ...context, purchasedOn });
+  return { ...ingredient, source: "scan", scanId, cropKey: row.cropKey };
 }
 
 /** A row's ID becomes its ingredient's ID, so saving a draft twice cannot duplicate food. */
@@ -96,10 +97,9 @@ function listIdentityKeys({ barcode, foodId, name }) {
     .map(([field, value]) => `${field}:${value}`);
 }
 
-function buildAddedRow({ name, quantity = null, unit = null, dateText }, today) {
-  const { dateKind = null, dateValue = null } = dateText ? parseDateText(dateText, today) : {};
-  const typedValues = { name: quoteName(name), quantity, unit, dateKind, dateValue };
-  const values = { ...EMPTY_ENTRY_VALUES, ...typedValues };
+function buildAddedRow({ name, dateText, ...typedFields }, today) {
+  const dateFields = dateText && pickBy(parseDateText(dateText, today));
+  const values = { ...EMPTY_ENTRY_VALUES, name: quoteName(name), ...typedFields, ...dateFields };
   return { mark: "added", isChecked: true, cropKey: null, values };
 }
 

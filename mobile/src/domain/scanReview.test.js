@@ -98,6 +98,12 @@ test("correcting a name also corrects the food, the category and the estimate", 
   expect(listSavedFields(draft)).toMatchObject([{ ...SPINACH, dateValue: "2027-03-14" }]);
 });
 
+test("a purchase date typed into a row's name replaces that of the scan", () => {
+  const draft = editFirstRow(buildDraft([{}]), { name: "Milk bought yesterday" });
+
+  expect(listSavedFields(draft)).toMatchObject([{ purchasedOn: "2027-03-08" }]);
+});
+
 test("a corrected quantity may have a decimal comma", () => {
   const draft = editFirstRow(buildDraft([{}]), { quantity: "1,5" });
 
@@ -110,6 +116,18 @@ test("a missed food needs only its name", () => {
   const draft = reduceScanDraft(buildDraft([]), { type: "addRows", values });
 
   expect(listSavedFields(draft)).toMatchObject([SPINACH, { name: "Eggs", quantity: "4" }]);
+});
+
+test.each([
+  ["chicken in the freezer", { storage: "freezer" }],
+  ["chicken bought yesterday", { purchasedOn: "2027-03-08" }],
+  ["pesto opened yesterday", { openedOn: "2027-03-08" }],
+])("the missed food '%s' is saved with %j", (name, expectedFields) => {
+  const values = { ...EMPTY_ENTRY_VALUES, nameFormat: "list", name };
+
+  const draft = reduceScanDraft(buildDraft([]), { type: "addRows", values, today: TODAY });
+
+  expect(listSavedFields(draft)).toMatchObject([expectedFields]);
 });
 
 test("two packs of one food are two ingredients", () => {
