@@ -1,6 +1,7 @@
 import uniqBy from "lodash/uniqBy";
 
 import { getFood } from "./catalog";
+import { MAX_LIST_TEXT_LENGTH } from "./entryValues";
 import { suggestFoods } from "./foodMatching";
 import { getNameKey, normalizeText } from "./foodNames";
 import { normalizeEntryText, parseQuickEntryList, quoteName } from "./quickEntry";
@@ -17,7 +18,7 @@ const ENDS_WITH_SEPARATOR_PATTERN = /[,;\n] ?$/;
  * @returns {{ name, foodId, category, query: string, completedText: string }[]}
  */
 export function suggestNames(text, recentEntries) {
-  const location = locateLastName(normalizeEntryText(text));
+  const location = text.length <= MAX_LIST_TEXT_LENGTH && locateLastName(normalizeEntryText(text));
   if (!location) {
     return [];
   }

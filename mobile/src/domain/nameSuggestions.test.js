@@ -30,6 +30,10 @@ test("any text gives at most eight suggestions", () => {
   );
 });
 
+test("text that is too long to be saved gets no suggestions", () => {
+  expect(suggestNames("milk, ".repeat(200), [])).toEqual([]);
+});
+
 test("text without a name gets the same suggestions as no text", () => {
   const listNames = (text) => suggestNames(text, []).map(({ name }) => name);
 

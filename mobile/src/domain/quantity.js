@@ -17,7 +17,7 @@ const UNITS = {
   l: { baseUnit: "ml", size: 1000 },
 };
 
-const DECIMAL_PATTERN = /^-?(?:\d+[.,]?\d*|[.,]\d+)$/;
+const DECIMAL_PATTERN = /^-?(?:\d+(?:[.,]\d*)?|[.,]\d+)$/;
 const FRACTION_PATTERN = /^(?:(\d+) +)?(\d+) ?\/ ?([1-9]\d*)$/;
 // The comma of "1,000" is a thousands separator in some regions and a decimal mark in others.
 const AMBIGUOUS_PATTERN = /^[1-9]\d{0,2},\d{3}$/;
