@@ -19,9 +19,7 @@ const ACCOMPANIMENT_WORDS = ["in", "with", "without", "no", "for"];
 export function matchFood(text) {
   const stems = normalizeName(text.slice(0, MAX_TEXT_LENGTH)).split(" ");
   const { food, category } =
-    matchExactName(stems) ??
-    matchExactName(correctStems(stems, MIN_TYPO_LENGTH_IN_NAME)) ??
-    matchPhrases(stems);
+    matchExactName(stems) ?? matchMistypedName(stems) ?? matchPhrases(stems);
   return { food, category, storage: getCatalogRule({ foodId: food?.id, category }).storage };
 }
 
@@ -49,6 +47,19 @@ export function suggestFoods(prefix, limit) {
 function matchExactName(stems) {
   const food = findFoodByStems(stems);
   return food && { food, category: food.category };
+}
+
+function matchMistypedName(stems) {
+  const correctedStems = correctStems(stems, MIN_TYPO_LENGTH_IN_NAME);
+  return isOtherWord(stems.join(""), correctedStems.join(""))
+    ? null
+    : matchExactName(correctedStems);
+}
+
+/** With one letter replaced, the shortest words are usually real words too: "lamp" is not lamb. */
+function isOtherWord(word, correction) {
+  const isShort = [word, correction].every(({ length }) => length === MIN_TYPO_LENGTH_IN_NAME);
+  return isShort && Array.from(word).some((letter) => !correction.includes(letter));
 }
 
 function matchPhrases(stems) {

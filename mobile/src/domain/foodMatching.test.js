@@ -93,7 +93,7 @@ test.each([
   expect({ foodId: food?.id ?? null, ...match }).toEqual({ foodId, category, storage });
 });
 
-test.each(["zorblax", "fork", "constructor", "🥕", ""])("'%s' is unknown", (text) => {
+test.each(["zorblax", "fork", "lamp", "constructor", "🥕", ""])("'%s' is unknown", (text) => {
   expect(matchFood(text)).toEqual({ food: null, category: "other", storage: "fridge" });
 });
 
