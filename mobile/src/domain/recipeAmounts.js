@@ -72,9 +72,8 @@ function isCountedWhole({ foodId, quantity, unit }) {
 
 /** The precision that a person would enter: 1.75 carrots, but 2 chicken breasts. */
 function getUsageStep({ foodId }, value, unit) {
-  const packStep = value < 1 ? 0.05 : 0.25;
-  const pieceStep = value < 1 || isProduce(foodId) ? packStep : 1;
-  return { g: 1, ml: 1, kg: 0.001, l: 0.001, pcs: pieceStep, pack: packStep }[unit];
+  const pieceStep = value < 1 || isProduce(foodId) ? 0.25 : 1;
+  return { g: 1, ml: 1, kg: 0.001, l: 0.001, pcs: pieceStep, pack: 0.25 }[unit];
 }
 
 function isProduce(foodId) {

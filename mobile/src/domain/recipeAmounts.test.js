@@ -45,7 +45,7 @@ test.each([
 test.each([
   ["1 kg", "0.85"],
   ["500 g", "350"],
-  ["2 pack", "1.85"],
+  ["2 pack", "1.75"],
   ["100 g", "0"],
 ])("150 g of rice taken from %s leaves %s", (amount, expected) => {
   expect(listRemainders(buildRiceLine(), buildPacks(amount))).toEqual([expected]);
