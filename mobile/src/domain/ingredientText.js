@@ -1,7 +1,7 @@
 import { joinDetails, translate } from "@/constants/i18n";
 
 import { formatDaysLeft, formatInlineDay } from "./dateText";
-import { getDaysLeft } from "./expiry";
+import { getDaysLeft, hasDate } from "./expiry";
 import { formatQuantity } from "./quantity";
 
 /** "200 g · 2 days left, estimated" or "340 g · No date". */
@@ -13,6 +13,13 @@ export function describeStock(ingredient, today) {
 /** "Best before Thu 13 May". */
 export function describeDate({ dateKind, dateValue }, today) {
   return `${translate(`dateKind.${dateKind}`)} ${formatInlineDay(dateValue, today)}`;
+}
+
+/** "Best before Fri 14 May", "Use by tomorrow, estimated" or "No date". */
+export function describeFoodDate(food, today) {
+  return hasDate(food)
+    ? markIfEstimated(describeDate(food, today), food)
+    : translate("dateKind.none");
 }
 
 /** The subject of a message about `rows`: "Milk" or "3 items". */
