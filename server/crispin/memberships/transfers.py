@@ -24,8 +24,8 @@ def transfer_member(
     user.joined_household_at = timezone.now()
     user.save(update_fields=["household", "joined_household_at"])
     for household in (source, target):
-        publish_to_household(household.id, Topic.SYNC)
-        publish_to_household(household.id, Topic.HOUSEHOLD)
+        for topic in (Topic.SYNC, Topic.HOUSEHOLD, Topic.SHARING):
+            publish_to_household(household.id, topic)
     disconnect_user(user.id)
 
     if is_last_member:

@@ -1,4 +1,5 @@
 from functools import partial
+from unittest.mock import patch
 
 import pytest
 
@@ -134,3 +135,10 @@ def test_simultaneous_joins_cannot_exceed_the_member_limit(user, code):
     )
 
     assert sorted(response.status_code for response in responses) == [200, 409, 409]
+
+
+def test_members_are_told_to_refetch_the_listings_of_the_household(user, join_household):
+    with patch("crispin.memberships.transfers.publish_to_household") as publish_to_household:
+        join_household()
+
+    publish_to_household.assert_any_call(user.household_id, "sharing")
