@@ -3,7 +3,7 @@ from datetime import date, timedelta
 import pytest
 
 from crispin.common.model_server import InvalidModelOutputError
-from crispin.scans.recognizers.interface import PrintedDate
+from crispin.scans.recognizers.interface import PrintedDate, create_recognizer
 from crispin.scans.recognizers.model_output import parse_model_output
 from crispin.scans.recognizers.model_server import merge_pack_details
 from dev.recognition import SAMPLE_DIRECTORY
@@ -27,6 +27,14 @@ def parse_entries(*entries):
 
 def get_failure(client):
     return scan_photo(client, TINY_PHOTO)["error"], get_remaining_count(client)
+
+
+def test_missing_labeler_is_not_logged(settings, tmp_path, caplog):
+    settings.MODEL_DIRECTORY = tmp_path
+
+    create_recognizer().load_models()
+
+    assert "only text and barcodes" not in caplog.text
 
 
 def test_model_names_the_food_and_the_reader_supplies_date_and_barcode(client, model_server):

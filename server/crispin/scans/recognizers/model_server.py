@@ -9,6 +9,7 @@ from crispin.scans.recognizers.built_in import BuiltInRecognizer
 from crispin.scans.recognizers.interface import Recognition, RecognizedItem, ScanContext
 from crispin.scans.recognizers.items import is_same_food
 from crispin.scans.recognizers.model_output import PROMPT, SCHEMA, parse_model_output
+from crispin.scans.text.ocr import load_ocr_models
 from crispin.scans.text.photo_text import PhotoText
 
 # A larger image can fill a context of 4,096 tokens before the model has answered.
@@ -20,6 +21,9 @@ MIN_TIMEOUT_SECONDS = 0.1
 
 class ModelServerRecognizer(BuiltInRecognizer):
     """The model names the foods. Barcodes and dates come only from the built-in reader."""
+
+    def load_models(self) -> None:
+        load_ocr_models()
 
     def recognize_foods(self, image: Image.Image, context: ScanContext) -> Recognition:
         text = PhotoText(image, context)
