@@ -11,7 +11,7 @@ import { isStorageText, splitStorage } from "./typedStorage";
 // Room for the longest valid name with an amount and a date; bounds the work for pasted text.
 const MAX_ENTRY_LENGTH = 120;
 
-const LINE_SEPARATOR_PATTERN = /[\n;•]/;
+const LINE_SEPARATOR_PATTERN = /[\n;•]+/;
 const HEADING_PATTERN = /^.*: ?\n/gm;
 const ONE_LINE_DASH_LIST_PATTERN = /^[-–] .*$/;
 // A comma separates entries, except between two digits, in parentheses and in quotation marks.
@@ -19,7 +19,7 @@ const COMMA_PART_PATTERN = /(?:\([^()]*\)|(?<![^ ,])"[^"]*"|\d,(?=\d)|[^,])+/g;
 const CONJUNCTION_PATTERN = /( and | ?[&+] ?|(?<=[a-z]{3})\. )/i;
 // What a pasted or dictated list puts before and after an entry: "- [ ] milk", "2. eggs", "and tea."
 const LIST_MARKER_PATTERN =
-  /^(?:[-–—*+&·‣⁃■-◿☐-☒✓✔✅\ufe0f]|\[[ x]?\]|\d\d?(?:[.)](?!\d)| -(?= \D))|and | )+|[.!? ]+$/gi;
+  /^(?:[-–—*+&·‣⁃■-◿☐-☒✓✔✅\ufe0f]|\[[ x]?\]|\d\d?[.)](?!\d)|and | )+|[.!? ]+$/gi;
 const FILLER_PATTERN =
   /^(?:(?:buy|get|need|some|about|around|roughly|approx\.?|a (?:bit|lot) of|a little(?! gem)) |~ ?)+(?=.)/i;
 const PORTION_PATTERN = new RegExp(`^(${PORTION}) (.+)$`, "i");
@@ -65,6 +65,7 @@ export function parseQuickEntryList(text) {
   return replaceInlineBullets(normalizeEntryText(text))
     .replace(HEADING_PATTERN, "")
     .split(LINE_SEPARATOR_PATTERN)
+    .map(removeLineNumber)
     .flatMap(splitAtCommas)
     .flatMap(splitAtConjunctions)
     .map(parseQuickEntry)
@@ -91,6 +92,11 @@ export function normalizeEntryText(text) {
 /** A dash separates the entries of "- milk - eggs", but not "yoghurt - strawberry". */
 function replaceInlineBullets(text) {
   return ONE_LINE_DASH_LIST_PATTERN.test(text) ? text.replace(/ [-–] /g, ", ") : text;
+}
+
+/** The number of "3 - eggs" is a list marker on the third line, and otherwise a count. */
+function removeLineNumber(line, index) {
+  return line.replace(new RegExp(`^${index + 1} - (?=\\D)`), "");
 }
 
 function splitDetails(text) {

@@ -66,6 +66,8 @@ test.each([
   ["a loaf", "loaf", "1", "pcs"],
   ["bag of potatoes 2.5kg", "potatoes", "2.5", "kg"],
   ["Kronenbourg 1664 440ml", "Kronenbourg 1664", "440", "ml"],
+  ["spaghetti no 5 500g", "spaghetti no 5", "500", "g"],
+  ["cola 6 330ml cans", "cola cans", "1980", "ml"],
   ["a little gem lettuce", "little gem lettuce", "1", "pcs"],
   ["lasagne (2 portions)", "lasagne portions", "2", "pcs"],
   ["2 “3 Musketeers”", "3 Musketeers", "2", "pcs"],
@@ -149,6 +151,13 @@ test("a list splits at separators but not at a decimal comma", () => {
     { name: "eggs", quantity: "6", unit: "pcs" },
     { name: "rice", quantity: "1.5", unit: "kg" },
     { name: "bread" },
+  ]);
+});
+
+test("a number before a dash is a count unless it numbers its line", () => {
+  expect(parseQuickEntryList("1 - milk\n10 - eggs")).toEqual([
+    { name: "milk" },
+    { name: "eggs", quantity: "10", unit: "pcs" },
   ]);
 });
 

@@ -6,7 +6,7 @@ import { hasUnreadNumber, startsWithNameNumber } from "./nameNumbers";
 import { addQuantities, getBaseUnit, parseQuantity } from "./quantity";
 
 const NUMBER = `(?<number>${NUMERAL}|${NUMBER_WORD})(?<extraHalf> and (?:a half|1/2))?`;
-const TERM_END = "(?: ?[x×*] ?(?=\\d)| ?x(?: |$)| ?[×*] ?|\\.? of |\\.?,? |\\.?$)";
+const TERM_END = "(?: ?[x×*] ?(?=\\d)| ?x(?: |$)| ?[×*] ?|\\.? of | [-–] (?=\\D)|\\.?,? |\\.?$)";
 const TERM_PATTERNS = [
   `^${NUMBER}(?:[ -]?(?<measure>${MEASURE}))?${TERM_END}`,
   `^\\((?<number>${NUMERAL})[ -]?(?<measure>${MEASURE})\\.?\\)${TERM_END}`,
@@ -26,6 +26,7 @@ const WORD_GAP_PATTERN = /[ ,:–-]* \(?|(?<!\d)[,:]/g;
 const UNCLEAR_AMOUNT = { errorCode: "amount_unclear" };
 // From this number on, "500 mince" is a weight or a volume and not a count.
 const MIN_IMPLICIT_MEASURE = 100;
+const MAX_MULTIPACK_COUNT = 24;
 
 /**
  * Separates the amount before or after a name.
@@ -91,21 +92,26 @@ function matchTerm(text) {
 /** Finds the amount after a name: "milk (2 l)", "eggs, box of 6", "cheddar 400 g mature". */
 function readTrailingTerms(text) {
   for (const { 0: gap, index } of text.matchAll(WORD_GAP_PATTERN)) {
+    const name = text.slice(0, index);
     const amountText = text.slice(index + gap.length);
     const { terms, rest } = readTerms(gap.endsWith("(") ? amountText.replace(")", "") : amountText);
     const isAmount = terms.some(isSize)
-      ? isTrailingSize(terms, rest)
+      ? isTrailingSize(name, terms, rest)
       : hasUnreadNumber(text) && isTrailingCount(terms, rest);
     if (isAmount) {
-      return { name: `${text.slice(0, index)} ${rest}`.trim(), terms };
+      return { name: `${name} ${rest}`.trim(), terms };
     }
   }
   return { name: text, terms: [] };
 }
 
-/** The first number of "Rioja 2019 75 cl" is no multiplier. */
-function isTrailingSize([firstTerm], rest) {
-  return !isPlainNumeral(firstTerm) && !mentionsFood(rest) && !rest.includes('"');
+/** The first number multiplies in "cola 6 330 ml", but not in "Heinz 57 400 g" or "no 5 500 g". */
+function isTrailingSize(name, [firstTerm], rest) {
+  const { number } = firstTerm;
+  const startsInName =
+    isPlainNumeral(firstTerm) &&
+    (Number(number) > MAX_MULTIPACK_COUNT || !hasUnreadNumber(`${name} ${number}`));
+  return !startsInName && !mentionsFood(rest) && !rest.includes('"');
 }
 
 /** The numbers of "eggs 12/3" and "milk 1.50" could also be a date or a price. */

@@ -97,7 +97,7 @@ function simplifyDateText(text) {
   return text
     .toLowerCase()
     .replace(/\b(?:on|the|of|this|date)\b|(?<=\d)(?:st|nd|rd|th)|(?<=sep)t\b/g, "")
-    .replace(/[-./: ]+|(?<=\d)(?=[a-z])/g, " ")
+    .replace(/[-.,/: ]+|(?<=\d)(?=[a-z])/g, " ")
     .trim()
     .replace(new RegExp(`^${WEEKDAY} `), "")
     .replace(/^((?:\d\d?|[a-z]+) \w+) (\d\d)$/, "$1 20$2");
