@@ -3,10 +3,10 @@ import { useState } from "react";
 import { v4 as generateUuid } from "uuid";
 
 import { createListing, relistListing, updateListing } from "@/api/listings";
+import { useSyncEngine } from "@/contexts/SyncContext";
 import { buildOffer, getFormMode } from "@/domain/listingForm";
 import { getListingQueryKey, SHARING_QUERY_KEY } from "@/hooks/queries/sharing";
 import { useIsPending } from "@/hooks/sync/rows";
-import { useSyncActions } from "@/hooks/sync/useSyncActions";
 import { usePhotoUpload } from "@/hooks/usePhotoUpload";
 
 const SAVE_FUNCTIONS = { create: createListing, edit: updateListing, relist: relistListing };
@@ -15,7 +15,7 @@ const SAVE_FUNCTIONS = { create: createListing, edit: updateListing, relist: rel
 export function useSaveListing({ source, onPhotoUploaded }) {
   const queryClient = useQueryClient();
   const { uploadPhoto } = usePhotoUpload();
-  const { syncNow } = useSyncActions();
+  const { flushQueue } = useSyncEngine();
   const ingredientId = source.ingredient?.id;
   const isIngredientPending = useIsPending(ingredientId);
   // One ID for every attempt, so that retrying after a lost response posts nothing twice.
@@ -34,7 +34,7 @@ export function useSaveListing({ source, onPhotoUploaded }) {
     const photoKey = await getPhotoKey(values.photo);
     // The server copies the food from its own row of the ingredient.
     if (isIngredientPending) {
-      await syncNow();
+      await flushQueue();
     }
     const offer = { ...buildOffer(values, source), ingredientId, photoKey, areaCell };
     return SAVE_FUNCTIONS[getFormMode(source)](listingId, offer);

@@ -8,9 +8,11 @@ import {
   HOME_CELL,
   PRIYA,
 } from "@tests/builders/sharing";
+import { queueChanges } from "@tests/fakes/sync";
 import { advanceTime, listRequestBodies, renderApp } from "@tests/renderApp";
 
 import { getAreaCell } from "@/domain/areaCell";
+import { buildIngredientChange } from "@/domain/ingredientChanges";
 import { navigationRef } from "@/navigation/RootStack";
 
 const SHARE_TAB = ["Tabs", { screen: "Share" }];
@@ -95,6 +97,23 @@ test("after a failed upload, the same form posts on the next try", async () => {
   expect(listRequestBodies(api, "post", "/listings")).toMatchObject([
     { title: "Milk", quantity: "1", description: "Unopened", photoKey: "photo" },
   ]);
+});
+
+test("food whose edit failed to sync is not listed", async () => {
+  const milk = buildIngredient();
+  const { api } = await renderApp({
+    profile: { homeCell: HOME_CELL },
+    ingredients: [milk],
+    route: ["ListingForm", { ingredientId: milk.id }],
+    configure({ api }) {
+      api.onPost("/sync").reply(400, { code: "bad_request" });
+      return queueChanges([buildIngredientChange(milk, { storage: "freezer" })]);
+    },
+  });
+
+  await pressButton("Post listing");
+
+  expect(listRequestBodies(api, "post", "/listings")).toEqual([]);
 });
 
 test("the server's error for the window shows beside its field", async () => {
