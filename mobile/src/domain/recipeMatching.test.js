@@ -97,10 +97,15 @@ test("staples and optional extras are never missing", () => {
   expect(matchLines(lines, []).missingLines).toEqual([]);
 });
 
-test("another kind of the food is used only without the named one", () => {
-  const [cheddar, gouda] = ["cheddar", "gouda"].map((foodId) => buildIngredient({ foodId }));
+test("another kind of the food replaces the named one", () => {
+  const gouda = buildIngredient({ foodId: "gouda" });
 
   expect(matchLines([CHEDDAR_LINE], [gouda]).ownedLines[0].packs).toEqual([gouda]);
+});
+
+test("another kind of the food is not used beside the named one", () => {
+  const [cheddar, gouda] = ["cheddar", "gouda"].map((foodId) => buildIngredient({ foodId }));
+
   expect(matchLines([CHEDDAR_LINE], [gouda, cheddar]).ownedLines[0].packs).toEqual([cheddar]);
 });
 
