@@ -40,7 +40,8 @@ export function createSyncEngine({
   }
 
   /**
-   * Resolves to a function that undoes `changes`, once they are stored and shown.
+   * Resolves to a function that undoes `changes`, once they are stored and shown. Rejects, having
+   * changed nothing, if the phone cannot store them.
    *
    * @param {import("./changes").Change[]} changes
    */

@@ -1,10 +1,10 @@
 import { useState } from "react";
 
-import { useSyncActions } from "@/hooks/sync/useSyncActions";
+import { useSyncEngine } from "@/contexts/SyncContext";
 
 /** `isSyncing` ignores background syncs, so a spinner shows only when the user asked for one. */
 export function useManualSync() {
-  const { syncNow } = useSyncActions();
+  const { syncNow } = useSyncEngine();
   const [isSyncing, setIsSyncing] = useState(false);
 
   async function startSync() {

@@ -3,14 +3,14 @@ import { useMemo } from "react";
 import { translate } from "@/constants/i18n";
 import { useServices } from "@/contexts/ServicesContext";
 import { useSnackbar } from "@/contexts/SnackbarContext";
+import { useSyncEngine } from "@/contexts/SyncContext";
 import { describeRows } from "@/domain/ingredientText";
 import { buildShoppingChanges, buildShoppingRemovals } from "@/domain/shoppingChanges";
 import { useApplyWithUndo } from "@/hooks/sync/useApplyWithUndo";
-import { useSyncActions } from "@/hooks/sync/useSyncActions";
 
 /** The result is stable, so that it does not re-render rows. */
 export function useShoppingActions() {
-  const { applyChanges } = useSyncActions();
+  const { applyChanges } = useSyncEngine();
   const applyWithUndo = useApplyWithUndo();
   const { showError } = useSnackbar();
   const { haptics } = useServices();

@@ -1,15 +1,14 @@
 import { useCallback } from "react";
 
 import { useSnackbar } from "@/contexts/SnackbarContext";
-
-import { useSyncActions } from "./useSyncActions";
+import { useSyncEngine } from "@/contexts/SyncContext";
 
 /**
  * Returns `applyWithUndo(changes, message, onUndone?)`, which shows `message` with Undo and
  * resolves to true, or shows the storage error and resolves to false.
  */
 export function useApplyWithUndo() {
-  const { applyChanges } = useSyncActions();
+  const { applyChanges } = useSyncEngine();
   const { showSuccess, showError } = useSnackbar();
 
   return useCallback(
