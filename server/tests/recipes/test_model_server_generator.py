@@ -1,5 +1,6 @@
 import json
 
+import httpx
 import pytest
 from django.db import connection
 
@@ -157,11 +158,11 @@ def test_failed_generation_is_refunded(client, model_server):
 def test_no_database_connection_is_held_while_the_model_answers(client, monkeypatch):
     held_connections = []
 
-    def record_connection(**arguments):
+    def record_connection(*args, **kwargs):
         held_connections.append(connection.connection)
-        return {"recipes": [build_entry("Omelette")]}
+        raise httpx.ConnectError("No model server is running.")
 
-    monkeypatch.setattr("crispin.recipes.generators.model_server.request_json", record_connection)
+    monkeypatch.setattr(httpx, "post", record_connection)
 
     post_suggestion(client)
 

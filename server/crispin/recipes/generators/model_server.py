@@ -2,7 +2,6 @@ from typing import Any
 
 from crispin.catalog.foods import load_foods
 from crispin.catalog.names import normalize_name
-from crispin.common.database import release_connection
 from crispin.common.model_server import InvalidModelOutputError, request_json
 from crispin.recipes.amounts import Amount
 from crispin.recipes.choices import RecipeUnit
@@ -31,7 +30,6 @@ class ModelServerGenerator:
     """Asks the operator's model server, and keeps only the recipes that pass every check."""
 
     def generate_recipes(self, request: GenerationRequest) -> GenerationResult:
-        release_connection()
         output = request_json(
             prompt=build_prompt(request), schema=OUTPUT_SCHEMA, timeout_seconds=TIMEOUT_SECONDS
         )
