@@ -2,7 +2,7 @@
 
 SPECTACULAR_SETTINGS = {
     "TITLE": "Crispin API",
-    "VERSION": "1.0.0",
+    "VERSION": "1.1.0",
     "COMPONENT_SPLIT_REQUEST": True,
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     # Enums are named after their field. These field names are ambiguous or used by several enums.
