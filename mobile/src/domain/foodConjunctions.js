@@ -5,6 +5,7 @@ import { belongsToAny } from "./catalog";
 import { findFood } from "./foodIndex";
 import { matchFood, mentionsFood } from "./foodMatching";
 import { normalizeName, normalizeText } from "./foodNames";
+import { FLAVOURED_FOOD_IDS } from "./foodPhrases";
 
 const RAW_CATEGORIES = ["produce", "meat", "seafood", "eggs"];
 const SEASONING_CATEGORIES = ["dairy", "dry", "condiment"];
@@ -36,6 +37,9 @@ export function areSeparateFoods(leftName, rightName) {
   if (LEFTOVERS_PATTERN.test(leftName) && [...RAW_CATEGORIES, "dry"].includes(right.category)) {
     return false;
   }
+  if (endsWithFlavour(leftName) && canBeFlavour(right, rightName)) {
+    return false;
+  }
   const flavour = findFlavour(rightName, right);
   if (!flavour || !canBeFlavour(left, leftName)) {
     return true;
@@ -65,6 +69,13 @@ function findFlavour(name, food) {
   return range(1, words.length)
     .map((wordCount) => matchFood(words.slice(0, wordCount).join(" ")).food)
     .find((flavour) => flavour && !belongsToAny(food, [flavour.id]));
+}
+
+/** True for the "soup leek" of "soup leek and potato". */
+function endsWithFlavour(name) {
+  const words = normalizeText(name).split(" ");
+  const [first, last] = [words[0], words.at(-1)].map(findFood);
+  return FLAVOURED_FOOD_IDS.has(first?.id) && last !== null && !findFood(name);
 }
 
 /** A flavour is singular: "apples and orange juice" is a list. */

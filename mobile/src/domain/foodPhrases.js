@@ -5,7 +5,7 @@ import { findFoodByStems } from "./foodIndex";
 const MAX_PHRASE_LENGTH = 5;
 
 // Labels and lists often put the flavour of these foods last: "Yoghurt, strawberry".
-const FLAVOURED_FOOD_IDS = new Set([
+export const FLAVOURED_FOOD_IDS = new Set([
   "cereal",
   "crisps",
   "greek-yoghurt",

@@ -203,6 +203,7 @@ test.each([
   "ripe and ready avocados",
   "coffee and walnut cake",
   "battered fish and chips",
+  "pizza ham and pineapple",
   "cheddar with onion and chives",
   "yoghurt - strawberry",
   "crisps - cheese and onion",
@@ -224,6 +225,7 @@ test.each([
   "ham and 2 cheese sandwiches",
   "ham 200g and cheese sandwiches x2",
   "milk and eggs x6",
+  "pizza ham and milk",
 ])("'%s' is two foods", (text) => {
   expect(parseQuickEntryList(text)).toHaveLength(2);
 });
