@@ -1,5 +1,6 @@
 // `source` is `{ ingredient?, listing? }`: the food being offered, and the listing being edited.
 // Form values are JSON, so that they can be stored while the camera is open.
+import { isBefore } from "date-fns/isBefore";
 import pickBy from "lodash/pickBy";
 
 import { toCalendarDate } from "./dates";
@@ -23,7 +24,8 @@ export function getFormMode({ listing }) {
 export function buildDefaultValues({ ingredient, listing }, now) {
   const food = ingredient ?? listing;
   const photoKey = listing ? listing.photoKey : ingredient?.cropKey;
-  const { pickupFrom, pickupTo } = listing?.isLive ? listing : buildNewWindow(food, now);
+  const hasCurrentWindow = listing?.isLive && isBefore(now, listing.pickupTo);
+  const { pickupFrom, pickupTo } = hasCurrentWindow ? listing : buildNewWindow(food, now);
   return {
     title: listing?.title ?? ingredient?.name ?? "",
     quantity: ingredient ? getDefaultAmount(ingredient, listing) : (listing?.quantityText ?? ""),

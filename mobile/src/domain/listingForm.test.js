@@ -57,6 +57,12 @@ test("an edit may keep a start that has passed", () => {
   expect(getErrors({ listing: buildListing({ pickupFrom: getTimeIn(-5) }) })).toEqual({});
 });
 
+test("an edit after a missed pickup starts with a valid window", () => {
+  const pastWindow = { pickupFrom: getTimeIn(-5), pickupTo: getTimeIn(-2) };
+
+  expect(getErrors({ listing: buildListing({ state: "reserved", ...pastWindow }) })).toEqual({});
+});
+
 test("a part typed with a decimal comma is offered in the ingredient's unit", () => {
   const source = { ingredient: buildIngredient() };
 
