@@ -15,6 +15,7 @@ from crispin.realtime.events import get_household_group, get_user_group
 
 logger = logging.getLogger(__name__)
 
+NORMAL_CLOSURE_CODE = 1000
 SUBPROTOCOL = "bearer"
 
 
@@ -57,3 +58,5 @@ class EventConsumer(AsyncWebsocketConsumer):
 
     async def close_socket(self, message: dict[str, str]) -> None:
         await self.close()
+        # Stop now, because sending an event before the client confirms would raise an exception.
+        await self.websocket_disconnect({"code": NORMAL_CLOSURE_CODE})

@@ -28,7 +28,6 @@ class Topic(StrEnum):
     ALERTS = "alerts"
     CHAT = "chat"
     HOUSEHOLD = "household"
-    PROFILE = "profile"
     SCANS = "scans"
     SHARING = "sharing"
     SYNC = "sync"

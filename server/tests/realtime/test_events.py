@@ -55,6 +55,15 @@ async def test_disconnect_user_closes_the_socket(socket, user):
     assert (await socket.receive_output(timeout=10))["type"] == "websocket.close"
 
 
+async def test_no_event_follows_the_close_frame(socket, user):
+    await database_sync_to_async(disconnect_user)(user.id)
+    await socket.receive_output(timeout=10)
+
+    await database_sync_to_async(publish_to_users)([user.id], Topic.CHAT)
+
+    assert await socket.receive_nothing(timeout=1)
+
+
 async def test_frames_from_the_client_are_ignored(socket, user):
     await socket.send_to(text_data="not JSON")
 
