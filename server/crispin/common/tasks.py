@@ -9,7 +9,8 @@ from crispin.common.models import PendingTask, QuotaCounter
 PENDING_TASK_LIFETIME = timedelta(days=1)
 
 
-@shared_task
+# Runs that queued up while the workers were down would each publish every task again.
+@shared_task(expires=60)
 def republish_pending_tasks() -> None:
     """Recover the durable tasks that Redis did not accept or has lost."""
     PendingTask.objects.filter(created_at__lt=timezone.now() - PENDING_TASK_LIFETIME).delete()
