@@ -5,10 +5,10 @@ import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/themed/Icon";
 import { Text } from "@/components/themed/Text";
 import { Touchable } from "@/components/themed/Touchable";
+import { DOUBLE_TAP_INTERVAL_MS } from "@/constants/motion";
 import { useFontScale } from "@/hooks/useFontScale";
 
 const MIN_TILE_WIDTH = 64;
-const DOUBLE_TAP_INTERVAL_MS = 400;
 
 /** A row of `actions`, each `{ label, icon, onPress, disabled? }`. It wraps rather than clips. */
 export function ActionTiles({ actions }) {

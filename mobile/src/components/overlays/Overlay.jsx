@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useEffect } from "react";
 import { Keyboard, Pressable, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView, KeyboardController } from "react-native-keyboard-controller";
 
@@ -8,9 +8,8 @@ import { BACKDROP_COLOR } from "@/constants/colors";
 import { translate } from "@/constants/i18n";
 import { MAX_FONT_SCALE } from "@/constants/typography";
 
+import { DoubleTapGuard } from "./DoubleTapGuard";
 import { StackedModal } from "./StackedModal";
-
-const DOUBLE_TAP_TIMEOUT_MS = 300;
 
 /** The modal layer and backdrop of sheets and dialogs; it is open while mounted. */
 export function Overlay({ label, avoidsKeyboard = true, onClose, style, children }) {
@@ -58,16 +57,6 @@ export function Overlay({ label, avoidsKeyboard = true, onClose, style, children
       </FadeInView>
     </StackedModal>
   );
-}
-
-/** Intercepts the second tap of a double tap, which would close or even confirm the new overlay. */
-function DoubleTapGuard() {
-  const [isActive, setIsActive] = useState(true);
-  useEffect(() => {
-    const timeoutId = setTimeout(() => setIsActive(false), DOUBLE_TAP_TIMEOUT_MS);
-    return () => clearTimeout(timeoutId);
-  }, []);
-  return isActive && <View collapsable={false} style={StyleSheet.absoluteFill} />;
 }
 
 const styles = StyleSheet.create({

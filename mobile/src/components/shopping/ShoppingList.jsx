@@ -2,6 +2,7 @@ import { useMemo, useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { GroupedList } from "@/components/lists/GroupedList";
+import { DoubleTapGuard } from "@/components/overlays/DoubleTapGuard";
 import { SyncNotices } from "@/components/sync/SyncNotices";
 import { translate } from "@/constants/i18n";
 import { useToday } from "@/contexts/TodayContext";
@@ -44,6 +45,7 @@ export function ShoppingList({ items }) {
           />
         )}
       />
+      <DoubleTapGuard key={items.filter(({ checked }) => checked).length} />
       {editedItem && (
         <ShoppingItemSheet
           item={editedItem}

@@ -4,6 +4,7 @@ import { ButlerScene } from "@/components/artwork/ButlerScene";
 import { Screen } from "@/components/layout/Screen";
 import { NotificationExample } from "@/components/onboarding/NotificationExample";
 import { StepHeader } from "@/components/onboarding/StepHeader";
+import { DoubleTapGuard } from "@/components/overlays/DoubleTapGuard";
 import { ErrorNotice } from "@/components/states/ErrorNotice";
 import { StateView } from "@/components/states/StateView";
 import { Button } from "@/components/themed/Button";
@@ -38,6 +39,7 @@ export function AllowNotificationsScreen({ route }) {
         disabled={updateProfile.isPending}
         onPress={finishOnboarding}
       />
+      <DoubleTapGuard />
     </View>
   );
 

@@ -3,11 +3,11 @@ import { useState } from "react";
 import { Screen, ScreenScrollView } from "@/components/layout/Screen";
 import { StackHeader } from "@/components/layout/StackHeader";
 import { ConfirmDialog } from "@/components/overlays/ConfirmDialog";
+import { DoubleTapGuard } from "@/components/overlays/DoubleTapGuard";
 import { PurchaseDateCard } from "@/components/scan/PurchaseDateCard";
 import { ReviewSections } from "@/components/scan/ReviewSections";
 import { AddRowSheet, EditRowSheet } from "@/components/scan/ReviewSheets";
 import { ReviewSummary } from "@/components/scan/ReviewSummary";
-import { SaveReviewButton } from "@/components/scan/SaveReviewButton";
 import { Button } from "@/components/themed/Button";
 import { TextButton } from "@/components/themed/TextButton";
 import { translate } from "@/constants/i18n";
@@ -46,11 +46,23 @@ export function ScanReviewScreen({ navigation }) {
       onPress={() => setOverlay({ type: "retake" })}
     />
   );
+  const checkedCount = draft.rows.filter((row) => row.isChecked).length;
+  const saveButton = (
+    <>
+      <Button
+        label={translate("scanReview.save", { count: checkedCount })}
+        disabled={checkedCount === 0}
+        isLoading={review.isSaving}
+        onPress={review.saveDraft}
+      />
+      {overlay === null && <DoubleTapGuard />}
+    </>
+  );
 
   return (
     <Screen
       header={<StackHeader title={translate("scanReview.title")} trailing={retakeButton} />}
-      footer={<SaveReviewButton review={review} isCovered={overlay !== null} />}
+      footer={saveButton}
     >
       <ScreenScrollView>
         <ReviewSummary draft={draft} />
