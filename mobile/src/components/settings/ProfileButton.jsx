@@ -71,8 +71,7 @@ function ProfileMenu({ onClose }) {
 }
 
 function ModerationRow({ onPress }) {
-  const { data } = useCasesQuery();
-  const count = data ? data.listingCount + data.userCount : 0;
+  const count = useCasesQuery("all").data?.counts.all ?? 0;
   return (
     <ListRow
       icon="shield-account-outline"

@@ -187,3 +187,12 @@ test.each([
 
   expect(screen.queryAllByRole("button", { name: /^Moderation/ })).toHaveLength(expectedCount);
 });
+
+test("the Moderation entry counts the open cases", async () => {
+  const { api, user } = await renderApp({ profile: { role: "moderator" } });
+  api.onGet("/moderation/cases").reply(200, { cases: [], listingCount: 2, userCount: 1 });
+
+  await user.press(getButton("Profile"));
+
+  expect(await screen.findByText("Staff only · 3 open")).toBeOnTheScreen();
+});
