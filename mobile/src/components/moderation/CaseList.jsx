@@ -2,7 +2,6 @@ import { ScreenScrollView } from "@/components/layout/Screen";
 import { QueryFallback } from "@/components/states/QueryFallback";
 import { QueryRefreshControl } from "@/components/states/QueryRefreshControl";
 import { StateView } from "@/components/states/StateView";
-import { IconTile } from "@/components/themed/IconTile";
 import { Text } from "@/components/themed/Text";
 import { translate } from "@/constants/i18n";
 import { useCasesQuery } from "@/hooks/queries/moderation";
@@ -12,14 +11,21 @@ import { CaseCard } from "./CaseCard";
 export function CaseList({ filter }) {
   const query = useCasesQuery(filter);
   if (!query.data) {
-    return <QueryFallback query={query} offlineMessage={translate("moderation.offline")} />;
+    return (
+      <QueryFallback
+        query={query}
+        offlineMessage={translate("moderation.offline")}
+        hasButler={false}
+      />
+    );
   }
 
   const { cases, counts } = query.data;
   if (cases.length === 0) {
     return (
       <StateView
-        illustration={<IconTile icon="shield-check-outline" tone="success" size={96} />}
+        icon="shield-check-outline"
+        hasButler={false}
         title={translate("moderation.emptyTitle")}
         message={translate("moderation.emptyMessage")}
       />

@@ -2,7 +2,6 @@ import { PagedList } from "@/components/lists/PagedList";
 import { QueryFallback } from "@/components/states/QueryFallback";
 import { StateView } from "@/components/states/StateView";
 import { CardSlice } from "@/components/themed/Card";
-import { IconTile } from "@/components/themed/IconTile";
 import { InitialAvatar } from "@/components/themed/InitialAvatar";
 import { ListRow } from "@/components/themed/ListRow";
 import { translate } from "@/constants/i18n";
@@ -15,12 +14,19 @@ export function SuspensionList() {
   const query = useSuspendedUsersQuery();
   const users = query.data;
   if (!users) {
-    return <QueryFallback query={query} offlineMessage={translate("moderation.offline")} />;
+    return (
+      <QueryFallback
+        query={query}
+        offlineMessage={translate("moderation.offline")}
+        hasButler={false}
+      />
+    );
   }
   if (users.length === 0) {
     return (
       <StateView
-        illustration={<IconTile icon="account-check-outline" tone="success" size={96} />}
+        icon="account-check-outline"
+        hasButler={false}
         title={translate("moderation.noSuspensionsTitle")}
         message={translate("moderation.noSuspensionsMessage")}
       />

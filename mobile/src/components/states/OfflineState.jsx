@@ -8,14 +8,14 @@ import { translate } from "@/constants/i18n";
 import { StateView } from "./StateView";
 
 /** For a screen that has nothing to show without a connection. */
-export function OfflineState({ message }) {
+export function OfflineState(props) {
   const probe = useMutation({ mutationFn: probeConnection });
   return (
     <StateView
       pose="concerned"
       icon="cloud-off-outline"
       title={translate("states.offline")}
-      message={message}
+      {...props}
     >
       <Button
         label={translate("common.tryAgain")}

@@ -8,22 +8,27 @@ import { OfflineState } from "./OfflineState";
 import { StateView } from "./StateView";
 
 /** The offline, error or loading state of a `query` that has no data yet. */
-export function QueryFallback({ query, offlineMessage, placeholder = <ListPlaceholder /> }) {
+export function QueryFallback({
+  query,
+  offlineMessage,
+  hasButler,
+  placeholder = <ListPlaceholder />,
+}) {
   if (!useIsOnline()) {
-    return <OfflineState message={offlineMessage} />;
+    return <OfflineState message={offlineMessage} hasButler={hasButler} />;
   }
-  return query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : placeholder;
-}
-
-function ErrorState({ error, onRetry }) {
+  if (!query.error) {
+    return placeholder;
+  }
   return (
     <StateView
       pose="concerned"
       icon="alert-circle-outline"
       title={translate("states.error")}
-      message={getErrorMessage(error)}
+      message={getErrorMessage(query.error)}
+      hasButler={hasButler}
     >
-      <Button label={translate("common.tryAgain")} icon="refresh" onPress={() => onRetry()} />
+      <Button label={translate("common.tryAgain")} icon="refresh" onPress={() => query.refetch()} />
     </StateView>
   );
 }

@@ -1,13 +1,19 @@
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { ButlerScene } from "@/components/artwork/ButlerScene";
+import { IconTile } from "@/components/themed/IconTile";
 import { Text } from "@/components/themed/Text";
 
 /** An empty, error or unavailable state that fills its parent. `children` are its buttons. */
 export function StateView({
   pose,
   icon,
-  illustration = <ButlerScene pose={pose} icon={icon} />,
+  hasButler = true,
+  illustration = hasButler ? (
+    <ButlerScene pose={pose} icon={icon} />
+  ) : (
+    <IconTile icon={icon} size={96} />
+  ),
   title,
   message,
   children,
