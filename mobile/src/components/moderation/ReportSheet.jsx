@@ -55,6 +55,17 @@ export function ReportSheet({ target, onClose }) {
       title={translate(`report.title.${target.targetType}`)}
       subtitle={translate(`report.subtitle.${target.targetType}`)}
       hasChanges={formState.dirtyFields.comment}
+      footer={
+        <>
+          <ErrorNotice error={createReport.error} />
+          <Button
+            label={translate("report.send")}
+            disabled={!reason}
+            isLoading={createReport.isPending}
+            onPress={sendReport}
+          />
+        </>
+      }
       onClose={onClose}
     >
       <OptionList
@@ -70,13 +81,6 @@ export function ReportSheet({ target, onClose }) {
         label={translate("report.comment")}
         multiline
         characterLimit={MAX_COMMENT_LENGTH}
-      />
-      <ErrorNotice error={createReport.error} />
-      <Button
-        label={translate("report.send")}
-        disabled={!reason}
-        isLoading={createReport.isPending}
-        onPress={sendReport}
       />
     </Sheet>
   );

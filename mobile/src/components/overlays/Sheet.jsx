@@ -21,6 +21,7 @@ export function Sheet({
   subtitle,
   leading,
   trailing,
+  footer,
   hasChanges,
   onOpen,
   onClose,
@@ -53,7 +54,7 @@ export function Sheet({
         onChange={(index) => index === 0 && onOpen?.()}
         onClose={requestClose}
       >
-        <SheetScrollView contentStyle={styles.content}>
+        <SheetScrollView footer={footer}>
           <View style={styles.header}>
             {leading}
             <View style={styles.titles}>
@@ -90,7 +91,6 @@ const styles = StyleSheet.create({
     borderRadius: 2,
     opacity: 0.5,
   },
-  content: { gap: 12, paddingHorizontal: 20, paddingTop: 6 },
   header: { flexDirection: "row", alignItems: "center", gap: 12 },
   titles: { flex: 1 },
 });

@@ -2,7 +2,7 @@ import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { createServices } from "@tests/fakes/device";
 import { advanceTime } from "@tests/renderApp";
-import { ScrollView, TextInput } from "react-native";
+import { ScrollView, Text, TextInput } from "react-native";
 import { KeyboardController, KeyboardEvents } from "react-native-keyboard-controller";
 
 import { ServicesContext } from "@/contexts/ServicesContext";
@@ -47,11 +47,11 @@ function showKeyboard(height) {
 }
 
 /** Focuses an input of 50 dp at `y`, in a sheet that shows 700 dp, of which a keyboard covers 300. */
-async function focusInputAt(y) {
+async function focusInputAt(y, sheetProps) {
   jest.spyOn(TextInput.State, "currentlyFocusedInput").mockReturnValue({
     measureLayout: (ancestor, onSuccess) => onSuccess(0, y, 300, 50),
   });
-  renderSheet();
+  renderSheet(sheetProps);
   fireEvent(screen.getByText("Report"), "layout", { nativeEvent: { layout: { height: 700 } } });
   showKeyboard(300);
   await advanceTime(500);
@@ -61,6 +61,15 @@ test("an input under the keyboard scrolls above it", async () => {
   await focusInputAt(500);
 
   expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 190 });
+});
+
+test("an input also scrolls clear of the footer", async () => {
+  await focusInputAt(500, { footer: <Text>Send</Text> });
+
+  fireEvent(screen.getByText("Send"), "layout", { nativeEvent: { layout: { height: 60 } } });
+  await advanceTime(500);
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 250 });
 });
 
 test("an input above the keyboard does not scroll", async () => {

@@ -27,6 +27,14 @@ export function MarkCookedSheet({ form, onClose }) {
       title={useButlerLine("recipes.cooked.title")}
       subtitle={translate("recipes.cooked.question", { count: form.rows.length })}
       leading={<ButlerAvatar pose="happy" size={56} />}
+      footer={
+        <Button
+          label={translate("recipes.cooked.submit")}
+          icon="check"
+          disabled={!form.isValid}
+          onPress={handleSubmit}
+        />
+      }
       onClose={onClose}
     >
       {form.rows.map((row) => (
@@ -53,12 +61,6 @@ export function MarkCookedSheet({ form, onClose }) {
           onChange={form.setShouldRestock}
         />
       )}
-      <Button
-        label={translate("recipes.cooked.submit")}
-        icon="check"
-        disabled={!form.isValid}
-        onPress={handleSubmit}
-      />
       {dialogProps && <ConfirmDialog {...dialogProps} />}
     </Sheet>
   );

@@ -34,13 +34,13 @@ export function EditRowSheet({ review, row, onClose }) {
       trailing={<ReviewBadge mark={row.mark} />}
       onOpen={() => values.name === "" && form.setFocus("name")}
       hasChanges={form.formState.isDirty && !isValid}
+      footer={<Button label={translate("scanReview.keep")} icon="check" onPress={keepRow} />}
       onClose={() => (isValid ? finishEditing(row.isChecked) : onClose())}
     >
       <FormProvider {...form}>
         <NameField margin={SHEET_MARGIN} onSubmit={keepRow} />
         <IngredientFields ingredient={ingredient} margin={SHEET_MARGIN} />
       </FormProvider>
-      <Button label={translate("scanReview.keep")} icon="check" onPress={keepRow} />
     </Sheet>
   );
 }
