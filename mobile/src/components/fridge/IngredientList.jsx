@@ -10,6 +10,8 @@ import { SyncNotices } from "@/components/sync/SyncNotices";
 import { Chip, ChipRow } from "@/components/themed/Chip";
 import { translate } from "@/constants/i18n";
 import { STORAGE_ICONS } from "@/constants/icons";
+import { findIngredientListing } from "@/domain/listings";
+import { useHouseholdListings } from "@/hooks/queries/sharing";
 import { useIsOnline } from "@/hooks/useIsOnline";
 
 import { IngredientRow } from "./IngredientRow";
@@ -17,6 +19,7 @@ import { NoResults } from "./NoResults";
 
 export function IngredientList({ view, selection, actions }) {
   const navigation = useNavigation();
+  const listings = useHouseholdListings();
   const groups = useMemo(() => view.groups.map(buildListGroup), [view.groups]);
   const openDetail = useCallback(
     (ingredientId) => navigation.navigate("IngredientDetail", { ingredientId }),
@@ -32,6 +35,7 @@ export function IngredientList({ view, selection, actions }) {
       renderRow={(ingredient) => (
         <IngredientRow
           ingredient={ingredient}
+          listingState={findIngredientListing(listings, ingredient)?.state}
           actions={actions}
           isSelecting={selection.isSelecting}
           isSelected={selection.selectedIds.has(ingredient.id)}

@@ -20,7 +20,14 @@ const NO_SCROLL_ANCHORING = { disabled: true };
  * Synced rows in collapsible cards; pulling down syncs. A group is
  * `{ key, title, icon, rows, collapsedSummary?, footer? }`, and `collapsedGroups` a `useKeySet`.
  */
-export function GroupedList({ groups, collapsedGroups, renderRow, header, emptyState }) {
+export function GroupedList({
+  groups,
+  collapsedGroups,
+  renderRow,
+  dividerInset,
+  header,
+  emptyState,
+}) {
   const listRef = useRef(null);
   useScrollToTop(listRef);
   const { isSyncing, startSync } = useManualSync();
@@ -47,7 +54,7 @@ export function GroupedList({ groups, collapsedGroups, renderRow, header, emptyS
       );
     }
     return (
-      <CardSlice isLast={isLast} dividerInset={position === 1 ? 0 : undefined}>
+      <CardSlice isLast={isLast} dividerInset={position === 1 ? 0 : dividerInset}>
         {renderRow(row)}
       </CardSlice>
     );

@@ -1,18 +1,18 @@
 import { Text } from "@/components/themed/Text";
 import { translate } from "@/constants/i18n";
 
-/** The second line of a synced row. It ends with "Not synced" while the row has a queued change. */
-export function RowDetails({ text, isPending }) {
-  if (text === "" && !isPending) {
+/** The second line of a row: `text`, then a `highlight` such as "Not synced". */
+export function RowDetails({ text, highlight }) {
+  if (!text && !highlight) {
     return null;
   }
   return (
     <Text variant="bodySmall" color="onSurfaceVariant">
       {text}
-      {text !== "" && isPending && translate("common.detailSeparator")}
-      {isPending && (
+      {text && highlight && translate("common.detailSeparator")}
+      {highlight && (
         <Text variant="bodySmall" weight="bold" color="primary">
-          {translate("fridge.notSynced")}
+          {highlight}
         </Text>
       )}
     </Text>

@@ -35,6 +35,7 @@ export function ShoppingList({ items }) {
       <GroupedList
         groups={groups}
         collapsedGroups={collapsedGroups}
+        dividerInset={50}
         header={<SyncNotices style={styles.notices} />}
         renderRow={(item) => (
           <ShoppingRow

@@ -16,7 +16,7 @@ import { useFontScale } from "@/hooks/useFontScale";
 
 export const ShoppingRow = memo(function ShoppingRow({ item, homeStockText, actions, onEdit }) {
   const { id, name, checked } = item;
-  const isPending = useIsPending(id);
+  const pendingText = useIsPending(id) && translate("fridge.notSynced");
   const ownerName = useMemberName(item.ownerId);
   const hasLargeText = useFontScale() > LARGE_FONT_SCALE;
   const quantity = formatQuantity(item.quantity, item.unit);
@@ -53,9 +53,7 @@ export const ShoppingRow = memo(function ShoppingRow({ item, homeStockText, acti
         <Touchable
           role="checkbox"
           aria-checked={checked}
-          label={[name, quantity, details, isPending && translate("fridge.notSynced")]
-            .filter(Boolean)
-            .join(", ")}
+          label={[name, quantity, details, pendingText].filter(Boolean).join(", ")}
           onPress={toggle.onPress}
           onLongPress={() => onEdit(item)}
           style={styles.checkbox}
@@ -71,7 +69,7 @@ export const ShoppingRow = memo(function ShoppingRow({ item, homeStockText, acti
             >
               {name}
             </Text>
-            <RowDetails text={details} isPending={isPending} />
+            <RowDetails text={details} highlight={pendingText} />
           </View>
         </Touchable>
         <Touchable

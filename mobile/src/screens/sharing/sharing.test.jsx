@@ -265,6 +265,14 @@ describe("Listed food", () => {
     return () => listRequestBodies(api, "post", "/sync").flatMap((body) => body.changes);
   }
 
+  test("its fridge row says that it is offered", async () => {
+    const milk = buildIngredient();
+
+    await renderApp({ ingredients: [milk], listings: [{ ...OWN_LISTING, ingredientId: milk.id }] });
+
+    expect(await screen.findByText("Offered")).toBeOnTheScreen();
+  });
+
   test("Not now keeps the food", async () => {
     const listChanges = await pressUsedUp();
 
