@@ -1,26 +1,31 @@
-import clamp from "lodash/clamp";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { Box } from "@/components/themed/Box";
 import { Icon } from "@/components/themed/Icon";
-import { useFontScale } from "@/hooks/useFontScale";
 
 import { Butler } from "./Butler";
 
-/** The butler on a disc, for full-screen states. `children` are further positioned Stickers. */
+const SCENE_HEIGHT = 230;
+
+/**
+ * The butler on a disc, scaled to the height that its siblings leave. `children` are further
+ * positioned Stickers.
+ */
 export function ButlerScene({ butlerId, pose, icon, children }) {
-  // On a short screen, or with large text, the scene gives way to the text and the buttons.
-  const size = clamp((useWindowDimensions().height - 360 * useFontScale()) * 0.46, 96, 220);
+  const [height, setHeight] = useState(0);
   return (
-    <View style={{ width: size, height: size * 1.05 }}>
-      <Box background="primaryContainer" style={[styles.disc, { width: size, height: size }]} />
-      <Butler butlerId={butlerId} pose={pose} size={size * 0.95} style={styles.butler} />
-      {icon && (
-        <Sticker angle={-10} style={styles.iconSticker}>
-          <Icon name={icon} size={28} />
-        </Sticker>
-      )}
-      {children}
+    <View onLayout={(event) => setHeight(event.nativeEvent.layout.height)} style={styles.frame}>
+      <View style={[styles.scene, { transform: [{ scale: height / SCENE_HEIGHT }] }]}>
+        <Box background="primaryContainer" style={styles.disc} />
+        <Butler butlerId={butlerId} pose={pose} size={210} style={styles.butler} />
+        {icon && (
+          <Sticker angle={-10} style={styles.iconSticker}>
+            <Icon name={icon} size={28} />
+          </Sticker>
+        )}
+        {children}
+      </View>
     </View>
   );
 }
@@ -39,7 +44,9 @@ export function Sticker({ angle, style, children }) {
 }
 
 const styles = StyleSheet.create({
-  disc: { borderRadius: 999 },
+  frame: { width: 220, minHeight: 72, maxHeight: SCENE_HEIGHT, flexGrow: 1, pointerEvents: "none" },
+  scene: { position: "absolute", width: "100%", height: SCENE_HEIGHT, transformOrigin: "top" },
+  disc: { aspectRatio: 1, borderRadius: 999 },
   butler: { position: "absolute", bottom: 0, alignSelf: "center" },
   sticker: { position: "absolute", padding: 10, borderRadius: 14 },
   iconSticker: { top: "22%", right: "92%" },

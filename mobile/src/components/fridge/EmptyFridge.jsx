@@ -21,7 +21,7 @@ export function EmptyFridge() {
 }
 
 function EmptyFridgeScene() {
-  const size = Math.min(250, useWindowDimensions().height * 0.27);
+  const size = Math.min(250, useWindowDimensions().height * 0.4 - 100);
   return (
     <View style={[styles.scene, { width: size * 1.24, height: size }]}>
       <Box background="primaryContainer" style={[styles.disc, { width: size, height: size }]} />

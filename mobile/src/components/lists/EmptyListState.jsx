@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { QueryFallback } from "@/components/states/QueryFallback";
 import { SyncNotices } from "@/components/sync/SyncNotices";
-import { useSyncActions } from "@/hooks/sync/useSyncActions";
+import { useSyncEngine } from "@/contexts/SyncContext";
 import { useSyncStatus } from "@/hooks/sync/useSyncStatus";
 import { useButlerLine } from "@/hooks/useButler";
 
@@ -10,9 +10,9 @@ import { useButlerLine } from "@/hooks/useButler";
  * A synced list without rows. Until the first sync it is not known to be empty, so it shows the
  * loading, error or offline state instead of `children`.
  */
-export function EmptyListState({ notice, placeholder, children }) {
+export function EmptyListState({ notice, children, ...fallbackProps }) {
   const { hasSynced, error } = useSyncStatus();
-  const { syncNow } = useSyncActions();
+  const { syncNow } = useSyncEngine();
   const offlineMessage = useButlerLine("fridge.offlineLine");
 
   if (!hasSynced) {
@@ -20,7 +20,7 @@ export function EmptyListState({ notice, placeholder, children }) {
       <QueryFallback
         query={{ error, refetch: syncNow }}
         offlineMessage={offlineMessage}
-        placeholder={placeholder}
+        {...fallbackProps}
       />
     );
   }

@@ -41,7 +41,6 @@ export function NoIngredientsState() {
   );
 }
 
-// Anchored by their inner edges, so that they stay clear of the butler when the scene shrinks.
 const styles = StyleSheet.create({
   leftSticker: { top: "12%", right: "94%" },
   rightSticker: { top: "6%", left: "92%" },

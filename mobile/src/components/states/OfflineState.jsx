@@ -8,7 +8,7 @@ import { translate } from "@/constants/i18n";
 import { StateView } from "./StateView";
 
 /** For a screen that has nothing to show without a connection. */
-export function OfflineState(props) {
+export function OfflineState({ children, ...props }) {
   const probe = useMutation({ mutationFn: probeConnection });
   return (
     <StateView
@@ -24,6 +24,7 @@ export function OfflineState(props) {
         isLoading={probe.isPending}
         onPress={() => probe.mutate()}
       />
+      {children}
     </StateView>
   );
 }

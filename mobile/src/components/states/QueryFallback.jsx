@@ -12,10 +12,15 @@ export function QueryFallback({
   query,
   offlineMessage,
   hasButler,
+  alternativeAction,
   placeholder = <ListPlaceholder />,
 }) {
   if (!useIsOnline()) {
-    return <OfflineState message={offlineMessage} hasButler={hasButler} />;
+    return (
+      <OfflineState message={offlineMessage} hasButler={hasButler}>
+        {alternativeAction}
+      </OfflineState>
+    );
   }
   if (!query.error) {
     return placeholder;
@@ -29,6 +34,7 @@ export function QueryFallback({
       hasButler={hasButler}
     >
       <Button label={translate("common.tryAgain")} icon="refresh" onPress={() => query.refetch()} />
+      {alternativeAction}
     </StateView>
   );
 }

@@ -69,26 +69,27 @@ function EmptyFridgeScreen() {
   const navigation = useNavigation();
   const { hasSynced, error } = useSyncStatus();
   const isLoading = useIsOnline() && !hasSynced && !error;
-  const hasFirstSyncFailed = !hasSynced && !isLoading;
+  const addButton = (
+    <Button
+      variant="text"
+      label={translate("scan.addManually")}
+      icon="plus"
+      onPress={() => navigation.navigate("IngredientForm")}
+    />
+  );
 
   return (
     <Screen
       header={<TabHeader title={translate("tabs.Fridge")} />}
       floatingActions={isLoading && <AddFoodFloatingButtons />}
     >
-      <EmptyListState notice={<ScanDraftNotice />} placeholder={<FridgePlaceholder />}>
+      <EmptyListState
+        notice={<ScanDraftNotice />}
+        placeholder={<FridgePlaceholder />}
+        alternativeAction={addButton}
+      >
         <EmptyFridge />
       </EmptyListState>
-      {/* On a small phone, floating buttons would cover "Try again". */}
-      {hasFirstSyncFailed && (
-        <Button
-          isSmall
-          variant="text"
-          label={translate("scan.addManually")}
-          icon="plus"
-          onPress={() => navigation.navigate("IngredientForm")}
-        />
-      )}
     </Screen>
   );
 }

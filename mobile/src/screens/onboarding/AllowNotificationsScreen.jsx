@@ -52,10 +52,12 @@ export function AllowNotificationsScreen({ route }) {
     >
       <StateView
         illustration={
-          <View style={styles.illustration}>
+          <>
             <ButlerScene butlerId={butlerId} pose="happy" />
-            <NotificationExample time={time} />
-          </View>
+            <View style={styles.example}>
+              <NotificationExample time={time} />
+            </View>
+          </>
         }
         title={translate("onboarding.notificationsTitle")}
         message={translate("onboarding.notificationsMessage", { time })}
@@ -65,6 +67,6 @@ export function AllowNotificationsScreen({ route }) {
 }
 
 const styles = StyleSheet.create({
-  illustration: { alignSelf: "stretch", alignItems: "center", marginBottom: 16 },
+  example: { alignSelf: "stretch", marginBottom: 16 },
   buttons: { gap: 6, marginHorizontal: 8 },
 });
