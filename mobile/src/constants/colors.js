@@ -37,6 +37,7 @@ export const PALETTES = {
     onSummaryCard: "#FFFFFF",
     summaryRing: "#1287B1",
     summaryDisc: "#A9E2F6",
+    backdrop: "rgba(9, 22, 30, 0.5)",
   },
   dark: {
     background: "#0F1417",
@@ -75,10 +76,10 @@ export const PALETTES = {
     onSummaryCard: "#E9EFF2",
     summaryRing: "#1A7596",
     summaryDisc: "#A9E2F6",
+    backdrop: "rgba(0, 0, 0, 0.66)",
   },
 };
 
-export const BACKDROP_COLOR = "rgba(9, 22, 30, 0.5)";
 export const FLOATING_SHADOW = "0 6px 16px rgba(9, 22, 30, 0.18)";
 
 /** The palette keys of each tone's text and background. */

@@ -3,7 +3,7 @@ import { useEffect } from "react";
 import { useColorScheme } from "react-native";
 import { configureFonts, MD3DarkTheme, MD3LightTheme, PaperProvider } from "react-native-paper";
 
-import { BACKDROP_COLOR, PALETTES } from "@/constants/colors";
+import { PALETTES } from "@/constants/colors";
 import { TEXT_VARIANTS } from "@/constants/typography";
 import { useAppearanceStore } from "@/hooks/store/useAppearanceStore";
 
@@ -16,7 +16,7 @@ function buildTheme(baseTheme, palette) {
   );
   return {
     ...baseTheme,
-    colors: { ...baseTheme.colors, ...palette, backdrop: BACKDROP_COLOR, elevation },
+    colors: { ...baseTheme.colors, ...palette, elevation },
     fonts: configureFonts({ config: TEXT_VARIANTS }),
   };
 }

@@ -5,7 +5,7 @@ import { SweepLine, ViewfinderCorners } from "@/components/scan/Viewfinder";
 import { StateView } from "@/components/states/StateView";
 import { Button } from "@/components/themed/Button";
 import { IconButton } from "@/components/themed/IconButton";
-import { BACKDROP_COLOR } from "@/constants/colors";
+import { PALETTES } from "@/constants/colors";
 import { translate } from "@/constants/i18n";
 import { useServices } from "@/contexts/ServicesContext";
 
@@ -87,7 +87,7 @@ const styles = StyleSheet.create({
     height: 190,
     maxHeight: "70%",
     borderRadius: 16,
-    boxShadow: `0 0 0 1000px ${BACKDROP_COLOR}`,
+    boxShadow: `0 0 0 1000px ${PALETTES.light.backdrop}`,
   },
   sweepArea: { flex: 1, borderRadius: 16, overflow: "hidden" },
   torchButton: { position: "absolute", top: 12, right: 12 },

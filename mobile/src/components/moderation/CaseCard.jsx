@@ -65,7 +65,7 @@ export function CaseCard({ reportCase }) {
           subtitle={kind}
           reports={reports}
           // The sheet would cover the snackbar that shows the result.
-          actions={<CaseActions reportCase={reportCase} onConfirmed={closeDetails} />}
+          footer={<CaseActions reportCase={reportCase} onConfirmed={closeDetails} />}
           onClose={closeDetails}
         />
       )}

@@ -11,13 +11,12 @@ import { formatTimeAgo } from "@/domain/dateText";
 
 import { Quote } from "./Quote";
 
-export function ReportDetailsSheet({ reports, actions, ...sheetProps }) {
+export function ReportDetailsSheet({ reports, ...sheetProps }) {
   return (
     <Sheet {...sheetProps}>
       {reports.map((report) => (
         <ReportDetails key={report.id} report={report} />
       ))}
-      {actions}
     </Sheet>
   );
 }

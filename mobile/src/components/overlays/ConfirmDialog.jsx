@@ -53,8 +53,8 @@ export function ConfirmDialog({
 }
 
 const styles = StyleSheet.create({
-  layer: { alignItems: "center", justifyContent: "center", padding: 24 },
-  dialog: { width: "100%", maxWidth: 400, flexShrink: 1, borderRadius: 28, overflow: "hidden" },
+  layer: { alignItems: "center", justifyContent: "center", padding: 16 },
+  dialog: { width: "100%", maxWidth: 342, flexShrink: 1, borderRadius: 28, overflow: "hidden" },
   content: { gap: 8, padding: 22 },
   icon: { alignItems: "center", marginBottom: 8 },
   message: { marginBottom: 10 },

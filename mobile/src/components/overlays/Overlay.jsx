@@ -4,15 +4,16 @@ import { KeyboardAvoidingView, KeyboardController } from "react-native-keyboard-
 
 import { FadeInView } from "@/components/themed/Motion";
 import { MaxFontScaleContext } from "@/components/themed/Text";
-import { BACKDROP_COLOR } from "@/constants/colors";
 import { translate } from "@/constants/i18n";
 import { MAX_FONT_SCALE } from "@/constants/typography";
+import { useColors } from "@/hooks/useColors";
 
 import { DoubleTapGuard } from "./DoubleTapGuard";
 import { StackedModal } from "./StackedModal";
 
 /** The modal layer and backdrop of sheets and dialogs; it is open while mounted. */
 export function Overlay({ label, avoidsKeyboard = true, onClose, style, children }) {
+  const colors = useColors();
   useEffect(() => {
     Keyboard.dismiss();
   }, []);
@@ -28,7 +29,7 @@ export function Overlay({ label, avoidsKeyboard = true, onClose, style, children
 
   return (
     <StackedModal label={label} onClose={onClose}>
-      <FadeInView style={styles.backdrop}>
+      <FadeInView style={[styles.layer, { backgroundColor: colors.backdrop }]}>
         <Pressable
           role="button"
           aria-label={translate("common.close")}
@@ -60,6 +61,5 @@ export function Overlay({ label, avoidsKeyboard = true, onClose, style, children
 }
 
 const styles = StyleSheet.create({
-  backdrop: { flex: 1, backgroundColor: BACKDROP_COLOR },
   layer: { flex: 1 },
 });

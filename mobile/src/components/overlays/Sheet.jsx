@@ -91,6 +91,6 @@ const styles = StyleSheet.create({
     borderRadius: 2,
     opacity: 0.5,
   },
-  header: { flexDirection: "row", alignItems: "center", gap: 12 },
+  header: { flexDirection: "row", alignItems: "center", gap: 12, marginBottom: 6 },
   titles: { flex: 1 },
 });
