@@ -6,6 +6,7 @@ import { ListRow } from "@/components/themed/ListRow";
 import { translate } from "@/constants/i18n";
 import { useProfile } from "@/contexts/ProfileContext";
 import { useExportMutation, useSignOutMutation } from "@/hooks/queries/account";
+import { useScanDraft } from "@/hooks/scan/useScanDraft";
 import { useIsSuspended } from "@/hooks/sharing/useIsSuspended";
 import { useSyncStatus } from "@/hooks/sync/useSyncStatus";
 
@@ -78,6 +79,7 @@ export function AccountSettings() {
 /** Returns the icon, title and message of the question to ask before signing out, or null. */
 function useSignOutWarning() {
   const { pendingCount } = useSyncStatus();
+  const { draft } = useScanDraft();
   const isSuspended = useIsSuspended();
   if (isSuspended) {
     return {
@@ -91,6 +93,13 @@ function useSignOutWarning() {
       icon: "cloud-alert-outline",
       title: translate("signOut.title", { count: pendingCount }),
       message: translate("signOut.message"),
+    };
+  }
+  if (draft) {
+    return {
+      icon: "playlist-remove",
+      title: translate("signOut.scanTitle"),
+      message: translate("signOut.scanMessage"),
     };
   }
   return null;

@@ -34,6 +34,18 @@ test.each([
   expect(screen.queryByText("Take a photo")).not.toBeOnTheScreen();
 });
 
+test("signing out with an unsaved review asks first", async () => {
+  const { pressButton } = await takePhoto([{}]);
+  await screen.findByText("I found 2 items");
+  await pressButton("Back");
+  await pressButton("Profile");
+  await pressButton(/^Settings/);
+
+  await pressButton("Sign out");
+
+  expect(screen.getByText("A scan isn’t saved yet")).toBeOnTheScreen();
+});
+
 test("a photo without food asks for more light", async () => {
   await takePhoto([{ error: "no_food" }]);
 
