@@ -6,6 +6,7 @@ import { QueryRefreshControl } from "@/components/states/QueryRefreshControl";
 import { Button } from "@/components/themed/Button";
 import { translate } from "@/constants/i18n";
 import { useColors } from "@/hooks/useColors";
+import { useIsOnline } from "@/hooks/useIsOnline";
 
 // FlashList would otherwise keep the old first row in place and hide new rows above it.
 const NO_SCROLL_ANCHORING = { disabled: true };
@@ -34,11 +35,12 @@ export function PagedList({ query, ...props }) {
 
 function PageFooter({ query }) {
   const colors = useColors();
+  const isOnline = useIsOnline();
   if (query.isFetchingNextPage) {
     const label = translate("common.loading");
     return <ActivityIndicator aria-label={label} color={colors.primary} style={styles.footer} />;
   }
-  if (query.isError) {
+  if (query.isError && isOnline) {
     const retry = query.isFetchNextPageError ? query.fetchNextPage : query.refetch;
     return (
       <View style={styles.footer}>
@@ -53,7 +55,7 @@ function PageFooter({ query }) {
       <Button
         label={translate("common.showMore")}
         variant="text"
-        disabled={query.isPaused}
+        disabled={!isOnline}
         onPress={() => query.fetchNextPage()}
       />
     )

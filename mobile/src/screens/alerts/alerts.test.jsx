@@ -83,6 +83,17 @@ describe("inbox", () => {
     expect(await screen.findByRole("button", { name: "Alerts" })).toBeVisible();
   });
 
+  test("a request without a response shows one offline notice", async () => {
+    const { api, user } = await renderApp({ digests: [buildDigest({ ingredients: [milk] })] });
+    api.resetHandlers();
+    api.onAny().networkError();
+
+    await user.press(screen.getByRole("button", { name: /^Alerts/ }));
+    await advanceTime(5000);
+
+    expect(screen.getAllByText(/You’re offline/)).toHaveLength(1);
+  });
+
   test("a food that is gone shows what became of it", async () => {
     const digests = [buildDigest({ ingredients: [{ ...milk, status: "used" }] })];
 
