@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { FoodHero } from "@/components/artwork/FoodHero";
 import { ExpiryBadge } from "@/components/ingredients/ExpiryBadge";
-import { DetailScreen } from "@/components/layout/DetailScreen";
+import { DetailScreen, DetailTitle } from "@/components/layout/DetailScreen";
 import { ConfirmDialog } from "@/components/overlays/ConfirmDialog";
 import { RecipePrompt } from "@/components/recipes/RecipePrompt";
 import { LiveListingRow } from "@/components/sharing/LiveListingRow";
@@ -72,6 +72,7 @@ export function IngredientDetail({ ingredient, onRemove }) {
 
   return (
     <DetailScreen
+      title={ingredient.name}
       hero={
         <FoodHero
           food={ingredient}
@@ -139,9 +140,7 @@ function useControls({ ingredient, restriction, actions, onRemove }) {
 function IngredientHeading({ ingredient, status }) {
   return (
     <View style={styles.heading}>
-      <Text role="heading" variant="headlineMedium">
-        {ingredient.name}
-      </Text>
+      <DetailTitle title={ingredient.name} />
       <View style={styles.subheading}>
         <Text variant="bodyLarge" color="onSurfaceVariant">
           {joinDetails(
@@ -156,7 +155,7 @@ function IngredientHeading({ ingredient, status }) {
 }
 
 const styles = StyleSheet.create({
-  heading: { paddingHorizontal: 4, paddingBottom: 4 },
+  heading: { gap: 2, paddingHorizontal: 4, paddingBottom: 4 },
   subheading: {
     flexDirection: "row",
     flexWrap: "wrap",

@@ -3,23 +3,31 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Box } from "@/components/themed/Box";
+import { Text } from "@/components/themed/Text";
 
 import { Screen, ScreenScrollView } from "./Screen";
 import { BackButton } from "./StackHeader";
 
 const PANEL_RADIUS = 28;
 const TOOLBAR_HEIGHT = 60;
+const TITLE_BASELINE_OFFSET = 44;
+const MAX_LARGE_TITLE_LENGTH = 24;
 
-/** `hero` fills the header, under a rounded panel of `children`. `actions` sit at the top right. */
-export function DetailScreen({ hero, actions, footer, refreshControl, children }) {
+/**
+ * `hero` fills the header, under a rounded panel of `children`. The toolbar holds `actions`, and
+ * `title` once the panel's own has scrolled away.
+ */
+export function DetailScreen({ title, hero, actions, footer, refreshControl, children }) {
   const insets = useSafeAreaInsets();
   const heroHeight = Math.min(256, useWindowDimensions().height * 0.34);
   const toolbarHeight = insets.top + TOOLBAR_HEIGHT;
   const [isPanelUnderToolbar, setIsPanelUnderToolbar] = useState(false);
+  const [isTitleUnderToolbar, setIsTitleUnderToolbar] = useState(false);
 
   function handleScroll({ nativeEvent }) {
     const panelTop = heroHeight - PANEL_RADIUS - nativeEvent.contentOffset.y;
     setIsPanelUnderToolbar(panelTop < toolbarHeight);
+    setIsTitleUnderToolbar(panelTop + TITLE_BASELINE_OFFSET < toolbarHeight);
   }
 
   return (
@@ -36,12 +44,26 @@ export function DetailScreen({ hero, actions, footer, refreshControl, children }
       </ScreenScrollView>
       <Box
         background={isPanelUnderToolbar && "background"}
-        style={[styles.toolbar, { height: toolbarHeight }]}
+        style={[styles.toolbar, { height: toolbarHeight, paddingTop: insets.top }]}
       >
         <BackButton isOutlined />
+        {isTitleUnderToolbar && (
+          <Text aria-hidden variant="titleLarge" numberOfLines={1} style={styles.title}>
+            {title}
+          </Text>
+        )}
         <View style={styles.actions}>{actions}</View>
       </Box>
     </Screen>
+  );
+}
+
+export function DetailTitle({ title, style }) {
+  const variant = title.length > MAX_LARGE_TITLE_LENGTH ? "headlineSmall" : "headlineMedium";
+  return (
+    <Text role="heading" variant={variant} style={style}>
+      {title}
+    </Text>
   );
 }
 
@@ -59,12 +81,13 @@ const styles = StyleSheet.create({
     position: "absolute",
     top: 0,
     width: "100%",
-    alignItems: "flex-end",
+    alignItems: "center",
+    gap: 12,
     paddingHorizontal: 16,
-    paddingBottom: 8,
     flexDirection: "row",
     justifyContent: "space-between",
     pointerEvents: "box-none",
   },
+  title: { flex: 1 },
   actions: { flexDirection: "row", gap: 8 },
 });

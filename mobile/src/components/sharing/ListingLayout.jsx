@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { FoodHero } from "@/components/artwork/FoodHero";
-import { DetailScreen } from "@/components/layout/DetailScreen";
+import { DetailScreen, DetailTitle } from "@/components/layout/DetailScreen";
 import { OfflineNotice } from "@/components/states/OfflineState";
 import { QueryRefreshControl } from "@/components/states/QueryRefreshControl";
 import { Text } from "@/components/themed/Text";
@@ -17,15 +17,14 @@ export function ListingLayout({ query, summary, children, ...props }) {
   const listing = query.data;
   return (
     <DetailScreen
+      title={listing.title}
       hero={<FoodHero food={listing} photoKey={listing.photoKey} photoLabel={listing.title} />}
       refreshControl={<QueryRefreshControl query={query} />}
       {...props}
     >
       <View style={styles.introduction}>
         <View style={styles.titleRow}>
-          <Text role="heading" variant="headlineMedium" style={styles.title}>
-            {listing.title}
-          </Text>
+          <DetailTitle title={listing.title} style={styles.title} />
           <ListingBadge status={listing.state} />
         </View>
         {summary}

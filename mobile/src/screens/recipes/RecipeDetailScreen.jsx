@@ -32,6 +32,7 @@ export function RecipeDetailScreen({ route }) {
 
   return (
     <DetailScreen
+      title={recipe.title}
       hero={<DishArt {...describeRecipeArt(recipe)} />}
       footer={
         <RecipeActions
