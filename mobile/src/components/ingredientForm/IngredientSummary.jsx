@@ -3,7 +3,8 @@ import { StyleSheet, View } from "react-native";
 import { FoodTile } from "@/components/artwork/FoodTile";
 import { Text } from "@/components/themed/Text";
 import { useToday } from "@/contexts/TodayContext";
-import { describeEntryAmount, describeEntryDate } from "@/domain/entryText";
+import { describeEntryAmount } from "@/domain/entryText";
+import { describeFoodDate } from "@/domain/ingredientText";
 
 /** Every field of an ingredient that is not saved yet. `mark` and `trailing` end its lines. */
 export function IngredientSummary({ ingredient, mark, trailing }) {
@@ -24,7 +25,7 @@ export function IngredientSummary({ ingredient, mark, trailing }) {
               {describeEntryAmount(ingredient)}
             </Text>
             <Text variant="bodySmall" color="onSurfaceVariant">
-              {describeEntryDate(ingredient, today)}
+              {describeFoodDate(ingredient, today)}
             </Text>
           </View>
           {trailing}

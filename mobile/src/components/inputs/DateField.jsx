@@ -1,6 +1,7 @@
 import { parseISO } from "date-fns/parseISO";
 import { useState } from "react";
 
+import { translate } from "@/constants/i18n";
 import { useServices } from "@/contexts/ServicesContext";
 import { useToday } from "@/contexts/TodayContext";
 import { toCalendarDate } from "@/domain/dates";
@@ -16,6 +17,7 @@ export function DateField({ value, onChange, ...props }) {
       mode="date"
       icon="calendar-blank-outline"
       text={value ? formatDay(value, today) : ""}
+      placeholder={translate("dates.choose")}
       value={parseISO(value ?? today)}
       onChange={(date) => onChange(toCalendarDate(date))}
       {...props}
@@ -29,7 +31,17 @@ export function DateTimeField(props) {
   return <NativePickerField mode="datetime" icon="clock-outline" text={text} {...props} />;
 }
 
-function NativePickerField({ label, mode, value, minimumDate, maximumDate, onChange, ...props }) {
+/** `component` shows `label` and `text`, and opens the picker through `onPress`. */
+function NativePickerField({
+  component: Field = PickerField,
+  label,
+  mode,
+  value,
+  minimumDate,
+  maximumDate,
+  onChange,
+  ...props
+}) {
   const { DateTimePicker } = useServices();
   const [isOpen, setIsOpen] = useState(false);
 
@@ -40,7 +52,7 @@ function NativePickerField({ label, mode, value, minimumDate, maximumDate, onCha
 
   return (
     <>
-      <PickerField label={label} onPress={() => setIsOpen(true)} {...props} />
+      <Field label={label} onPress={() => setIsOpen(true)} {...props} />
       {isOpen && (
         <DateTimePicker
           title={label}

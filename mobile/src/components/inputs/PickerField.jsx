@@ -9,7 +9,17 @@ import { FieldError } from "./FieldError";
 import { FieldOutline } from "./FieldOutline";
 
 /** Looks like a TextField, shows `text`, and opens a picker through `onPress`. */
-export function PickerField({ label, text, icon, leading, trailing, error, onPress, style }) {
+export function PickerField({
+  label,
+  text,
+  placeholder,
+  icon,
+  leading,
+  trailing,
+  error,
+  onPress,
+  style,
+}) {
   function handlePress() {
     Keyboard.dismiss();
     onPress();
@@ -23,8 +33,12 @@ export function PickerField({ label, text, icon, leading, trailing, error, onPre
       >
         <FieldOutline label={label} accentColor={error ? "error" : undefined}>
           {leading}
-          <Text variant="bodyLarge" style={styles.text}>
-            {text}
+          <Text
+            variant="bodyLarge"
+            color={text ? "onSurface" : "onSurfaceVariant"}
+            style={styles.text}
+          >
+            {text || placeholder}
           </Text>
           {trailing}
           <Icon name={icon} size={20} />

@@ -1,20 +1,26 @@
 import { parseISO } from "date-fns/parseISO";
 
 import { DateField } from "@/components/inputs/DateField";
-import { Card } from "@/components/themed/Card";
+import { RowCard } from "@/components/themed/Card";
+import { ListRow } from "@/components/themed/ListRow";
 import { translate } from "@/constants/i18n";
 import { useToday } from "@/contexts/TodayContext";
 
 /** Sets the purchase date of every row. */
 export function PurchaseDateCard({ purchasedOn, onChange }) {
   return (
-    <Card>
+    <RowCard>
       <DateField
+        component={DateRow}
         label={translate("scanReview.purchasedOn")}
         value={purchasedOn}
         maximumDate={parseISO(useToday())}
         onChange={onChange}
       />
-    </Card>
+    </RowCard>
   );
+}
+
+function DateRow({ label, text, icon, onPress }) {
+  return <ListRow icon={icon} title={label} value={text} onPress={onPress} />;
 }

@@ -6,7 +6,8 @@ import { Icon } from "@/components/themed/Icon";
 import { Touchable } from "@/components/themed/Touchable";
 import { translate } from "@/constants/i18n";
 import { useToday } from "@/contexts/TodayContext";
-import { describeEntryAmount, describeEntryDate } from "@/domain/entryText";
+import { describeEntryAmount } from "@/domain/entryText";
+import { describeFoodDate } from "@/domain/ingredientText";
 
 import { ReviewMark } from "./ReviewMark";
 
@@ -19,7 +20,7 @@ export function ReviewRow({ row, ingredient, onToggle, onEdit }) {
   const mark = isPastDate ? "pastDate" : row.mark;
   const details = [
     describeEntryAmount(ingredient),
-    describeEntryDate(ingredient, today),
+    describeFoodDate(ingredient, today),
     translate(`scanReview.marks.${mark}`),
   ].join(", ");
 

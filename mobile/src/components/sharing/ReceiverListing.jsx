@@ -10,8 +10,9 @@ import { Text } from "@/components/themed/Text";
 import { translate } from "@/constants/i18n";
 import { useToday } from "@/contexts/TodayContext";
 import { formatTimeAgo } from "@/domain/dateText";
+import { describeFoodDate } from "@/domain/ingredientText";
 import { findCurrentRequest, getRequestStatus, isPickupOverdue } from "@/domain/listings";
-import { describeFoodDate, formatDistance, formatPickupWindow } from "@/domain/listingText";
+import { formatDistance, formatPickupWindow } from "@/domain/listingText";
 
 import { ActionButton } from "./ActionButton";
 import { AddToFridgeButton } from "./AddToFridgeButton";
@@ -50,8 +51,8 @@ export function ReceiverListing({ query }) {
       {endedChats.map((endedRequest) => (
         <ChatButton key={endedRequest.id} request={endedRequest} variant="tonal" isSmall />
       ))}
-      <Facts listing={listing} />
       <SharerRow listing={listing} />
+      <Facts listing={listing} />
     </ListingLayout>
   );
 }

@@ -9,8 +9,9 @@ import { Text } from "@/components/themed/Text";
 import { TextButton } from "@/components/themed/TextButton";
 import { translate } from "@/constants/i18n";
 import { useToday } from "@/contexts/TodayContext";
+import { describeFoodDate } from "@/domain/ingredientText";
 import { isPickupOverdue, partitionRequests } from "@/domain/listings";
-import { describeFoodDate, formatDistance, formatPickupWindow } from "@/domain/listingText";
+import { formatDistance, formatPickupWindow } from "@/domain/listingText";
 import { useButlerLine } from "@/hooks/useButler";
 
 import { ButlerNote } from "./ButlerNote";

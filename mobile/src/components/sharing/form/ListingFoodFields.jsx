@@ -9,6 +9,7 @@ import { FieldError } from "@/components/inputs/FieldError";
 import { FormField } from "@/components/inputs/FormField";
 import { QuantityStepper } from "@/components/inputs/QuantityStepper";
 import { FormTextField } from "@/components/inputs/TextField";
+import { GroupLabel } from "@/components/themed/SectionTitle";
 import { Segments } from "@/components/themed/Segments";
 import { Text } from "@/components/themed/Text";
 import { translate } from "@/constants/i18n";
@@ -49,6 +50,7 @@ export function EnteredFoodFields({ food }) {
           <CategoryField ingredient={food} />
         </FieldError>
       </FieldRow>
+      <GroupLabel title={translate("sharing.form.dateKind")} />
       <FormField
         name="dateKind"
         component={Segments}

@@ -11,7 +11,7 @@ import { Text } from "@/components/themed/Text";
 import { TextButton } from "@/components/themed/TextButton";
 import { translate } from "@/constants/i18n";
 import { useToday } from "@/contexts/TodayContext";
-import { describeFoodDate } from "@/domain/listingText";
+import { describeFoodDate } from "@/domain/ingredientText";
 import { usePhotoPicker } from "@/hooks/usePhotoPicker";
 
 export function ListingPhotoField({ food, ingredient }) {
@@ -58,9 +58,12 @@ export function ListingPhotoField({ food, ingredient }) {
             <IconButton
               label={translate("sharing.form.choosePhoto")}
               icon="image-outline"
-              color="primary"
+              color="onPrimaryContainer"
+              background="primaryContainer"
+              hitSlop={4}
               disabled={picker.isPicking}
               onPress={picker.choosePhoto}
+              style={styles.galleryButton}
             />
           </View>
         </View>
@@ -68,7 +71,6 @@ export function ListingPhotoField({ food, ingredient }) {
       {picker.isCameraDenied && (
         <Notice
           icon="camera-off-outline"
-          tone="neutral"
           message={translate("sharing.form.cameraDenied")}
           style={styles.notice}
         >
@@ -87,7 +89,8 @@ const styles = StyleSheet.create({
   localPhoto: { position: "absolute", inset: 0, borderRadius: 16 },
   removeButton: { position: "absolute", top: 4, right: 4, width: 32, height: 32 },
   texts: { flex: 1 },
-  buttons: { flexDirection: "row", alignItems: "center", gap: 2, marginTop: 8 },
+  buttons: { flexDirection: "row", alignItems: "center", gap: 8, marginTop: 8 },
   cameraButton: { flexShrink: 1 },
+  galleryButton: { width: 40, height: 40, borderRadius: 12 },
   notice: { marginTop: 10 },
 });
