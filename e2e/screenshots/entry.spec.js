@@ -35,14 +35,13 @@ test("ingredient form", async ({ createAccount, openApp }) => {
   await stubScanResult(page, { state: "processing" });
   await submitPhoto(page, PHOTO_PATH, "Photograph the date");
   await page.getByLabel("Note (optional)").fill("For Friday’s curry");
-  await captureScreen(page, "entry/form-hints");
+  await captureScreen(page, "entry/form-hints", page.getByText("Reading the date"));
 
   await stubScanResult(page, { error: "no_date" });
-  await expect(page.getByText("I couldn’t read a date")).toBeVisible();
-  await captureScreen(page, "entry/form-no-date-read");
+  await captureScreen(page, "entry/form-no-date-read", page.getByText("I couldn’t read a date"));
 
   await page.context().setOffline(true);
-  await captureScreen(page, "entry/form-offline");
+  await captureScreen(page, "entry/form-offline", getButton(page, /^You’re offline/));
 
   await getButton(page, "Close").click();
   await captureScreen(page, "entry/form-unsaved");
@@ -65,7 +64,7 @@ test("editing", async ({ createAccount, openApp }) => {
   const page = await openApp(account, { path: `/add?ingredientId=${id}` });
   await page.getByRole("radio", { name: "Freezer" }).click();
   await page.getByLabel("Brand (optional)").fill("Bridge Row Dairy");
-  await captureScreen(page, "entry/edit-offer");
+  await captureScreen(page, "entry/edit-offer", getButton(page, /^Use my estimate/));
 
   await page.goto("/add?ingredientId=removed");
   await expect(page.getByText("This is no longer on your list")).toBeVisible();

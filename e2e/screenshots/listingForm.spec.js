@@ -27,7 +27,7 @@ test("listing form", async ({ createAccount, openApp }) => {
   await captureState(page, "form-camera-denied", "The camera is switched off");
   const fileChooser = page.waitForEvent("filechooser");
   await getButton(page, "Choose from gallery").click();
-  await (await fileChooser).setFiles("mobile/assets/icon.png");
+  await (await fileChooser).setFiles("dev/samples/shelf.jpg");
   await expect(getButton(page, "Remove photo")).toBeVisible();
   await page.route("**/media", (route) =>
     route.fulfill({ status: 503, json: { code: "storage_unavailable" } }),

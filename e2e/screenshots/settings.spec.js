@@ -25,7 +25,8 @@ test("settings", async ({ createAccount, openApp }) => {
     await captureScreen(page, `settings/${name}`);
     await page.keyboard.press("Escape");
   }
-  await captureScreen(page, "settings/bottom");
+  await getButton(page, "Delete my account and data").blur();
+  await captureScreen(page, "settings/bottom", page.getByText("Signed in as"));
 
   for (const title of ["Privacy", "Credits"]) {
     await getButton(page, title).click();

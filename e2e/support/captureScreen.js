@@ -3,16 +3,22 @@ const VIEWPORTS = [
   { width: 320, height: 568 },
 ];
 const COLOR_SCHEMES = ["light", "dark"];
-const ANIMATION_DURATION_MS = 450;
+const LAYOUT_DURATION_MS = 450;
+const COLOR_CHANGE_DURATION_MS = 350;
 
-/** Writes screenshots/<name>.png: the current screen at both sizes, in light and dark. */
-export async function captureScreen(page, name) {
+/**
+ * Writes screenshots/<name>.png: the current screen at both sizes, in light and dark. The optional
+ * `subject` locator is scrolled into view at each size.
+ */
+export async function captureScreen(page, name, subject) {
   const images = [];
   for (const viewport of VIEWPORTS) {
     await page.setViewportSize(viewport);
+    await page.waitForTimeout(LAYOUT_DURATION_MS);
+    await subject?.evaluate((element) => element.scrollIntoView({ block: "center" }));
     for (const colorScheme of COLOR_SCHEMES) {
       await page.emulateMedia({ colorScheme });
-      await page.waitForTimeout(ANIMATION_DURATION_MS);
+      await page.waitForTimeout(COLOR_CHANGE_DURATION_MS);
       const png = await page.screenshot();
       images.push(`<img src="data:image/png;base64,${png.toString("base64")}">`);
     }
