@@ -107,5 +107,5 @@ const styles = StyleSheet.create({
   tab: { flex: 1, alignItems: "center", gap: 3, paddingVertical: 7 },
   pill: { flex: 1, borderRadius: 15 },
   indicator: { width: 54, height: 30, alignItems: "center", justifyContent: "center" },
-  badge: { position: "absolute", top: -4, right: 0 },
+  badge: { position: "absolute", top: -5, right: -5 },
 });

@@ -6,6 +6,7 @@ import { Divider } from "@/components/themed/Divider";
 import { IconTile } from "@/components/themed/IconTile";
 import { Text } from "@/components/themed/Text";
 import { translate } from "@/constants/i18n";
+import { LARGE_FONT_SCALE } from "@/constants/typography";
 
 /** The layout of a banner above the tab bar. */
 export function AdSlot({ title, text, photoKey }) {
@@ -18,7 +19,12 @@ export function AdSlot({ title, text, photoKey }) {
           {photoKey && <RemotePhoto photoKey={photoKey} style={styles.photo} />}
         </View>
         <View style={styles.texts}>
-          <Text variant="bodySmall" weight="bold" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          <Text
+            variant="bodySmall"
+            weight="bold"
+            numberOfLines={1}
+            maxFontSizeMultiplier={LARGE_FONT_SCALE}
+          >
             {title}
           </Text>
           {Boolean(text) && (
@@ -27,7 +33,7 @@ export function AdSlot({ title, text, photoKey }) {
               weight="medium"
               color="onSurfaceVariant"
               numberOfLines={1}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={LARGE_FONT_SCALE}
             >
               {text}
             </Text>

@@ -22,14 +22,20 @@ export function Butler({ butlerId, pose = "neutral", size, ...props }) {
   );
 }
 
-export function ButlerAvatar({ butlerId, pose, size = 48, background }) {
+export function ButlerAvatar({
+  butlerId,
+  pose,
+  size = 48,
+  background,
+  viewBox = PORTRAIT_VIEW_BOX,
+}) {
   const ownButlerId = useButlerId();
   return (
     <Box
       background={background ?? BUTLER_BACKGROUNDS[butlerId ?? ownButlerId]}
       style={[styles.avatar, { width: size, height: size }]}
     >
-      <Butler butlerId={butlerId} pose={pose} size={size} viewBox={PORTRAIT_VIEW_BOX} />
+      <Butler butlerId={butlerId} pose={pose} size={size} viewBox={viewBox} />
     </Box>
   );
 }

@@ -5,6 +5,7 @@ import { FieldError } from "@/components/inputs/FieldError";
 import { Box } from "@/components/themed/Box";
 import { Text } from "@/components/themed/Text";
 import { translate } from "@/constants/i18n";
+import { LARGE_FONT_SCALE } from "@/constants/typography";
 import { CODE_LENGTH, parseCodeInput } from "@/domain/signInCode";
 
 /** One transparent input lies over the digit boxes, so that paste and autofill work. */
@@ -43,7 +44,7 @@ function DigitBox({ digit, isNext, hasError }) {
       border={hasError ? "error" : validBorder}
       style={[styles.box, (isNext || hasError) && styles.accentBox]}
     >
-      <Text variant="headlineMedium" maxFontSizeMultiplier={1.3}>
+      <Text variant="headlineMedium" maxFontSizeMultiplier={LARGE_FONT_SCALE}>
         {digit}
       </Text>
       {isNext && <Box background="primary" style={styles.caret} />}

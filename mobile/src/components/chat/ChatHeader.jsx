@@ -15,10 +15,12 @@ import { useProfile } from "@/contexts/ProfileContext";
 import { useToday } from "@/contexts/TodayContext";
 import { getOtherParty, getRequestStatus } from "@/domain/listings";
 import { formatPickupWindow } from "@/domain/listingText";
+import { useIsWindowNarrow } from "@/hooks/useIsWindowNarrow";
 
 export function ChatHeader({ request }) {
   const navigation = useNavigation();
   const userId = useProfile().id;
+  const hasAvatar = !useIsWindowNarrow();
   const neighbour = getOtherParty(request, userId);
   const { listing } = request;
   const isReserved = request.isLive && listing.state === "reserved";
@@ -28,7 +30,7 @@ export function ChatHeader({ request }) {
     <>
       <View style={styles.titleRow}>
         <BackButton />
-        <InitialAvatar name={neighbour.displayName} size={36} />
+        {hasAvatar && <InitialAvatar name={neighbour.displayName} size={36} />}
         <Text role="heading" variant="titleLarge" numberOfLines={1} style={styles.name}>
           {neighbour.displayName}
         </Text>

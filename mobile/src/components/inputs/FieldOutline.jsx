@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Box } from "@/components/themed/Box";
 import { Text } from "@/components/themed/Text";
+import { LARGE_FONT_SCALE } from "@/constants/typography";
 
 /** The border and floating label of a field on a surface. `accentColor` marks focus or an error. */
 export function FieldOutline({ label, accentColor, children }) {
@@ -18,7 +19,7 @@ export function FieldOutline({ label, accentColor, children }) {
             variant="labelMedium"
             weight="semiBold"
             color={accentColor ?? "onSurfaceVariant"}
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={LARGE_FONT_SCALE}
             numberOfLines={1}
           >
             {label}

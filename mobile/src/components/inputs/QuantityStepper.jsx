@@ -2,6 +2,7 @@ import { StyleSheet } from "react-native";
 
 import { Box } from "@/components/themed/Box";
 import { Text } from "@/components/themed/Text";
+import { TEXT_VARIANTS } from "@/constants/typography";
 import { formatUnit, parseQuantity } from "@/domain/quantity";
 import { stepQuantity } from "@/domain/quantityStep";
 import { useFontScale } from "@/hooks/useFontScale";
@@ -11,6 +12,7 @@ import { FieldError } from "./FieldError";
 import { StepControl } from "./StepControl";
 
 const LONG_VALUE_LENGTH = 5;
+const DIGIT_WIDTH_EM = 0.56;
 const SIZES = {
   compact: {
     buttonSize: 36,
@@ -46,6 +48,8 @@ export function QuantityStepper({
   const { quantity = "0" } = parseQuantity(value);
   const getNextQuantity = (direction) =>
     stepQuantity(quantity, direction, { unit, max, isZeroAllowed });
+  const variant = value.length < LONG_VALUE_LENGTH ? valueVariant : longValueVariant;
+  const digitWidth = TEXT_VARIANTS[variant].fontSize * fontScale * DIGIT_WIDTH_EM;
   const border = isLarge ? "outline" : "outlineVariant";
 
   return (
@@ -64,14 +68,14 @@ export function QuantityStepper({
         >
           <BareInput
             label={label}
-            variant={value.length < LONG_VALUE_LENGTH ? valueVariant : longValueVariant}
+            variant={variant}
             value={value}
             onChangeText={onChange}
             inputMode="decimal"
             // On iOS this adds a Done button, which the decimal keypad lacks.
             enterKeyHint="done"
             selectTextOnFocus
-            style={[styles.input, { flex: value.length + 1 }]}
+            style={[styles.input, { flexBasis: value.length * digitWidth }]}
           />
           <Text variant={unitVariant} color="onSurfaceVariant" style={styles.unit}>
             {formatUnit(quantity, unit)}
@@ -94,6 +98,7 @@ const styles = StyleSheet.create({
     borderRadius: 12,
   },
   largeField: { minHeight: 72, gap: 6, borderRadius: 16 },
-  input: { alignSelf: "stretch", textAlign: "right" },
+  // The input and the unit share the spare width, which centres their text.
+  input: { flexGrow: 1, flexShrink: 1, alignSelf: "stretch", textAlign: "right" },
   unit: { flexGrow: 1 },
 });

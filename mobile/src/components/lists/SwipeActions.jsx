@@ -6,6 +6,7 @@ import { Icon } from "@/components/themed/Icon";
 import { Text } from "@/components/themed/Text";
 import { Touchable } from "@/components/themed/Touchable";
 import { PRESS_DURATION_MS } from "@/constants/motion";
+import { LARGE_FONT_SCALE } from "@/constants/typography";
 
 export const SWIPE_THRESHOLD = 96;
 export const LEADING_ACTION_WIDTH = 112;
@@ -52,7 +53,7 @@ function ActionLabel({ action, variant, color, translation }) {
       <Animated.View style={iconStyle}>
         <Icon name={action.icon} size={20} color={color} />
       </Animated.View>
-      <Text variant={variant} weight="bold" color={color} maxFontSizeMultiplier={1.3}>
+      <Text variant={variant} weight="bold" color={color} maxFontSizeMultiplier={LARGE_FONT_SCALE}>
         {action.label}
       </Text>
     </>

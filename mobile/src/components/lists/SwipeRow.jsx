@@ -64,6 +64,7 @@ export function SwipeRow({ rowId, leadingAction, trailingActions, isEnabled = tr
   function renderTrailingActions(progress, translation) {
     return (
       <View style={[styles.actions, { width: trailingActions.length * TRAILING_ACTION_WIDTH }]}>
+        {isSwiped && <Box background="primary" style={styles.cornerFill} />}
         {isSwiped &&
           trailingActions.map((action) => (
             <TrailingAction
@@ -127,5 +128,6 @@ function SwipeEffects({ translation, contentOffset }) {
 const styles = StyleSheet.create({
   actions: { flexDirection: "row" },
   content: { overflow: "hidden" },
-  swipedContent: { borderTopLeftRadius: 14, borderBottomLeftRadius: 14 },
+  swipedContent: { borderRadius: 14 },
+  cornerFill: { position: "absolute", left: -14, width: 14, height: "100%" },
 });

@@ -4,6 +4,7 @@ import { Box } from "@/components/themed/Box";
 import { SectionTitle } from "@/components/themed/SectionTitle";
 import { Text } from "@/components/themed/Text";
 import { translate } from "@/constants/i18n";
+import { LARGE_FONT_SCALE } from "@/constants/typography";
 
 export function RecipeMethod({ steps }) {
   return (
@@ -12,7 +13,12 @@ export function RecipeMethod({ steps }) {
       {steps.map((step, index) => (
         <View key={index} accessible style={styles.step}>
           <Box background="primaryContainer" style={styles.number}>
-            <Text variant="labelLarge" weight="bold" color="primary" maxFontSizeMultiplier={1.3}>
+            <Text
+              variant="labelLarge"
+              weight="bold"
+              color="primary"
+              maxFontSizeMultiplier={LARGE_FONT_SCALE}
+            >
               {index + 1}
             </Text>
           </Box>

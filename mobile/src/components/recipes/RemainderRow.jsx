@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { FoodTile } from "@/components/artwork/FoodTile";
 import { FieldError } from "@/components/inputs/FieldError";
@@ -10,13 +10,13 @@ import { getFieldErrorMessage } from "@/domain/errorText";
 import { describeDate, markIfEstimated } from "@/domain/ingredientText";
 import { formatQuantity } from "@/domain/quantity";
 import { useFontScale } from "@/hooks/useFontScale";
+import { useIsWindowNarrow } from "@/hooks/useIsWindowNarrow";
 
-const MIN_WIDTH_FOR_TILE = 360;
 const MIN_TEXT_WIDTH = 96;
 
 /** Edits what is left of one pack. `row` is an entry of `useCookingForm().rows`. */
 export function RemainderRow({ row, onChangeText }) {
-  const { width } = useWindowDimensions();
+  const hasTile = !useIsWindowNarrow();
   const fontScale = useFontScale();
   const today = useToday();
   const { pack, hasOtherPacks, text, quantity, errorCode } = row;
@@ -26,9 +26,9 @@ export function RemainderRow({ row, onChangeText }) {
   return (
     <FieldError message={errorCode && getFieldErrorMessage(errorCode)}>
       <View style={styles.row}>
-        {width >= MIN_WIDTH_FOR_TILE && <FoodTile food={pack} />}
+        {hasTile && <FoodTile food={pack} />}
         <View accessible style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
-          <Text variant="titleMedium" numberOfLines={2}>
+          <Text variant="titleMedium" numberOfLines={3}>
             {pack.name}
           </Text>
           {quantity === "0" ? (

@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { ButlerAvatar } from "@/components/artwork/Butler";
 import { FoodTile } from "@/components/artwork/FoodTile";
@@ -11,8 +11,7 @@ import { SwitchRow } from "@/components/themed/SwitchRow";
 import { Text } from "@/components/themed/Text";
 import { translate } from "@/constants/i18n";
 import { useButlerLine } from "@/hooks/useButler";
-
-const MIN_WIDTH_FOR_AVATAR = 360;
+import { useIsWindowNarrow } from "@/hooks/useIsWindowNarrow";
 
 /** `suggestions` is the result of `useSuggestions`. */
 export function SuggestCard({ suggestions }) {
@@ -46,7 +45,7 @@ export function SuggestCard({ suggestions }) {
 
 function QuestionRow({ suggestions }) {
   const { latestQuery, canSuggest, error, requestSuggestion } = suggestions;
-  const hasAvatar = useWindowDimensions().width >= MIN_WIDTH_FOR_AVATAR;
+  const hasAvatar = !useIsWindowNarrow();
   return (
     <View style={styles.row}>
       {hasAvatar && <ButlerAvatar pose={canSuggest && !error ? "happy" : "concerned"} />}

@@ -14,6 +14,7 @@ import { useButlerLine } from "@/hooks/useButler";
 import { ScanLayout } from "./ScanLayout";
 import { SweepLine, ViewfinderCorners } from "./Viewfinder";
 
+const HALF_LENGTH_VIEW_BOX = "14 0 212 212";
 const STEP_APPEARANCES = {
   done: { icon: "check-circle", color: "success" },
   active: { icon: "progress-clock", color: "primary" },
@@ -38,7 +39,7 @@ export function ScanProgress({ photo, uploadProgress, onCancel }) {
           <ViewfinderCorners />
         </Box>
         <Box background="surface" style={[styles.avatarRing, { marginTop: -avatarSize * 0.4 }]}>
-          <ButlerAvatar pose="searching" size={avatarSize} />
+          <ButlerAvatar pose="searching" size={avatarSize} viewBox={HALF_LENGTH_VIEW_BOX} />
         </Box>
         <Text role="heading" variant="headlineSmall" align="center">
           {title}

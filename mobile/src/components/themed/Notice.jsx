@@ -16,17 +16,24 @@ export function Notice({
   children,
 }) {
   const { foreground, background } = TONES[tone];
+  // Text in the primary colour would look like the action below it.
+  const textColor = tone === "primary" ? "onPrimaryContainer" : foreground;
   return (
-    <Box role="alert" aria-live="polite" background={background} style={[styles.notice, style]}>
+    <Box
+      role="alert"
+      aria-live="polite"
+      background={background}
+      style={[styles.notice, children && styles.tallNotice, style]}
+    >
       <Icon name={icon} color={foreground} />
       <View style={styles.texts}>
         {title && (
-          <Text variant="titleMedium" color={foreground}>
+          <Text variant="titleMedium" color={textColor}>
             {title}
           </Text>
         )}
         {message && (
-          <Text variant={title ? "bodySmall" : "bodyMedium"} weight="medium" color={foreground}>
+          <Text variant={title ? "bodySmall" : "bodyMedium"} weight="medium" color={textColor}>
             {message}
           </Text>
         )}
@@ -45,5 +52,6 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     borderRadius: 16,
   },
+  tallNotice: { alignItems: "flex-start", paddingTop: 12 },
   texts: { flex: 1 },
 });
