@@ -31,7 +31,7 @@ export function FoodSummary({ name, details, badge, isCompact, style }) {
 }
 
 const styles = StyleSheet.create({
-  summary: { flex: 1 },
+  summary: { flex: 1, gap: 2 },
   // The badge wraps below the texts when it would leave them less than `minTextWidth`.
   row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 8, rowGap: 4 },
   texts: { flexGrow: 1, flexShrink: 1 },
