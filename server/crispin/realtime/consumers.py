@@ -59,4 +59,6 @@ class EventConsumer(AsyncWebsocketConsumer):
     async def close_socket(self, message: dict[str, str]) -> None:
         await self.close()
         # Stop now, because sending an event before the client confirms would raise an exception.
-        await self.websocket_disconnect({"code": NORMAL_CLOSURE_CODE})
+        await self.websocket_disconnect(
+            {"type": "websocket.disconnect", "code": NORMAL_CLOSURE_CODE, "reason": None}
+        )
