@@ -8,7 +8,6 @@ import { joinDetails, translate } from "@/constants/i18n";
 import { countDaysBetween } from "./dates";
 import { findInvalidEntry, parseEntryName, validateEntry } from "./entryValues";
 import { getFieldErrorMessage } from "./errorText";
-import { describeDate, markIfEstimated } from "./ingredientText";
 import { formatQuantity } from "./quantity";
 import { getShelfLifeDays } from "./shelfLife";
 
@@ -21,14 +20,6 @@ export function describeEntryAmount({ quantity, unit, category, storage }) {
     translate(`category.${category}`),
     translate(`storage.${storage}`),
   );
-}
-
-/** "Use by Tue 18 May, estimated" or "No date". */
-export function describeEntryDate(ingredient, today) {
-  if (ingredient.dateKind === "none") {
-    return translate("dateKind.none");
-  }
-  return markIfEstimated(describeDate(ingredient, today), ingredient);
 }
 
 /** Explains an estimated date: "Keeps about 5 days in the fridge." */

@@ -6,7 +6,6 @@ import { joinDetails, translate } from "@/constants/i18n";
 import { CELL_SIZE_KM } from "./areaCell";
 import { toCalendarDate } from "./dates";
 import { formatDay, formatInlineDay, formatTime } from "./dateText";
-import { describeDate } from "./ingredientText";
 import { findAcceptedRequest, listPendingRequests } from "./listings";
 
 /** "Today 17:00–20:00", "Today 17:00 – tomorrow 20:00" or "Until tomorrow 20:00". */
@@ -28,15 +27,6 @@ export function formatPickupWindow({ pickupFrom, pickupTo }, today) {
 export function formatDistance(distanceKm) {
   const count = Math.round(distanceKm / CELL_SIZE_KM) * CELL_SIZE_KM;
   return translate("sharing.distance", { count });
-}
-
-/** "Best before Fri 14 May", "Use by Tomorrow, estimated" or "No date". */
-export function describeFoodDate(food, today) {
-  if (!food.dateValue) {
-    return translate("dateKind.none");
-  }
-  const text = describeDate(food, today);
-  return food.dateEstimated ? `${text}, ${translate("expiry.estimated")}` : text;
 }
 
 /** "2 requests", or null if no request is pending. */
