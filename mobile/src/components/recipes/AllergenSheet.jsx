@@ -14,11 +14,7 @@ import { capitalizeText } from "@/domain/text";
 
 export function AllergenSheet({ avoidedAllergens, error, onChange, onClose }) {
   return (
-    <Sheet
-      title={translate("recipes.diet.allergens")}
-      footer={<Button label={translate("common.done")} onPress={onClose} />}
-      onClose={onClose}
-    >
+    <Sheet title={translate("recipes.diet.allergens")} onClose={onClose}>
       <Notice tone="warning" icon="alert-outline" message={translate("recipes.diet.disclaimer")} />
       <ErrorNotice error={error} />
       <View style={styles.grid}>
@@ -31,6 +27,7 @@ export function AllergenSheet({ avoidedAllergens, error, onChange, onClose }) {
           />
         ))}
       </View>
+      <Button label={translate("common.done")} onPress={onClose} />
     </Sheet>
   );
 }
