@@ -7,6 +7,7 @@ import { Icon } from "@/components/themed/Icon";
 import { Butler } from "./Butler";
 
 const SCENE_HEIGHT = 230;
+const MIN_HEIGHT_FOR_ICON = 120;
 
 /**
  * The butler on a disc, scaled to the height that its siblings leave. `children` are further
@@ -19,7 +20,7 @@ export function ButlerScene({ butlerId, pose, icon, children }) {
       <View style={[styles.scene, { transform: [{ scale: height / SCENE_HEIGHT }] }]}>
         <Box background="primaryContainer" style={styles.disc} />
         <Butler butlerId={butlerId} pose={pose} size={210} style={styles.butler} />
-        {icon && (
+        {icon && height >= MIN_HEIGHT_FOR_ICON && (
           <Sticker angle={-10} style={styles.iconSticker}>
             <Icon name={icon} size={28} />
           </Sticker>

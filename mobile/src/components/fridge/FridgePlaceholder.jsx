@@ -10,6 +10,12 @@ import { Card } from "@/components/themed/Card";
 const CHIP_WIDTHS = ["18%", "36%", "25%"];
 
 export function FridgePlaceholder() {
+  const groupHeader = (
+    <View style={styles.groupHeader}>
+      <PlaceholderBlock width={22} height={22} borderRadius={8} />
+      <PlaceholderBlock width={90} height={16} />
+    </View>
+  );
   return (
     <LoadingPlaceholder style={styles.container}>
       <Card style={styles.summary}>
@@ -26,7 +32,7 @@ export function FridgePlaceholder() {
           <PlaceholderBlock key={width} width={width} height={36} borderRadius={18} />
         ))}
       </View>
-      <PlaceholderRows rowCount={6} />
+      <PlaceholderRows header={groupHeader} rowCount={6} />
     </LoadingPlaceholder>
   );
 }
@@ -35,5 +41,6 @@ const styles = StyleSheet.create({
   container: { flex: 1, gap: 10, paddingHorizontal: 16, overflow: "hidden" },
   summary: { height: 100, flexDirection: "row", alignItems: "center", paddingHorizontal: 18 },
   summaryLines: { flex: 1, gap: 10 },
+  groupHeader: { flexDirection: "row", alignItems: "center", gap: 8, padding: 14 },
   chips: { flexDirection: "row", gap: 8 },
 });

@@ -37,9 +37,10 @@ export function PlaceholderBlock({ width, height = 14, borderRadius = 12 }) {
   return <Box background="surfaceVariant" style={{ width, height, borderRadius }} />;
 }
 
-export function PlaceholderRows({ rowCount }) {
+export function PlaceholderRows({ header, rowCount }) {
   return (
     <RowCard dividerInset={66}>
+      {header}
       {Array.from({ length: rowCount }, (_, index) => (
         <View key={index} style={styles.row}>
           <PlaceholderBlock width={40} height={40} />
