@@ -1,8 +1,9 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { buildDigest } from "@tests/builders/digest";
 import { buildIngredient } from "@tests/builders/ingredient";
 import { TODAY } from "@tests/builders/time";
 import { advanceTime, listRequestBodies, renderApp } from "@tests/renderApp";
+import { RefreshControl } from "react-native";
 
 import { endSession } from "@/api/session";
 import { navigationRef } from "@/navigation/RootStack";
@@ -83,15 +84,17 @@ describe("inbox", () => {
     expect(await screen.findByRole("button", { name: "Alerts" })).toBeVisible();
   });
 
-  test("a request without a response shows one offline notice", async () => {
-    const { api, user } = await renderApp({ digests: [buildDigest({ ingredients: [milk] })] });
+  test("a refresh without a response adds no error below the list", async () => {
+    const digests = [buildDigest({ ingredients: [milk] })];
+    const { api } = await renderApp({ digests, route: ["Alerts"] });
     api.resetHandlers();
     api.onAny().networkError();
 
-    await user.press(screen.getByRole("button", { name: /^Alerts/ }));
+    fireEvent(screen.UNSAFE_getAllByType(RefreshControl).at(-1), "refresh");
     await advanceTime(5000);
 
-    expect(screen.getAllByText(/You’re offline/)).toHaveLength(1);
+    expect(screen.getByText("You’re offline")).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: "Try again" })).not.toBeOnTheScreen();
   });
 
   test("a food that is gone shows what became of it", async () => {
