@@ -1,4 +1,4 @@
-import { act, render, userEvent, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, render, userEvent, waitFor } from "@testing-library/react-native";
 import MockAdapter from "axios-mock-adapter";
 import { readdirSync } from "node:fs";
 import path from "node:path";
@@ -55,6 +55,11 @@ export async function renderApp({ isSignedIn = true, route, configure, ...option
 
 export function advanceTime(milliseconds) {
   return act(() => jest.advanceTimersByTimeAsync(milliseconds));
+}
+
+export async function pressButton(label) {
+  fireEvent.press(screen.getByLabelText(label));
+  await advanceTime(50);
 }
 
 /** Returns the JSON bodies that the app sent with `method` to `url`, oldest first. */

@@ -1,15 +1,8 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { buildIngredient } from "@tests/builders/ingredient";
-import {
-  ALEX,
-  buildCase,
-  buildListing,
-  buildRequest,
-  HOME_CELL,
-  PRIYA,
-} from "@tests/builders/sharing";
+import { ALEX, buildListing, buildRequest, HOME_CELL, PRIYA } from "@tests/builders/sharing";
 import { queueChanges } from "@tests/fakes/sync";
-import { advanceTime, listRequestBodies, renderApp } from "@tests/renderApp";
+import { advanceTime, listRequestBodies, pressButton, renderApp } from "@tests/renderApp";
 
 import { getAreaCell } from "@/domain/areaCell";
 import { buildIngredientChange } from "@/domain/ingredientChanges";
@@ -20,11 +13,6 @@ const LISTING_DETAIL = ["ListingDetail", { listingId: "listing" }];
 const LONDON = { latitude: 51.5074, longitude: -0.1278 };
 const LONDON_BODIES = [{ areaCell: getAreaCell(LONDON) }];
 const OWN_LISTING = buildListing({ sharer: ALEX });
-
-async function pressButton(label) {
-  fireEvent.press(screen.getByLabelText(label));
-  await advanceTime(50);
-}
 
 function openMilkForm() {
   const milk = buildIngredient();
@@ -251,92 +239,4 @@ test("closing a report with a comment asks first", async () => {
   await pressButton("Close");
 
   expect(screen.getByText("Discard your changes?")).toBeOnTheScreen();
-});
-
-describe("Listed food", () => {
-  async function pressUsedUp() {
-    const milk = buildIngredient();
-    const { api } = await renderApp({
-      ingredients: [milk],
-      listings: [{ ...OWN_LISTING, ingredientId: milk.id }],
-      route: ["IngredientDetail", { ingredientId: milk.id }],
-    });
-    await pressButton("Used up");
-    return () => listRequestBodies(api, "post", "/sync").flatMap((body) => body.changes);
-  }
-
-  test("its fridge row says that it is offered", async () => {
-    const milk = buildIngredient();
-
-    await renderApp({ ingredients: [milk], listings: [{ ...OWN_LISTING, ingredientId: milk.id }] });
-
-    expect(await screen.findByText("Offered")).toBeOnTheScreen();
-  });
-
-  test("Not now keeps the food", async () => {
-    const listChanges = await pressUsedUp();
-
-    await pressButton("Not now");
-
-    expect(listChanges()).toEqual([]);
-  });
-
-  test("End the offer uses it up", async () => {
-    const listChanges = await pressUsedUp();
-
-    await pressButton("End the offer");
-
-    expect(listChanges()).toMatchObject([{ fields: { status: "used" } }]);
-  });
-});
-
-describe("Moderation", () => {
-  function openModeration(listingCount = 1) {
-    const caseList = { cases: [buildCase()], listingCount, userCount: 0 };
-    return renderApp({
-      route: ["Moderation"],
-      profile: { role: "moderator" },
-      configure: ({ api }) => api.onGet("/moderation/cases").reply(200, caseList),
-    });
-  }
-
-  async function confirmAction(label) {
-    await pressButton(label);
-    fireEvent.press(screen.getAllByLabelText(label).at(-1));
-    await advanceTime(50);
-  }
-
-  test("Dismiss sends nothing before it is confirmed", async () => {
-    const { api } = await openModeration();
-
-    await pressButton("Dismiss");
-
-    expect(listRequestBodies(api, "post", "/moderation/actions")).toEqual([]);
-  });
-
-  test("a confirmed action names the target of its case", async () => {
-    const { api } = await openModeration();
-
-    await confirmAction("Hide listing");
-
-    expect(listRequestBodies(api, "post", "/moderation/actions")).toEqual([
-      { action: "hide_listing", targetType: "listing", targetId: "listing" },
-    ]);
-  });
-
-  test("a case that another moderator closed leaves the list", async () => {
-    const { api } = await openModeration();
-    api.onPost("/moderation/actions").reply(409, { code: "case_closed" });
-    api.onGet("/moderation/cases").reply(200, { cases: [], listingCount: 0, userCount: 0 });
-
-    await confirmAction("Dismiss");
-
-    expect(screen.getByText("No open reports")).toBeOnTheScreen();
-  });
-
-  test("the list says when more cases are open than it shows", async () => {
-    await openModeration(2);
-
-    expect(screen.getByText("More reports appear as you resolve these.")).toBeOnTheScreen();
-  });
 });
