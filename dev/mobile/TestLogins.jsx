@@ -2,7 +2,7 @@ import { apiClient } from "@/api/client";
 import { saveSession } from "@/api/session";
 import { Chip } from "@/components/themed/Chip";
 import { Text } from "@/components/themed/Text";
-import { useSnackbar } from "@/contexts/SnackbarContext";
+import { useFeedback } from "@/contexts/FeedbackContext";
 import { useMutation } from "@tanstack/react-query";
 import { StyleSheet, View } from "react-native";
 
@@ -18,7 +18,7 @@ async function signInAs(email) {
 }
 
 export function TestLogins() {
-  const { showError } = useSnackbar();
+  const { showError } = useFeedback();
   const signIn = useMutation({ mutationFn: signInAs, onError: showError });
 
   return (

@@ -6,10 +6,10 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { CrashView } from "@/components/states/CrashView";
 import { AppThemeProvider } from "@/contexts/AppThemeProvider";
+import { FeedbackProvider } from "@/contexts/FeedbackContext";
 import { ProfileContext } from "@/contexts/ProfileContext";
 import { AccountQueryProvider, AnonymousQueryProvider } from "@/contexts/QueryProviders";
 import { ServicesContext } from "@/contexts/ServicesContext";
-import { SnackbarProvider } from "@/contexts/SnackbarContext";
 import { SyncProvider } from "@/contexts/SyncContext";
 import { TodayProvider } from "@/contexts/TodayContext";
 import { useSessionStore } from "@/hooks/store/useSessionStore";
@@ -47,7 +47,7 @@ function SessionRoot() {
   // The key discards all in-memory state when the account changes.
   return (
     <ProfileContext key={profile?.id} value={profile}>
-      <SnackbarProvider>{profile ? <SignedInApp /> : <SignedOutApp />}</SnackbarProvider>
+      <FeedbackProvider>{profile ? <SignedInApp /> : <SignedOutApp />}</FeedbackProvider>
     </ProfileContext>
   );
 }

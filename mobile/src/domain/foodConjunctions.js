@@ -4,7 +4,7 @@ import range from "lodash/range";
 import { belongsToAny } from "./catalog";
 import { findFood } from "./foodIndex";
 import { matchFood, mentionsFood } from "./foodMatching";
-import { normalizeName, normalizeText } from "./foodNames";
+import { normalizeName, foldText } from "./foodNames";
 import { FLAVOURED_FOOD_IDS } from "./foodPhrases";
 
 const RAW_CATEGORIES = ["produce", "meat", "seafood", "eggs"];
@@ -65,7 +65,7 @@ function findCertainFood(name) {
 
 /** Returns the other food with which `name` starts: vinegar in "vinegar crisps". */
 function findFlavour(name, food) {
-  const words = normalizeText(name).split(" ");
+  const words = foldText(name).split(" ");
   return range(1, words.length)
     .map((wordCount) => matchFood(words.slice(0, wordCount).join(" ")).food)
     .find((flavour) => flavour && !belongsToAny(food, [flavour.id]));
@@ -73,7 +73,7 @@ function findFlavour(name, food) {
 
 /** True for the "soup leek" of "soup leek and potato". */
 function endsWithFlavour(name) {
-  const words = normalizeText(name).split(" ");
+  const words = foldText(name).split(" ");
   const [first, last] = [words[0], words.at(-1)].map(findFood);
   return FLAVOURED_FOOD_IDS.has(first?.id) && last !== null && !findFood(name);
 }
@@ -81,7 +81,7 @@ function endsWithFlavour(name) {
 /** A flavour is singular: "apples and orange juice" is a list. */
 function canBeFlavour(food, name) {
   if (RAW_CATEGORIES.includes(food.category)) {
-    return !/s$/i.test(name) || normalizeName(name) === normalizeText(name);
+    return !/s$/i.test(name) || normalizeName(name) === foldText(name);
   }
   return SEASONING_CATEGORIES.includes(food.category)
     ? !belongsToAny(food, NON_FLAVOUR_IDS)

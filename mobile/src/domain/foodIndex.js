@@ -1,7 +1,7 @@
 import { distance } from "fastest-levenshtein";
 
 import { listFoods } from "./catalog";
-import { normalizeName, normalizeText, stemWord } from "./foodNames";
+import { normalizeName, foldText, stemWord } from "./foodNames";
 
 const TWO_EDIT_MIN_LENGTH = 8;
 
@@ -62,7 +62,7 @@ function getIndex() {
 function buildIndex() {
   const terms = listFoods().flatMap((food) =>
     [food.name, ...food.synonyms].map((name) => ({
-      text: normalizeText(name),
+      text: foldText(name),
       food,
       isSynonym: name !== food.name,
     })),

@@ -1,7 +1,7 @@
 import { getCatalogRule } from "./catalog";
 import { correctStem, findFoodByStems, listSearchTerms } from "./foodIndex";
 import { applyModifiers } from "./foodModifiers";
-import { normalizeName, normalizeText } from "./foodNames";
+import { normalizeName, foldText } from "./foodNames";
 import { findHeadFood } from "./foodPhrases";
 
 // Twice the longest valid name; bounds the work for pasted text.
@@ -30,7 +30,7 @@ export function mentionsFood(text) {
 
 /** Returns up to `limit` foods with a word that starts with `prefix`, the likeliest first. */
 export function suggestFoods(prefix, limit) {
-  const query = normalizeText(prefix.slice(0, MAX_TEXT_LENGTH));
+  const query = foldText(prefix.slice(0, MAX_TEXT_LENGTH));
   if (query === "") {
     return [];
   }

@@ -4,7 +4,7 @@ import * as fc from "fast-check";
 import { listFoods } from "./catalog";
 import { findFood } from "./foodIndex";
 import { matchFood, suggestFoods } from "./foodMatching";
-import { normalizeName, normalizeText } from "./foodNames";
+import { normalizeName, foldText } from "./foodNames";
 
 function matchFoodId(text) {
   return matchFood(text).food?.id ?? null;
@@ -18,8 +18,8 @@ test.each(cases)("the key of '$text' is '$expected'", ({ text, expected }) => {
   expect(normalizeName(text)).toBe(expected);
 });
 
-test("normalizeText drops case and accents but keeps plurals", () => {
-  expect(normalizeText("Crèmes Brûlées")).toBe("cremes brulees");
+test("foldText drops case and accents but keeps plurals", () => {
+  expect(foldText("Crèmes Brûlées")).toBe("cremes brulees");
 });
 
 test("every name and synonym matches its own food", () => {

@@ -11,7 +11,7 @@ const STEM_RULES = [
 ];
 
 /** Returns the words of `text` in lower case, without accents or punctuation. */
-export function normalizeText(text) {
+export function foldText(text) {
   return text
     .normalize("NFKD")
     .toLowerCase()
@@ -23,7 +23,7 @@ export function normalizeText(text) {
 
 /** Returns a comparison key that also ignores plurals. Mirrors the server's `normalize_name`. */
 export function normalizeName(text) {
-  return normalizeText(text).split(" ").map(stemWord).join(" ");
+  return foldText(text).split(" ").map(stemWord).join(" ");
 }
 
 /** Returns what two spellings of one name share. A name of only punctuation is its own key. */

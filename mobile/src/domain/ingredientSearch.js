@@ -1,6 +1,6 @@
 import { belongsToAny, getFood } from "./catalog";
 import { findFood } from "./foodIndex";
-import { normalizeText, stemWord } from "./foodNames";
+import { foldText, stemWord } from "./foodNames";
 
 // An unchanged row keeps its identity, so each is normalized once and not on every keystroke.
 const searchTextCache = new WeakMap();
@@ -10,7 +10,7 @@ const searchTextCache = new WeakMap();
  * accents and plurals. The catalog adds synonyms and kinds: "cheese" finds Cheddar.
  */
 export function searchIngredients(ingredients, query) {
-  const normalizedQuery = normalizeText(query);
+  const normalizedQuery = foldText(query);
   if (normalizedQuery === "") {
     // A query of only punctuation is compared as typed.
     return ingredients.filter(({ name }) => name.includes(query.trim()));
@@ -41,7 +41,7 @@ function containsTerm(text, { word, stem }) {
 
 function getSearchText(ingredient) {
   if (!searchTextCache.has(ingredient)) {
-    const text = normalizeText(`${ingredient.name} ${ingredient.brand ?? ""}`);
+    const text = foldText(`${ingredient.name} ${ingredient.brand ?? ""}`);
     searchTextCache.set(ingredient, text);
   }
   return searchTextCache.get(ingredient);

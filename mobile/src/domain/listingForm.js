@@ -7,7 +7,7 @@ import { toCalendarDate } from "./dates";
 import { matchFood } from "./foodMatching";
 import { getListingRestriction } from "./listingEligibility";
 import { getDefaultPickupWindow, getPickupEndError, getPickupStartError } from "./pickupWindow";
-import { compareQuantities, convertQuantity, formatAmount, parseQuantity } from "./quantity";
+import { compareQuantities, convertQuantity, formatDecimal, parseQuantity } from "./quantity";
 import { getEstimatedDateKind } from "./shelfLife";
 import { getLengthError } from "./text";
 
@@ -88,7 +88,7 @@ function buildNewWindow(food, now) {
 function getDefaultAmount(ingredient, listing) {
   const sharedPart =
     listing?.isPartial && convertQuantity(listing.quantity, listing.unit, ingredient.unit);
-  return formatAmount(sharedPart || ingredient.quantity);
+  return formatDecimal(sharedPart || ingredient.quantity);
 }
 
 function getQuantityError(text, ingredient) {

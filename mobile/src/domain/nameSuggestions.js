@@ -3,7 +3,7 @@ import uniqBy from "lodash/uniqBy";
 import { getFood } from "./catalog";
 import { MAX_LIST_TEXT_LENGTH } from "./entryValues";
 import { suggestFoods } from "./foodMatching";
-import { getNameKey, normalizeText } from "./foodNames";
+import { getNameKey, foldText } from "./foodNames";
 import { normalizeEntryText, parseQuickEntryList, quoteName } from "./quickEntry";
 
 const MAX_SUGGESTION_COUNT = 8;
@@ -23,10 +23,10 @@ export function suggestNames(text, recentEntries) {
     return [];
   }
   const { before, query, after } = location;
-  const wordStart = ` ${normalizeText(query)}`;
+  const wordStart = ` ${foldText(query)}`;
   const entries = recentEntries
     .slice(0, MAX_SEARCHED_ENTRY_COUNT)
-    .filter(({ name }) => ` ${normalizeText(name)}`.includes(wordStart));
+    .filter(({ name }) => ` ${foldText(name)}`.includes(wordStart));
   const foods = listCatalogFoods(query).map((food) => ({ ...food, foodId: food.id }));
 
   return uniqBy([...entries, ...foods], ({ name }) => getNameKey(name))

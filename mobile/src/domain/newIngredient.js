@@ -5,7 +5,7 @@ import { getCatalogRule, getFood } from "./catalog";
 import { matchFood } from "./foodMatching";
 import { estimateDate } from "./ingredientDates";
 import { INGREDIENT_DEFAULTS } from "./ingredientDefaults";
-import { compareQuantities, convertQuantity, formatAmount } from "./quantity";
+import { compareQuantities, convertQuantity, formatDecimal } from "./quantity";
 
 /**
  * Fills in what a name implies. Each value comes from `overrides`, then from `previousEntry` (what
@@ -52,7 +52,7 @@ export function buildNewIngredient({ today, previousEntry, ...overrides }) {
 /** Returns the amount that was added, or null if it is not recorded. */
 export function getInitialAmount({ initialQuantity, initialUnit }) {
   return initialQuantity && initialUnit
-    ? { quantity: formatAmount(initialQuantity), unit: initialUnit }
+    ? { quantity: formatDecimal(initialQuantity), unit: initialUnit }
     : null;
 }
 
@@ -86,7 +86,7 @@ function chooseAmount(givenUnit, defaults) {
   const quantity = amounts
     .map((amount) => convertQuantity(amount.quantity, amount.unit, unit))
     .find(Boolean);
-  return { quantity: formatAmount(quantity ?? "1"), unit };
+  return { quantity: formatDecimal(quantity ?? "1"), unit };
 }
 
 function chooseDateFields(fields, previousDateKind) {

@@ -53,13 +53,13 @@ export function parseQuantity(text, { isZeroAllowed = false } = {}) {
 }
 
 /** Returns the number without trailing zeros: "0.300" becomes "0.3". */
-export function formatAmount(quantity) {
+export function formatDecimal(quantity) {
   return fromThousandths(toThousandths(quantity));
 }
 
 /** "0.3 kg", "6 pcs" or "2 packs". */
 export function formatQuantity(quantity, unit) {
-  return `${formatAmount(quantity)} ${formatUnit(quantity, unit)}`;
+  return `${formatDecimal(quantity)} ${formatUnit(quantity, unit)}`;
 }
 
 /** Returns the singular or plural of `unit` that follows `quantity`. */
@@ -102,7 +102,7 @@ export function getBaseUnit(unit) {
 }
 
 export function capQuantity(quantity, max = MAX_QUANTITY) {
-  return compareQuantities(quantity, max) > 0 ? formatAmount(max) : quantity;
+  return compareQuantities(quantity, max) > 0 ? formatDecimal(max) : quantity;
 }
 
 /** NFKC turns "½" into "1⁄2" and full-width digits into ASCII; the space keeps "1½" from "11⁄2". */

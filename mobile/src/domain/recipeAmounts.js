@@ -4,7 +4,7 @@ import sumBy from "lodash/sumBy";
 import { translate } from "@/constants/i18n";
 
 import { getFood } from "./catalog";
-import { formatAmount, formatQuantity, subtractQuantities } from "./quantity";
+import { formatDecimal, formatQuantity, subtractQuantities } from "./quantity";
 
 const QUARTER_SYMBOLS = ["", "¼", "½", "¾"];
 // Conversions between units are estimates, so a stock this close to the amount counts as enough.
@@ -45,7 +45,7 @@ export function calculateRemainders(ownedLines) {
       const lineAmount = line.stockQuantities[unit];
       const required = lineAmount * outstandingFraction;
       const usedAmount = roundToStep(required, getUsageStep(line, required, unit));
-      remainders[id] = subtractQuantities(available, formatAmount(usedAmount));
+      remainders[id] = subtractQuantities(available, formatDecimal(usedAmount));
       outstandingFraction = Math.max(0, outstandingFraction - Number(available) / lineAmount);
     }
   }

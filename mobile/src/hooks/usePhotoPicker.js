@@ -4,8 +4,8 @@ import { useNavigation, useRoute } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
 import { useEffect, useEffectEvent, useState } from "react";
 
+import { useFeedback } from "@/contexts/FeedbackContext";
 import { useServices } from "@/contexts/ServicesContext";
-import { useSnackbar } from "@/contexts/SnackbarContext";
 
 import { useAccountStorage } from "./useAccountStorage";
 
@@ -19,7 +19,7 @@ const RETURN_ROUTE_KEY = "photoReturnRoute";
  */
 export function usePhotoPicker({ onPhoto, getDraft }) {
   const { photos, system } = useServices();
-  const { showError } = useSnackbar();
+  const { showError } = useFeedback();
   const storage = useAccountStorage();
   const route = useRoute();
   const [isCameraDenied, setIsCameraDenied] = useState(false);

@@ -9,14 +9,14 @@ import Animated, {
 
 import { Butler } from "@/components/artwork/Butler";
 import { Box } from "@/components/themed/Box";
-import { useSnackbarMessage } from "@/contexts/SnackbarContext";
+import { useFeedbackMessage } from "@/contexts/FeedbackContext";
 
 const WIDTH = 146;
 const RISE_DISTANCE = 6;
 
 /** The summary card's artwork. At each success message, the butler turns happy and rises once. */
 export function ButlerOnDisc({ pose, scale }) {
-  const message = useSnackbarMessage();
+  const message = useFeedbackMessage();
   const offset = useSharedValue(0);
   const riseStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 

@@ -1,13 +1,13 @@
 import { TextButton } from "@/components/themed/TextButton";
 import { translate } from "@/constants/i18n";
-import { useSnackbar } from "@/contexts/SnackbarContext";
+import { useFeedback } from "@/contexts/FeedbackContext";
 import { useRequestCodeMutation } from "@/hooks/queries/auth";
 import { useCountdown } from "@/hooks/useCountdown";
 
 const RESEND_DELAY_SECONDS = 30;
 
 export function ResendCodeButton({ email, onSent }) {
-  const { showSuccess, showError } = useSnackbar();
+  const { showSuccess, showError } = useFeedback();
   const { remainingSeconds, restartCountdown } = useCountdown(RESEND_DELAY_SECONDS);
   const requestCode = useRequestCodeMutation();
 

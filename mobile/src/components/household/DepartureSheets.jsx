@@ -6,8 +6,8 @@ import { Button } from "@/components/themed/Button";
 import { Notice } from "@/components/themed/Notice";
 import { SwitchRow } from "@/components/themed/SwitchRow";
 import { translate } from "@/constants/i18n";
+import { useFeedback } from "@/contexts/FeedbackContext";
 import { useProfile } from "@/contexts/ProfileContext";
-import { useSnackbar } from "@/contexts/SnackbarContext";
 import { useLeaveHouseholdMutation, useRemoveMemberMutation } from "@/hooks/queries/household";
 
 export function LeaveHouseholdSheet({ household, onClose }) {
@@ -45,7 +45,7 @@ export function RemoveMemberSheet({ member, onClose }) {
 }
 
 function DepartureSheet({ localeKey, name, mutation, initialRequest, onClose, children }) {
-  const { showSuccess } = useSnackbar();
+  const { showSuccess } = useFeedback();
   const [request, setRequest] = useState(initialRequest);
   const getText = (key) => translate(`${localeKey}.${key}`, { name });
 

@@ -9,8 +9,8 @@ import { Notice } from "@/components/themed/Notice";
 import { Text } from "@/components/themed/Text";
 import { TextButton } from "@/components/themed/TextButton";
 import { translate } from "@/constants/i18n";
+import { useFeedback } from "@/contexts/FeedbackContext";
 import { useServices } from "@/contexts/ServicesContext";
-import { useSnackbar } from "@/contexts/SnackbarContext";
 import { useToday } from "@/contexts/TodayContext";
 import { formatDayAndTime } from "@/domain/dateText";
 import { useCreateInviteMutation, useRevokeInviteMutation } from "@/hooks/queries/household";
@@ -39,7 +39,7 @@ export function InviteCard({ household: { members, maxMemberCount, invite }, isD
 
 function InvitePrompt({ isDisabled }) {
   const createInvite = useCreateInviteMutation();
-  const { showError } = useSnackbar();
+  const { showError } = useFeedback();
   const { runWithDisplayName, nameSheetProps } = useDisplayNameGuard();
   const requestCode = () => createInvite.mutate(undefined, { onError: showError });
   return (
@@ -59,7 +59,7 @@ function InvitePrompt({ isDisabled }) {
 
 function InviteDetails({ invite: { code, expiresAt }, isDisabled }) {
   const { system } = useServices();
-  const { showSuccess, showError } = useSnackbar();
+  const { showSuccess, showError } = useFeedback();
   const revokeInvite = useRevokeInviteMutation();
   const expiryText = formatDayAndTime(expiresAt, useToday());
 

@@ -5,7 +5,7 @@ import { Sheet } from "@/components/overlays/Sheet";
 import { Button } from "@/components/themed/Button";
 import { Notice } from "@/components/themed/Notice";
 import { translate } from "@/constants/i18n";
-import { useSnackbar } from "@/contexts/SnackbarContext";
+import { useFeedback } from "@/contexts/FeedbackContext";
 import { getErrorMessage } from "@/domain/errorText";
 import { parseInviteCode } from "@/domain/inviteCode";
 import { useJoinHouseholdMutation } from "@/hooks/queries/household";
@@ -16,7 +16,7 @@ function validateCode(text) {
 
 export function JoinHouseholdSheet({ household, onClose }) {
   const joinHousehold = useJoinHouseholdMutation();
-  const { showSuccess } = useSnackbar();
+  const { showSuccess } = useFeedback();
   const { control, handleSubmit, setError, setFocus, formState } = useForm({
     defaultValues: { code: "" },
   });

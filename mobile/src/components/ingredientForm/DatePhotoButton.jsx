@@ -5,7 +5,7 @@ import { Notice } from "@/components/themed/Notice";
 import { ProgressBar } from "@/components/themed/ProgressBar";
 import { TextButton } from "@/components/themed/TextButton";
 import { translate } from "@/constants/i18n";
-import { useSnackbar } from "@/contexts/SnackbarContext";
+import { useFeedback } from "@/contexts/FeedbackContext";
 import { useToday } from "@/contexts/TodayContext";
 import { formatDay } from "@/domain/dateText";
 import { getErrorMessage } from "@/domain/errorText";
@@ -19,7 +19,7 @@ import { usePhotoPicker } from "@/hooks/usePhotoPicker";
 export function DatePhotoButton() {
   const { getValues } = useFormContext();
   const setEntryValues = useSetEntryValues();
-  const { showSuccess } = useSnackbar();
+  const { showSuccess } = useFeedback();
   const today = useToday();
   const isOnline = useIsOnline();
   const scan = usePhotoScan({ purpose: "date", onReady: applyPrintedDate });

@@ -14,7 +14,7 @@ import { STORAGE_ICONS } from "@/constants/icons";
 import { useToday } from "@/contexts/TodayContext";
 import { TEXT_LIMITS } from "@/domain/entryValues";
 import { getPictureName } from "@/domain/pictures";
-import { formatAmount } from "@/domain/quantity";
+import { formatDecimal } from "@/domain/quantity";
 
 import { FieldRow } from "./FieldRow";
 
@@ -23,7 +23,7 @@ const CATEGORY_OPTIONS = CategoryEnum.map((category) => ({
   label: translate(`category.${category}`),
   leading: <FoodPicture name={getPictureName({ category })} size={24} />,
 }));
-export const UNIT_OPTIONS = UnitEnum.map((unit) => ({
+export const QUANTITY_UNIT_OPTIONS = UnitEnum.map((unit) => ({
   value: unit,
   label: translate(`unit.${unit}`),
 }));
@@ -38,11 +38,11 @@ export function CategoryField({ ingredient }) {
 }
 
 export function AmountFields({ ingredient }) {
-  const amount = formatAmount(ingredient.quantity);
+  const amount = formatDecimal(ingredient.quantity);
   return (
     <FieldRow>
       <EntryTextField name="quantity" defaultText={amount} inputMode="decimal" selectTextOnFocus />
-      <EntrySelectField name="unit" options={UNIT_OPTIONS} ingredient={ingredient} />
+      <EntrySelectField name="unit" options={QUANTITY_UNIT_OPTIONS} ingredient={ingredient} />
     </FieldRow>
   );
 }

@@ -7,12 +7,12 @@ import { FadeInView } from "@/components/themed/Motion";
 import { Text } from "@/components/themed/Text";
 import { TextButton } from "@/components/themed/TextButton";
 import { FLOATING_SHADOW } from "@/constants/colors";
-import { useSnackbar, useSnackbarMessage } from "@/contexts/SnackbarContext";
+import { useFeedback, useFeedbackMessage } from "@/contexts/FeedbackContext";
 
 /** Shows the current message on the focused screen, so a message outlives the screen that set it. */
 export function Snackbar() {
-  const message = useSnackbarMessage();
-  const { hideSnackbar } = useSnackbar();
+  const message = useFeedbackMessage();
+  const { hideSnackbar } = useFeedback();
   const isFocused = useIsFocused();
   if (!message || !isFocused) {
     return null;

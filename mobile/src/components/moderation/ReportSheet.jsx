@@ -7,7 +7,7 @@ import { ErrorNotice } from "@/components/states/ErrorNotice";
 import { Button } from "@/components/themed/Button";
 import { Icon } from "@/components/themed/Icon";
 import { translate } from "@/constants/i18n";
-import { useSnackbar } from "@/contexts/SnackbarContext";
+import { useFeedback } from "@/contexts/FeedbackContext";
 import { useCreateReportMutation } from "@/hooks/queries/moderation";
 
 const MAX_COMMENT_LENGTH = 300;
@@ -34,7 +34,7 @@ function buildReasonOption(reason) {
 
 /** `target` is `{ targetType: "listing", targetId }` or `{ targetType: "user", requestId }`. */
 export function ReportSheet({ target, onClose }) {
-  const { showSuccess } = useSnackbar();
+  const { showSuccess } = useFeedback();
   const createReport = useCreateReportMutation();
   const { control, formState, handleSubmit } = useForm({
     defaultValues: { reason: null, comment: "" },

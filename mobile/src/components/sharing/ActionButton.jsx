@@ -3,7 +3,7 @@ import { useState } from "react";
 import { ConfirmDialog } from "@/components/overlays/ConfirmDialog";
 import { Button } from "@/components/themed/Button";
 import { translate } from "@/constants/i18n";
-import { useSnackbar } from "@/contexts/SnackbarContext";
+import { useFeedback } from "@/contexts/FeedbackContext";
 import { useSharingAction } from "@/hooks/queries/sharing";
 import { useIsOnline } from "@/hooks/useIsOnline";
 
@@ -29,7 +29,7 @@ export function ActionButton({
   onDone,
   ...props
 }) {
-  const { showSuccess } = useSnackbar();
+  const { showSuccess } = useFeedback();
   const isOnline = useIsOnline();
   const [isConfirming, setIsConfirming] = useState(false);
   const getText = (key) => translate(`sharing.actions.${action}.${key}`, { name });

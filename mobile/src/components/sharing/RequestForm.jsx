@@ -7,7 +7,7 @@ import { UnsavedChangesDialog } from "@/components/overlays/UnsavedChangesDialog
 import { DisplayNameSheet } from "@/components/settings/DisplayNameSheet";
 import { Button } from "@/components/themed/Button";
 import { translate } from "@/constants/i18n";
-import { useSnackbar } from "@/contexts/SnackbarContext";
+import { useFeedback } from "@/contexts/FeedbackContext";
 import { getFieldErrorMessage } from "@/domain/errorText";
 import { MAX_REQUEST_MESSAGE_LENGTH } from "@/domain/listings";
 import { getLengthError } from "@/domain/text";
@@ -18,7 +18,7 @@ import { useUnsavedChangesGuard } from "@/hooks/useUnsavedChangesGuard";
 
 export function RequestForm({ listingId }) {
   const isOnline = useIsOnline();
-  const { showSuccess } = useSnackbar();
+  const { showSuccess } = useFeedback();
   const [id] = useState(() => generateUuid());
   const [message, setMessage] = useState("");
   const guard = useUnsavedChangesGuard(message.trim() !== "");

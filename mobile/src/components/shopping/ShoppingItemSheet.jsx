@@ -3,7 +3,7 @@ import { useController } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
 import { FoodTile } from "@/components/artwork/FoodTile";
-import { UNIT_OPTIONS } from "@/components/ingredientForm/EntryFields";
+import { QUANTITY_UNIT_OPTIONS } from "@/components/ingredientForm/EntryFields";
 import { QuantityStepper } from "@/components/inputs/QuantityStepper";
 import { FormTextField } from "@/components/inputs/TextField";
 import { Sheet } from "@/components/overlays/Sheet";
@@ -11,7 +11,7 @@ import { Button } from "@/components/themed/Button";
 import { Segments } from "@/components/themed/Segments";
 import { translate } from "@/constants/i18n";
 import { validateEntry } from "@/domain/entryValues";
-import { formatAmount } from "@/domain/quantity";
+import { formatDecimal } from "@/domain/quantity";
 import { buildEditedFields } from "@/domain/shoppingChanges";
 import { useEntryForm } from "@/hooks/ingredientForm/useEntryForm";
 
@@ -20,7 +20,7 @@ export function ShoppingItemSheet({ item, actions, onClose }) {
   const { form, values, submitEntry } = useEntryForm({
     name: item.name,
     nameFormat: "literal",
-    quantity: formatAmount(item.quantity),
+    quantity: formatDecimal(item.quantity),
     unit: item.unit,
     note: item.note ?? "",
   });
@@ -82,7 +82,7 @@ function AmountStepper({ control }) {
       />
       <Segments
         label={translate("ingredientForm.unit")}
-        options={UNIT_OPTIONS}
+        options={QUANTITY_UNIT_OPTIONS}
         value={unit.field.value}
         onChange={unit.field.onChange}
       />

@@ -1,11 +1,11 @@
 import { useMutation } from "@tanstack/react-query";
 
 import { RefreshControl } from "@/components/themed/RefreshControl";
-import { useSnackbar } from "@/contexts/SnackbarContext";
+import { useFeedback } from "@/contexts/FeedbackContext";
 
 /** Pull to refresh. It spins only for a pull, not for a background refetch of `query`. */
 export function QueryRefreshControl({ query, ...props }) {
-  const { showError } = useSnackbar();
+  const { showError } = useFeedback();
   const refresh = useMutation({
     mutationFn: () => query.refetch({ throwOnError: true }),
     onError: showError,

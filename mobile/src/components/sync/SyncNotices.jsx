@@ -4,7 +4,7 @@ import { OfflineNotice } from "@/components/states/OfflineState";
 import { Notice } from "@/components/themed/Notice";
 import { TextButton } from "@/components/themed/TextButton";
 import { translate } from "@/constants/i18n";
-import { useSnackbar } from "@/contexts/SnackbarContext";
+import { useFeedback } from "@/contexts/FeedbackContext";
 import { useReplica, useSyncEngine } from "@/contexts/SyncContext";
 import { getErrorMessage } from "@/domain/errorText";
 import { useSyncStatus } from "@/hooks/sync/useSyncStatus";
@@ -18,7 +18,7 @@ export function SyncNotices({ style }) {
   const rejections = useReplica((state) => state.rejections);
   const hasRemovalNotice = useReplica((state) => state.checkpoint.hasRemovalNotice);
   const isOnline = useIsOnline();
-  const { showError } = useSnackbar();
+  const { showError } = useFeedback();
   // With nothing to list, the screen shows the failure as its own error state.
   const hasFailed =
     isOnline && error && error.code !== "offline" && (hasSynced || pendingCount > 0);

@@ -1,9 +1,9 @@
 import { useIsRestoring } from "@tanstack/react-query";
 import { useEffect } from "react";
 
+import { useFeedback } from "@/contexts/FeedbackContext";
 import { useProfile } from "@/contexts/ProfileContext";
 import { useServices } from "@/contexts/ServicesContext";
-import { useSnackbar } from "@/contexts/SnackbarContext";
 import { useToday } from "@/contexts/TodayContext";
 import { planReminders } from "@/domain/reminders";
 import { useIngredients } from "@/hooks/sync/rows";
@@ -17,7 +17,7 @@ const LOG_STORAGE_KEY = "reminderLog";
 /** Schedules the daily digests on the phone, unless the server pushes them. */
 export function useLocalReminders({ isPushEnabled }) {
   const { notifications } = useServices();
-  const { showError } = useSnackbar();
+  const { showError } = useFeedback();
   const storage = useAccountStorage();
   const ingredients = useIngredients();
   const { butlerId, leadDays, alertHour, timeZone } = useProfile();

@@ -2,8 +2,8 @@ import { useMutation } from "@tanstack/react-query";
 
 import { deleteAccount, prepareExportDownload, revokeSession } from "@/api/account";
 import { endSession } from "@/api/session";
+import { useFeedback } from "@/contexts/FeedbackContext";
 import { useServices } from "@/contexts/ServicesContext";
-import { useSnackbar } from "@/contexts/SnackbarContext";
 import { useSyncEngine } from "@/contexts/SyncContext";
 import { useAccountStorage } from "@/hooks/useAccountStorage";
 
@@ -29,7 +29,7 @@ export function useDeleteAccountMutation() {
 
 export function useExportMutation() {
   const { fileSharing } = useServices();
-  const { showError } = useSnackbar();
+  const { showError } = useFeedback();
   const { flushQueue } = useSyncEngine();
   return useMutation({
     async mutationFn(format) {

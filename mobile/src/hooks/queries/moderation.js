@@ -7,7 +7,7 @@ import {
   fetchSuspendedUsers,
 } from "@/api/moderation";
 import { translate } from "@/constants/i18n";
-import { useSnackbar } from "@/contexts/SnackbarContext";
+import { useFeedback } from "@/contexts/FeedbackContext";
 
 import { CURSOR_QUERY_OPTIONS } from "./pagination";
 
@@ -40,7 +40,7 @@ export function useSuspendedUsersQuery() {
 
 export function useModerationActionMutation() {
   const queryClient = useQueryClient();
-  const { showSuccess, showError } = useSnackbar();
+  const { showSuccess, showError } = useFeedback();
   return useMutation({
     mutationFn: applyModerationAction,
     onSuccess: (_, { action }) => showSuccess(translate(`moderation.results.${action}`)),

@@ -20,7 +20,7 @@ import {
   requestListing,
   withdrawRequest,
 } from "@/api/shareRequests";
-import { useSnackbar } from "@/contexts/SnackbarContext";
+import { useFeedback } from "@/contexts/FeedbackContext";
 
 import { CURSOR_QUERY_OPTIONS } from "./pagination";
 
@@ -101,7 +101,7 @@ export function useListingQuery(listingId) {
  */
 export function useSharingAction(actionName, { onSuccess } = {}) {
   const queryClient = useQueryClient();
-  const { showError } = useSnackbar();
+  const { showError } = useFeedback();
   return useMutation({
     mutationFn: ACTIONS[actionName],
     onSuccess,
@@ -128,7 +128,7 @@ export function useMarkReadMutation(mutationFn) {
 }
 
 export function useSetAreaMutation() {
-  const { showError } = useSnackbar();
+  const { showError } = useFeedback();
   return useMutation({
     mutationFn: setArea,
     scope: { id: "profile" },

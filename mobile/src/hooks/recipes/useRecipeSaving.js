@@ -1,11 +1,11 @@
 import { translate } from "@/constants/i18n";
-import { useSnackbar } from "@/contexts/SnackbarContext";
+import { useFeedback } from "@/contexts/FeedbackContext";
 import { useSetRecipeSavedMutation } from "@/hooks/queries/recipes";
 
 /** `setSaved(recipeId, saved)` reports its outcome in the snackbar, with Undo for a removal. */
 export function useRecipeSaving() {
   const { mutateAsync, isPending } = useSetRecipeSavedMutation();
-  const { showSuccess, showError } = useSnackbar();
+  const { showSuccess, showError } = useFeedback();
 
   // Callbacks passed to `mutate` would not run, because a removal unmounts the recipe's row.
   async function setSaved(recipeId, saved) {

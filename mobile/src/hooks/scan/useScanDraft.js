@@ -1,6 +1,6 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
 
-import { useSnackbar } from "@/contexts/SnackbarContext";
+import { useFeedback } from "@/contexts/FeedbackContext";
 import { useAccountStorage } from "@/hooks/useAccountStorage";
 
 const STORAGE_KEY = "scanDraft";
@@ -13,7 +13,7 @@ const QUERY_KEY = [STORAGE_KEY];
 export function useScanDraft() {
   const storage = useAccountStorage();
   const queryClient = useQueryClient();
-  const { showError } = useSnackbar();
+  const { showError } = useFeedback();
   const { data: draft } = useQuery({
     queryKey: QUERY_KEY,
     queryFn: () => storage.readValue(STORAGE_KEY),

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useRef } from "react";
 
 import { translate } from "@/constants/i18n";
-import { useSnackbar } from "@/contexts/SnackbarContext";
+import { useFeedback } from "@/contexts/FeedbackContext";
 import { describeRows } from "@/domain/ingredientText";
 import { formatQuantity } from "@/domain/quantity";
 import { buildShoppingAdditions } from "@/domain/shoppingChanges";
@@ -15,7 +15,7 @@ import { useApplyWithUndo } from "@/hooks/sync/useApplyWithUndo";
 export function useAddToShoppingList() {
   const shoppingItems = useShoppingItems();
   const applyWithUndo = useApplyWithUndo();
-  const { showInfo } = useSnackbar();
+  const { showInfo } = useFeedback();
   // A dependency on the list would re-render every Fridge row whenever the list changes.
   const latestItems = useRef(shoppingItems);
   useEffect(() => {

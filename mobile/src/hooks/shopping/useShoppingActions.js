@@ -1,8 +1,8 @@
 import { useMemo } from "react";
 
 import { translate } from "@/constants/i18n";
+import { useFeedback } from "@/contexts/FeedbackContext";
 import { useServices } from "@/contexts/ServicesContext";
-import { useSnackbar } from "@/contexts/SnackbarContext";
 import { useSyncEngine } from "@/contexts/SyncContext";
 import { describeRows } from "@/domain/ingredientText";
 import { buildShoppingChanges, buildShoppingRemovals } from "@/domain/shoppingChanges";
@@ -12,7 +12,7 @@ import { useApplyWithUndo } from "@/hooks/sync/useApplyWithUndo";
 export function useShoppingActions() {
   const { applyChanges } = useSyncEngine();
   const applyWithUndo = useApplyWithUndo();
-  const { showError } = useSnackbar();
+  const { showError } = useFeedback();
   const { haptics } = useServices();
 
   return useMemo(

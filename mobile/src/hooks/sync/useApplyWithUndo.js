@@ -1,6 +1,6 @@
 import { useCallback } from "react";
 
-import { useSnackbar } from "@/contexts/SnackbarContext";
+import { useFeedback } from "@/contexts/FeedbackContext";
 import { useSyncEngine } from "@/contexts/SyncContext";
 
 /**
@@ -9,7 +9,7 @@ import { useSyncEngine } from "@/contexts/SyncContext";
  */
 export function useApplyWithUndo() {
   const { applyChanges } = useSyncEngine();
-  const { showSuccess, showError } = useSnackbar();
+  const { showSuccess, showError } = useFeedback();
 
   return useCallback(
     async (changes, message, onUndone) => {

@@ -12,8 +12,8 @@ import { StateView } from "@/components/states/StateView";
 import { Button } from "@/components/themed/Button";
 import { TextButton } from "@/components/themed/TextButton";
 import { translate } from "@/constants/i18n";
+import { useFeedback } from "@/contexts/FeedbackContext";
 import { useProfile } from "@/contexts/ProfileContext";
-import { useSnackbar } from "@/contexts/SnackbarContext";
 import { formatHour } from "@/domain/dateText";
 import {
   useDigestsQuery,
@@ -56,7 +56,7 @@ export function AlertsScreen({ navigation }) {
 }
 
 function MarkAllReadButton() {
-  const { showError } = useSnackbar();
+  const { showError } = useFeedback();
   const isOnline = useIsOnline();
   const markRead = useMarkDigestsReadMutation();
   return (

@@ -8,7 +8,7 @@ import { CardSlice } from "@/components/themed/Card";
 import { InitialAvatar } from "@/components/themed/InitialAvatar";
 import { ListRow } from "@/components/themed/ListRow";
 import { translate } from "@/constants/i18n";
-import { useSnackbar } from "@/contexts/SnackbarContext";
+import { useFeedback } from "@/contexts/FeedbackContext";
 import { formatTimeAgo } from "@/domain/dateText";
 import { useBlocksQuery, useSharingAction } from "@/hooks/queries/sharing";
 
@@ -50,7 +50,7 @@ function BlockList() {
 
 function BlockRow({ block }) {
   const { id, displayName: name } = block.blocked;
-  const { showSuccess } = useSnackbar();
+  const { showSuccess } = useFeedback();
   const unblockUser = useSharingAction("unblockUser", {
     onSuccess: () => showSuccess(translate("sharing.blocks.unblocked", { name })),
   });

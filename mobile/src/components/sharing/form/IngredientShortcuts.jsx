@@ -6,7 +6,7 @@ import { Chip, ChipRow } from "@/components/themed/Chip";
 import { GroupLabel } from "@/components/themed/SectionTitle";
 import { translate } from "@/constants/i18n";
 import { useToday } from "@/contexts/TodayContext";
-import { normalizeText } from "@/domain/foodNames";
+import { foldText } from "@/domain/foodNames";
 import { suggestIngredientsToShare } from "@/domain/listings";
 import { getPictureName } from "@/domain/pictures";
 import { useHouseholdListings } from "@/hooks/queries/sharing";
@@ -15,8 +15,8 @@ import { useIngredients } from "@/hooks/sync/rows";
 /** Fills the form from the user's own food in one tap. */
 export function IngredientShortcuts() {
   const navigation = useNavigation();
-  const searchText = normalizeText(useWatch({ name: "title" }));
-  const matches = useIngredients().filter(({ name }) => normalizeText(name).includes(searchText));
+  const searchText = foldText(useWatch({ name: "title" }));
+  const matches = useIngredients().filter(({ name }) => foldText(name).includes(searchText));
   const ingredients = suggestIngredientsToShare(matches, useHouseholdListings(), useToday());
   if (ingredients.length === 0) {
     return null;

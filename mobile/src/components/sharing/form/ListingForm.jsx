@@ -10,7 +10,7 @@ import { DisplayNameSheet } from "@/components/settings/DisplayNameSheet";
 import { ErrorNotice } from "@/components/states/ErrorNotice";
 import { Button } from "@/components/themed/Button";
 import { translate } from "@/constants/i18n";
-import { useSnackbar } from "@/contexts/SnackbarContext";
+import { useFeedback } from "@/contexts/FeedbackContext";
 import { getFormMode, getOfferedFood, MAX_LENGTHS } from "@/domain/listingForm";
 import { useDisplayNameGuard } from "@/hooks/sharing/useDisplayNameGuard";
 import { setServerErrors, useListingForm } from "@/hooks/sharing/useListingForm";
@@ -27,7 +27,7 @@ import { PostingNotice } from "./PostingNotice";
 /** `source` is `{ ingredient?, listing? }`. */
 export function ListingForm({ source, areaCell, draft }) {
   const navigation = useNavigation();
-  const { showSuccess } = useSnackbar();
+  const { showSuccess } = useFeedback();
   const isOnline = useIsOnline();
   const mode = getFormMode(source);
   const form = useListingForm(source, draft);

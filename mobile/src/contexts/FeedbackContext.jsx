@@ -10,10 +10,10 @@ const DURATION_MS = 5000;
 const SCREEN_READER_DURATION_MS = 20_000;
 
 // Separate contexts, so that showing a message does not re-render the components that show them.
-const SnackbarActionsContext = createContext(null);
-const SnackbarMessageContext = createContext(null);
+const FeedbackActionsContext = createContext(null);
+const FeedbackMessageContext = createContext(null);
 
-export function SnackbarProvider({ children }) {
+export function FeedbackProvider({ children }) {
   const { haptics, screenReader } = useServices();
   const [message, setMessage] = useState(null);
 
@@ -53,16 +53,16 @@ export function SnackbarProvider({ children }) {
   }, [message, screenReader]);
 
   return (
-    <SnackbarActionsContext value={actions}>
-      <SnackbarMessageContext value={message}>{children}</SnackbarMessageContext>
-    </SnackbarActionsContext>
+    <FeedbackActionsContext value={actions}>
+      <FeedbackMessageContext value={message}>{children}</FeedbackMessageContext>
+    </FeedbackActionsContext>
   );
 }
 
-export function useSnackbar() {
-  return useContext(SnackbarActionsContext);
+export function useFeedback() {
+  return useContext(FeedbackActionsContext);
 }
 
-export function useSnackbarMessage() {
-  return useContext(SnackbarMessageContext);
+export function useFeedbackMessage() {
+  return useContext(FeedbackMessageContext);
 }
