@@ -171,6 +171,7 @@ test("listed ingredient", async ({ createAccount, openApp }) => {
   const listing = await postListing(sharer, offer);
   await reserveListing({ sharer, receiver: await createNeighbour(LONG_DISPLAY_NAME), listing });
   const page = await openApp(sharer);
+  await captureState(page, "fridge-row-reserved", "Reserved");
   await getButton(page, /^Onions/).click();
   await captureState(page, "ingredient-reserved", "See the listing");
   await getButton(page, "Used up").click();
