@@ -1,4 +1,4 @@
-import { act, fireEvent, render, userEvent, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, render, screen, userEvent, waitFor } from "@testing-library/react-native";
 import MockAdapter from "axios-mock-adapter";
 import { readdirSync } from "node:fs";
 import path from "node:path";
