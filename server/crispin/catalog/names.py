@@ -2,7 +2,7 @@
 
 import re
 import unicodedata
-from functools import cache
+from functools import cache, lru_cache
 
 from crispin.catalog.foods import Food, load_foods
 
@@ -19,6 +19,7 @@ STEM_RULES = (
 )
 
 
+@lru_cache(maxsize=4096)
 def normalize_name(text: str) -> str:
     """Return a comparison key that ignores case, accents, punctuation and plurals."""
     letters = IGNORED_CHARACTER_PATTERN.sub("", unicodedata.normalize("NFKD", text).lower())

@@ -2,7 +2,7 @@
 
 from collections.abc import Iterator
 from dataclasses import replace
-from functools import cache
+from functools import cache, lru_cache
 from typing import NamedTuple
 
 from crispin.accounts.models import Allergen, Diet
@@ -28,6 +28,7 @@ class DietTerms(NamedTuple):
     claim_exceptions: list[str]
 
 
+@lru_cache(maxsize=4096)
 def get_ingredient_facts(name: str, food_id: str | None) -> DietFacts:
     """Add the foods in `name` to the matched `food_id`, then apply the claims in `name`."""
     named_ids = [food.id for _, food in find_named_foods(name) if food.is_food]

@@ -25,6 +25,7 @@ def get_area_cell(coordinate: Coordinate) -> str:
     return f"{row}:{_get_column(row, coordinate.longitude)}"
 
 
+@lru_cache(maxsize=1024)
 def get_cell_center(cell: str) -> Coordinate:
     row, column = _parse_cell(cell)
     longitude = (column + 0.5) / _count_columns(row) * 360 - 180

@@ -89,7 +89,9 @@ def list_nearby_listings(*, user: User, radius_km: int) -> QuerySet[ShareListing
         is_hidden=False,
         pickup_to__gt=timezone.now(),
     )
-    return listings.select_related("sharer").annotate(cell_rank=Cast(cell_rank, IntegerField()))
+    listing_fields = [field.name for field in ShareListing._meta.fields]
+    listings = listings.select_related("sharer").only(*listing_fields, "sharer__display_name")
+    return listings.annotate(cell_rank=Cast(cell_rank, IntegerField()))
 
 
 def list_own_listings(user: User) -> QuerySet[ShareListing]:
