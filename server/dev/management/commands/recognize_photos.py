@@ -4,7 +4,7 @@ from datetime import date
 from pathlib import Path
 from typing import Any
 
-from django.core.management.base import BaseCommand
+from django.core.management import BaseCommand, call_command
 
 from crispin.common.errors import ApiError
 from crispin.scans.vision.labeler_file import download_labeler
@@ -18,6 +18,8 @@ class Command(BaseCommand):
     )
 
     def handle(self, *args: Any, **options: Any) -> None:
+        # The recognizer looks up barcodes in the Product table.
+        call_command("prepare_database")
         download_labeler()
         for line in filter(str.strip, sys.stdin):
             try:
